@@ -1,0 +1,12 @@
+/** Returns a number in [0, 1), like `Math.random`. Injected so that tests can seed it. */
+export type RandomSource = () => number
+
+/** Returns a shuffled copy of `values` (Fisher-Yates). */
+export function shuffleValues<Value>(values: readonly Value[], random: RandomSource): Value[] {
+  const shuffled = [...values]
+  for (let index = shuffled.length - 1; index > 0; index--) {
+    const otherIndex = Math.floor(random() * (index + 1))
+    ;[shuffled[index], shuffled[otherIndex]] = [shuffled[otherIndex]!, shuffled[index]!]
+  }
+  return shuffled
+}
