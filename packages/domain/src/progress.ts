@@ -12,7 +12,7 @@ export const DAILY_REWARD_POINTS: Partial<Record<ActivityType, number>> = { stor
 
 /** UTC offsets span 26 hours, so a later attempt's local date is at most 2 days earlier. */
 const DAILY_REWARD_RETENTION_DAYS = 2
-const RECENT_ATTEMPT_COUNT = 100
+const RECENT_ATTEMPT_COUNT = 200
 const RECENT_LESSON_COUNT = 10
 
 /** A child's progress, as the API returns it. It holds everything that `applyAttempt` reads. */

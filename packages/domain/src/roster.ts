@@ -11,7 +11,7 @@ import {
   removeChatPrefix,
 } from './rosterCells'
 
-/** In order of precedence: a name may contain a comma, but never a tab. */
+/** The earlier one wins a tie: a cell may contain a comma, as in a mark of 14,5. */
 const DELIMITERS = ['\t', ';', '؛', '|', ',', '،']
 
 export interface Roster {
@@ -38,10 +38,8 @@ function splitRows(text: string): string[][] {
     .split(/\r\n|[\n\r\u2028]/)
     .map(removeChatPrefix)
     .filter((line) => normalizeName(line) !== '' && !/^\W?sep=.$/.test(line))
-  const delimiter = DELIMITERS.find((candidate) =>
-    lines.some((line) => line.trim().includes(candidate)),
-  )
-  const parseRows = (input: string) => Papa.parse<string[]>(input, { delimiter: delimiter ?? '\t' })
+  const delimiter = selectDelimiter(lines)
+  const parseRows = (input: string) => Papa.parse<string[]>(input, { delimiter })
   const { data, errors } = parseRows(lines.join('\n'))
   // An unmatched quote would otherwise swallow every following line.
   const rows = errors.length === 0 ? data : parseRows(lines.join('\n').replace(/"/g, '')).data
@@ -49,6 +47,14 @@ function splitRows(text: string): string[][] {
   return delimiter !== '\t' && isEnumeration(normalizedRows)
     ? normalizedRows.flat().map((cell) => [cell])
     : normalizedRows
+}
+
+/** Returns the delimiter that occurs in the most lines, so that a stray one in a cell is ignored. */
+function selectDelimiter(lines: string[]): string {
+  const lineCounts = DELIMITERS.map(
+    (delimiter) => lines.filter((line) => line.includes(delimiter)).length,
+  )
+  return DELIMITERS[lineCounts.indexOf(Math.max(...lineCounts))]!
 }
 
 /** True for names separated by commas, as opposed to a table with one student in each row. */
