@@ -1,5 +1,6 @@
 order: 1
 title: "الْمَقاطِعُ: m, b, l, r | Syllabes avec m, b, l, r | Syllables with m, b, l, r"
+remedial: french-1-school-things
 explanation: "Une consonne et une voyelle font une syllabe. On lit de gauche à droite."
 example: "*m* et *o* font *mo*, comme dans *moto*."
 picture: "motorcycle"
