@@ -1,0 +1,8 @@
+export type { CaughtMessage } from './mail/mailCatcher'
+export * from './seed/seedApi'
+export * from './seed/history'
+export { runQuery } from './stack/database'
+export { exportPreview } from './stack/expo'
+export { startHttpServer, type LocalHttpServer } from './stack/httpServer'
+export { findChromium } from './stack/prerequisites'
+export { startTestBackend } from './stack/testBackend'

@@ -1,0 +1,19 @@
+/** `npm run screenshots -- [--name <pattern>] [--language ar,fr] [--size 390x844] [file…]` */
+import { spawnSync } from 'node:child_process'
+import { parseArgs } from 'node:util'
+
+const { values, positionals } = parseArgs({
+  allowPositionals: true,
+  options: { name: { type: 'string' }, language: { type: 'string' }, size: { type: 'string' } },
+})
+
+const nameArguments = values.name ? ['--grep', values.name] : []
+const { status } = spawnSync(
+  'playwright',
+  ['test', '--config', 'screenshots.config.ts', ...nameArguments, ...positionals],
+  {
+    stdio: 'inherit',
+    env: { ...process.env, SCREENSHOT_LANGUAGES: values.language, SCREENSHOT_SIZES: values.size },
+  },
+)
+process.exitCode = status ?? 1
