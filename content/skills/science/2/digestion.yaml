@@ -6,7 +6,7 @@ example: "أَمْضَغُ الْخُبْزَ وَأَبْلَعُهُ، فَي�
 picture: fork-and-knife-with-plate
 tables:
   organs:
-    columns: [label, name, role, clue, nameCapitalized, difficulty1, difficulty2]
+    columns: [label, name, role, clue, nameCapitalized, difficulty1]
     rows:
       - - 1
         - "الْفَمُ | la bouche | the mouth"
@@ -14,35 +14,30 @@ tables:
         - "فيهِ الْأَسْنانُ وَاللِّسانُ. | On y trouve les dents et la langue. | It holds the teeth and tongue."
         - "الْفَمُ | La bouche | The mouth"
         - 1
-        - 3
       - - 2
         - "الْمَريءُ | l’œsophage | the food pipe"
         - "هُنا يَنْزِلُ الطَّعامُ مُباشَرَةً بَعْدَ الْبَلْعِ. | Ici descendent les aliments que je viens d’avaler. | Food slides down here just after I swallow."
         - "أُنْبوبٌ مُسْتَقيمٌ يَعْبُرُ الصَّدْرَ. | C’est un tube droit qui traverse la poitrine. | It is a straight tube through the chest."
         - "الْمَريءُ | L’œsophage | The food pipe"
         - 1
-        - 3
       - - 3
         - "الْمَعِدَةُ | l’estomac | the stomach"
         - "هُنا يُخْلَطُ الطَّعامُ في كيسٍ حَتّى يَصيرَ كَالْحَساءِ. | Ici, une poche brasse les aliments et en fait une bouillie. | Here a bag churns food into mush."
         - "تَمْتَلِئُ بَعْدَ الْوَجْبَةِ. | Il est plein après le repas. | It feels full after a meal."
         - "الْمَعِدَةُ | L’estomac | The stomach"
         - 2
-        - 3
       - - 4
         - "الْمَعْيُ الدَّقيقُ | l’intestin grêle | the small intestine"
         - "هُنا يَمُرُّ مُعْظَمُ الْغِذاءِ النّافِعِ إِلى الدَّمِ. | Ici, presque tout ce qui nourrit passe dans le sang. | Here most of the goodness passes into the blood."
         - "أُنْبوبٌ رَفيعٌ وَطَويلٌ جِدّاً. | C’est un tube fin et très long. | It is a thin and very long tube."
         - "الْمَعْيُ الدَّقيقُ | L’intestin grêle | The small intestine"
         - 2
-        - 3
       - - 5
         - "الْمَعْيُ الْغَليظُ | le gros intestin | the large intestine"
         - "هُنا تَتَجَمَّعُ الْفَضَلاتُ قَبْلَ خُروجِها. | Ici, les déchets se rassemblent avant de sortir. | Here waste collects before it leaves."
         - "أُنْبوبٌ عَريضٌ في آخِرِ الطَّريقِ. | C’est un tube large, à la fin du trajet. | It is a wide tube at the end of the journey."
         - "الْمَعْيُ الْغَليظُ | Le gros intestin | The large intestine"
         - 2
-        - 4
   habits:
     columns: [icon, action, verdict, clue, fact]
     rows:
@@ -77,23 +72,20 @@ tables:
         - "ماذا يوجَدُ عَلى قِشْرَتِها؟ | Qu’y a-t-il sur leur peau ? | What is on its skin?"
         - "الْجَراثيمُ تُسَبِّبُ أَلَمَ الْبَطْنِ. | Les microbes donnent mal au ventre. | Germs cause tummy ache."
   teeth:
-    columns: [name, job, clue, nameCapitalized, difficulty1]
+    columns: [name, job, clue, nameCapitalized]
     rows:
       - - "الْقَواطِعُ | les incisives | the incisors"
         - "تَقْطَعُ الطَّعامَ | coupent les aliments | cut food"
         - "هِيَ في مُقَدِّمَةِ الْفَمِ. | Elles sont tout devant. | They are at the front."
         - "الْقَواطِعُ | Les incisives | The incisors"
-        - 2
       - - "الْأَنْيابُ | les canines | the canines"
         - "تُمَزِّقُ الطَّعامَ | déchirent les aliments | tear food"
         - "هِيَ مُدَبَّبَةٌ. | Elles sont pointues. | They are pointed."
         - "الْأَنْيابُ | Les canines | The canines"
-        - 2
       - - "الْأَضْراسُ | les molaires | the molars"
         - "تَطْحَنُ الطَّعامَ | écrasent les aliments | grind food"
         - "هِيَ عَريضَةٌ في آخِرِ الْفَمِ. | Elles sont larges, au fond de la bouche. | They are wide and at the back."
         - "الْأَضْراسُ | Les molaires | The molars"
-        - 3
   route:
     columns: [start, next, clue]
     rows:
@@ -120,7 +112,7 @@ tables:
         - "الْمَعِدَةُ | l’estomac | the stomach"
         - "أَبْحَثُ عَنْ عُضْوٍ يَنْبِضُ. | Cherche un organe qui bat. | Look for an organ that beats."
         - "الْقَلْبُ يَضُخُّ الدَّمَ، وَلَيْسَ مِنَ الْأُنْبوبِ الْهَضْمِيِّ. | Le cœur pompe le sang. Il n’est pas dans le tube digestif. | The heart pumps blood. It is not part of the gut."
-        - 5
+        - 4
       - - "ما الَّذي يَنْقُلُ الْغِذاءَ الْمَهْضومَ إِلى الْجِسْمِ كُلِّهِ؟ | Qu’est-ce qui porte la nourriture digérée dans tout le corps ? | What carries digested food round the body?"
         - "الدَّمُ | le sang | blood"
         - "اللُّعابُ | la salive | saliva"
@@ -134,6 +126,13 @@ tables:
         - "في الْأَمْعاءِ | dans l’intestin | in the intestine"
         - "أَيْنَ يَتَغَيَّرُ الطَّعامُ أَوَّلَ مَرَّةٍ؟ | Où l’aliment change-t-il en premier ? | Where does food first change?"
         - "يَبْدَأُ الْهَضْمُ بِالْمَضْغِ وَاللُّعابِ. | Elle commence avec les dents et la salive. | It begins with chewing and saliva."
+        - 5
+      - - "مَتى أُنَظِّفُ أَسْناني لِأَحْمِيَها مِنَ التَّسَوُّسِ؟ | Quand me brosser les dents pour éviter les caries ? | When should I brush to prevent tooth decay?"
+        - "كُلَّ صَباحٍ وَمَساءٍ | matin et soir | morning and evening"
+        - "مَرَّةً في الْأُسْبوعِ | une fois par semaine | once a week"
+        - "عِنْدَ الْأَلَمِ فَقَطْ | seulement si j’ai mal | only when they hurt"
+        - "يَبْقى الطَّعامُ بَيْنَ الْأَسْنانِ كُلَّ يَوْمٍ. | Des restes se coincent chaque jour. | Bits of food get stuck every day."
+        - "الْفُرْشاةُ تُزيلُ بَقايا الطَّعامِ وَالْجَراثيمَ. | Le brossage enlève les restes et les microbes. | Brushing removes leftovers and germs."
         - 5
       - - "لِماذا نَهْضِمُ الطَّعامَ؟ | Pourquoi digère-t-on ? | Why do we digest food?"
         - "لِيَسْتَفيدَ مِنْهُ الْجِسْمُ | pour nourrir le corps | to feed the body"
@@ -160,7 +159,7 @@ items:
     explanation: "{nameCapitalized}. {role}"
     picture: drawing/science/digestive-tract
   - table: teeth
-    difficulty: "{difficulty1}"
+    difficulty: 2
     prompt: "أَيُّ الْأَسْنانِ {job}؟ | Quelles dents {job} ? | Which teeth {job}?"
     answer: "{name}"
     distractors: 2
@@ -168,7 +167,7 @@ items:
     explanation: "{nameCapitalized} {job}. {clue}"
     picture: tooth
   - table: organs
-    difficulty: "{difficulty2}"
+    difficulty: 3
     prompt: "{role} ما هَذا الْعُضْوُ؟ | {role} Quel est cet organe ? | {role} Which organ is it?"
     answer: "{name}"
     distractors: 3
