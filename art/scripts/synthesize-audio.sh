@@ -56,9 +56,9 @@ synthesize gust-low.wav synth 24 pinknoise bandpass 380 1.6q synth 24 sine amod 
 synthesize gust-high.wav synth 24 pinknoise bandpass 820 5q \
   synth 24 sine amod 0.041667 0 75 synth 24 sine amod 0.166667 40 30
 sox -R -m gust-low.wav gust-high.wav calm-wind.wav fade h 0.8 24 0.8
-encode_audio calm-wind -14 32k
+encode_audio calm-wind -9 32k
 
 mix_notes melody.wav 9 C4@0.05 G4@0.05 E5@1.5 D5@3 G4@4.5 A3@6 E4@6 C5@7.5 A4@9 G4@10.5 \
   F3@12 C4@12 A4@13.5 C5@15 D5@16.5 G3@18 D4@18 G4@19.5 E5@21
-sox -R melody.wav calm-chimes.wav reverb 70 trim 0 24 fade h 0 24 1
+sox -R melody.wav calm-chimes.wav reverb 70 fade h 0 24 1
 encode_audio calm-chimes -12 32k
