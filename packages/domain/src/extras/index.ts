@@ -1,0 +1,6 @@
+export * from './breathing'
+export * from './coloring'
+export * from './gameQuestions'
+export * from './games'
+export * from './quran'
+export * from './stories'
