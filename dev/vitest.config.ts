@@ -15,7 +15,7 @@ export default defineConfig({
       },
       {
         extends: true,
-        test: { name: 'exports', include: ['tests/exports/*.test.ts'], hookTimeout: 900_000 },
+        test: { name: 'exports', include: ['tests/exports/*.test.ts'] },
       },
     ],
   },

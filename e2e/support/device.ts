@@ -2,7 +2,7 @@ import { createWrongAnswer, type SeedApi, type TestAdult, type TestChild } from 
 import type { Item, Language } from '@fanous/domain'
 import { expect, type Locator, type Page } from '@playwright/test'
 
-import { findItem } from './catalogItems'
+import { findItem } from './catalog'
 import { getTestEnvironment } from './environment'
 import { Network } from './network'
 
@@ -68,6 +68,11 @@ export class Device {
     await this.fill({ email: adult.email, password: adult.password })
     await this.tap('submit-sign-in')
     await this.page.waitForURL(/\/(parent|school)/)
+  }
+
+  /** Returns the access code that the parent's screen shows. */
+  async readAccessCode(): Promise<string> {
+    return (await this.getByTestId('access-code').innerText()).replace(/[^A-Z0-9]/g, '')
   }
 
   /** Types and submits a code on the open Code entry screen. */

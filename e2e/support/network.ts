@@ -31,6 +31,13 @@ export class Network {
     await this.intercept(pathPattern, (route) => route.abort('internetdisconnected'))
   }
 
+  /** The server handles each request, and its response never arrives. */
+  async loseResponses(pathPattern?: RegExp): Promise<void> {
+    await this.intercept(pathPattern, (route) =>
+      route.fetch().then(() => route.abort('connectionreset')),
+    )
+  }
+
   /** Airplane mode. */
   async goOffline(): Promise<void> {
     await this.context.setOffline(true)

@@ -1,7 +1,8 @@
+import type { Schemas } from '@fanous/api-client'
 import { CODE_LOCKOUT_SECONDS, MAX_CODE_FAILURES, normalizeAccessCode } from '@fanous/domain'
 import { Hono } from 'hono'
 
-import { ApiFailure, createToken, type AdultRecord, type ApiState, type Schemas } from './state'
+import { ApiFailure, createToken, type AdultRecord, type ApiState } from './state'
 
 const CODE_PREFIX_LENGTH = 5
 

@@ -1,12 +1,7 @@
+import type { Schemas } from '@fanous/api-client'
 import { Hono, type Context } from 'hono'
 
-import {
-  ApiFailure,
-  deriveAccessCode,
-  type ApiState,
-  type ChildRecord,
-  type Schemas,
-} from './state'
+import { ApiFailure, deriveAccessCode, type ApiState, type ChildRecord } from './state'
 
 function describeCode({ profile, code }: ChildRecord): Schemas['IssuedCode'] {
   return { childId: profile.id, displayName: profile.displayName, code }

@@ -21,7 +21,7 @@ const EMPTY_CATALOG: CatalogManifest = {
 export function createInMemoryApi(
   catalog: CatalogManifest = EMPTY_CATALOG,
   activityFiles: readonly { id: string }[] = [],
-): (request: Request) => Promise<Response> {
+): typeof fetch {
   const state = new ApiState(catalog)
   const router = new Hono()
     .route('/auth', createAuthRoutes(state))
@@ -33,5 +33,6 @@ export function createInMemoryApi(
       const { status, code, details } = error
       return Response.json({ code, message: code, ...details }, { status })
     })
-  return async (request) => router.fetch(request)
+  return async (input, options) =>
+    router.fetch(input instanceof Request ? input : new Request(input, options))
 }

@@ -1,7 +1,8 @@
+import type { Schemas } from '@fanous/api-client'
 import { isAnswerCorrect, listSubjectsForGrade } from '@fanous/domain'
 import { Hono } from 'hono'
 
-import { ApiFailure, type ApiState, type ChildRecord, type Schemas } from './state'
+import { ApiFailure, type ApiState, type ChildRecord } from './state'
 
 /** The catalog, attempts and progress. */
 export function createLearningRoutes(

@@ -1,4 +1,4 @@
-import type { components } from '@fanous/api-client'
+import type { Schemas } from '@fanous/api-client'
 import {
   ACCESS_CODE_ALPHABET,
   ACCESS_CODE_LENGTH,
@@ -13,8 +13,6 @@ import {
 } from '@fanous/domain'
 import type { Context } from 'hono'
 import seedrandom from 'seedrandom'
-
-export type Schemas = components['schemas']
 
 export interface AdultRecord {
   guardian: Schemas['Guardian']

@@ -1,11 +1,9 @@
-import type { components } from '@fanous/api-client'
+import { ApiError, getBody, type Schemas } from '@fanous/api-client'
 import { formatAccessCode, type Language } from '@fanous/domain'
 
 import { playHistory, type HistoryOptions } from './history'
 import {
-  readBody,
   SeedApi,
-  SeedRequestError,
   TEST_PASSWORD,
   type ChildOptions,
   type ClassOptions,
@@ -80,12 +78,12 @@ const SCHOOL_MONTH: HistoryOptions = {
 }
 
 function isRefusal(error: unknown): boolean {
-  return error instanceof SeedRequestError && error.status < 500
+  return error instanceof ApiError && !error.isTransient
 }
 
 async function signInOrSignUp(
   api: SeedApi,
-  role: components['schemas']['Role'],
+  role: Schemas['Role'],
   options: { email: string; locale: Language },
 ): Promise<TestAdult> {
   return api.signInAdult(options.email).catch((error) => {
@@ -109,9 +107,7 @@ async function playHistoryOnce(
   history: HistoryOptions,
 ): Promise<void> {
   const params = { path: { id: child.id } }
-  const progress = await readBody(
-    api.createClient(adult).GET('/children/{id}/progress', { params }),
-  )
+  const progress = await getBody(api.createClient(adult).GET('/children/{id}/progress', { params }))
   if (progress.lastActiveDate === null) await playHistory(api, child, history)
 }
 

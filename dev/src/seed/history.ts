@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import type { components } from '@fanous/api-client'
+import { getBody, type Schemas } from '@fanous/api-client'
 import {
   advanceLesson,
   answerItem,
@@ -23,9 +23,9 @@ import {
 } from '@fanous/domain'
 import seedrandom from 'seedrandom'
 
-import { readBody, type SeedApi, type TestChild } from './seedApi'
+import { type SeedApi, type TestChild } from './seedApi'
 
-type Attempt = components['schemas']['Attempt']
+type Attempt = Schemas['Attempt']
 
 const MINUTE_MS = 60_000
 const DAY_MS = 24 * 60 * MINUTE_MS
@@ -98,7 +98,7 @@ export async function submitAttempts(
   for (let start = 0; start < attempts.length; start += LIMITS.attemptsPerBatch) {
     const batch = attempts.slice(start, start + LIMITS.attemptsPerBatch)
     const body = { sentAt: new Date().toISOString(), attempts: batch }
-    const { results } = await readBody(api.createClient(session).POST('/attempts/batch', { body }))
+    const { results } = await getBody(api.createClient(session).POST('/attempts/batch', { body }))
     const index = results.findIndex(({ status }) => status !== 'accepted')
     if (index >= 0) {
       throw new Error(`Attempt of ${batch[index]?.activityId}: ${JSON.stringify(results[index])}`)

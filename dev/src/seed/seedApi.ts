@@ -1,11 +1,8 @@
 import { randomUUID } from 'node:crypto'
 
-import type { components, paths } from '@fanous/api-client'
+import { type ApiClient, createApiClient, getBody, type Schemas } from '@fanous/api-client'
 import type { CatalogIndex, ExerciseFile, Language } from '@fanous/domain'
-import createClient, { type Client } from 'openapi-fetch'
 import { v5 as createNamedUuid } from 'uuid'
-
-type Schemas = components['schemas']
 
 export const TEST_PASSWORD = 'fanous-test'
 
@@ -36,27 +33,6 @@ export interface ClassOptions {
   studentNames?: string[]
 }
 
-export class SeedRequestError extends Error {
-  constructor(
-    readonly status: number,
-    message: string,
-  ) {
-    super(message)
-  }
-}
-
-/** Resolves with the body of a 2xx response, and rejects with `SeedRequestError` otherwise. */
-export async function readBody<Body>(
-  request: Promise<{ data?: Body; error?: unknown; response: Response }>,
-): Promise<Body> {
-  const { data, error, response } = await request
-  if (response.ok) return data as Body
-  throw new SeedRequestError(
-    response.status,
-    `${response.url} answered ${response.status}: ${JSON.stringify(error)}`,
-  )
-}
-
 /** The same parts give the same UUID, so repeating a request creates nothing twice. */
 function deriveId(...parts: (string | number)[]): string {
   return createNamedUuid(parts.join('/'), createNamedUuid.URL)
@@ -72,15 +48,15 @@ export class SeedApi {
 
   constructor(
     private readonly apiUrl: string,
-    private readonly fetchResponse: (request: Request) => Promise<Response> = fetch,
+    private readonly fetchResponse: typeof fetch = fetch,
   ) {}
 
-  /** Returns a typed client for any route, signed in as `session` when it is given. */
-  createClient(session?: { token: string }): Client<paths> {
-    return createClient<paths>({
+  /** Returns the app's client, which throws `ApiError`, signed in as `session` when it is given. */
+  createClient(session?: { token: string }): ApiClient {
+    return createApiClient({
       baseUrl: this.apiUrl,
       fetch: this.fetchResponse,
-      headers: session && { Authorization: `Bearer ${session.token}` },
+      getToken: () => session?.token,
     })
   }
 
@@ -95,13 +71,13 @@ export class SeedApi {
     const body = { ...credentials, role, locale, consent: true }
     return {
       ...credentials,
-      ...(await readBody(this.createClient().POST('/auth/signup', { body }))),
+      ...(await getBody(this.createClient().POST('/auth/signup', { body }))),
     }
   }
 
   async signInAdult(email: string): Promise<TestAdult> {
     const body = { email, password: TEST_PASSWORD }
-    return { ...body, ...(await readBody(this.createClient().POST('/auth/login', { body }))) }
+    return { ...body, ...(await getBody(this.createClient().POST('/auth/login', { body }))) }
   }
 
   async createChild(parent: TestAdult, options: ChildOptions = {}): Promise<TestChild> {
@@ -115,7 +91,7 @@ export class SeedApi {
       grade,
       contentLanguage,
     }
-    const { code } = await readBody(this.createClient(parent).POST('/children', { body }))
+    const { code } = await getBody(this.createClient(parent).POST('/children', { body }))
     return { id, displayName, code }
   }
 
@@ -123,17 +99,17 @@ export class SeedApi {
     administrator: TestAdult,
     body: Schemas['SchoolInput'] = { name: 'École Al Amal', city: 'Fès' },
   ): Promise<Schemas['School']> {
-    return readBody(this.createClient(administrator).POST('/schools', { body }))
+    return getBody(this.createClient(administrator).POST('/schools', { body }))
   }
 
   async createClass(administrator: TestAdult, options: ClassOptions = {}): Promise<TestClass> {
     const { name = '2 A', grade = 2, studentNames = [] } = options
     const client = this.createClient(administrator)
     const id = deriveId(administrator.email, name)
-    await readBody(client.POST('/classes', { body: { id, name, grade } }))
+    await getBody(client.POST('/classes', { body: { id, name, grade } }))
     if (studentNames.length === 0) return { id, students: [] }
 
-    const { codes } = await readBody(
+    const { codes } = await getBody(
       client.POST('/classes/{id}/students/bulk', {
         params: { path: { id } },
         body: {
@@ -151,17 +127,17 @@ export class SeedApi {
 
   signInChild({ code }: Pick<TestChild, 'code'>): Promise<Schemas['ChildSession']> {
     const body = { code, installationId: randomUUID() }
-    return readBody(this.createClient().POST('/auth/code', { body }))
+    return getBody(this.createClient().POST('/auth/code', { body }))
   }
 
   getCatalog(): Promise<CatalogIndex> {
-    return (this.catalog ??= readBody(this.createClient().GET('/catalog/index')))
+    return (this.catalog ??= getBody(this.createClient().GET('/catalog/index')))
   }
 
   getExercise(activityId: string): Promise<ExerciseFile> {
     const exercise =
       this.exercises.get(activityId) ??
-      (readBody(
+      (getBody(
         this.createClient().GET('/catalog/activities/{activityId}', {
           params: { path: { activityId } },
         }),

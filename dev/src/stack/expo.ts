@@ -1,8 +1,8 @@
-import { copyFile, mkdir } from 'node:fs/promises'
+import { copyFile, mkdir, readFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import path from 'node:path'
 
-import { PREVIEW_DIRECTORY } from './paths'
+import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from './paths'
 import { runCommand } from './processes'
 
 /** The Expo CLI needs no account and no network for anything that this project does. */
@@ -27,4 +27,53 @@ export async function exportPreview(outputDirectory: string): Promise<void> {
     cwd: PREVIEW_DIRECTORY,
     env: EXPO_ENVIRONMENT,
   })
+}
+
+export interface PhoneExport {
+  bundlePath: string
+  assetPaths: string[]
+  /** The bundle's modules, as paths from the repository's root such as `/mobile/index.ts`. */
+  sources: string[]
+}
+
+interface ExportMetadata {
+  fileMetadata: Record<string, { bundle: string; assets: { path: string }[] }>
+}
+
+/** Writes the release bundles for Android and iOS, and describes each by its platform's name. */
+export async function exportPhoneBundles(
+  outputDirectory: string,
+): Promise<Map<string, PhoneExport>> {
+  const platforms = ['--platform', 'android', '--platform', 'ios']
+  await runCommand(
+    'expo',
+    ['export', ...platforms, '--source-maps', '--output-dir', outputDirectory],
+    {
+      cwd: MOBILE_DIRECTORY,
+      env: {
+        ...EXPO_ENVIRONMENT,
+        NODE_ENV: 'production',
+        EXPO_PUBLIC_API_URL: 'https://api.fanous.test',
+      },
+    },
+  )
+  const resolvePath = (relativePath: string): string => path.join(outputDirectory, relativePath)
+  const metadata: ExportMetadata = JSON.parse(await readFile(resolvePath('metadata.json'), 'utf8'))
+  const phoneExports = new Map<string, PhoneExport>()
+  for (const [platform, { bundle, assets }] of Object.entries(metadata.fileMetadata)) {
+    phoneExports.set(platform, {
+      bundlePath: resolvePath(bundle),
+      assetPaths: [...new Set(assets.map((asset) => resolvePath(asset.path)))],
+      sources: JSON.parse(await readFile(resolvePath(`${bundle}.map`), 'utf8')).sources,
+    })
+  }
+  return phoneExports
+}
+
+/** Returns the directories of the npm packages among `sources`, relative to the repository's root. */
+export function listPackageDirectories(sources: string[]): string[] {
+  const directories = sources.flatMap(
+    (source) => /^\/(.*node_modules\/(?:@[^/]+\/)?[^/]+)\//.exec(source)?.[1] ?? [],
+  )
+  return [...new Set(directories)].sort()
 }

@@ -1,9 +1,10 @@
+import { getBody } from '@fanous/api-client'
 import { findSkillProgress, GRADES } from '@fanous/domain'
 import seedrandom from 'seedrandom'
 import { expect, inject, test } from 'vitest'
 
 import { playLesson, submitAttempts } from '../../src/seed/history'
-import { readBody, SeedApi } from '../../src/seed/seedApi'
+import { SeedApi } from '../../src/seed/seedApi'
 
 const api = new SeedApi(inject('apiUrl'))
 const parent = await api.createAdult('parent')
@@ -32,7 +33,7 @@ test.each(GRADES)(
 
     await submitAttempts(api, session, attempts)
 
-    const { progress } = await readBody(api.createClient(session).GET('/me/child'))
+    const { progress } = await getBody(api.createClient(session).GET('/me/child'))
     expect(skillIds).not.toEqual([])
     expect(skillIds.filter((skillId) => !findSkillProgress(progress, skillId))).toEqual([])
     expect(progress.points).toBe(attempts.length * (grade <= 1 ? 80 : 100))

@@ -1,5 +1,5 @@
-import type { Item } from '@fanous/domain'
 import { runQuery, type SeedApi } from '@fanous/dev'
+import { type Item, listSkills, type Skill } from '@fanous/domain'
 
 import { getTestEnvironment } from './environment'
 
@@ -14,4 +14,15 @@ export async function findItem(api: SeedApi, itemId: string): Promise<Item> {
   const item = exercise?.items.find(({ id }) => id === itemId)
   if (!item) throw new Error(`The catalog has no item with id ${itemId}`)
   return item
+}
+
+/** Returns the skill that is open to a new child. */
+export async function findFirstSkill(
+  api: SeedApi,
+  subjectId: string,
+  grade: number,
+): Promise<Skill> {
+  const [skill] = listSkills((await api.getCatalog()).skills, subjectId, grade)
+  if (!skill) throw new Error(`The catalog has no skill of ${subjectId} in grade ${grade}`)
+  return skill
 }

@@ -1,0 +1,47 @@
+import { scenario } from '../support/screenshots'
+
+scenario('adult sign-in', async ({ api, device, capture }) => {
+  const { email } = await api.createAdult('parent')
+  await device.openWelcome()
+  await device.tap('role-school')
+  await capture('sign-in-school')
+  await device.tap('back', 'role-parent')
+  await capture('sign-in')
+
+  await device.fill({ email, password: 'not the password' })
+  await device.network.hold()
+  await device.tap('submit-sign-in')
+  await capture('sign-in-loading')
+  await device.network.restore()
+  await device.getByTestId('form-error').waitFor()
+  await capture('sign-in-error')
+
+  await device.tap('open-forgot-password')
+  await capture('forgot-password')
+  await device.network.goOffline()
+  await device.tap('submit-forgot-password')
+  await device.getByTestId('form-error').waitFor()
+  await capture('forgot-password-offline')
+  await device.network.restore()
+  await device.tap('submit-forgot-password')
+  await device.getByTestId('reset-link-sent').waitFor()
+  await capture('forgot-password-sent')
+})
+
+scenario('adult sign-up and privacy notice', async ({ device, capture }) => {
+  await device.openWelcome()
+  await device.tap('role-parent', 'open-sign-up')
+  await capture('sign-up')
+  await device.fill({ email: 'nadia@example', password: 'short' })
+  await device.tap('submit-sign-up')
+  await capture('sign-up-error')
+
+  await device.network.fail()
+  await device.tap('open-privacy')
+  await device.getByTestId('retry').waitFor()
+  await capture('privacy-error')
+  await device.network.restore()
+  await device.tap('retry')
+  await device.getByTestId('privacy-section').first().waitFor()
+  await capture('privacy')
+})

@@ -1,0 +1,1 @@
+export { ChildCodeScreen as default } from '@/features/parent/ChildCodeScreen'

@@ -1,0 +1,1 @@
+export { ChildSettingsScreen as default } from '@/features/parent/ChildSettingsScreen'

@@ -1,0 +1,1 @@
+export const LIBRARY_NOTICES: { license: string; terms: string; libraries: { name: string; copyright: string }[] }[] = []
