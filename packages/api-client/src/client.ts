@@ -17,7 +17,10 @@ export interface ApiClientOptions {
 }
 
 /** Reads the whole body before the timeout ends, since a weak connection can stall halfway. */
-async function fetchWithTimeout(fetchFunction: typeof fetch, request: Request): Promise<{ response: Response; text: string }> {
+async function fetchWithTimeout(
+  fetchFunction: typeof fetch,
+  request: Request,
+): Promise<{ response: Response; text: string }> {
   const controller = new AbortController()
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
   try {
@@ -35,8 +38,12 @@ async function fetchWithTimeout(fetchFunction: typeof fetch, request: Request): 
 function findError(response: Response, text: string): ApiError | undefined {
   const { status } = response
   if (status === NOT_MODIFIED || (response.ok && text === '')) return undefined
-  const unexpectedResponse = { code: 'unavailable', message: `Response with status ${status} is not from the API` } as const
-  if (!response.headers.get('Content-Type')?.includes('json')) return new ApiError(status, unexpectedResponse)
+  const unexpectedResponse = {
+    code: 'unavailable',
+    message: `Response with status ${status} is not from the API`,
+  } as const
+  if (!response.headers.get('Content-Type')?.includes('json'))
+    return new ApiError(status, unexpectedResponse)
   if (response.ok) return undefined
   try {
     return new ApiError(status, { ...unexpectedResponse, ...JSON.parse(text) })
@@ -46,7 +53,12 @@ function findError(response: Response, text: string): ApiError | undefined {
 }
 
 /** Returns a typed client whose requests throw `ApiError` on any failure. */
-export function createApiClient({ baseUrl, fetch, getToken, onResponse }: ApiClientOptions): ApiClient {
+export function createApiClient({
+  baseUrl,
+  fetch,
+  getToken,
+  onResponse,
+}: ApiClientOptions): ApiClient {
   return createClient<paths>({
     baseUrl,
     async fetch(request) {

@@ -11,7 +11,13 @@ export interface ColorScale {
 const INK = '#2B2140'
 const WHITE = '#FFFFFF'
 
-function createScale(fill: string, edge: string, tint: string, text: string, onFill = INK): ColorScale {
+function createScale(
+  fill: string,
+  edge: string,
+  tint: string,
+  text: string,
+  onFill = INK,
+): ColorScale {
   return { fill, edge, tint, text, onFill }
 }
 
@@ -65,7 +71,7 @@ export function getSubjectColors(subjectId: string): ColorScale {
 
 /** The ground of each scene, continued below it on the subject map. */
 export const sceneColors = {
-  desert: { ground: '#FFDD9F', path: '#FFF0CC', pathEdge: '#F6C77F' },
-  mountains: { ground: '#A5E3A0', path: '#FFF0CC', pathEdge: '#7CCB86' },
-  medina: { ground: '#F4CF9C', path: '#FFF0CC', pathEdge: '#E2B279' },
+  desert: { ground: '#FFDFA3', path: '#FFF0CC', pathEdge: '#F6C77F' },
+  mountains: { ground: '#A5E3A4', path: '#FFF0CC', pathEdge: '#7CCB86' },
+  medina: { ground: '#F6CFA0', path: '#FFF0CC', pathEdge: '#E2B279' },
 } as const

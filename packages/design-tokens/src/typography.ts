@@ -14,7 +14,11 @@ export interface TextStyleToken {
   lineHeight: { latin: number; arabic: number; vocalized: number }
 }
 
-function createTextStyle(fontSize: number, weight: FontWeight, [latin, arabic, vocalized]: [number, number, number]): TextStyleToken {
+function createTextStyle(
+  fontSize: number,
+  weight: FontWeight,
+  [latin, arabic, vocalized]: [number, number, number],
+): TextStyleToken {
   return { fontSize, weight, lineHeight: { latin, arabic, vocalized } }
 }
 

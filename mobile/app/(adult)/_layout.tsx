@@ -1,0 +1,1 @@
+export { AdultLayout as default } from '@/features/navigation/AdultLayout'

@@ -1,0 +1,101 @@
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
+
+import type { AnswerInputProps } from './answerDraft'
+import { useContentSource } from './ItemContent'
+import { estimateTextWidth, selectColumnCount } from './optionLayout'
+import { getOptionState, OptionTile } from './OptionTile'
+
+const GAP = 10
+const TILE_INSET = 28
+/** A picture wider than this, such as a number line, takes a whole row. */
+const WIDE_PICTURE_WIDTH = 200
+
+export function ChoiceInput({
+  item,
+  optionOrder,
+  draft,
+  onChange,
+  isChecked,
+}: AnswerInputProps): ReactElement {
+  const { pictures } = useContentSource()
+  const direction = useDirection()
+  const { contentWidth, isShort } = useWindowLayout()
+
+  const pictureWidth = Math.max(
+    ...item.options.map(({ pictureId }) => pictures[pictureId ?? '']?.width ?? 0),
+  )
+  const textWidth = item.hideOptionText
+    ? 0
+    : Math.max(...item.options.map((option) => estimateTextWidth(option, pictures)))
+  const hasPictures = pictureWidth > 0
+  // A caption is set smaller than a text option, and may take two lines.
+  const columnCount =
+    pictureWidth > WIDE_PICTURE_WIDTH
+      ? 1
+      : selectColumnCount(
+          optionOrder.length,
+          hasPictures ? textWidth * 0.6 : textWidth * 1.15,
+          contentWidth,
+        )
+  const isRow =
+    columnCount === 1 && (hasPictures ? !item.hideOptionText : textWidth > contentWidth / 2)
+  const tileWidth = (contentWidth - GAP * (columnCount - 1)) / columnCount
+  const isRoomy = !isShort && !item.pictureId && !item.passage
+  const tileHeight =
+    columnCount === 1 ? 56 : hasPictures ? (isRoomy ? 164 : 108) : isRoomy ? 96 : 68
+  const isLong = textWidth > contentWidth
+  const rows = Array.from({ length: Math.ceil(optionOrder.length / columnCount) }, (_, row) =>
+    optionOrder.slice(row * columnCount, (row + 1) * columnCount),
+  )
+
+  return (
+    <DirectionView
+      role="radiogroup"
+      direction={item.leftToRightOptions ? 'ltr' : direction}
+      style={{ gap: GAP }}
+    >
+      {rows.map((row, rowIndex) => (
+        <View key={rowIndex} className="flex-row" style={{ gap: GAP }}>
+          {row.map((optionIndex) => {
+            const value = String(optionIndex)
+            return (
+              <OptionTile
+                key={value}
+                role="radio"
+                aria-checked={draft.includes(value)}
+                item={item}
+                optionIndex={optionIndex}
+                state={getOptionState(item, value, draft.includes(value), isChecked)}
+                textVariant={
+                  hasPictures || isLong
+                    ? 'body'
+                    : columnCount > 1
+                      ? 'title'
+                      : textWidth > contentWidth / 2
+                        ? 'bodyLarge'
+                        : 'heading'
+                }
+                maxWidth={tileWidth - TILE_INSET}
+                pictureHeight={
+                  columnCount === 1
+                    ? isRow
+                      ? 48
+                      : 80
+                    : tileHeight * (item.hideOptionText ? 0.72 : 0.55)
+                }
+                isRow={isRow}
+                disabled={isChecked}
+                style={{ flex: 1, minHeight: tileHeight }}
+                onPress={() => onChange([value])}
+              />
+            )
+          })}
+        </View>
+      ))}
+    </DirectionView>
+  )
+}

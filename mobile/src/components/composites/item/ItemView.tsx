@@ -1,0 +1,96 @@
+import { getAgeBand } from '@fanous/domain'
+import { type ReactElement, useRef } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { ContentColumn } from '@/components/foundation/Screen'
+import { useAutomaticNarration } from '@/hooks/useNarration'
+import { useRuntime } from '@/hooks/useRuntime'
+import type { GuideId, GuidePose } from '@/lib/guides'
+
+import type { AnswerDraft, AnswerInputProps } from './answerDraft'
+import { ChoiceInput } from './ChoiceInput'
+import { type ContentSource, ItemContent } from './ItemContent'
+import { ItemPrompt } from './ItemPrompt'
+import { listItemParts, toSpokenPart } from './itemSpeech'
+import { NumberField, NumberKeypad } from './NumberInput'
+import { OrderInput } from './OrderInput'
+import { TapWordInput } from './TapWordInput'
+
+const ANSWER_INPUTS = {
+  choice: ChoiceInput,
+  order: OrderInput,
+  number: NumberField,
+  tapword: TapWordInput,
+}
+
+export interface ItemViewProps extends AnswerInputProps {
+  source: ContentSource
+  /** The child's grade, which sets the sizes and whether the item is read aloud unasked. */
+  grade: number
+  guideId: GuideId | null
+  guidePose?: GuidePose
+  /** Defaults to true from grade 7. */
+  hasMinusKey?: boolean
+}
+
+/** One item of any kind, filling the space between a header and a footer. Key it by item. */
+export function ItemView({
+  source,
+  grade,
+  guideId,
+  guidePose = 'think',
+  hasMinusKey = grade >= 7,
+  ...inputProps
+}: ItemViewProps): ReactElement {
+  const { item, optionOrder, draft, onChange, isChecked } = inputProps
+  const { narrator, playEffect } = useRuntime()
+  const scrollView = useRef<ScrollView>(null)
+  const ageBand = getAgeBand(grade)
+  const spokenParts = listItemParts(item, optionOrder, source.language)
+  const isReadAloud = ageBand === 'early' || item.audioOnlyText !== undefined
+  useAutomaticNarration(isChecked ? null : item.id, isReadAloud ? spokenParts : [])
+
+  function changeSelection(nextDraft: AnswerDraft): void {
+    const addedOption = item.options[Number(nextDraft.find((value) => !draft.includes(value)))]
+    playEffect('tap')
+    if (addedOption && ageBand === 'early' && !item.muteOptions)
+      void narrator.speak([toSpokenPart(addedOption, source.language)])
+    onChange(nextDraft)
+  }
+
+  const AnswerInput = ANSWER_INPUTS[item.kind]
+  const revealAnswers = (): void =>
+    void (isChecked && scrollView.current?.scrollToEnd({ animated: false }))
+  return (
+    <ItemContent testID={`item-${item.id}`} source={source} className="flex-1">
+      <ScrollView
+        ref={scrollView}
+        tabIndex={0}
+        contentContainerStyle={{ flexGrow: 1 }}
+        onLayout={revealAnswers}
+        onContentSizeChange={revealAnswers}
+      >
+        <ContentColumn className="grow gap-3 pb-4 pt-2">
+          <ItemPrompt
+            item={item}
+            ageBand={ageBand}
+            guideId={guideId}
+            guidePose={guidePose}
+            spokenParts={spokenParts}
+          />
+          <View className="grow justify-center">
+            {(item.kind !== 'number' || isChecked) && (
+              <AnswerInput {...inputProps} onChange={changeSelection} />
+            )}
+          </View>
+        </ContentColumn>
+      </ScrollView>
+      {item.kind === 'number' && !isChecked && (
+        <ContentColumn className="gap-3 pb-3 pt-1">
+          <NumberField {...inputProps} />
+          <NumberKeypad {...inputProps} hasMinusKey={hasMinusKey} />
+        </ContentColumn>
+      )}
+    </ItemContent>
+  )
+}

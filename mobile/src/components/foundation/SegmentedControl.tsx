@@ -1,0 +1,79 @@
+import { colors } from '@fanous/design-tokens'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { TouchTarget } from '@/components/primitives/TouchTarget'
+
+const PALETTES = {
+  light: {
+    track: colors.surfaceMuted,
+    text: colors.text.muted,
+    thumb: colors.brand.fill,
+    thumbText: colors.text.inverse,
+  },
+  dark: {
+    track: colors.surfaceInverse,
+    text: colors.text.inverse,
+    thumb: colors.surface,
+    thumbText: colors.brand.text,
+  },
+}
+
+export interface SegmentedControlProps<Value extends string> {
+  accessibilityLabel: string
+  options: { value: Value; label: string }[]
+  value: Value
+  onChange: (value: Value) => void
+  background?: keyof typeof PALETTES
+  /** Each option gets the test id `<testID>-<value>`. */
+  testID?: string
+}
+
+export function SegmentedControl<Value extends string>({
+  accessibilityLabel,
+  options,
+  value,
+  onChange,
+  background = 'light',
+  testID,
+}: SegmentedControlProps<Value>): ReactElement {
+  const palette = PALETTES[background]
+  return (
+    <View
+      role="radiogroup"
+      accessibilityLabel={accessibilityLabel}
+      className="flex-row rounded-full"
+      style={{ backgroundColor: palette.track }}
+    >
+      {options.map((option) => {
+        const isSelected = option.value === value
+        return (
+          <TouchTarget
+            key={option.value}
+            testID={testID && `${testID}-${option.value}`}
+            role="radio"
+            aria-checked={isSelected}
+            accessibilityLabel={option.label}
+            className="min-h-12 flex-auto p-1"
+            onPress={() => onChange(option.value)}
+          >
+            <View
+              className="grow justify-center rounded-full px-2"
+              style={isSelected && { backgroundColor: palette.thumb }}
+            >
+              <LocalizedText
+                variant={options.length > 3 ? 'label' : 'body'}
+                weight={700}
+                align="center"
+                color={isSelected ? palette.thumbText : palette.text}
+              >
+                {option.label}
+              </LocalizedText>
+            </View>
+          </TouchTarget>
+        )
+      })}
+    </View>
+  )
+}

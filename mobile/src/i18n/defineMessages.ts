@@ -1,0 +1,75 @@
+import { type Language, LANGUAGES } from '@fanous/domain'
+import { createInstance } from 'i18next'
+
+import { getDirection, isolateForeignText } from '@/lib/textDirection'
+
+type LatinPlural = Record<'one' | 'other', string>
+type ArabicPlural = Record<'zero' | 'one' | 'two' | 'few' | 'many' | 'other', string>
+
+/** One message in every language. A message with plural forms takes a `count` value. */
+export type Message =
+  Record<Language, string> | { ar: ArabicPlural; fr: LatinPlural; en: LatinPlural }
+
+export interface MessageCatalog<Key extends string> {
+  namespace: string
+  messages: Record<Key, Message>
+}
+
+export type Translate<Key extends string> = (
+  key: Key,
+  values?: Record<string, string | number>,
+) => string
+
+const i18n = createInstance()
+void i18n.init({ initAsync: false, resources: {}, fallbackLng: false, keySeparator: false })
+
+function toResourceEntries(key: string, text: Message[Language]): [string, string][] {
+  if (typeof text === 'string') return [[key, text]]
+  // French has a `many` form, for whole millions, that reads like `other`.
+  return Object.entries({ many: text.other, ...text }).map(([form, value]) => [
+    `${key}_${form}`,
+    value,
+  ])
+}
+
+/** Registers a feature's messages. Placeholders are written `{{name}}`. */
+export function defineMessages<Key extends string>(
+  namespace: string,
+  messages: Record<Key, Message>,
+): MessageCatalog<Key> {
+  for (const language of LANGUAGES) {
+    const entries = Object.entries<Message>(messages).flatMap(([key, message]) =>
+      toResourceEntries(key, message[language]),
+    )
+    i18n.addResourceBundle(language, namespace, Object.fromEntries(entries), false, true)
+  }
+  return { namespace, messages }
+}
+
+/** French keeps these marks on the line of the word that they belong to. */
+export function addFrenchSpacing(text: string): string {
+  return text.replace(/ ([!?:;»%])/g, '\u00A0$1').replace(/« /g, '«\u00A0')
+}
+
+export function createTranslate<Key extends string>(
+  { namespace }: MessageCatalog<Key>,
+  language: Language,
+): Translate<Key> {
+  const direction = getDirection(language)
+  return (key, values = {}) => {
+    const replace = Object.fromEntries(
+      Object.entries(values).map(([name, value]) => [
+        name,
+        isolateForeignText(String(value), direction),
+      ]),
+    )
+    const text = i18n.t(key, {
+      lng: language,
+      ns: namespace,
+      count: typeof values.count === 'number' ? values.count : undefined,
+      replace,
+      interpolation: { escapeValue: false },
+    })
+    return language === 'fr' ? addFrenchSpacing(text) : text
+  }
+}

@@ -1,0 +1,160 @@
+import { type ApiClient, ApiError } from '@fanous/api-client'
+import type { ActivitySummary } from '@fanous/domain'
+
+import type { CatalogResources } from '@/stores/catalogStore'
+
+import type { RuntimeCore } from './runtimeCore'
+
+const RESOURCE_NAMES = ['index', 'recordings', 'quran'] as const
+const ACTIVITY_DIRECTORY = 'catalog/activities'
+const ACTIVITY_FILE_NAME = /^(.+)\.([0-9a-f]+)\.json$/
+const MAX_PARSED_FILES = 24
+
+type ResourceName = keyof CatalogResources
+
+/** The device's copy of the catalog. A damaged file is dropped and downloaded again. */
+export interface CatalogFiles {
+  load(): Promise<void>
+  /** Revalidates the index and the lists of recordings. A failure sets `refreshError`. */
+  refresh(): Promise<void>
+  /** Downloads and stores the current version of an activity's file. */
+  downloadActivity(activity: ActivitySummary): Promise<void>
+  /** Returns the stored file, of any version, or else downloads it. */
+  readActivity<File>(activity: ActivitySummary): Promise<File>
+  /** Stores a recording, given by its `url` in the catalog, for offline use. */
+  downloadMedia(url: string): Promise<void>
+  /** Returns the stored copy of a recording, or else its address on the server. */
+  getMediaUri(url: string): Promise<string>
+}
+
+function parseDownload(text: string): unknown {
+  try {
+    return JSON.parse(text)
+  } catch {
+    throw new ApiError(0, {
+      code: 'network',
+      message: `Download of ${text.length} characters is incomplete`,
+    })
+  }
+}
+
+export function createCatalogFiles(
+  { device, catalogStore }: RuntimeCore,
+  api: ApiClient,
+): CatalogFiles {
+  const { files } = device
+  const etags = new Map<ResourceName, string>()
+  const parsedFiles = new Map<string, unknown>()
+
+  const getActivityPath = (id: string, hash: string): string =>
+    `${ACTIVITY_DIRECTORY}/${id}.${hash}.json`
+  const getMediaPath = (url: string): string => `catalog/media/${url.split('/').pop()}`
+  const getMediaUrl = (url: string): string => (url.startsWith('/') ? device.apiUrl + url : url)
+
+  function setDownloadedHash(activityId: string, hash: string | null): void {
+    const downloadedHashes = { ...catalogStore.getState().downloadedHashes }
+    if (hash) downloadedHashes[activityId] = hash
+    else delete downloadedHashes[activityId]
+    catalogStore.setState({ downloadedHashes })
+    parsedFiles.delete(activityId)
+  }
+
+  async function readJson<Value>(path: string): Promise<Value | null> {
+    try {
+      return JSON.parse((await files.readText(path)) ?? 'null')
+    } catch {
+      await files.remove(path)
+      return null
+    }
+  }
+
+  async function loadResource(name: ResourceName): Promise<void> {
+    const stored = await readJson<{ etag: string; body: object }>(`catalog/${name}.json`)
+    if (!stored) return
+    etags.set(name, stored.etag)
+    catalogStore.setState({ [name]: stored.body })
+  }
+
+  async function refreshResource(name: ResourceName): Promise<void> {
+    const { data, response } = await api.GET(`/catalog/${name}`, {
+      headers: { 'If-None-Match': etags.get(name) },
+    })
+    if (!data) return
+    const etag = response.headers.get('ETag') ?? ''
+    catalogStore.setState({ [name]: data })
+    await files.write(`catalog/${name}.json`, JSON.stringify({ etag, body: data }))
+    etags.set(name, etag)
+  }
+
+  async function fetchActivity(activityId: string): Promise<{ text: string; file: unknown }> {
+    const { data: text = '' } = await api.GET('/catalog/activities/{activityId}', {
+      params: { path: { activityId } },
+      parseAs: 'text',
+    })
+    return { text, file: parseDownload(text) }
+  }
+
+  async function storeActivity(
+    { id, contentHash = '0' }: ActivitySummary,
+    text: string,
+  ): Promise<void> {
+    await files.write(getActivityPath(id, contentHash), text)
+    const previousHash = catalogStore.getState().downloadedHashes[id]
+    setDownloadedHash(id, contentHash)
+    if (previousHash && previousHash !== contentHash)
+      await files.remove(getActivityPath(id, previousHash))
+  }
+
+  async function readOrFetchActivity(activity: ActivitySummary): Promise<unknown> {
+    const hash = catalogStore.getState().downloadedHashes[activity.id]
+    if (hash) {
+      const storedFile = await readJson(getActivityPath(activity.id, hash))
+      if (storedFile) return storedFile
+      setDownloadedHash(activity.id, null)
+    }
+    const { text, file } = await fetchActivity(activity.id)
+    // On a full disk the activity still plays, and the background download reports the cause.
+    await storeActivity(activity, text).catch(() => undefined)
+    return file
+  }
+
+  return {
+    async load() {
+      const [fileNames] = await Promise.all([
+        files.list(ACTIVITY_DIRECTORY),
+        ...RESOURCE_NAMES.map(loadResource),
+      ])
+      const matches = fileNames
+        .map((name) => ACTIVITY_FILE_NAME.exec(name))
+        .filter((match) => match !== null)
+      catalogStore.setState({
+        downloadedHashes: Object.fromEntries(matches.map(([, id, hash]) => [id, hash])),
+      })
+    },
+    async refresh() {
+      catalogStore.setState({ refreshError: null })
+      await Promise.all(RESOURCE_NAMES.map(refreshResource)).catch((refreshError: unknown) =>
+        catalogStore.setState({ refreshError }),
+      )
+    },
+    async downloadActivity(activity) {
+      await storeActivity(activity, (await fetchActivity(activity.id)).text)
+    },
+    async readActivity<File>(activity: ActivitySummary) {
+      const file = parsedFiles.get(activity.id) ?? (await readOrFetchActivity(activity))
+      if (parsedFiles.size >= MAX_PARSED_FILES) parsedFiles.clear()
+      parsedFiles.set(activity.id, file)
+      return file as File
+    },
+    async downloadMedia(url) {
+      if (await files.getUri(getMediaPath(url))) return
+      await files.download(getMediaUrl(url), getMediaPath(url)).catch((error: unknown) => {
+        throw new ApiError(0, {
+          code: 'network',
+          message: `Media download failed: ${String(error)}`,
+        })
+      })
+    },
+    getMediaUri: async (url) => (await files.getUri(getMediaPath(url))) ?? getMediaUrl(url),
+  }
+}
