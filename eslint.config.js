@@ -51,7 +51,7 @@ const layerZones = [
 
 const developmentZone = {
   target: ['./mobile', './packages', './content'],
-  from: ['./dev', './e2e'],
+  from: ['./dev', './e2e', './node_modules/@fanous/dev', './node_modules/@fanous/preview'],
   message: 'The release must build without dev/ and e2e/.',
 }
 
@@ -121,10 +121,6 @@ module.exports = defineConfig([
   {
     files: ['**/*.config.js'],
     languageOptions: { globals: { __dirname: 'readonly' } },
-  },
-  {
-    files: ['mobile/tests/**/*.js'],
-    languageOptions: { globals: { jest: 'readonly' } },
   },
   {
     files: ['mobile/{app,src}/**/*.{ts,tsx}'],
