@@ -51,6 +51,7 @@ tables:
       - ["J’ai deux chats et trois lapins. Combien ai-je de lapins ?", "3", "2", "5", "Écoute le mot avant « lapins ».", "J’ai *trois* lapins."]
       - ["Rim a quatre pommes et une poire. Combien a-t-elle de pommes ?", "4", "1", "5", "Écoute le mot avant « pommes ».", "Rim a *quatre* pommes."]
       - ["Ali a cinq ans. Sa sœur a deux ans. Quel âge a sa sœur ?", "2", "5", "3", "Écoute la deuxième phrase.", "Sa sœur a *deux* ans."]
+      - ["Trois, deux… On compte à l’envers. Quel nombre vient ensuite ?", "1", "4", "5", "Lève deux doigts, puis baisses-en un.", "Trois, deux, *un* !"]
 items:
   - table: numbers
     difficulty: 1
