@@ -51,7 +51,7 @@ tables:
         - "الْحَديدُ | le fer | iron"
         - "الزُّجاجُ | le verre | glass"
         - "الصّوفُ | La laine | Wool"
-        - 3
+        - 2
       - - open-book
         - "صَفَحاتِ الْكِتابِ | les pages d’un livre | the pages of a book"
         - "الْوَرَقُ | le papier | paper"
@@ -113,7 +113,7 @@ tables:
     columns: [morning, noon, gap, difficulty1]
     rows:
       - [12, 20, 8, 3]
-      - [9, 24, 15, 4]
+      - [9, 24, 15, 3]
       - [17, 36, 19, 4]
   cases:
     columns: [question, right, wrong1, wrong2, clue, fact, difficulty1]
@@ -131,7 +131,7 @@ tables:
         - "يَبْقى مَكانَهُ | il ne bouge pas | it stays put"
         - "أَيْنَ الْأَعْدادُ الْكَبيرَةُ؟ | Où sont les grands nombres ? | Where are the big numbers?"
         - "يَتَمَدَّدُ السّائِلُ بِالْحَرارَةِ. | Le liquide se dilate à la chaleur. | The liquid expands when heated."
-        - 5
+        - 4
       - - "أَيُّ مِلْعَقَةٍ تَسْخُنُ أَسْرَعَ في الْحَريرَةِ؟ | Quelle cuillère chauffe le plus vite dans la harira ? | Which spoon heats up fastest in harira?"
         - "الْمَعْدِنِيَّةُ | celle en métal | the metal one"
         - "الْخَشَبِيَّةُ | celle en bois | the wooden one"
@@ -152,6 +152,13 @@ tables:
         - "$60 °C$"
         - "هَلْ يَتَجَمَّدُ؟ هَلْ يَبْقى ساخِناً؟ | Va-t-il geler ? Rester chaud ? | Will it freeze? Will it stay hot?"
         - "يَبْرُدُ حَتّى يَصِلَ إِلى حَرارَةِ الْغُرْفَةِ. | Il refroidit jusqu’à la température de la pièce. | It cools to room temperature."
+        - 5
+      - - "أَيُّ مادَّةٍ تَمْتَصُّ الْماءَ الْمَسْكوبَ؟ | Quel matériau absorbe l’eau renversée ? | Which material soaks up spilt water?"
+        - "الْقُطْنُ | le coton | cotton"
+        - "الزُّجاجُ | le verre | glass"
+        - "النُّحاسُ | le cuivre | copper"
+        - "مِمَّ تُصْنَعُ الْمِنْشَفَةُ؟ | En quoi est faite une serviette ? | What is a towel made of?"
+        - "يَدْخُلُ الْماءُ بَيْنَ أَلْيافِ الْقُطْنِ. | L’eau se glisse entre les fibres du coton. | Water seeps between the cotton fibres."
         - 5
       - - "أَيْنَ أَضَعُ الْمِحْرارَ لِقِياسِ حَرارَةِ الْجَوِّ؟ | Où placer le thermomètre pour mesurer la température de l’air ? | Where do I put a thermometer to measure air temperature?"
         - "في الظِّلِّ | à l’ombre | in the shade"
