@@ -68,7 +68,7 @@ tables:
         - "خُبْزٌ | du pain | bread"
         - "خِيارٌ | du concombre | cucumber"
         - "أَيْنَ الْبْروتيناتُ؟ | Où sont les protéines ? | Where is the protein?"
-        - 4
+        - 3
       - - fish
         - green-salad
         - "سَمَكٌ وَخَسٌّ | poisson et laitue | fish and lettuce"
@@ -97,7 +97,7 @@ tables:
         - "ماذا تَحْتاجُ الْعِظامُ وَالْعَضَلاتُ؟ | Que faut-il aux os et aux muscles ? | What do bones and muscles need?"
         - 4
   needs:
-    columns: [problem, food, wrong1, wrong2, clue, fact]
+    columns: [problem, food, wrong1, wrong2, clue, fact, difficulty1]
     rows:
       - - "لِبِناءِ عِظامٍ قَوِيَّةٍ | pour avoir des os solides | for strong bones"
         - "الْحَليبُ | le lait | milk"
@@ -105,24 +105,28 @@ tables:
         - "الْعَسَلُ | le miel | honey"
         - "أَبْحَثُ عَنِ الْكَالْسْيومِ. | Cherche le calcium. | Look for calcium."
         - "الْحَليبُ غَنِيٌّ بِالْكَالْسْيومِ. | Le lait est riche en calcium. | Milk is rich in calcium."
+        - 2
       - - "لِلْحُصولِ عَلى الْفيتامينِ $C$ | pour avoir de la vitamine C | for vitamin C"
         - "الْبُرْتُقالُ | l’orange | orange"
         - "الْخُبْزُ | le pain | bread"
         - "الزُّبْدَةُ | le beurre | butter"
         - "أَبْحَثُ عَنْ غِذاءِ وِقايَةٍ. | Cherche un aliment protecteur. | Look for a protective food."
         - "الْحَوامِضُ غَنِيَّةٌ بِهَذا الْفيتامينِ. | Les agrumes en sont riches. | Citrus fruit is rich in it."
+        - 3
       - - "لِتَعْويضِ اللَّحْمِ | pour remplacer la viande | to replace meat"
         - "الْعَدَسُ | les lentilles | lentils"
         - "الْخَسُّ | la laitue | lettuce"
         - "الْبَطاطِسُ | les frites | chips"
         - "أَبْحَثُ عَنِ الْقَطاني. | Cherche un légume sec. | Look for a pulse."
         - "الْقَطاني غَنِيَّةٌ بِالْبْروتيناتِ وَالْحَديدِ. | Les légumes secs apportent protéines et fer. | Pulses give protein and iron."
+        - 3
       - - "لِلْحُصولِ عَلى الْأَلْيافِ | pour avoir des fibres | for fibre"
         - "خُبْزُ الشَّعيرِ | le pain d’orge | barley bread"
         - "لَحْمُ الْغَنَمِ | la viande rouge | red meat"
         - "الْجُبْنُ الطَّرِيُّ | le fromage frais | fresh cheese"
         - "الْأَلْيافُ مِنَ النَّباتاتِ. | Les fibres viennent des plantes. | Fibre comes from plants."
         - "أَلْيافُ الْحُبوبِ الْكامِلَةِ تُساعِدُ الْأَمْعاءَ. | Les fibres des céréales complètes aident l’intestin. | Fibre from whole grains helps the gut."
+        - 3
   cases:
     columns: [question, right, wrong1, wrong2, clue, fact]
     rows:
@@ -144,6 +148,18 @@ tables:
         - "لِنَسْتَغْنِيَ عَنِ الْماءِ | pour se passer d’eau | so we can do without water"
         - "هَلْ في الْخُبْزِ ما في الْبُرْتُقالِ؟ | Le pain et l’orange apportent-ils la même chose ? | Do bread and oranges give the same things?"
         - "الْأَغْذِيَةُ يُكَمِّلُ بَعْضُها بَعْضاً. | Les aliments se complètent. | Different foods complete each other."
+      - - "أَيُّ لُمْجَةٍ أَفْضَلُ لِلِاسْتِراحَةِ؟ | Quel goûter est le meilleur pour la santé ? | Which snack is healthiest?"
+        - "مَوْزَةٌ وَحَليبٌ | banane et lait | banana and milk"
+        - "رَقائِقُ مُمَلَّحَةٌ وَعَصيرٌ | chips et sirop | crisps and squash"
+        - "حَلْوى وَمَشْروبٌ غازِيٌّ | bonbons et soda | sweets and cola"
+        - "أَتَجَنَّبُ الْمِلْحَ وَالسُّكَّرَ الْمُضافَيْنِ. | Évite le sel et le sucre ajoutés. | Avoid added salt and sugar."
+        - "الْفاكِهَةُ وَالْحَليبُ يُعْطِيانِ فيتاميناتٍ وَكَالْسْيوماً. | Le fruit et le lait apportent vitamines et calcium. | Fruit and milk give vitamins and calcium."
+      - - "ماذا يَحْدُثُ لِمَنْ يَأْكُلُ دائِماً أَكْثَرَ مِنْ حاجَتِهِ؟ | Que fait le corps si on mange toujours plus que nécessaire ? | What does the body do if we always eat more than we need?"
+        - "يُخَزِّنُ جِسْمُهُ الدُّهونَ | il stocke de la graisse | it stores fat"
+        - "تَزْدادُ عِظامُهُ طولاً | il allonge les os | it lengthens the bones"
+        - "يَتَحَسَّنُ بَصَرُهُ | il améliore la vue | it sharpens eyesight"
+        - "أَيْنَ تَذْهَبُ الطّاقَةُ الزّائِدَةُ؟ | Où va l’énergie en trop ? | Where does spare energy go?"
+        - "الطّاقَةُ الَّتي لا نَصْرِفُها تَتَحَوَّلُ إِلى دُهونٍ. | L’énergie non dépensée est gardée en graisse. | Energy we do not use is kept as fat."
       - - "أَيُّ طَريقَةِ طَهْيٍ أَقَلُّ دُهوناً؟ | Quelle cuisson est la moins grasse ? | Which way of cooking adds least fat?"
         - "بِالْبُخارِ | à la vapeur | steaming"
         - "بِالْقَلْيِ | en friture | deep frying"
@@ -168,7 +184,7 @@ items:
     explanation: "يَنْقُصُها {missing}. مِثالٌ: {addition}. | Il manque {missing}, par exemple {addition}. | It lacks {missing}, such as {addition}."
     picture: ["{icon1}", "{icon2}", "?"]
   - table: needs
-    difficulty: 3
+    difficulty: "{difficulty1}"
     prompt: "ما الْأَفْضَلُ {problem}؟ | Que choisir {problem} ? | What is best {problem}?"
     answer: "{food}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -182,12 +198,12 @@ items:
     hint: "{clue}"
     explanation: "كانَ يَنْقُصُها {missing}، وَالْحَلُّ: {addition}. | Il manquait {missing} : on ajoute {addition}. | It lacked {missing}, so we add {addition}."
     picture: ["{icon1}", "{icon2}", "?"]
-  - difficulty: 5
+  - difficulty: 4
     prompt: "أَحْتاجُ إِلى 5 حِصَصٍ مِنَ الْخُضَرِ وَالْفَواكِهِ. أَكَلْتُ حِصَّةَ تُفّاحٍ وَحِصَّةَ خُبْزٍ وَحِصَّةَ جَزَرٍ. كَمْ بَقِيَ؟ | Il me faut 5 portions de fruits et légumes. J’ai pris une portion de pomme, une de pain et une de carottes. Combien en manque-t-il ? | I need 5 portions of fruit and vegetables. I had one each of apple, bread and carrot. How many more do I need?"
     number: 3
     hint: "هَلْ يُحْسَبُ الْخُبْزُ؟ | Le pain compte-t-il ? | Does bread count?"
     explanation: "الْخُبْزُ مِنَ الْحُبوبِ، إِذَنْ $5 - 2 = 3$. | Le pain ne compte pas : $5 - 2 = 3$. | Bread does not count: $5 - 2 = 3$."
-  - difficulty: 5
+  - difficulty: 4
     prompt: "في مَشْروبٍ $35 g$ مِنَ السُّكَّرِ. كُتْلَةُ قِطْعَةِ السُّكَّرِ $5 g$. كَمْ قِطْعَةً فيهِ؟ | Un soda contient 35 g de sucre. Un morceau pèse 5 g. Combien de morceaux cela fait-il ? | A drink has 35 g of sugar. One cube weighs 5 g. How many cubes is that?"
     number: 7
     hint: "أَعُدُّ خَمْسَةً خَمْسَةً. | Compte de 5 en 5. | Count in fives."
