@@ -54,23 +54,20 @@ tables:
         - "الأفق | L’horizon | The horizon"
         - 2
   motions:
-    columns: [name, duration, clue, nameCapitalized, difficulty1]
+    columns: [name, duration, clue, nameCapitalized]
     rows:
       - - "دورة الأرض حول نفسها | un tour de la Terre sur elle-même | one spin of the Earth"
         - "يوم | un jour | a day"
         - "من شروق إلى الشروق الموالي. | D’un lever de soleil au suivant. | From one sunrise to the next."
         - "دورة الأرض حول نفسها | Un tour de la Terre sur elle-même | One spin of the Earth"
-        - 2
       - - "دورة الأرض حول الشمس | un tour de la Terre autour du Soleil | one orbit of the Earth round the Sun"
         - "سنة | un an | a year"
         - "تمر خلالها الفصول الأربعة. | Les quatre saisons passent. | All four seasons go by."
         - "دورة الأرض حول الشمس | Un tour de la Terre autour du Soleil | One orbit of the Earth round the Sun"
-        - 2
       - - "دورة القمر حول الأرض | un tour de la Lune autour de la Terre | one orbit of the Moon round the Earth"
         - "شهر | un mois | a month"
         - "أفكر في مدة رمضان. | Pense à la durée du ramadan. | Think how long Ramadan lasts."
         - "دورة القمر حول الأرض | Un tour de la Lune autour de la Terre | One orbit of the Moon round the Earth"
-        - 3
   days:
     columns: [day, night]
     rows:
@@ -99,7 +96,7 @@ tables:
         - "نحو السادسة صباحا | environ 6 h | about 6 a.m."
         - "بيننا نصف دورة. | Un demi-tour nous sépare. | It is half a turn away."
         - "نصف دورة يساوي 12 ساعة. | Un demi-tour dure 12 heures. | Half a turn takes 12 hours."
-        - 5
+        - 4
       - - "أين الشمس حين يكون الليل عندنا؟ | Que fait le Soleil pendant notre nuit ? | What is the Sun doing during our night?"
         - "تضيء الجهة الأخرى | il éclaire l’autre côté | lighting the other side"
         - "تنطفئ حتى الصباح | il s’éteint jusqu’au matin | going out until morning"
@@ -120,6 +117,13 @@ tables:
         - "أبعد الكرة عن المصباح | éloigner le ballon | move the ball away"
         - "الشمس لا تنطفئ أبدا. | Le Soleil ne s’éteint jamais. | The Sun never switches off."
         - "الكرة هي الأرض، والمصباح الثابت هو الشمس. | Le ballon est la Terre, la lampe fixe est le Soleil. | The ball is the Earth and the fixed lamp is the Sun."
+        - 5
+      - - "أي أداة تدل على الوقت بفضل دوران الأرض؟ | Quel instrument donne l’heure grâce à la rotation de la Terre ? | Which instrument tells the time using the Earth’s spin?"
+        - "المزولة | le cadran solaire | a sundial"
+        - "الساعة الرملية | le sablier | an hourglass"
+        - "الساعة المائية | l’horloge à eau | a water clock"
+        - "لا تعمل ليلا. | Il ne fonctionne pas la nuit. | It does not work at night."
+        - "يتحرك ظل ساقها مع دوران الأرض. | L’ombre de sa tige se déplace quand la Terre tourne. | The shadow of its rod moves as the Earth turns."
         - 5
       - - "ما سبب الفصول؟ | Quelle est la cause des saisons ? | What causes the seasons?"
         - "ميل محور الأرض | l’inclinaison de l’axe terrestre | the tilt of the Earth’s axis"
@@ -159,7 +163,7 @@ items:
     hint: "{clue}"
     explanation: "{name} هو {definition}. | {nameCapitalized} est {definition}. | {nameCapitalized} is {definition}."
   - table: motions
-    difficulty: "{difficulty1}"
+    difficulty: 2
     prompt: "كم تدوم {name} تقريبا؟ | Combien de temps dure environ {name} ? | About how long is {name}?"
     answer: "{duration}"
     distractors: 2
@@ -183,7 +187,7 @@ items:
     hint: "أبدأ بمدة الدورة الكاملة. | Pars de la durée d’un tour. | Start from the time for a full turn."
     explanation: "$24 ÷ 4 = 6$"
     unit: "h"
-  - difficulty: 4
+  - difficulty: 3
     prompt: "أرتب المدن حسب الشروق، من الأبكر إلى الأكثر تأخرا. | Range les villes du lever de soleil le plus tôt au plus tard. | Order the cities from earliest sunrise to latest."
     sequence: ["وجدة | Oujda | Oujda", "فاس | Fès | Fez", "الدار البيضاء | Casablanca | Casablanca", "الصويرة | Essaouira | Essaouira"]
     hint: "أبدأ بأقصى الشرق. | Commence par la plus à l’est. | Start furthest east."
