@@ -1,0 +1,1 @@
+export { ChildProgressScreen as default } from '@/features/child-progress/ChildProgressScreen'

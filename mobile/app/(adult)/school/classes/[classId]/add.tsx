@@ -1,0 +1,1 @@
+export { AddStudentsScreen as default } from '@/features/school/roster/AddStudentsScreen'

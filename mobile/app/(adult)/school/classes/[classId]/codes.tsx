@@ -1,0 +1,1 @@
+export { CodeSheetScreen as default } from '@/features/school/codes/CodeSheetScreen'

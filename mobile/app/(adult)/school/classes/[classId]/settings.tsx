@@ -1,0 +1,1 @@
+export { ClassSettingsScreen as default } from '@/features/school/class/ClassSettingsScreen'

@@ -1,0 +1,1 @@
+export { SchoolDashboardScreen as default } from '@/features/school/dashboard/SchoolDashboardScreen'

@@ -1,0 +1,1 @@
+export { SchoolSettingsScreen as default } from '@/features/school/dashboard/SchoolSettingsScreen'

@@ -1,0 +1,1 @@
+export { StudentSettingsScreen as default } from '@/features/school/roster/StudentSettingsScreen'

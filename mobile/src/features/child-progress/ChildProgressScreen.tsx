@@ -1,0 +1,138 @@
+import type { Schemas } from '@fanous/api-client'
+import fire from '@iconify-icons/fluent-emoji-flat/fire'
+import seedling from '@iconify-icons/fluent-emoji-flat/seedling'
+import star from '@iconify-icons/fluent-emoji-flat/star'
+import trophy from '@iconify-icons/fluent-emoji-flat/trophy'
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { QueryView } from '@/components/composites/QueryView'
+import { RecentActivityRow } from '@/components/composites/RecentActivityRow'
+import { TabletColumns } from '@/components/composites/TabletColumns'
+import { IconButton } from '@/components/foundation/IconButton'
+import { Screen } from '@/components/foundation/Screen'
+import { StatTile } from '@/components/foundation/StatTile'
+import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { useGuardian } from '@/hooks/useGuardian'
+import { formatGrade, formatInteger } from '@/i18n/format'
+import { commonMessages } from '@/i18n/messages'
+import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
+
+import { ActivityChart } from './components/ActivityChart'
+import { BadgesCard } from './components/BadgesCard'
+import { MasteredSkillsCard } from './components/MasteredSkillsCard'
+import { NextStepCard } from './components/NextStepCard'
+import { SectionCard } from './components/SectionCard'
+import { SubjectMasteryCard } from './components/SubjectMasteryCard'
+import { SupportCard } from './components/SupportCard'
+import { WeekSentence } from './components/WeekSentence'
+import { progressMessages } from './messages'
+import { useLiveChildReport } from './queries'
+
+/** A parent's Child detail and a school's Student progress. */
+export function ChildProgressScreen(): ReactElement {
+  const t = useMessages(progressMessages)
+  const language = useInterfaceLanguage()
+  const router = useRouter()
+  const { childId } = useLocalSearchParams<{ childId: string }>()
+  const report = useLiveChildReport(childId)
+  const child = report.data?.child
+  const settingsPath =
+    useGuardian().role === 'parent'
+      ? `/parent/children/${childId}/settings`
+      : `/school/students/${childId}`
+
+  return (
+    <Screen
+      testID="child-progress"
+      isWide
+      title={child?.displayName ?? t('title')}
+      subtitle={child && formatGrade(child.grade, language)}
+      onRefresh={report.refetch}
+      headerActions={
+        child && (
+          <IconButton
+            testID="open-child-settings"
+            icon="gear"
+            accessibilityLabel={t('settings')}
+            onPress={() => router.push(settingsPath)}
+          />
+        )
+      }
+    >
+      <QueryView query={report} placeholderHeights={[64, 56, 140, 220]}>
+        {(data) =>
+          data.child.summary.lastActiveDate === null ? (
+            <EmptyReport report={data} />
+          ) : (
+            <FullReport report={data} />
+          )
+        }
+      </QueryView>
+    </Screen>
+  )
+}
+
+function EmptyReport({ report }: { report: Schemas['ChildReport'] }): ReactElement {
+  const t = useMessages(progressMessages)
+  const tCommon = useMessages(commonMessages)
+  return (
+    <>
+      <StatusPanel
+        testID="no-activity"
+        illustration={seedling}
+        title={tCommon('noActivity')}
+        message={t('emptyBody', { name: report.child.displayName })}
+      />
+      <NextStepCard report={report} />
+    </>
+  )
+}
+
+function FullReport({ report }: { report: Schemas['ChildReport'] }): ReactElement {
+  const t = useMessages(progressMessages)
+  const { summary, displayName } = report.child
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <StatTile
+          testID="progress-streak"
+          emoji={fire}
+          value={String(summary.streak)}
+          label={t('streak')}
+        />
+        <StatTile
+          testID="progress-points"
+          emoji={star}
+          value={formatInteger(summary.points)}
+          label={t('points')}
+        />
+        <StatTile
+          testID="progress-mastered"
+          emoji={trophy}
+          value={String(summary.masteredSkillCount)}
+          label={t('mastered')}
+        />
+      </View>
+      <WeekSentence name={displayName} week={report.week} />
+      <TabletColumns>
+        <View className="gap-3">
+          {report.supportSkills.length > 0 && <SupportCard report={report} />}
+          <NextStepCard report={report} />
+          <SubjectMasteryCard subjects={report.subjects} />
+          <MasteredSkillsCard skills={report.masteredSkills} />
+        </View>
+        <View className="gap-3">
+          <ActivityChart report={report} />
+          <SectionCard testID="recent-activities" title={t('recentTitle')}>
+            {report.recentActivities.map((activity) => (
+              <RecentActivityRow key={activity.attemptId} activity={activity} />
+            ))}
+          </SectionCard>
+          <BadgesCard badges={report.badges} />
+        </View>
+      </TabletColumns>
+    </>
+  )
+}

@@ -1,0 +1,161 @@
+import clipboard from '@iconify-icons/fluent-emoji-flat/clipboard'
+import { useLocalSearchParams, useRouter } from 'expo-router'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { QueryView } from '@/components/composites/QueryView'
+import { Button } from '@/components/foundation/Button'
+import { IconButton } from '@/components/foundation/IconButton'
+import { Screen } from '@/components/foundation/Screen'
+import { SegmentedControl } from '@/components/foundation/SegmentedControl'
+import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { useMessages } from '@/i18n/useMessages'
+
+import { AssignmentsTab } from '../assignments/AssignmentsTab'
+import { assignmentMessages } from '../assignments/messages'
+import { useOpenNewAssignment } from '../assignments/useOpenNewAssignment'
+import { TabScrollView } from '../components/TabScrollView'
+import { SkillsTab } from '../insights/SkillsTab'
+import { SupportTab } from '../insights/SupportTab'
+import { schoolMessages } from '../messages'
+import { useClassId, useClassReport } from '../queries'
+import { classMessages } from './messages'
+import { StudentsTab } from './StudentsTab'
+import { useLiveClass } from './useLiveClass'
+
+type Tab = 'students' | 'skills' | 'support' | 'assignments'
+
+export function ClassScreen(): ReactElement {
+  const t = useMessages(classMessages)
+  const tSchool = useMessages(schoolMessages)
+  const router = useRouter()
+  const classId = useClassId()
+  const report = useClassReport(classId)
+  const live = useLiveClass(classId)
+  // The tab is a route parameter, so that a new assignment can return to the list of assignments.
+  const { tab: selectedTab = 'students' } = useLocalSearchParams<{ tab?: Tab }>()
+  const setSelectedTab = (nextTab: Tab): void => router.setParams({ tab: nextTab })
+  const { data } = report
+  const hasStudents = !!data?.students.length
+  const tab = hasStudents ? selectedTab : 'students'
+
+  return (
+    <Screen
+      testID="class-detail"
+      isWide
+      isScrollable={false}
+      title={data?.class.name ?? t('title')}
+      subtitle={
+        data && `${tSchool('studentCount', { count: data.students.length })} · ${data.schoolName}`
+      }
+      headerActions={
+        data && (
+          <>
+            {hasStudents && (
+              <IconButton
+                testID="open-code-sheet"
+                icon="print"
+                accessibilityLabel={t('codeSheet')}
+                onPress={() => router.push(`/school/classes/${classId}/codes`)}
+              />
+            )}
+            <IconButton
+              testID="open-class-settings"
+              icon="gear"
+              accessibilityLabel={t('settings')}
+              onPress={() => router.push(`/school/classes/${classId}/settings`)}
+            />
+          </>
+        )
+      }
+      footer={
+        data &&
+        {
+          students: <RosterButtons />,
+          assignments: <NewAssignmentButton />,
+          skills: null,
+          support: null,
+        }[tab]
+      }
+    >
+      {hasStudents && (
+        <SegmentedControl
+          testID="class-tab"
+          accessibilityLabel={t('title')}
+          options={[
+            { value: 'students', label: tSchool('students') },
+            { value: 'skills', label: t('skillsTab') },
+            { value: 'support', label: t('supportTab') },
+            { value: 'assignments', label: t('assignmentsTab') },
+          ]}
+          value={tab}
+          onChange={setSelectedTab}
+        />
+      )}
+      {tab === 'students' && (
+        <QueryView query={report}>
+          {(loadedReport) =>
+            hasStudents ? (
+              <StudentsTab report={loadedReport} live={live} onRefresh={report.refetch} />
+            ) : (
+              <TabScrollView onRefresh={report.refetch}>
+                <StatusPanel
+                  testID="no-students"
+                  illustration={clipboard}
+                  title={t('emptyTitle')}
+                  message={t('emptyBody')}
+                />
+              </TabScrollView>
+            )
+          }
+        </QueryView>
+      )}
+      {data && tab === 'skills' && (
+        <SkillsTab grade={data.class.grade} onOpenSupport={() => setSelectedTab('support')} />
+      )}
+      {data && tab === 'support' && <SupportTab students={data.students} />}
+      {tab === 'assignments' && <AssignmentsTab />}
+    </Screen>
+  )
+}
+
+function RosterButtons(): ReactElement {
+  const t = useMessages(classMessages)
+  const router = useRouter()
+  const path = `/school/classes/${useClassId()}/add`
+  return (
+    <View className="flex-row gap-2">
+      <Button
+        testID="paste-list"
+        className="flex-auto"
+        size="small"
+        variant="outline"
+        icon="paste"
+        label={t('pasteList')}
+        onPress={() => router.push(path)}
+      />
+      <Button
+        testID="add-student"
+        className="flex-auto"
+        size="small"
+        icon="plus"
+        label={t('addStudent')}
+        onPress={() => router.push(`${path}?mode=single`)}
+      />
+    </View>
+  )
+}
+
+function NewAssignmentButton(): ReactElement {
+  const t = useMessages(assignmentMessages)
+  const openNewAssignment = useOpenNewAssignment()
+  return (
+    <Button
+      testID="new-assignment"
+      size="small"
+      icon="plus"
+      label={t('newAssignment')}
+      onPress={() => openNewAssignment()}
+    />
+  )
+}

@@ -1,0 +1,58 @@
+import { getBody, type Schemas } from '@fanous/api-client'
+import { LIMITS } from '@fanous/domain'
+import type { ReactElement } from 'react'
+
+import { usePendingCodes } from '@/hooks/usePendingCodes'
+import { useMessages } from '@/i18n/useMessages'
+
+import { ActionSheet } from '../components/ActionSheet'
+import { splitIntoChunks } from '../lists'
+import { schoolMessages } from '../messages'
+import { useSchoolMutation } from '../queries'
+import { useRequestId } from '../useRequestId'
+import { codeMessages } from './messages'
+
+export interface ReissueCodesSheetProps {
+  students: Schemas['StudentName'][]
+  isVisible: boolean
+  onClose: () => void
+  onDone: () => void
+}
+
+export function ReissueCodesSheet({
+  students,
+  onDone,
+  ...sheetProps
+}: ReissueCodesSheetProps): ReactElement {
+  const t = useMessages(codeMessages)
+  const tSchool = useMessages(schoolMessages)
+  const { addCodes } = usePendingCodes()
+  const [idempotencyKey, renewKey] = useRequestId()
+  const reissue = useSchoolMutation(
+    async (api) => {
+      for (const childIds of splitIntoChunks(
+        students.map(({ id }) => id),
+        LIMITS.namesPerBulkRequest,
+      )) {
+        const { codes } = await getBody(
+          api.POST('/access-codes', { body: { idempotencyKey, childIds } }),
+        )
+        await addCodes(codes)
+      }
+    },
+    { onSuccess: renewKey },
+  )
+  const names =
+    students.length === 1
+      ? students[0]!.displayName
+      : tSchool('studentCount', { count: students.length })
+  return (
+    <ActionSheet
+      {...sheetProps}
+      mutation={reissue}
+      title={t('reissue')}
+      message={t('reissueWarning', { names })}
+      onDone={onDone}
+    />
+  )
+}

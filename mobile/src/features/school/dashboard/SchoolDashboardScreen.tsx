@@ -1,0 +1,128 @@
+import { hasErrorCode, type Schemas } from '@fanous/api-client'
+import school from '@iconify-icons/fluent-emoji-flat/school'
+import { useRouter } from 'expo-router'
+import { type ReactElement, useState } from 'react'
+import { View } from 'react-native'
+
+import { QueryView } from '@/components/composites/QueryView'
+import { TabletColumns } from '@/components/composites/TabletColumns'
+import { Button } from '@/components/foundation/Button'
+import { IconButton } from '@/components/foundation/IconButton'
+import { Screen } from '@/components/foundation/Screen'
+import { StatTile } from '@/components/foundation/StatTile'
+import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { formatInteger } from '@/i18n/format'
+import { useMessages } from '@/i18n/useMessages'
+
+import { SectionHeading } from '../components/SectionHeading'
+import { schoolMessages } from '../messages'
+import { useSchoolDashboard } from '../queries'
+import { ClassCard } from './ClassCard'
+import { CreateClassSheet } from './CreateClassSheet'
+import { dashboardMessages } from './messages'
+import { SchoolSetupScreen } from './SchoolSetupScreen'
+
+export function SchoolDashboardScreen(): ReactElement {
+  const t = useMessages(dashboardMessages)
+  const router = useRouter()
+  const dashboard = useSchoolDashboard()
+  const [isCreatingClass, setIsCreatingClass] = useState(false)
+  const accountButton = (
+    <IconButton
+      testID="open-account"
+      icon="user"
+      accessibilityLabel={t('account')}
+      onPress={() => router.push('/account')}
+    />
+  )
+
+  // A query without data forgets its error while it refetches, which would empty the form.
+  const [needsSchool, setNeedsSchool] = useState(false)
+  const isSchoolMissing =
+    hasErrorCode(dashboard.error, 'school_required') || (needsSchool && !dashboard.isSuccess)
+  if (isSchoolMissing !== needsSchool) setNeedsSchool(isSchoolMissing)
+  if (isSchoolMissing) return <SchoolSetupScreen headerActions={accountButton} />
+
+  const { data } = dashboard
+  return (
+    <Screen
+      testID="school-dashboard"
+      isRoot
+      isWide
+      title={data?.school.name ?? t('title')}
+      subtitle={data?.school.city}
+      onRefresh={dashboard.refetch}
+      headerActions={
+        <>
+          {data && (
+            <IconButton
+              testID="open-school-settings"
+              icon="gear"
+              accessibilityLabel={t('settings')}
+              onPress={() => router.push('/school/settings')}
+            />
+          )}
+          {accountButton}
+        </>
+      }
+      footer={
+        data && (
+          <Button
+            testID="create-class"
+            icon="plus"
+            label={t('createClass')}
+            onPress={() => setIsCreatingClass(true)}
+          />
+        )
+      }
+    >
+      <QueryView query={dashboard}>
+        {({ classes }) =>
+          classes.length > 0 ? (
+            <ClassOverview classes={classes} />
+          ) : (
+            <StatusPanel
+              testID="no-classes"
+              illustration={school}
+              title={t('emptyTitle')}
+              message={t('emptyBody')}
+            />
+          )
+        }
+      </QueryView>
+      <CreateClassSheet isVisible={isCreatingClass} onClose={() => setIsCreatingClass(false)} />
+    </Screen>
+  )
+}
+
+function ClassOverview({ classes }: { classes: Schemas['ClassSummary'][] }): ReactElement {
+  const t = useMessages(dashboardMessages)
+  const tSchool = useMessages(schoolMessages)
+  const formatTotal = (
+    key: 'studentCount' | 'activeStudentCount' | 'supportStudentCount',
+  ): string => formatInteger(classes.reduce((total, summary) => total + summary[key], 0))
+
+  return (
+    <>
+      <View className="flex-row gap-2">
+        <StatTile tone="brand" value={formatTotal('studentCount')} label={t('studentTotal')} />
+        <StatTile
+          tone="success"
+          value={formatTotal('activeStudentCount')}
+          label={t('activeThisWeek')}
+        />
+        <StatTile
+          tone="warning"
+          value={formatTotal('supportStudentCount')}
+          label={tSchool('needSupport')}
+        />
+      </View>
+      <SectionHeading title={t('classes')} />
+      <TabletColumns>
+        {classes.map((summary) => (
+          <ClassCard key={summary.id} summary={summary} />
+        ))}
+      </TabletColumns>
+    </>
+  )
+}

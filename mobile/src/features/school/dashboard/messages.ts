@@ -1,0 +1,78 @@
+import { defineMessages } from '@/i18n/defineMessages'
+
+export const dashboardMessages = defineMessages('schoolDashboard', {
+  title: { ar: 'مؤسستي', fr: 'Mon école', en: 'My school' },
+  account: { ar: 'الحساب', fr: 'Compte', en: 'Account' },
+  settings: { ar: 'إعدادات المؤسسة', fr: 'Réglages de l’école', en: 'School settings' },
+  setupTitle: { ar: 'مرحبًا بكم في فانوس', fr: 'Bienvenue sur Fanous', en: 'Welcome to Fanous' },
+  setupBody: {
+    ar: 'المؤسسة أولًا، ثم الأقسام والتلاميذ.',
+    fr: 'D’abord votre école, puis ses classes et ses élèves.',
+    en: 'First your school, then its classes and students.',
+  },
+  createMode: { ar: 'مؤسسة جديدة', fr: 'Nouvelle école', en: 'New school' },
+  joinMode: { ar: 'لديّ دعوة', fr: 'J’ai une invitation', en: 'I have an invitation' },
+  schoolName: { ar: 'اسم المؤسسة', fr: 'Nom de l’école', en: 'School name' },
+  city: { ar: 'المدينة', fr: 'Ville', en: 'City' },
+  createSchool: { ar: 'إنشاء المؤسسة', fr: 'Créer l’école', en: 'Create school' },
+  invitationCode: { ar: 'رمز الدعوة', fr: 'Code d’invitation', en: 'Invitation code' },
+  invitationHelp: {
+    ar: '12 حرفًا ورقمًا، تسلّمها إدارة المؤسسة.',
+    fr: '12 caractères, remis par l’administration de l’école.',
+    en: '12 characters, from an administrator of the school.',
+  },
+  joinSchool: { ar: 'الانضمام إلى المؤسسة', fr: 'Rejoindre l’école', en: 'Join school' },
+  studentTotal: { ar: 'التلاميذ', fr: 'élèves', en: 'students' },
+  activeThisWeek: { ar: 'نشطوا هذا الأسبوع', fr: 'actifs sur 7 jours', en: 'active this week' },
+  classes: { ar: 'الأقسام', fr: 'Classes', en: 'Classes' },
+  classActivity: {
+    ar: 'نشاط الأسبوع: {{active}} من {{total}}',
+    fr: 'Actifs sur 7 jours : {{active}}/{{total}}',
+    en: '{{active}} of {{total}} active this week',
+  },
+  classSupport: { ar: 'للدعم: {{count}}', fr: '{{count}} à soutenir', en: '{{count}} to support' },
+  addStudents: { ar: 'إضافة التلاميذ', fr: 'Ajouter des élèves', en: 'Add students' },
+  emptyTitle: {
+    ar: 'لنبدأ بالقسم الأول',
+    fr: 'Créez votre première classe',
+    en: 'Create your first class',
+  },
+  emptyBody: {
+    ar: 'يكفي بعد ذلك لصق لائحة التلاميذ من مسار أو Excel وطباعة رموزهم.',
+    fr: 'Collez ensuite la liste des élèves depuis Massar ou Excel, et imprimez leurs codes.',
+    en: 'Then paste the student list from Massar or Excel, and print their codes.',
+  },
+  createClass: { ar: 'إنشاء قسم', fr: 'Créer une classe', en: 'Create a class' },
+  newClass: { ar: 'قسم جديد', fr: 'Nouvelle classe', en: 'New class' },
+  administrators: { ar: 'فريق الإدارة', fr: 'Équipe d’administration', en: 'Administrators' },
+  administratorsHelp: {
+    ar: 'لكل عضو حق الاطلاع على جميع الأقسام وتعديلها.',
+    fr: 'Chaque membre voit et modifie toutes les classes.',
+    en: 'Each one can see and change every class.',
+  },
+  you: { ar: 'حسابي', fr: 'Vous', en: 'You' },
+  invite: { ar: 'دعوة عضو جديد', fr: 'Inviter un membre', en: 'Invite an administrator' },
+  invitationBody: {
+    ar: 'يُدخَل هذا الرمز بعد إنشاء حساب مؤسسة، عبر «لديّ دعوة». يصلح مرة واحدة حتى {{date}}، ويلغي أي رمز سابق.',
+    fr: 'La personne crée un compte École, choisit « J’ai une invitation » et saisit ce code. Il sert une fois, jusqu’au {{date}}, et remplace le précédent.',
+    en: 'They create a School account, choose “I have an invitation” and enter this code. It works once, until {{date}}, and replaces any earlier code.',
+  },
+  shareInvitation: { ar: 'إرسال الرمز', fr: 'Envoyer le code', en: 'Send the code' },
+  invitationMessage: {
+    ar: 'رمز الانضمام إلى {{school}} على فانوس: {{code}}',
+    fr: 'Code pour rejoindre {{school}} sur Fanous : {{code}}',
+    en: 'Code to join {{school}} on Fanous: {{code}}',
+  },
+  removeAdministrator: { ar: 'إزالة {{email}}', fr: 'Retirer {{email}}', en: 'Remove {{email}}' },
+  removeTitle: {
+    ar: 'إزالة هذا العضو؟',
+    fr: 'Retirer ce membre ?',
+    en: 'Remove this administrator?',
+  },
+  removeBody: {
+    ar: 'لن يعود بإمكان الحساب {{email}} الاطلاع على الأقسام والتلاميذ.',
+    fr: '{{email}} n’aura plus accès aux classes ni aux élèves.',
+    en: '{{email}} will no longer see the classes or the students.',
+  },
+  remove: { ar: 'إزالة', fr: 'Retirer', en: 'Remove' },
+})

@@ -1,0 +1,113 @@
+import type { Schemas } from '@fanous/api-client'
+import { FlashList } from '@shopify/flash-list'
+import { type ReactElement, useState } from 'react'
+import { View } from 'react-native'
+
+import { QueryView } from '@/components/composites/QueryView'
+import { Card } from '@/components/foundation/Card'
+import { ListRow } from '@/components/foundation/ListRow'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
+import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
+
+import { SubjectChips } from '../components/SubjectChips'
+import { sortByName, splitIntoChunks } from '../lists'
+import { useClassId, useClassSkills } from '../queries'
+import { computeHeatMapLayout, orderSkillColumns, selectInitialSubject } from './heatMap'
+import { ColumnHeaders, ColumnKey, ColumnPager } from './HeatMapHeader'
+import { HeatMapLegend, HeatMapRow } from './HeatMapRow'
+import { insightMessages } from './messages'
+import { NoSkillsPanel } from './NoSkillsPanel'
+
+export interface SkillsTabProps {
+  grade: number
+  onOpenSupport: () => void
+}
+
+export function SkillsTab(props: SkillsTabProps): ReactElement {
+  const skills = useClassSkills(useClassId())
+  return (
+    <QueryView query={skills}>
+      {(data) => <HeatMap {...props} classSkills={data} onRefresh={skills.refetch} />}
+    </QueryView>
+  )
+}
+
+/** Students by skills. The skills are paged, not scrolled, so the names stay in view in either direction. */
+function HeatMap({
+  classSkills,
+  grade,
+  onOpenSupport,
+  onRefresh,
+}: SkillsTabProps & { classSkills: Schemas['ClassSkills']; onRefresh: () => void }): ReactElement {
+  const t = useMessages(insightMessages)
+  const language = useInterfaceLanguage()
+  const layout = computeHeatMapLayout(useWindowLayout().width)
+  const { subjects, students, supportGroups } = classSkills
+  const [selection, setSelection] = useState({
+    subjectId: selectInitialSubject(subjects)?.subject.id,
+    pageIndex: 0,
+  })
+  const heatMap = subjects.find(({ subject }) => subject.id === selection.subjectId)
+  if (!heatMap) return <NoSkillsPanel />
+
+  const subjectId = heatMap.subject.id
+  const pages = splitIntoChunks(orderSkillColumns(heatMap.skills, grade), layout.columnCount)
+  const pageIndex = Math.min(selection.pageIndex, pages.length - 1)
+  const page = {
+    layout,
+    classGrade: grade,
+    columns: pages[pageIndex] ?? [],
+    firstNumber: pageIndex * layout.columnCount + 1,
+  }
+  const largestGroup = supportGroups.find(({ skill }) => skill.subjectId === subjectId)
+
+  return (
+    <>
+      <SubjectChips
+        subjects={subjects.filter(({ skills }) => skills.length > 0).map(({ subject }) => subject)}
+        selectedId={subjectId}
+        onChange={(id) => setSelection({ subjectId: id, pageIndex: 0 })}
+      />
+      <FlashList
+        testID="heat-map"
+        data={[null, ...sortByName(students)]}
+        keyExtractor={(student) => student?.id ?? 'header'}
+        getItemType={(student) => (student ? 'student' : 'header')}
+        stickyHeaderIndices={[0]}
+        renderItem={({ item }) =>
+          item ? <HeatMapRow page={page} student={item} /> : <ColumnHeaders page={page} />
+        }
+        maintainVisibleContentPosition={{ disabled: true }}
+        showsVerticalScrollIndicator={false}
+        refreshing={false}
+        onRefresh={onRefresh}
+        ListHeaderComponent={
+          <View className="rounded-t-medium border-2 border-b-0 border-border bg-surface px-2.5">
+            <ColumnPager
+              page={page}
+              skillCount={heatMap.skills.length}
+              onTurn={(step) => setSelection({ subjectId, pageIndex: pageIndex + step })}
+            />
+            {!layout.showsTitles && <ColumnKey page={page} />}
+          </View>
+        }
+        ListFooterComponent={
+          <View className="gap-3 pb-4">
+            <HeatMapLegend />
+            {largestGroup && (
+              <Card tone="warning" isFlush>
+                <ListRow
+                  tone="warning"
+                  leading="hand-holding-heart"
+                  title={t('reviewInClass', { skill: largestGroup.skill.titles[language] })}
+                  description={t('supportCount', { count: largestGroup.childIds.length })}
+                  onPress={onOpenSupport}
+                />
+              </Card>
+            )}
+          </View>
+        }
+      />
+    </>
+  )
+}

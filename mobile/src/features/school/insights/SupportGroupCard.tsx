@@ -1,0 +1,68 @@
+import type { Schemas } from '@fanous/api-client'
+import { colors } from '@fanous/design-tokens'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { useFormatMastery } from '@/components/composites/MasteryBar'
+import { Button } from '@/components/foundation/Button'
+import { Card } from '@/components/foundation/Card'
+import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useMessages } from '@/i18n/useMessages'
+
+import { useOpenNewAssignment } from '../assignments/useOpenNewAssignment'
+import { SkillHeading } from '../components/SkillHeading'
+import { sortByName } from '../lists'
+import { insightMessages } from './messages'
+
+export interface SupportGroupCardProps {
+  group: Schemas['SupportGroup']
+  classSkills: Pick<Schemas['ClassSkills'], 'students' | 'subjects'>
+}
+
+export function SupportGroupCard({
+  group: { skill, childIds },
+  classSkills,
+}: SupportGroupCardProps): ReactElement {
+  const t = useMessages(insightMessages)
+  const formatMastery = useFormatMastery()
+  const openNewAssignment = useOpenNewAssignment()
+  const members = sortByName(classSkills.students.filter(({ id }) => childIds.includes(id)))
+  const cells =
+    classSkills.subjects
+      .flatMap(({ skills }) => skills)
+      .find((column) => column.skill.id === skill.id)?.cells ?? []
+
+  return (
+    <Card testID={`support-group-${skill.id}`} tone="warning" className="gap-2.5">
+      <SkillHeading
+        skill={skill}
+        description={t('supportCount', { count: members.length })}
+        descriptionColor={colors.warning.text}
+      />
+      <View className="flex-row flex-wrap gap-1.5">
+        {members.map(({ id, displayName }) => (
+          <View
+            key={id}
+            accessible
+            className="min-h-8 max-w-full flex-row items-center gap-1.5 rounded-full bg-surface px-3"
+          >
+            <LocalizedText variant="label" className="shrink">
+              {displayName}
+            </LocalizedText>
+            <LocalizedText variant="caption" weight={800} color={colors.warning.text}>
+              {formatMastery(cells.find(({ childId }) => childId === id)?.mastery ?? null)}
+            </LocalizedText>
+          </View>
+        ))}
+      </View>
+      <Button
+        testID={`assign-group-${skill.id}`}
+        variant="outline"
+        size="small"
+        icon="paper-plane"
+        label={t('assignToGroup')}
+        onPress={() => openNewAssignment({ skillId: skill.id, group: 'support' })}
+      />
+    </Card>
+  )
+}

@@ -1,0 +1,45 @@
+import { defineMessages } from '@/i18n/defineMessages'
+
+/** Messages that several school screens show. */
+export const schoolMessages = defineMessages('school', {
+  studentCount: {
+    ar: {
+      zero: 'لا تلاميذ',
+      one: 'تلميذ(ة)',
+      two: 'تلميذان',
+      few: '{{count}} تلاميذ',
+      many: '{{count}} تلميذًا',
+      other: '{{count}} تلميذ',
+    },
+    fr: { one: '{{count}} élève', other: '{{count}} élèves' },
+    en: { one: '{{count}} student', other: '{{count}} students' },
+  },
+  students: { ar: 'التلاميذ', fr: 'Élèves', en: 'Students' },
+  averageMastery: { ar: 'متوسط الإتقان', fr: 'maîtrise moyenne', en: 'average mastery' },
+  needSupport: { ar: 'بحاجة إلى دعم', fr: 'à soutenir', en: 'need support' },
+  className: { ar: 'اسم القسم', fr: 'Nom de la classe', en: 'Class name' },
+  classNameExample: { ar: 'مثال: الرابع أ', fr: 'Par exemple : 4 A', en: 'For example: 4 A' },
+  required: {
+    ar: 'هذه الخانة إلزامية.',
+    fr: 'Ce champ est obligatoire.',
+    en: 'This field is required.',
+  },
+  tooLong: {
+    ar: 'الحد الأقصى للحروف هو {{limit}}.',
+    fr: '{{limit}} caractères au maximum.',
+    en: 'At most {{limit}} characters.',
+  },
+  saved: { ar: 'تم حفظ التغييرات.', fr: 'Modifications enregistrées.', en: 'Changes saved.' },
+  selectAll: { ar: 'تحديد الكل', fr: 'Tout sélectionner', en: 'Select all' },
+  selectedCount: {
+    ar: 'المحدَّد: {{selected}} من {{total}}',
+    fr: 'Sélection : {{selected}} sur {{total}}',
+    en: '{{selected}} of {{total}} selected',
+  },
+  showMore: {
+    ar: 'عرض المزيد ({{count}})',
+    fr: 'Afficher la suite ({{count}})',
+    en: 'Show {{count}} more',
+  },
+  subject: { ar: 'المادة', fr: 'Matière', en: 'Subject' },
+})
