@@ -25,10 +25,7 @@ async function startPreview(): Promise<LocalHttpServer> {
 
 export default async function setUpStack(): Promise<() => Promise<void>> {
   const preview = await startPreview()
-  const backend = await startTestBackend({
-    allowedOrigin: new URL(preview.url).origin,
-    onLogLine: (line) => /"ERROR"|^panic/.test(line) && console.error(`[server] ${line}`),
-  })
+  const backend = await startTestBackend({ allowedOrigin: new URL(preview.url).origin })
   const { apiUrl, databaseUrl, inboxUrl } = backend
   setTestEnvironment({ previewUrl: preview.url, apiUrl, databaseUrl, inboxUrl })
   return async () => {

@@ -14,3 +14,8 @@ jest.mock('expo-video', () => ({
   }),
   VideoView: require('react-native').View,
 }))
+// Reanimated's own mock, which expo-router's testing library installs, lacks this hook.
+jest.mock('react-native-reanimated/mock', () => ({
+  ...jest.requireActual('react-native-reanimated/mock'),
+  useReducedMotion: () => true,
+}))

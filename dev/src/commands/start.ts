@@ -80,7 +80,6 @@ async function startStack(): Promise<void> {
     smtpPort: mailCatcher.smtpPort,
     mediaDirectory: path.join(STATE_DIRECTORY, 'media'),
     allowedOrigin: `${previewUrl},http://127.0.0.1:${previewPort}`,
-    onLogLine: (line) => /"ERROR"|^panic/.test(line) && console.error(`[server] ${line}`),
   })
   superviseProcess(backend)
 

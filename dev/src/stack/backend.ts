@@ -14,7 +14,6 @@ export interface BackendSettings {
   mediaDirectory: string
   /** The origin of the browser preview. */
   allowedOrigin: string
-  onLogLine?: (line: string) => void
 }
 
 export interface Backend {
@@ -28,6 +27,10 @@ export const OPERATOR = {
   name: 'Fanous (development)',
   email: 'privacy@fanous.test',
   token: 'development-operator-token-0123456789abcdef',
+}
+
+function printErrorLine(line: string): void {
+  if (line.includes('"ERROR"')) console.error(`[server] ${line}`)
 }
 
 /** Builds the server binary and the catalog, except those that the environment supplies prebuilt. */
@@ -63,8 +66,8 @@ export async function startBackend(settings: BackendSettings): Promise<Backend> 
   await runCommand(SERVER_BINARY, ['migrate'], { env })
   await runCommand(SERVER_BINARY, ['import-catalog', CATALOG_DIRECTORY], { env })
 
-  const server = startProcess(SERVER_BINARY, ['serve'], { env, onLine: settings.onLogLine })
-  const worker = startProcess(SERVER_BINARY, ['worker'], { env, onLine: settings.onLogLine })
+  const server = startProcess(SERVER_BINARY, ['serve'], { env, onLine: printErrorLine })
+  const worker = startProcess(SERVER_BINARY, ['worker'], { env, onLine: printErrorLine })
   const stop = async (): Promise<void> => {
     await Promise.all([server.stop(), worker.stop()])
   }

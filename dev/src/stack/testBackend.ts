@@ -20,7 +20,7 @@ export interface TestBackend {
 
 /** Starts a server, a worker and a mail catcher that share nothing with any other run. */
 export async function startTestBackend(
-  settings: Pick<BackendSettings, 'allowedOrigin' | 'onLogLine'>,
+  settings: Pick<BackendSettings, 'allowedOrigin'>,
 ): Promise<TestBackend> {
   await buildBackend()
   const runName = `fanous_test_${randomBytes(6).toString('hex')}`
