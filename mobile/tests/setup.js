@@ -19,3 +19,4 @@ jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   useReducedMotion: () => true,
 }))
+globalThis.WebSocket = require('./fakeWebSocket').FakeWebSocket
