@@ -2,7 +2,7 @@ import { copyFile, mkdir, readFile } from 'node:fs/promises'
 import { createRequire } from 'node:module'
 import path from 'node:path'
 
-import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY } from './paths'
+import { MOBILE_DIRECTORY, PREVIEW_DIRECTORY, STATE_DIRECTORY } from './paths'
 import { runCommand } from './processes'
 
 /** The Expo CLI needs no account and no network for anything that this project does. */
@@ -44,6 +44,9 @@ interface ExportMetadata {
 export async function exportPhoneBundles(
   outputDirectory: string,
 ): Promise<Map<string, PhoneExport>> {
+  // Metro caches the inlined API address under TMPDIR, where a real release build must not find it.
+  const cacheDirectory = path.join(STATE_DIRECTORY, 'export-cache')
+  await mkdir(cacheDirectory, { recursive: true })
   const platforms = ['--platform', 'android', '--platform', 'ios']
   await runCommand(
     'expo',
@@ -53,6 +56,7 @@ export async function exportPhoneBundles(
       env: {
         ...EXPO_ENVIRONMENT,
         NODE_ENV: 'production',
+        TMPDIR: cacheDirectory,
         EXPO_PUBLIC_API_URL: 'https://api.fanous.test',
       },
     },

@@ -5,7 +5,7 @@ export const REPOSITORY_DIRECTORY = fileURLToPath(new URL('../../..', import.met
 export const SERVER_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'server')
 export const MOBILE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'mobile')
 export const PREVIEW_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/preview')
-/** Ignored by git. Holds the development server's media files. */
+/** Ignored by git. Holds the development media files and the cache of test exports. */
 export const STATE_DIRECTORY = path.join(REPOSITORY_DIRECTORY, 'dev/.state')
 
 export const SERVER_BINARY =

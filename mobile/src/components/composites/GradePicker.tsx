@@ -50,9 +50,9 @@ export function GradePicker({ value, onChange, errorMessage }: GradePickerProps)
         value={stage}
         onChange={(name) => name !== stage && onChange(GRADES_BY_STAGE[name][0]!)}
       />
-      <View role="radiogroup" accessibilityLabel={t(stage)} className="flex-row flex-wrap gap-1.5">
+      <View role="radiogroup" accessibilityLabel={t(stage)} className="flex-row gap-1.5">
         {GRADES_BY_STAGE[stage].map((grade, index) => (
-          <View key={grade} className={hasNumberedYears ? 'flex-1' : 'grow'}>
+          <View key={grade} className="flex-1">
             <Chip
               testID={`grade-${grade}`}
               label={hasNumberedYears ? String(index + 1) : formatGrade(grade, language)}

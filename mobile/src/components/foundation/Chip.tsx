@@ -38,6 +38,7 @@ export function Chip({
       {leading}
       <LocalizedText
         variant="label"
+        align="center"
         color={isSelected ? scale.text : colors.text.default}
         className="shrink"
       >

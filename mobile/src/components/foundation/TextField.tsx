@@ -76,6 +76,7 @@ export function TextField({
               minHeight: inputProps.multiline ? 160 : sizes.touchTarget,
               paddingHorizontal: 14,
               paddingVertical: 8,
+              outlineStyle: 'solid',
               outlineWidth: 0,
               color: colors.text.default,
               fontFamily: fontFamilies[600],

@@ -2,9 +2,11 @@ import type { Schemas } from '@fanous/api-client'
 import { colors } from '@fanous/design-tokens'
 import { zodResolver } from '@hookform/resolvers/zod'
 import envelope from '@iconify-icons/fluent-emoji-flat/envelope-with-arrow'
+import key from '@iconify-icons/fluent-emoji-flat/key'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
+import { View } from 'react-native'
 import * as z from 'zod'
 
 import { CredentialField } from '@/components/composites/CredentialField'
@@ -12,6 +14,7 @@ import { ErrorNotice } from '@/components/composites/ErrorNotice'
 import { Button } from '@/components/foundation/Button'
 import { Screen, useGoBack } from '@/components/foundation/Screen'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { Emoji } from '@/components/primitives/Emoji'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useRuntime } from '@/hooks/useRuntime'
 import { useMessages } from '@/i18n/useMessages'
@@ -57,7 +60,14 @@ export function ForgotPasswordScreen(): ReactElement {
   }
   return (
     <Screen title={t('resetTitle')}>
-      <LocalizedText color={colors.text.muted}>{t('resetHelp')}</LocalizedText>
+      <View className="items-center gap-3 py-3">
+        <View className="h-24 w-24 items-center justify-center rounded-full bg-accent-tint">
+          <Emoji icon={key} size={56} />
+        </View>
+        <LocalizedText align="center" color={colors.text.muted}>
+          {t('resetHelp')}
+        </LocalizedText>
+      </View>
       <CredentialField
         testID="email"
         control={form.control}

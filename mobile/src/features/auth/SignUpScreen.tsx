@@ -16,6 +16,7 @@ import { useRuntime } from '@/hooks/useRuntime'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 import { emailSchema, newPasswordSchema } from '@/lib/credentialSchemas'
 
+import { RoleBanner } from './components/RoleBanner'
 import { authMessages } from './messages'
 import { useAuthParameters } from './useAuthParameters'
 import { useStartSession } from './useStartSession'
@@ -61,7 +62,6 @@ export function SignUpScreen(): ReactElement {
   return (
     <Screen
       title={t('signUpTitle')}
-      subtitle={t(role === 'parent' ? 'parentArea' : 'schoolArea')}
       footer={
         <>
           {consent.fieldState.error && <Notice tone="danger" message={t('consentRequired')} />}
@@ -75,6 +75,7 @@ export function SignUpScreen(): ReactElement {
         </>
       }
     >
+      <RoleBanner role={role} />
       <CredentialField
         testID="email"
         control={form.control}

@@ -126,7 +126,7 @@ export const parentMessages = defineMessages('parent', {
     en: 'Open Fanous on your child’s device',
   },
   codeStepEnter: {
-    ar: 'اختيار دخول الأطفال، ثم إدخال الرمز',
+    ar: 'الضغط على «أنا طفل أو طفلة»، ثم إدخال الرمز',
     fr: 'Touchez « Je suis un enfant », puis tapez le code',
     en: 'Tap “I’m a child”, then type the code',
   },

@@ -1,30 +1,33 @@
 import type { Schemas } from '@fanous/api-client'
 import { colors } from '@fanous/design-tokens'
-import house from '@iconify-icons/fluent-emoji-flat/house-with-garden'
-import school from '@iconify-icons/fluent-emoji-flat/school'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { Emoji } from '@/components/primitives/Emoji'
+import { SceneImage } from '@/components/composites/SceneImage'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
 import { authMessages } from '../messages'
 
 const BANNERS = {
-  parent: { emoji: house, title: 'parentArea', pitch: 'parentPitch' },
-  school_admin: { emoji: school, title: 'schoolArea', pitch: 'schoolPitch' },
+  parent: { scene: 'medina', title: 'parentArea', pitch: 'parentPitch' },
+  school_admin: { scene: 'mountains', title: 'schoolArea', pitch: 'schoolPitch' },
 } as const
 
+/** A short window leaves out the scene, so that the form fits without scrolling. */
 export function RoleBanner({ role }: { role: Schemas['Role'] }): ReactElement {
   const t = useMessages(authMessages)
-  const { emoji, title, pitch } = BANNERS[role]
+  const { isShort } = useWindowLayout()
+  const { scene, title, pitch } = BANNERS[role]
   return (
-    <View className="mb-1 flex-row items-center gap-4 rounded-large bg-surfaceInverse p-4">
-      <View className="h-20 w-16 items-center justify-end rounded-t-extraLarge rounded-b-small bg-accent-tint pb-2">
-        <Emoji icon={emoji} size={48} />
-      </View>
-      <View className="flex-1">
+    <View className="mb-1 overflow-hidden rounded-large bg-surfaceInverse">
+      {!isShort && (
+        <View style={{ aspectRatio: 2.4 }}>
+          <SceneImage scene={scene} />
+        </View>
+      )}
+      <View className="px-4 py-3">
         <LocalizedText variant="heading" color={colors.accent.fill}>
           {t(title)}
         </LocalizedText>
