@@ -1,0 +1,146 @@
+order: 1
+title: "أُرَتِّبُ الْخُطُواتِ | Les étapes dans l’ordre | Steps in order"
+explanation: "لِكُلِّ عَمَلٍ خُطُواتٌ. يُنَفِّذُ الرّوبوتُ الْخُطُواتِ واحِدَةً بَعْدَ الْأُخْرى، فَيَجِبُ أَنْ نُرَتِّبَها جَيِّداً. | Chaque tâche a des étapes. Un robot les suit une par une : il faut les donner dans le bon ordre. | Every task has steps. A robot follows them one by one, so we must give them in the right order."
+example: "أَلْبَسُ الْجَوارِبَ أَوَّلاً، ثُمَّ الْحِذاءَ، ثُمَّ أَخْرُجُ. | Je mets d’abord mes chaussettes, puis mes chaussures, puis je sors. | First I put on socks, then shoes, and then I go out."
+picture: footprints
+tables:
+  tasks:
+    columns: [task, icon1, step1, icon2, step2, icon3, step3, firstClue, lastClue, step1Capitalized, difficulty1]
+    rows:
+      - - "أَسْتَعِدُّ لِلْجَرْيِ | Je me prépare à courir | I get ready to run"
+        - socks
+        - "أَلْبَسُ الْجَوارِبَ | je mets mes chaussettes | I put on socks"
+        - running-shoe
+        - "أَلْبَسُ الْحِذاءَ | je mets mes chaussures | I put on shoes"
+        - person-running
+        - "أَجْري | je cours | I run"
+        - "ماذا يَلْمَسُ قَدَمي؟ | Qu’est-ce qui touche le pied ? | What touches the foot?"
+        - "ماذا أَفْعَلُ بَعْدَ اللُّبْسِ؟ | Que fait-on une fois les chaussures mises ? | What do you do once ready?"
+        - "أَلْبَسُ الْجَوارِبَ | Je mets mes chaussettes | I put on socks"
+        - 3
+      - - "أَزْرَعُ زَهْرَةً | Je fais pousser une fleur | I grow a flower"
+        - beans
+        - "أَزْرَعُ الْبَذْرَةَ | je sème la graine | I sow the seed"
+        - seedling
+        - "أَسْقي النَّبْتَةَ | j’arrose la pousse | I water the shoot"
+        - sunflower
+        - "أَقْطِفُ الزَّهْرَةَ | je cueille la fleur | I pick the flower"
+        - "ماذا أَضَعُ في التُّرابِ؟ | Que met-on dans la terre ? | What goes in the soil?"
+        - "ماذا يَظْهَرُ حينَ تَكْبُرُ النَّبْتَةُ؟ | Que voit-on quand la plante est grande ? | What appears on the grown plant?"
+        - "أَزْرَعُ الْبَذْرَةَ | Je sème la graine | I sow the seed"
+        - 3
+      - - "أُحَضِّرُ بَيْضَةً | Je prépare un œuf | I make an egg"
+        - egg
+        - "آخُذُ الْبَيْضَةَ | je prends l’œuf | I take the egg"
+        - cooking
+        - "أَطْبُخُها | je le fais cuire | I cook it"
+        - fork-and-knife-with-plate
+        - "آكُلُها | je le mange | I eat it"
+        - "الْمِقْلاةُ ما زالَتْ فارِغَةً. | La poêle est encore vide. | The pan is still empty."
+        - "الطَّعامُ جاهِزٌ. | Le plat est prêt. | The food is ready."
+        - "آخُذُ الْبَيْضَةَ | Je prends l’œuf | I take the egg"
+        - 3
+      - - "أُرْسِلُ رِسالَةً | J’envoie une lettre | I send a letter"
+        - writing-hand
+        - "أَكْتُبُ | j’écris | I write"
+        - envelope
+        - "أُغْلِقُ الظَّرْفَ | je ferme l’enveloppe | I seal the envelope"
+        - postbox
+        - "أَضَعُها في الصُّنْدوقِ | je la poste | I post it"
+        - "الْوَرَقَةُ ما زالَتْ بَيْضاءَ. | La feuille est encore blanche. | The page is still blank."
+        - "مَتى تَتْرُكُ الرِّسالَةُ يَدي؟ | Quand la lettre quitte-t-elle ta main ? | When does the letter leave your hand?"
+        - "أَكْتُبُ | J’écris | I write"
+        - 4
+      - - "أَدْخُلُ بَيْتاً مُقْفَلاً | J’entre dans une maison fermée à clé | I go into a locked house"
+        - key
+        - "أُديرُ الْمِفْتاحَ | je tourne la clé | I turn the key"
+        - door
+        - "أَدْفَعُ الْبابَ | je pousse la porte | I push the door"
+        - couch-and-lamp
+        - "أَجْلِسُ في الدّاخِلِ | je m’assois au salon | I sit down inside"
+        - "كَيْفَ أَفْتَحُ الْقُفْلَ؟ | Comment ouvrir la serrure ? | How do you open the lock?"
+        - "ماذا أَفْعَلُ بَعْدَ الدُّخولِ؟ | Que fait-on à l’intérieur ? | What do you do once you are in?"
+        - "أُديرُ الْمِفْتاحَ | Je tourne la clé | I turn the key"
+        - 4
+      - - "أُعَلِّقُ رَسْمي | J’expose mon dessin | I display my drawing"
+        - page-facing-up
+        - "آخُذُ وَرَقَةً | je prends une feuille | I take some paper"
+        - crayon
+        - "أَرْسُمُ | je dessine | I draw"
+        - framed-picture
+        - "أُعَلِّقُ الرَّسْمَ | j’accroche le dessin | I hang it up"
+        - "عَلى ماذا سَأَرْسُمُ؟ | Sur quoi vas-tu dessiner ? | What will you draw on?"
+        - "ماذا أَفْعَلُ بِالرَّسْمِ الْجاهِزِ؟ | Que fais-tu du dessin fini ? | What do you do with the finished picture?"
+        - "آخُذُ وَرَقَةً | Je prends une feuille | I take some paper"
+        - 4
+      - - "أَشْرَبُ عَصيراً طازَجاً | Je bois un jus frais | I have fresh juice"
+        - deciduous-tree
+        - "أَقْطِفُ مِنَ الشَّجَرَةِ | je cueille l’orange | I pick an orange"
+        - tangerine
+        - "أَعْصِرُ الْبُرْتُقالَةَ | je la presse | I squeeze it"
+        - cup-with-straw
+        - "أَشْرَبُ | je bois | I drink"
+        - "أَيْنَ تَنْمو الْفاكِهَةُ؟ | Où pousse le fruit ? | Where does fruit grow?"
+        - "الْكَأْسُ مُمْتَلِئَةٌ الْآنَ. | Le verre est plein. | The cup is full now."
+        - "أَقْطِفُ مِنَ الشَّجَرَةِ | Je cueille l’orange | I pick an orange"
+        - 4
+      - - "أَذْهَبُ إِلى الْمَدْرَسَةِ | Je vais à l’école | I go to school"
+        - alarm-clock
+        - "أَسْتَيْقِظُ | je me réveille | I wake up"
+        - t-shirt
+        - "أَلْبَسُ | je m’habille | I get dressed"
+        - school
+        - "أَصِلُ إِلى الْمَدْرَسَةِ | j’arrive à l’école | I get to school"
+        - "أَنا في السَّريرِ. | Tu es encore au lit. | You are still in bed."
+        - "أَيْنَ يَنْتَهي الطَّريقُ؟ | Où finit le chemin ? | Where does the walk end?"
+        - "أَسْتَيْقِظُ | Je me réveille | I wake up"
+        - 4
+  counts:
+    columns: [icon1, icon2, icon3, icon4, question, position, questionCapitalized]
+    rows:
+      - [soap, potable-water, fork-and-knife-with-plate, toothbrush, "الصّابونِ | du savon | the soap", 1, "الصّابونِ | Du savon | The soap"]
+      - [alarm-clock, bread, backpack, bus, "الْحافِلَةِ | du bus | the bus", 4, "الْحافِلَةِ | Du bus | The bus"]
+      - [alarm-clock, t-shirt, glass-of-milk, school, "الْحَليبِ | du lait | the milk", 3, "الْحَليبِ | Du lait | The milk"]
+      - [bathtub, open-book, bed, zzz, "الْكِتابِ | du livre | the book", 2, "الْكِتابِ | Du livre | The book"]
+items:
+  - table: tasks
+    difficulty: 1
+    prompt: "{task}. ما الْخُطْوَةُ الْأولى؟ | {task}. Quelle est la première étape ? | {task}. What is the first step?"
+    answer: ":{icon1}: {step1}"
+    distractors: [":{icon2}: {step2}", ":{icon3}: {step3}"]
+    hint: "{firstClue}"
+    explanation: "{step1}، ثُمَّ {step2}، ثُمَّ {step3}. | {step1Capitalized}, puis {step2}, puis {step3}. | {step1Capitalized}, then {step2}, then {step3}."
+    hideOptionText: true
+  - table: tasks
+    rows: [1, 6]
+    difficulty: 2
+    prompt: "{task}. ما الْخُطْوَةُ الْأَخيرَةُ؟ | {task}. Quelle est la dernière étape ? | {task}. What is the last step?"
+    answer: ":{icon3}: {step3}"
+    distractors: [":{icon1}: {step1}", ":{icon2}: {step2}"]
+    hint: "{lastClue}"
+    explanation: "{step1}، ثُمَّ {step2}، ثُمَّ {step3}. | {step1Capitalized}, puis {step2}, puis {step3}. | {step1Capitalized}, then {step2}, then {step3}."
+    hideOptionText: true
+  - table: counts
+    difficulty: 3
+    prompt: "أَتْبَعُ الْأَسْهُمَ. ما رَقْمُ خُطْوَةِ {question}؟ | Suis les flèches. Quel est le numéro de l’étape {question} ? | Follow the arrows. Which step number is {question}?"
+    number: "{position}"
+    hint: "أَعُدُّ مِنَ الْبِدايَةِ حَتّى صورَةِ {question}. | Compte depuis le début jusqu’à l’image {question}. | Count from the start up to {question}."
+    explanation: "صورَةُ {question} هِيَ الْخُطْوَةُ {position}. | L’image {question} est l’étape {position}. | {questionCapitalized} is step {position}."
+    picture: { type: flow, steps: ["{icon1}", "{icon2}", "{icon3}", "{icon4}"] }
+  - table: tasks
+    rows: [3, 8]
+    difficulty: "{difficulty1}"
+    prompt: "{step1}، ثُمَّ… ثُمَّ {step3}. ما الْخُطْوَةُ النّاقِصَةُ؟ | {step1Capitalized}, puis… puis {step3}. Quelle étape manque ? | {step1Capitalized}, then… then {step3}. Which step is missing?"
+    answer: ":{icon2}: {step2}"
+    distractors: 2
+    hint: "{task}. ماذا يَجِبُ أَنْ أَفْعَلَ في الْوَسَطِ؟ | {task}. Que faut-il faire entre les deux ? | {task}. What must happen in between?"
+    explanation: "{step1}، ثُمَّ {step2}، ثُمَّ {step3}. | {step1Capitalized}, puis {step2}, puis {step3}. | {step1Capitalized}, then {step2}, then {step3}."
+    picture: { type: flow, steps: ["{icon1}", "?", "{icon3}"] }
+    hideOptionText: true
+  - table: tasks
+    difficulty: 5
+    prompt: "{task}. أُرَتِّبُ الْخُطُواتِ لِلرّوبوتِ. | {task}. Range les étapes pour le robot. | {task}. Order the steps for the robot."
+    sequence: [":{icon1}: {step1}", ":{icon2}: {step2}", ":{icon3}: {step3}"]
+    hint: "{firstClue}"
+    explanation: "{step1}، ثُمَّ {step2}، ثُمَّ {step3}. | {step1Capitalized}, puis {step2}, puis {step3}. | {step1Capitalized}, then {step2}, then {step3}."
+    hideOptionText: true
