@@ -1,4 +1,4 @@
-import type { LocalizedString } from '@fanous/domain'
+import { countDaysBetween, type LocalizedString } from '@fanous/domain'
 
 import type { VoiceStyle } from '@/services/narrator'
 
@@ -38,4 +38,16 @@ const SUBJECT_GUIDES: Record<string, GuideId | null> = {
 export function getSubjectGuide(subjectId: string): GuideId | null {
   const guideId = SUBJECT_GUIDES[subjectId]
   return guideId === undefined ? 'nour' : guideId
+}
+
+const COMEBACK_DAY_COUNT = 3
+
+/** A child who has been away for three days or more is welcomed back. */
+export function selectGreetingEvent(
+  lastActiveDate: string | null,
+  today: string,
+): 'greeting' | 'comeback' {
+  const isComeback =
+    lastActiveDate !== null && countDaysBetween(lastActiveDate, today) >= COMEBACK_DAY_COUNT
+  return isComeback ? 'comeback' : 'greeting'
 }

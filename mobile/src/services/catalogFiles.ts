@@ -9,13 +9,14 @@ const RESOURCE_NAMES = ['index', 'recordings', 'quran'] as const
 const ACTIVITY_DIRECTORY = 'catalog/activities'
 const ACTIVITY_FILE_NAME = /^(.+)\.([0-9a-f]+)\.json$/
 const MAX_PARSED_FILES = 24
+const REFRESH_INTERVAL_MS = 10 * 60_000
 
 type ResourceName = keyof CatalogResources
 
 /** The device's copy of the catalog. A damaged file is dropped and downloaded again. */
 export interface CatalogFiles {
   load(): Promise<void>
-  /** Revalidates the index and the lists of recordings. A failure sets `refreshError`. */
+  /** Revalidates the index and the lists of recordings, at most every 10 minutes. A failure sets `refreshError`. */
   refresh(): Promise<void>
   /** Downloads and stores the current version of an activity's file. */
   downloadActivity(activity: ActivitySummary): Promise<void>
@@ -45,6 +46,7 @@ export function createCatalogFiles(
   const { files } = device
   const etags = new Map<ResourceName, string>()
   const parsedFiles = new Map<string, unknown>()
+  let lastRefresh: { startedAt: number; completion: Promise<void> } | null = null
 
   const getActivityPath = (id: string, hash: string): string =>
     `${ACTIVITY_DIRECTORY}/${id}.${hash}.json`
@@ -84,6 +86,16 @@ export function createCatalogFiles(
     catalogStore.setState({ [name]: data })
     await files.write(`catalog/${name}.json`, JSON.stringify({ etag, body: data }))
     etags.set(name, etag)
+  }
+
+  async function refreshResources(): Promise<void> {
+    catalogStore.setState({ refreshError: null })
+    try {
+      await Promise.all(RESOURCE_NAMES.map(refreshResource))
+    } catch (refreshError) {
+      lastRefresh = null
+      catalogStore.setState({ refreshError })
+    }
   }
 
   async function fetchActivity(activityId: string): Promise<{ text: string; file: unknown }> {
@@ -131,11 +143,11 @@ export function createCatalogFiles(
         downloadedHashes: Object.fromEntries(matches.map(([, id, hash]) => [id, hash])),
       })
     },
-    async refresh() {
-      catalogStore.setState({ refreshError: null })
-      await Promise.all(RESOURCE_NAMES.map(refreshResource)).catch((refreshError: unknown) =>
-        catalogStore.setState({ refreshError }),
-      )
+    refresh() {
+      if (!lastRefresh || Math.abs(Date.now() - lastRefresh.startedAt) > REFRESH_INTERVAL_MS) {
+        lastRefresh = { startedAt: Date.now(), completion: refreshResources() }
+      }
+      return lastRefresh.completion
     },
     async downloadActivity(activity) {
       await storeActivity(activity, (await fetchActivity(activity.id)).text)

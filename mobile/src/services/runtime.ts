@@ -45,13 +45,11 @@ export function createRuntime(device: DeviceServices): AppRuntime {
   const catalogFiles = createCatalogFiles(core, publicApi)
   const downloadOfflineActivities = createBackgroundDownloads(core, catalogFiles)
   const narrator = createNarrator(core, catalogFiles)
-  let runningUpdate: Promise<unknown> | null = null
 
   async function synchronize(): Promise<void> {
     const sync = childSync.syncAll()
     if (selectActiveChildId(sessionStore.getState()) === null) return sync
-    runningUpdate ??= catalogFiles.refresh().finally(() => (runningUpdate = null))
-    await Promise.all([sync, runningUpdate])
+    await Promise.all([sync, catalogFiles.refresh()])
     await downloadOfflineActivities()
   }
 

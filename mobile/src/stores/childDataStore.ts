@@ -20,7 +20,8 @@ export interface ChildData {
   queue: QueuedAttempt[]
   /** What the screens show: the snapshot plus the queued attempts that it does not list. */
   progress: Progress
-  unfinishedLesson: Lesson | null
+  /** At most one for each skill, the most recently played first. */
+  unfinishedLessons: Lesson[]
   pendingReports: Schemas['ItemReport'][]
   syncStatus: 'idle' | 'syncing' | 'failed'
 }
@@ -36,7 +37,8 @@ export interface ChildDataState {
     settledIds?: string[],
   ): Promise<void>
   enqueueAttempt(childId: string, attempt: QueuedAttempt): Promise<void>
-  saveLesson(childId: string, lesson: Lesson | null): Promise<void>
+  /** Replaces a skill's unfinished lesson, or removes it when `lesson` is null. */
+  saveLesson(childId: string, skillId: string, lesson: Lesson | null): Promise<void>
   savePendingReports(childId: string, reports: Schemas['ItemReport'][]): Promise<void>
   setSyncStatus(childId: string, syncStatus: ChildData['syncStatus']): void
   eraseChild(childId: string): Promise<void>
@@ -82,10 +84,10 @@ export function createChildDataStore(
 
       async loadChild(childId, serverState) {
         if (!get().children[childId]) {
-          const [state, queue, lesson, reports] = await Promise.all([
+          const [state, queue, lessons, reports] = await Promise.all([
             serverState ?? storage.read(getChildKey(childId, 'state'), childStateSchema),
             readQueue(storage, childId),
-            storage.read(getChildKey(childId, 'lesson'), lessonSchema),
+            storage.read(getChildKey(childId, 'lessons'), lessonSchema.array()),
             storage.read(getChildKey(childId, 'reports'), itemReportsSchema),
           ])
           if (!state) return
@@ -96,7 +98,9 @@ export function createChildDataStore(
             queue,
             progress: replayAttempts(queue, getBadges(), state.progress),
             // The app can be killed between queueing a lesson and clearing it.
-            unfinishedLesson: queue.some(({ id }) => id === lesson?.attemptId) ? null : lesson,
+            unfinishedLessons: (lessons ?? []).filter(
+              ({ attemptId }) => !queue.some(({ id }) => id === attemptId),
+            ),
             pendingReports: reports ?? [],
             syncStatus: 'idle',
           }
@@ -130,10 +134,14 @@ export function createChildDataStore(
         }
       },
 
-      async saveLesson(childId, lesson) {
-        if (updateChild(childId, () => ({ unfinishedLesson: lesson }))) {
-          await storage.write(getChildKey(childId, 'lesson'), lesson)
-        }
+      async saveLesson(childId, skillId, lesson) {
+        const child = updateChild(childId, ({ unfinishedLessons }) => ({
+          unfinishedLessons: [
+            ...(lesson ? [lesson] : []),
+            ...unfinishedLessons.filter((other) => other.skillId !== skillId),
+          ],
+        }))
+        if (child) await storage.write(getChildKey(childId, 'lessons'), child.unfinishedLessons)
       },
 
       async savePendingReports(childId, pendingReports) {

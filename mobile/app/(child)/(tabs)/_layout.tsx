@@ -1,0 +1,1 @@
+export { ChildTabsLayout as default } from '@/features/navigation/ChildTabsLayout'

@@ -1,0 +1,1 @@
+export { SubjectMapScreen as default } from '@/features/subject-map/SubjectMapScreen'

@@ -1,0 +1,1 @@
+export { SkipTestScreen as default } from '@/features/lesson/SkipTestScreen'

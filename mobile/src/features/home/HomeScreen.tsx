@@ -1,0 +1,69 @@
+import { getAgeBand } from '@fanous/domain'
+import { Redirect, useFocusEffect } from 'expo-router'
+import { type ReactElement, useCallback } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { Notice } from '@/components/foundation/Notice'
+import { ContentColumn } from '@/components/foundation/Screen'
+import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useActiveChild, useChildProfile } from '@/hooks/useActiveChild'
+import { useHasSeenIntroduction } from '@/hooks/useHasSeenIntroduction'
+import { useNextActivity } from '@/hooks/useNextActivity'
+import { useRuntime } from '@/hooks/useRuntime'
+import { useMessages } from '@/i18n/useMessages'
+
+import { CompactHeader, SceneHeader } from './components/HomeHeaders'
+import { NextActivityBanner, NextActivityCard } from './components/NextActivityCard'
+import { ShortcutRow } from './components/ShortcutRow'
+import { SubjectGrid } from './components/SubjectGrid'
+import { SyncIndicator } from './components/SyncIndicator'
+import { homeMessages } from './messages'
+
+/** How soon a new assignment or setting reaches a child who stays on this screen. */
+const REFRESH_INTERVAL_MS = 30_000
+
+function HomeContent(): ReactElement {
+  const t = useMessages(homeMessages)
+  const { synchronize } = useRuntime()
+  const nextActivity = useNextActivity()
+  const isCompact = getAgeBand(useChildProfile().grade) === 'secondary'
+  const [Header, NextCard] = isCompact
+    ? [CompactHeader, NextActivityBanner]
+    : [SceneHeader, NextActivityCard]
+
+  useFocusEffect(
+    useCallback(() => {
+      void synchronize()
+      const timer = setInterval(() => void synchronize(), REFRESH_INTERVAL_MS)
+      return () => clearInterval(timer)
+    }, [synchronize]),
+  )
+
+  return (
+    <ScrollView testID="child-home" bounces={false} className="bg-background">
+      <Header nextActivity={nextActivity} />
+      <ContentColumn className="gap-3 pb-4">
+        {nextActivity ? (
+          <NextCard nextActivity={nextActivity} />
+        ) : (
+          <Notice tone="accent" icon="cloud-arrow-down" message={t('nothingDownloaded')} />
+        )}
+        <View className="-mb-1 flex-row items-center justify-between gap-2">
+          <LocalizedText role="heading" variant="heading">
+            {t('subjects')}
+          </LocalizedText>
+          <SyncIndicator />
+        </View>
+        <SubjectGrid isCompact={isCompact} />
+        <ShortcutRow isCompact={isCompact} />
+      </ContentColumn>
+    </ScrollView>
+  )
+}
+
+export function HomeScreen(): ReactElement | null {
+  const [hasSeenIntroduction] = useHasSeenIntroduction()
+  const isNewChild = useActiveChild(({ progress }) => progress.lastActiveDate === null)
+  if (isNewChild && hasSeenIntroduction === undefined) return null
+  return isNewChild && !hasSeenIntroduction ? <Redirect href="/introduction" /> : <HomeContent />
+}

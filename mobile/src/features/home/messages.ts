@@ -1,0 +1,72 @@
+import { defineMessages } from '@/i18n/defineMessages'
+
+export const homeMessages = defineMessages('home', {
+  hello: { ar: 'مرحبًا يا {{name}}!', fr: 'Salut, {{name}} !', en: 'Hi, {{name}}!' },
+  subjects: { ar: 'موادي الدراسية', fr: 'Mes matières', en: 'My subjects' },
+  enrichment: { ar: 'إثراء', fr: 'Bonus', en: 'Extra' },
+  start: { ar: 'هيا نبدأ', fr: 'Commencer', en: 'Start' },
+  resume: { ar: 'إكمال الدرس', fr: 'À finir', en: 'To finish' },
+  assignment: { ar: 'واجب', fr: 'Devoir', en: 'Assignment' },
+  remedial: { ar: 'دعم', fr: 'Coup de pouce', en: 'Boost' },
+  review: { ar: 'مراجعة', fr: 'Révision', en: 'Review' },
+  next_skill: { ar: 'الدرس التالي', fr: 'À toi de jouer', en: 'Up next' },
+  resumeReason: {
+    ar: 'لنكمل الدرس الذي بدأناه!',
+    fr: 'On finit la leçon commencée ?',
+    en: 'Shall we finish your lesson?',
+  },
+  assignmentReason: {
+    ar: 'وصلتنا مهمة خاصة!',
+    fr: 'Une mission t’attend !',
+    en: 'A mission is waiting for you!',
+  },
+  remedialReason: {
+    ar: 'هذا الدرس سيسهّل ما بعده.',
+    fr: 'Cette leçon va t’aider pour la suite.',
+    en: 'This lesson will help with the next.',
+  },
+  reviewReason: {
+    ar: 'لنراجع كي يبقى الفانوس مضيئًا!',
+    fr: 'Révisons pour garder la flamme !',
+    en: 'Let’s review to keep it shining!',
+  },
+  dueDate: { ar: 'قبل {{date}}', fr: 'Pour le {{date}}', en: 'Due {{date}}' },
+  nothingDownloaded: {
+    ar: 'لم تُحمَّل الدروس بعد. يلزم الاتصال بالإنترنت مرة واحدة.',
+    fr: 'Tes leçons ne sont pas encore téléchargées. Il faut Internet une fois.',
+    en: 'Your lessons are not downloaded yet. Connect to the Internet once.',
+  },
+  stories: { ar: 'قصص', fr: 'Histoires', en: 'Stories' },
+  games: { ar: 'ألعاب', fr: 'Jeux', en: 'Games' },
+  coloring: { ar: 'تلوين', fr: 'Coloriage', en: 'Coloring' },
+  calm: { ar: 'هدوء', fr: 'Calme', en: 'Calm' },
+  badges: { ar: 'أوسمة', fr: 'Badges', en: 'Badges' },
+  quran: { ar: 'القرآن الكريم', fr: 'Coran', en: 'Quran' },
+  offline: { ar: 'دون اتصال', fr: 'Hors ligne', en: 'Offline' },
+  pending: {
+    ar: 'في انتظار الإرسال: {{count}}',
+    fr: '{{count}} à envoyer',
+    en: '{{count}} to send',
+  },
+  downloading: {
+    ar: 'تحميل {{percent}}',
+    fr: 'Téléchargement {{percent}}',
+    en: 'Downloading {{percent}}',
+  },
+  storageFull: { ar: 'الهاتف ممتلئ', fr: 'Téléphone plein', en: 'Phone is full' },
+  streakTitle: { ar: 'أيامي المتتالية', fr: 'Ma série', en: 'My streak' },
+  streakKept: {
+    ar: 'شعلة اليوم مضاءة. إلى اللقاء غدًا!',
+    fr: 'La flamme du jour est allumée. À demain !',
+    en: 'Today’s flame is lit. See you tomorrow!',
+  },
+  streakOpen: {
+    ar: 'نشاط واحد يكفي لإضاءة شعلة اليوم.',
+    fr: 'Une activité suffit pour allumer la flamme du jour.',
+    en: 'One activity lights today’s flame.',
+  },
+  longestStreak: { ar: 'أطول سلسلة', fr: 'Mon record', en: 'Longest streak' },
+  previousMonth: { ar: 'الشهر السابق', fr: 'Mois précédent', en: 'Previous month' },
+  nextMonth: { ar: 'الشهر التالي', fr: 'Mois suivant', en: 'Next month' },
+  activeDay: { ar: 'يوم نشاط', fr: 'jour actif', en: 'active day' },
+})

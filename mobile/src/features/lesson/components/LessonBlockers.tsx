@@ -1,0 +1,73 @@
+import type { Language } from '@fanous/domain'
+import headphone from '@iconify-icons/fluent-emoji-flat/headphone'
+import worldMap from '@iconify-icons/fluent-emoji-flat/world-map'
+import type { ReactElement } from 'react'
+
+import { SoundSwitchRow, VoiceHelp } from '@/components/composites/ListenButton'
+import { type Loadable, QueryView } from '@/components/composites/QueryView'
+import { ListGroup } from '@/components/foundation/ListRow'
+import { Screen } from '@/components/foundation/Screen'
+import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { useHasVoice } from '@/hooks/useNarration'
+import { useMessages } from '@/i18n/useMessages'
+
+import { lessonMessages } from '../messages'
+
+/** Shown while a lesson's files are being read, or when they could not be. */
+export function LessonLoading({
+  title,
+  query,
+}: {
+  title: string
+  query: Loadable<unknown>
+}): ReactElement {
+  return (
+    <Screen title={title}>
+      <QueryView query={{ ...query, data: undefined }} placeholderHeights={[120, 180, 180]}>
+        {() => null}
+      </QueryView>
+    </Screen>
+  )
+}
+
+/** Shown instead of a lesson when too few of its items can be answered without sound. */
+export function SoundRequired({
+  title,
+  language,
+}: {
+  title: string
+  language: Language
+}): ReactElement {
+  const t = useMessages(lessonMessages)
+  const hasVoice = useHasVoice(language)
+  return (
+    <Screen testID="sound-required" title={title}>
+      <StatusPanel
+        illustration={headphone}
+        title={t('soundNeededTitle')}
+        message={t('soundNeededBody')}
+      />
+      {hasVoice ? (
+        <ListGroup>
+          <SoundSwitchRow />
+        </ListGroup>
+      ) : (
+        <VoiceHelp language={language} />
+      )}
+    </Screen>
+  )
+}
+
+/** Shown for a link to a skill that the catalog no longer has. */
+export function LessonUnavailable(): ReactElement {
+  const t = useMessages(lessonMessages)
+  return (
+    <Screen testID="lesson-unavailable" title="Fanous">
+      <StatusPanel
+        illustration={worldMap}
+        title={t('unavailableTitle')}
+        message={t('unavailableBody')}
+      />
+    </Screen>
+  )
+}
