@@ -32,7 +32,9 @@ export function createSkillTask(skillFile: SkillFile): BuildTask {
   const source = readFileSync(resolveContentPath(skillFile.path), 'utf8')
   const patterns = [
     ...COMPILER_FILES,
-    ...(skillFile.isGenerated ? ['src/generation/**', 'src/generators/*/*.ts'] : []),
+    ...(skillFile.isGenerated
+      ? ['src/generation/**', 'src/generators/*/*.ts', 'src/generators/*/[a-z]*/**']
+      : []),
     ...(source.includes('drawing/') ? ['drawings/**'] : []),
   ]
   return { id: skillFile.id, cacheKey: hashValue([source, patterns.map(hashFiles)]), skillFile }

@@ -33,9 +33,6 @@ async function compileSkillFile(skillFile: SkillFile): Promise<CompiledTask> {
 }
 
 async function compileExtras(): Promise<CompiledTask> {
-  const { existsSync } = await import('node:fs')
-  if (!existsSync(new URL('../extras/index.ts', import.meta.url)))
-    return { activities: [], errors: [] }
   const { compileExtraActivities } = await import('../extras/index')
   return { activities: await compileExtraActivities(), errors: [] }
 }

@@ -43,7 +43,7 @@ export function splitSentence(sentence: string): { word: string; isAnswer: boole
   let isInsideBrackets = false
   let opening = ''
   for (const token of sentence.match(WORD_IN_SENTENCE) ?? []) {
-    const brackets = token.replace(/`[^`]*`|\$[^$]*\$/g, '').match(/[<>]/g) ?? []
+    const brackets: string[] = token.replace(/`[^`]*`|\$[^$]*\$/g, '').match(/[<>]/g) ?? []
     const word = token.replace(/(`[^`]*`|\$[^$]*\$)|[<>]/g, '$1')
     const isAnswer = isInsideBrackets || brackets.includes('<')
     if (brackets.length > 0) isInsideBrackets = brackets.at(-1) === '<'

@@ -5,18 +5,50 @@ import { drawAsset } from './assets'
 import { clock, color, counters, text } from './basic'
 import { circuit } from './circuit'
 import { barChart, grid, table } from './data'
+import { baseTen, groups, money, tenFrames } from './mathematics/counting'
+import { figure, graph, protractor } from './mathematics/figures'
+import {
+  balance,
+  cuboid,
+  jug,
+  pencil,
+  position,
+  ruler,
+  scaled,
+  shape,
+} from './mathematics/measures'
+import { columnOperation, fraction, longDivision, numberLine } from './mathematics/numbers'
 import { drawCell, flow, orientRow, timeline } from './sequences'
 import { createPicture, type Drawing, labelSchema, type PictureRenderer } from './svg'
 
 const RENDERERS: Record<string, PictureRenderer> = {
+  balance,
   barChart,
+  baseTen,
   circuit,
   clock,
   color,
+  columnOperation,
   counters,
+  cuboid,
+  figure,
   flow,
+  fraction,
+  graph,
   grid,
+  groups,
+  jug,
+  longDivision,
+  money,
+  numberLine,
+  pencil,
+  position,
+  protractor,
+  ruler,
+  scaled,
+  shape,
   table,
+  tenFrames,
   text,
   timeline,
 }
@@ -27,7 +59,7 @@ function drawPicture(source: unknown, language: Language): Drawing {
     const cells = source.map((cell) =>
       typeof cell === 'object'
         ? drawPicture(cell, language)
-        : drawCell(labelSchema.parse(cell), language, 60),
+        : drawCell(labelSchema.parse(cell), language, 60, source.length <= 2 ? 220 : 100),
     )
     return orientRow(cells, source)
   }

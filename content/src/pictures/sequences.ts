@@ -50,7 +50,8 @@ export function drawCell(value: Label, language: Language, size: number, maxWidt
   if (OPERATOR.test(String(value)))
     return drawTextBlock(String(value), { size: 30, color: colors.text.muted })
   const text = formatLabel(value, language)
-  return drawCard(text, text.length <= 5 ? size * 0.5 : 17, maxWidth, size)
+  const isLarge = text.replace(/\p{M}/gu, '').length * size * 0.3 <= maxWidth
+  return drawCard(text, isLarge ? Math.max(17, size * 0.55) : 17, maxWidth, size)
 }
 
 /** A row runs left to right unless a label is in Arabic. */
