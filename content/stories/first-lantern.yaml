@@ -7,7 +7,7 @@ coverPage: 6
 pages:
   - scene: { name: medina, lighting: night, x: 600 }
     layers: [wind 190 300 300, wind 600 360 200, lantern-dark 170 570 220, lantern-dark 400 580 270, lantern-dark 630 570 220]
-    ar: ذاتَ لَيْلَةٍ، هَبَّتْ ريحٌ قَوِيَّةٌ. هووو! فَانْطَفَأَتْ فَوانيسُ الْمَدينَةِ.
+    ar: ذاتَ لَيْلَةٍ، هَبَّتْ ريحٌ قَوِيَّةٌ. هُووو! فَانْطَفَأَتْ فَوانيسُ الْمَدينَةِ.
     fr: Une nuit, un grand vent souffle. Houuu ! Les lanternes de la ville s'éteignent.
     en: One night, a big wind blew. Whoosh! The lanterns of the city went out.
   - scene: { name: medina, lighting: night, x: 260, zoom: 1.6 }
@@ -40,7 +40,7 @@ quiz:
     prompt: "ما الَّذي أَطْفَأَ الْفَوانيسَ؟ | Qu'est-ce qui a éteint les lanternes ? | What put the lanterns out?"
     answer: ":wind-face: الرّيحُ | le vent | the wind"
     distractors: [":cloud-with-rain: الْمَطَرُ | la pluie | the rain", ":snowflake: الثَّلْجُ | la neige | the snow"]
-    hint: "كانَ صَوْتُها: هووو! | On a entendu : houuu ! | It went whoosh!"
+    hint: "كانَ صَوْتُها: هُووو! | On a entendu : houuu ! | It went whoosh!"
     explanation: "هَبَّتْ ريحٌ قَوِيَّةٌ فَانْطَفَأَتِ الْفَوانيسُ. | Un grand vent a soufflé sur les lanternes. | A big wind blew the lanterns out."
   - difficulty: 1
     prompt: "مَنْ طَلَبَ الضَّوْءَ أَوَّلًا؟ | Qui demande de la lumière en premier ? | Who asked for light first?"

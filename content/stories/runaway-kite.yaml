@@ -11,7 +11,7 @@ pages:
     en: In Essaouira, Atlas made a kite. Up it went, high, high in the sky!
   - scene: { name: harbor, x: 760, zoom: 1.15 }
     layers: [wind 400 290 280, kite 660 220 180 rotate 50, atlas-think 190 580 370]
-    ar: 'فَجْأَةً، شَدَّتِ الرّيحُ الْخَيْطَ مِنْ يَدِهِ. صاحَ أَطْلَسُ: «عودي يا طَيّارَتي!»'
+    ar: 'فَجْأَةً، شَدَّتِ الرّيحُ الْخَيْطَ مِنْ يَدِهِ. صاحَ أَطْلَسُ: «عُودي يا طَيّارَتي!»'
     fr: Soudain, le vent lui arrache la ficelle. « Reviens, cerf-volant ! » crie Atlas.
     en: Suddenly the wind pulled the string from his paw. “Come back, kite!” cried Atlas.
   - scene: { name: harbor, x: 260, zoom: 1.25 }

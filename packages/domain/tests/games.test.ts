@@ -14,8 +14,9 @@ import {
   isPersonalBest,
   type Item,
   LIMITS,
+  listGameSkills,
 } from '../src'
-import { buildItem, createRandom } from './fixtures'
+import { buildItem, buildSkillChain, createRandom } from './fixtures'
 
 const SPRINT: GameSettings = { gameId: 'game-sprint', mode: 'challenge', grade: 3 }
 const PAIRS: GameSettings = { ...SPRINT, gameId: 'game-pairs' }
@@ -139,4 +140,14 @@ test.each([
   [PAIRS, 42, 41, false],
 ])('isPersonalBest(%o, %s, %s) is %s', (settings, score, bestScore, expected) => {
   expect(isPersonalBest(settings, score, bestScore)).toBe(expected)
+})
+
+test('games use only the open skills of the grade, and no Islamic education', () => {
+  const skills = [
+    ...buildSkillChain('mathematics', 2, 3),
+    ...buildSkillChain('mathematics', 3, 3),
+    ...buildSkillChain('islamic_education', 3, 3),
+  ]
+  const actual = listGameSkills(skills, createEmptyProgress(), 3).map(({ id }) => id)
+  expect(actual).toEqual(['mathematics-3-1'])
 })

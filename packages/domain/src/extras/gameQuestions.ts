@@ -18,6 +18,9 @@ export interface GameQuestion {
   options: GameOption[]
 }
 
+/** A board of pairs, or a single question. */
+export type GameRound = [GameQuestion, ...GameQuestion[]]
+
 /** Lengths are in letters, without Arabic vowel marks. */
 export interface QuestionLimits {
   promptLength: number
@@ -127,16 +130,16 @@ export function dealPairBoards(
   questions: readonly GameQuestion[],
   pairCount: number,
   boardCount: number,
-): GameQuestion[][] {
+): GameRound[] {
   const promptKeys = questions.map(getPromptKey)
   let remaining = questions.filter((question) => {
     const key = getPromptKey(question)
     return promptKeys.indexOf(key) === promptKeys.lastIndexOf(key)
   })
-  const boards: GameQuestion[][] = []
-  while (boards.length < boardCount && remaining.length >= pairCount) {
-    const board: GameQuestion[] = []
-    for (const candidate of remaining) {
+  const boards: GameRound[] = []
+  while (boards.length < boardCount && remaining[0]) {
+    const board: GameRound = [remaining[0]]
+    for (const candidate of remaining.slice(1)) {
       if (
         board.every(
           (dealt) => isSafeDistractor(dealt, candidate) && isSafeDistractor(candidate, dealt),

@@ -1,13 +1,14 @@
-import type { ExerciseFile } from '../catalog'
+import type { ExerciseFile, Skill } from '../catalog'
 import type { LessonResponse } from '../lesson'
 import { LIMITS } from '../limits'
-import { findSkillProgress } from '../mastery'
+import { findSkillProgress, getSkillStatus } from '../mastery'
 import type { Progress } from '../progress'
 import { type RandomSource, shuffleValues } from '../random'
 import {
   dealPairBoards,
   type GameOption,
   type GameQuestion,
+  type GameRound,
   listGameQuestions,
   type QuestionLimits,
 } from './gameQuestions'
@@ -24,6 +25,7 @@ export const CATCH_LANE_COUNT = 3
 export const PAIR_MISTAKE_PENALTY_MS = 5_000
 const PAIR_BOARD_COUNT = 3
 const RELAXED_QUESTION_COUNT = 10
+const SKILLS_PER_SUBJECT = 3
 const MIN_QUESTION_COUNT = 5
 /** Items up to this difficulty are played even in a skill that the child has only just opened. */
 const BASE_DIFFICULTY = 2
@@ -45,15 +47,15 @@ export function getDefaultGameMode(grade: number): GameMode {
 }
 
 /**
- * Returns the rounds of one game: a board of pairs, or else a single question. Items at the child's
- * difficulty in each skill come before harder ones. Returns no rounds when too few items fit.
+ * Returns the rounds of one game, or none when too few items fit it. Items at the child's
+ * difficulty in each skill come before harder ones.
  */
 export function dealGameRounds(
   { gameId, mode, grade }: GameSettings,
   files: readonly ExerciseFile[],
   progress: Progress,
   random: RandomSource,
-): GameQuestion[][] {
+): GameRound[] {
   const getExcessDifficulty = ({ item, skillId }: GameQuestion): number => {
     const reachedDifficulty = Math.max(
       BASE_DIFFICULTY,
@@ -106,4 +108,30 @@ export function isPersonalBest(
   bestScore: number | undefined,
 ): boolean {
   return isScoredByTime(settings) ? score < (bestScore ?? Infinity) : score > (bestScore ?? 0)
+}
+
+/**
+ * Returns the skills that games draw on: for each subject of the grade, the open ones that were
+ * practised most recently. Islamic education is taught without guides, so it is not played.
+ */
+export function listGameSkills(
+  skills: readonly Skill[],
+  progress: Progress,
+  grade: number,
+): Skill[] {
+  const getPracticeDate = ({ id }: Skill): string =>
+    findSkillProgress(progress, id)?.lastPracticedDate ?? ''
+  const reachedSkills = skills
+    .filter(
+      (skill) =>
+        skill.grade === grade &&
+        skill.subjectId !== 'islamic_education' &&
+        getSkillStatus(progress, skill) !== 'locked',
+    )
+    .sort((a, b) => getPracticeDate(b).localeCompare(getPracticeDate(a)))
+  return reachedSkills.filter(
+    (skill) =>
+      reachedSkills.filter(({ subjectId }) => subjectId === skill.subjectId).indexOf(skill) <
+      SKILLS_PER_SUBJECT,
+  )
 }

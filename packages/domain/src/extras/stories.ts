@@ -26,7 +26,7 @@ export interface StoryFile {
   /** The name of the place where the story is set. */
   setting: string
   coverPageIndex: number
-  /** A clip that is bundled with the app. A release that lacks it shows the cover instead. */
+  /** A clip that is bundled with the app. A release that lacks it ends the story without it. */
   clipId?: string
   pages: StoryPage[]
   /** SVG markup without a root element. Pages share drawings, which keeps the file small. */

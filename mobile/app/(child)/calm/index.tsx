@@ -1,0 +1,1 @@
+export { CalmScreen as default } from '@/features/calm/CalmScreen'

@@ -1,0 +1,1 @@
+export { ColoringListScreen as default } from '@/features/coloring/ColoringListScreen'

@@ -1,0 +1,1 @@
+export { SurahScreen as default } from '@/features/quran/SurahScreen'

@@ -1,0 +1,1 @@
+export { QuranLayout as default } from '@/features/quran/QuranLayout'

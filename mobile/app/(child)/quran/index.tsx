@@ -1,0 +1,1 @@
+export { SurahListScreen as default } from '@/features/quran/SurahListScreen'

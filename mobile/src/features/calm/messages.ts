@@ -1,0 +1,51 @@
+import { defineMessages } from '@/i18n/defineMessages'
+
+export const calmMessages = defineMessages('calm', {
+  title: { ar: 'ركن الهدوء', fr: 'Coin calme', en: 'Calm corner' },
+  pattern: { ar: 'طريقة التنفس', fr: 'Respiration', en: 'Breathing' },
+  'calm-even': { ar: 'الموجة', fr: 'La vague', en: 'The wave' },
+  'calm-long-exhale': { ar: 'الوردة', fr: 'La fleur', en: 'The flower' },
+  'calm-square': { ar: 'المربع', fr: 'Le carré', en: 'The square' },
+  'calm-even-description': {
+    ar: 'شهيق وزفير بالإيقاع نفسه، مثل البحر.',
+    fr: 'L’air entre et sort au même rythme, comme la mer.',
+    en: 'In and out at the same pace, like the sea.',
+  },
+  'calm-long-exhale-description': {
+    ar: 'أشمّ الوردة، ثم أنفخ طويلًا. مناسب قبل النوم.',
+    fr: 'Sens la fleur, puis souffle longtemps. Bien avant de dormir.',
+    en: 'Smell the flower, then blow out slowly. Good before sleep.',
+  },
+  'calm-square-description': {
+    ar: 'أربع خطوات متساوية. مناسب قبل الامتحان.',
+    fr: 'Quatre temps égaux. Bien avant un contrôle.',
+    en: 'Four equal steps. Good before a test.',
+  },
+  sound: { ar: 'الصوت', fr: 'Son', en: 'Sound' },
+  waves: { ar: 'بحر', fr: 'Mer', en: 'Sea' },
+  wind: { ar: 'نسيم', fr: 'Brise', en: 'Breeze' },
+  chimes: { ar: 'رنين', fr: 'Carillon', en: 'Chimes' },
+  silence: { ar: 'صمت', fr: 'Silence', en: 'Silence' },
+  duration: { ar: 'المدة', fr: 'Durée', en: 'Length' },
+  minutes: {
+    ar: {
+      zero: '{{count}} دقيقة',
+      one: 'دقيقة',
+      two: 'دقيقتان',
+      few: '{{count}} دقائق',
+      many: '{{count}} دقيقة',
+      other: '{{count}} دقيقة',
+    },
+    fr: { one: '{{count}} min', other: '{{count}} min' },
+    en: { one: '{{count}} min', other: '{{count}} min' },
+  },
+  start: { ar: 'لنبدأ', fr: 'Commencer', en: 'Begin' },
+  inhale: { ar: 'شهيق', fr: 'Inspire', en: 'Breathe in' },
+  hold: { ar: 'أحتفظ بالهواء', fr: 'Garde l’air', en: 'Hold' },
+  exhale: { ar: 'زفير', fr: 'Souffle', en: 'Breathe out' },
+  rest: { ar: 'أستريح', fr: 'Repose-toi', en: 'Rest' },
+  pause: { ar: 'إيقاف مؤقت', fr: 'Pause', en: 'Pause' },
+  paused: { ar: 'استراحة', fr: 'En pause', en: 'Paused' },
+  timePassed: { ar: 'الوقت المنقضي', fr: 'Temps écoulé', en: 'Time passed' },
+  finished: { ar: 'ما أجمل هذا الهدوء', fr: 'Comme on est bien', en: 'That feels better' },
+})

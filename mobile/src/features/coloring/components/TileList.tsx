@@ -1,0 +1,32 @@
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement } from 'react'
+import { View } from 'react-native'
+
+import { TileGrid } from '@/components/composites/TileGrid'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
+
+/** A scrolling grid that mounts only the visible rows, since every tile decodes an image. */
+export function TileList({
+  tiles,
+  header,
+}: {
+  tiles: ReactElement[]
+  header?: ReactElement
+}): ReactElement {
+  const columnCount = useWindowLayout().isTablet ? 4 : 2
+  const rows = Array.from({ length: Math.ceil(tiles.length / columnCount) }, (_, index) =>
+    tiles.slice(index * columnCount, (index + 1) * columnCount),
+  )
+  return (
+    <FlashList
+      data={rows}
+      showsVerticalScrollIndicator={false}
+      ListHeaderComponent={header && <View className="pb-3">{header}</View>}
+      renderItem={({ item }) => (
+        <View className="pb-3">
+          <TileGrid columnCount={columnCount}>{item}</TileGrid>
+        </View>
+      )}
+    />
+  )
+}

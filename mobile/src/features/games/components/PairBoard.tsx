@@ -1,0 +1,124 @@
+import { type GameQuestion, getAgeBand, getCorrectOption, shuffleValues } from '@fanous/domain'
+import { type ReactElement, useState } from 'react'
+import { ScrollView, View } from 'react-native'
+
+import { ItemContent } from '@/components/composites/item/ItemContent'
+import { toSpokenPart } from '@/components/composites/item/itemSpeech'
+import { type OptionState, OptionTile } from '@/components/composites/item/OptionTile'
+import { ContentColumn } from '@/components/foundation/Screen'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useRuntime } from '@/hooks/useRuntime'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
+import { useMessages } from '@/i18n/useMessages'
+
+import { type GameBoardProps, useTimeout } from '../gameBoard'
+import { gameMessages } from '../messages'
+
+const MISMATCH_FEEDBACK_MS = 800
+const CLEARED_BOARD_MS = 700
+/** The share of the width that each column takes. */
+const COLUMN_RATIOS = { prompt: 0.6, answer: 0.4 }
+
+type Side = keyof typeof COLUMN_RATIOS
+type Selection = Partial<Record<Side, GameQuestion>>
+
+/** Questions on one side and shuffled answers on the other. Either card of a pair may be tapped first. */
+export function PairBoard({
+  questions,
+  settings,
+  isPaused,
+  onAnswer,
+  onRoundEnd,
+}: GameBoardProps): ReactElement {
+  const t = useMessages(gameMessages)
+  const { narrator, playEffect } = useRuntime()
+  const { contentWidth, isShort, isTablet } = useWindowLayout()
+  const [answerOrder] = useState(() => shuffleValues(questions, Math.random))
+  const [selection, setSelection] = useState<Selection>({})
+  const [matched, setMatched] = useState<GameQuestion[]>([])
+  const isMismatch = selection.prompt !== undefined && selection.answer !== undefined
+  useTimeout(isMismatch ? MISMATCH_FEEDBACK_MS : null, () => setSelection({}))
+  useTimeout(matched.length === questions.length && !isPaused ? CLEARED_BOARD_MS : null, onRoundEnd)
+  useAnnouncement(
+    isMismatch
+      ? t('notAPair')
+      : matched.length > 0
+        ? `${t('correct')} ${matched.length}/${questions.length}`
+        : undefined,
+  )
+
+  function selectCard(side: Side, question: GameQuestion): void {
+    const next: Selection = { ...(isMismatch ? {} : selection), [side]: question }
+    const { prompt, answer } = next
+    const isMatch = prompt === answer
+    setSelection(isMatch ? {} : next)
+    if (prompt && answer) {
+      // The attempt cannot hold another item's answer, so a mismatch is recorded as a distractor.
+      onAnswer(
+        prompt,
+        prompt.options.find(({ isCorrect }) => isCorrect === isMatch) ?? getCorrectOption(prompt),
+      )
+      if (isMatch) setMatched([...matched, prompt])
+      return
+    }
+    playEffect('tap')
+    const isSpoken =
+      getAgeBand(settings.grade) === 'early' && (side === 'prompt' || !question.item.muteOptions)
+    const content = side === 'prompt' ? question.item.prompt : getCorrectOption(question).content
+    if (isSpoken) void narrator.speak([toSpokenPart(content, question.language)])
+  }
+
+  function getCardState(side: Side, question: GameQuestion): OptionState {
+    if (matched.includes(question)) return 'correct'
+    if (selection[side] !== question) return 'idle'
+    return isMismatch ? 'incorrect' : 'selected'
+  }
+
+  function renderCard(side: Side, question: GameQuestion): ReactElement {
+    const { item } = question
+    const state = getCardState(side, question)
+    const isPrompt = side === 'prompt'
+    const content = isPrompt
+      ? { ...item.prompt, pictureId: item.pictureId }
+      : getCorrectOption(question).content
+    const isShortAnswer = !isPrompt && content.text.length <= 8 && !content.pictureId
+    return (
+      <ItemContent source={question} style={{ flex: COLUMN_RATIOS[side] }}>
+        <OptionTile
+          testID={`${side}-${item.id}`}
+          item={{
+            ...item,
+            options: [content],
+            ...(isPrompt && { hideOptionText: false, leftToRightOptions: false }),
+          }}
+          optionIndex={0}
+          state={state}
+          textVariant={isShortAnswer ? 'title' : isTablet ? 'bodyLarge' : 'body'}
+          maxWidth={contentWidth * COLUMN_RATIOS[side] - 32}
+          pictureHeight={isShort ? 56 : 76}
+          disabled={state === 'correct'}
+          className="grow"
+          style={{ minHeight: isShort ? 96 : 124 }}
+          onPress={() => selectCard(side, question)}
+        />
+      </ItemContent>
+    )
+  }
+
+  return (
+    <ScrollView
+      testID="pair-board"
+      tabIndex={0}
+      contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}
+    >
+      <ContentColumn className="gap-3 py-3">
+        {questions.map((question, index) => (
+          <View key={question.item.id} className="flex-row gap-4">
+            {renderCard('prompt', question)}
+            {renderCard('answer', answerOrder[index] ?? question)}
+          </View>
+        ))}
+      </ContentColumn>
+    </ScrollView>
+  )
+}

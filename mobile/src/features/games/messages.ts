@@ -1,0 +1,97 @@
+import { defineMessages } from '@/i18n/defineMessages'
+
+export const gameMessages = defineMessages('games', {
+  title: { ar: 'ألعاب', fr: 'Jeux', en: 'Games' },
+  subtitle: {
+    ar: 'ألعب بما تعلّمته',
+    fr: 'Joue avec ce que tu as appris',
+    en: 'Play with what you have learnt',
+  },
+  'game-sprint': { ar: 'السباق', fr: 'Le sprint', en: 'Sprint' },
+  'game-pairs': { ar: 'الأزواج', fr: 'Les paires', en: 'Pairs' },
+  'game-catch': { ar: 'صيد الفوانيس', fr: 'Attrape-lanterne', en: 'Lantern catch' },
+  'game-sprint-challenge': {
+    ar: 'أكبر عدد من الأجوبة الصحيحة في 60 ثانية.',
+    fr: 'Trouve le plus de bonnes réponses en 60 secondes.',
+    en: 'Get as many right as you can in 60 seconds.',
+  },
+  'game-sprint-relaxed': {
+    ar: 'أجيب عن الأسئلة على مهل.',
+    fr: 'Réponds aux questions, à ton rythme.',
+    en: 'Answer the questions at your own pace.',
+  },
+  'game-pairs-challenge': {
+    ar: 'أصِل كل سؤال بجوابه بسرعة. الخطأ يضيف 5 ثوانٍ.',
+    fr: 'Relie vite chaque question à sa réponse. Une erreur ajoute 5 secondes.',
+    en: 'Match each question to its answer, fast. A mistake adds 5 seconds.',
+  },
+  'game-pairs-relaxed': {
+    ar: 'أصِل كل سؤال بجوابه.',
+    fr: 'Relie chaque question à sa réponse.',
+    en: 'Match each question to its answer.',
+  },
+  'game-catch-challenge': {
+    ar: 'أحرّك أطلس تحت الجواب الصحيح قبل أن يسقط. لديّ 3 قلوب.',
+    fr: 'Place Atlas sous la bonne réponse avant qu’elle tombe. Tu as 3 cœurs.',
+    en: 'Move Atlas under the right answer before it lands. You have 3 hearts.',
+  },
+  'game-catch-relaxed': {
+    ar: 'أحرّك أطلس تحت الجواب الصحيح.',
+    fr: 'Place Atlas sous la bonne réponse.',
+    en: 'Move Atlas under the right answer.',
+  },
+  relaxed: { ar: 'اللعب الهادئ', fr: 'Mode tranquille', en: 'Relaxed mode' },
+  relaxedDescription: {
+    ar: 'بلا عدّاد وبلا قلوب',
+    fr: 'Sans chrono et sans cœurs',
+    en: 'No clock and no hearts',
+  },
+  best: { ar: 'رقمي القياسي: {{score}}', fr: 'Record : {{score}}', en: 'Best: {{score}}' },
+  seconds: { ar: '{{value}} ث', fr: '{{value}} s', en: '{{value}} s' },
+  subject: { ar: 'المادة', fr: 'Matière', en: 'Subject' },
+  allSubjects: { ar: 'من كل شيء', fr: 'Un peu de tout', en: 'A bit of everything' },
+  play: { ar: 'هيّا نلعب', fr: 'Jouer', en: 'Play' },
+  emptyTitle: {
+    ar: 'الأسئلة غير كافية بعد',
+    fr: 'Pas encore assez de questions',
+    en: 'Not enough questions yet',
+  },
+  emptyBody: {
+    ar: 'بعد بضعة دروس تُفتح أسئلة جديدة لهذه اللعبة.',
+    fr: 'Fais quelques leçons pour en débloquer d’autres.',
+    en: 'Do a few lessons to unlock more.',
+  },
+  pause: { ar: 'إيقاف مؤقت', fr: 'Pause', en: 'Pause' },
+  pausedTitle: { ar: 'استراحة', fr: 'Petite pause', en: 'Taking a break' },
+  pausedBody: {
+    ar: 'اللعبة متوقفة حتى أعود.',
+    fr: 'Le jeu t’attend.',
+    en: 'The game will wait for you.',
+  },
+  quit: { ar: 'مغادرة اللعبة', fr: 'Quitter la partie', en: 'Leave the game' },
+  progress: { ar: 'التقدم', fr: 'Progression', en: 'Progress' },
+  clock: { ar: 'الوقت: {{time}}', fr: 'Temps : {{time}}', en: 'Time: {{time}}' },
+  lives: { ar: 'القلوب: {{value}}', fr: 'Cœurs : {{value}}', en: 'Hearts: {{value}}' },
+  correctCount: {
+    ar: 'الأجوبة الصحيحة: {{value}}',
+    fr: 'Bonnes réponses : {{value}}',
+    en: 'Correct answers: {{value}}',
+  },
+  correct: { ar: 'صحيح!', fr: 'Juste !', en: 'Right!' },
+  answerWas: {
+    ar: 'الجواب: {{answer}}',
+    fr: 'La réponse : {{answer}}',
+    en: 'The answer: {{answer}}',
+  },
+  notAPair: {
+    ar: 'لا يتطابقان. أحاول من جديد.',
+    fr: 'Ce n’est pas une paire. Essaie encore.',
+    en: 'Not a pair. Try again.',
+  },
+  newBest: { ar: 'رقم قياسي جديد!', fr: 'Nouveau record !', en: 'New personal best!' },
+  wellPlayed: { ar: 'لعب جميل!', fr: 'Bien joué !', en: 'Well played!' },
+  scoreLabel: { ar: 'النتيجة', fr: 'score', en: 'score' },
+  bestLabel: { ar: 'رقمي القياسي', fr: 'ton record', en: 'your best' },
+  playAgain: { ar: 'جولة أخرى', fr: 'Rejouer', en: 'Play again' },
+  otherGames: { ar: 'ألعاب أخرى', fr: 'Autres jeux', en: 'Other games' },
+})
