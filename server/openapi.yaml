@@ -635,7 +635,7 @@ paths:
       description: |
         The client's first message, within 5 seconds, is a `LiveSubscription`. The server then sends `LiveEvent`s.
         Close codes: 4400 malformed subscription, 4401 token invalid or revoked, 4404 class not found,
-        1013 Redis unavailable or client too slow (poll, then reconnect), 1001 server shutting down.
+        4403 token of a child, 1013 Redis unavailable or client too slow (poll, then reconnect), 1001 server shutting down.
       security: []
       responses:
         '101':

@@ -1,0 +1,144 @@
+package progress
+
+import (
+	"database/sql"
+	"encoding/json"
+	"errors"
+	"fmt"
+	"slices"
+	"strconv"
+	"strings"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"fanous/server/internal/api"
+	"fanous/server/internal/catalog"
+	"fanous/server/internal/database"
+	"fanous/server/internal/learning"
+)
+
+// loadStateQuery reads the whole state in one round trip and one MVCC snapshot. Skills and badges
+// come as lines of space-separated fields, with the id last, which is several times cheaper to
+// build and to parse than JSON.
+const loadStateQuery = `
+	SELECT coalesce(c.class_id, c.guardian_id), p.version, p.points, p.current_streak, p.longest_streak,
+		p.last_active_date, p.last_finished_at, p.last_attempt_id, p.history, p.recent_attempt_ids,
+		(SELECT string_agg(concat_ws(' ', mastery, peak_mastery, attempts, current_difficulty,
+				last_practiced_date - DATE '1970-01-01', review_count, skill_id), E'\n')
+			FROM skill_masteries WHERE child_id = c.id),
+		(SELECT string_agg(concat_ws(' ', (extract(epoch FROM earned_at) * 1000000)::bigint, badge_key), E'\n')
+			FROM earned_badges WHERE child_id = c.id),
+		(SELECT json_agg(json_build_object('id', assignment_id, 'skillId', skill_id, 'dueDate', due_date,
+				'createdAt', created_at, 'lessonCount', lesson_count) ORDER BY due_date, created_at)
+			FROM assignment_states WHERE child_id = c.id AND stored_status = 'open' AND status = 'open'),
+		(SELECT string_agg(uuid_send(id), '') FROM attempts WHERE child_id = c.id AND id = ANY(?))
+	FROM children c JOIN child_progress p ON p.child_id = c.id
+	WHERE c.id = ? AND c.deleted_at IS NULL`
+
+// loadState returns the child's state and those of attemptIDs that are already stored.
+func loadState(db *gorm.DB, childID uuid.UUID, attemptIDs []uuid.UUID) (state *State, storedIDs []uuid.UUID, err error) {
+	state = &State{Progress: learning.NewProgress(), Assignments: []api.OpenAssignment{}, childID: childID}
+	var history, recentIDBytes, assignments, storedIDBytes []byte
+	var skills, badges sql.NullString
+	err = db.Raw(loadStateQuery, database.UUIDArray(attemptIDs), childID).Row().Scan(
+		&state.feedID, &state.version, &state.Points, &state.CurrentStreak, &state.LongestStreak,
+		&state.LastActiveDate, &state.LastFinishedAt, &state.LastAttemptID, &history, &recentIDBytes,
+		&skills, &badges, &assignments, &storedIDBytes)
+	if errors.Is(err, sql.ErrNoRows) {
+		return nil, nil, api.NewNotFoundError("child")
+	}
+	if err != nil {
+		return nil, nil, err
+	}
+
+	if state.LastFinishedAt != nil {
+		state.LastFinishedAt = new(state.LastFinishedAt.UTC())
+	}
+	state.RecentAttemptIDs = splitIDs(recentIDBytes)
+	err = errors.Join(json.Unmarshal(history, &state.History), state.parseSkills(skills.String), state.parseBadges(badges.String))
+	if assignments != nil {
+		err = errors.Join(err, json.Unmarshal(assignments, &state.Assignments))
+	}
+	return state, splitIDs(storedIDBytes), err
+}
+
+func (s *State) parseSkills(text string) error {
+	for line := range strings.Lines(text) {
+		var fields [6]int
+		skillID, err := parseLine(line, fields[:])
+		if err != nil {
+			return err
+		}
+		s.Skills[skillID] = learning.SkillState{
+			Mastery: learning.Mastery(fields[0]), PeakMastery: learning.Mastery(fields[1]), Attempts: fields[2],
+			CurrentDifficulty: fields[3], LastPracticedDate: learning.Date(fields[4]), ReviewCount: fields[5],
+		}
+	}
+	return nil
+}
+
+func (s *State) parseBadges(text string) error {
+	for line := range strings.Lines(text) {
+		var fields [1]int
+		badgeKey, err := parseLine(line, fields[:])
+		if err != nil {
+			return err
+		}
+		s.Badges[badgeKey] = time.UnixMicro(int64(fields[0])).UTC()
+	}
+	return nil
+}
+
+// parseLine fills integers from the start of line and returns the id that follows them.
+func parseLine(line string, integers []int) (id string, err error) {
+	for index := range integers {
+		var field string
+		field, line, _ = strings.Cut(line, " ")
+		if integers[index], err = strconv.Atoi(field); err != nil {
+			return "", fmt.Errorf("parse stored progress: %w", err)
+		}
+	}
+	return strings.TrimSuffix(line, "\n"), nil
+}
+
+func splitIDs(content []byte) []uuid.UUID {
+	ids := make([]uuid.UUID, 0, len(content)/len(uuid.Nil))
+	for chunk := range slices.Chunk(content, len(uuid.Nil)) {
+		ids = append(ids, uuid.UUID(chunk))
+	}
+	return ids
+}
+
+func joinIDs(ids []uuid.UUID) []byte {
+	content := make([]byte, 0, len(ids)*len(uuid.Nil))
+	for _, id := range ids {
+		content = append(content, id[:]...)
+	}
+	return content
+}
+
+// loadAttempts returns every stored attempt of the child, for a replay.
+func loadAttempts(db *gorm.DB, childID uuid.UUID, snapshot *catalog.Snapshot) ([]learning.Attempt, error) {
+	var rows []struct {
+		learning.Attempt
+		ActivityID string
+	}
+	err := db.Table("attempts").Select("id, activity_id, finished_at, local_date, difficulty_served, outcomes").
+		Where("child_id = ?", childID).Find(&rows).Error
+	if err != nil {
+		return nil, err
+	}
+	attempts := make([]learning.Attempt, len(rows))
+	for index, row := range rows {
+		activity, isKnown := snapshot.Activities[row.ActivityID]
+		if !isKnown {
+			return nil, api.NewError(api.ErrorCodeUnavailable, "the catalog is being reloaded")
+		}
+		row.Type, row.ContentKey = learning.ActivityType(activity.Type), catalog.GetContentKey(activity)
+		row.FinishedAt = row.FinishedAt.UTC()
+		attempts[index] = row.Attempt
+	}
+	return attempts, nil
+}

@@ -1,0 +1,121 @@
+package progress
+
+import (
+	"encoding/json"
+	"errors"
+	"time"
+
+	"github.com/google/uuid"
+	"gorm.io/gorm"
+
+	"fanous/server/internal/api"
+	"fanous/server/internal/database"
+	"fanous/server/internal/learning"
+)
+
+var errVersionConflict = errors.New("child_progress changed since it was read")
+
+// saveStateQuery is one atomic statement. Every other write joins the updated row, so nothing is
+// written when the version has changed.
+const saveStateQuery = `
+	WITH updated AS (
+		UPDATE child_progress SET version = version + 1, points = @Points, current_streak = @CurrentStreak,
+			longest_streak = @LongestStreak, last_active_date = @LastActiveDate, last_finished_at = @LastFinishedAt,
+			last_attempt_id = @LastAttemptID, weighted_mastery_sum = @WeightedMasterySum,
+			mastery_weight = @MasteryWeight, attempted_skill_count = @AttemptedSkillCount,
+			mastered_skill_count = @MasteredSkillCount, support_skill_count = @SupportSkillCount,
+			is_struggling = @IsStruggling, history = @History, recent_attempt_ids = @RecentAttemptIDs
+		WHERE child_id = @ChildID AND version = @Version
+		RETURNING child_id
+	), new_attempts AS (
+		INSERT INTO attempts (child_id, id, activity_id, started_at, finished_at, local_date,
+			difficulty_served, outcomes, responses)
+		SELECT child_id, input.* FROM updated, unnest(
+			CAST(@AttemptIDs AS uuid[]), CAST(@ActivityIDs AS text[]), CAST(@StartTimes AS timestamptz[]),
+			CAST(@FinishTimes AS timestamptz[]), CAST(@LocalDates AS date[]), CAST(@Difficulties AS smallint[]),
+			CAST(@Outcomes AS text[]), CAST(@Responses AS json[])) AS input
+	), changed_skills AS (
+		INSERT INTO skill_masteries (child_id, skill_id, mastery, peak_mastery, attempts,
+			current_difficulty, last_practiced_date, review_count)
+		SELECT child_id, input.* FROM updated, json_to_recordset(@Skills) AS input("SkillID" text, "Mastery" int,
+			"PeakMastery" int, "Attempts" int, "CurrentDifficulty" int, "LastPracticedDate" date, "ReviewCount" int)
+		ON CONFLICT (child_id, skill_id) DO UPDATE SET mastery = excluded.mastery,
+			peak_mastery = excluded.peak_mastery, attempts = excluded.attempts,
+			current_difficulty = excluded.current_difficulty, last_practiced_date = excluded.last_practiced_date,
+			review_count = excluded.review_count
+	), new_badges AS (
+		INSERT INTO earned_badges (child_id, badge_key, earned_at)
+		SELECT child_id, input.* FROM updated, json_to_recordset(@Badges) AS input(key text, "earnedAt" timestamptz)
+	), changed_assignments AS (
+		UPDATE assignment_targets t SET lesson_count = input.lesson_count, completed_at = input.completed_at,
+			status = CASE WHEN input.completed_at IS NULL THEN 'open' ELSE 'completed' END
+		FROM updated, json_to_recordset(@Assignments) AS input(id uuid, lesson_count int, completed_at timestamptz)
+		WHERE t.child_id = updated.child_id AND t.assignment_id = input.id AND t.status = 'open'
+	)
+	SELECT count(*) FROM updated`
+
+// stateChanges is what saveState writes besides the child_progress row.
+type stateChanges struct {
+	attempts    []scoredAttempt
+	skills      []skillUpdate
+	badges      []api.EarnedBadge
+	assignments []assignmentUpdate
+}
+
+type skillUpdate struct {
+	SkillID string
+	learning.SkillState
+}
+
+// saveState writes state and changes, or returns errVersionConflict.
+func saveState(db *gorm.DB, state *State, changes stateChanges) error {
+	var encodeErr error
+	encodeJSON := func(value any) string {
+		content, err := json.Marshal(value)
+		encodeErr = errors.Join(encodeErr, err)
+		return string(content)
+	}
+	summary, attempts := state.summarize(), changes.attempts
+	parameters := map[string]any{
+		"ChildID": state.childID, "Version": state.version,
+		"Points": summary.Points, "CurrentStreak": summary.CurrentStreak, "LongestStreak": summary.LongestStreak,
+		"LastActiveDate": summary.LastActiveDate, "LastFinishedAt": summary.LastFinishedAt,
+		"LastAttemptID":      uuid.NullUUID{UUID: state.LastAttemptID, Valid: state.LastFinishedAt != nil},
+		"WeightedMasterySum": summary.WeightedMasterySum, "MasteryWeight": summary.MasteryWeight,
+		"AttemptedSkillCount": summary.AttemptedSkillCount, "MasteredSkillCount": summary.MasteredSkillCount,
+		"SupportSkillCount": summary.SupportSkillCount, "IsStruggling": summary.IsStruggling,
+		"History": encodeJSON(state.History), "RecentAttemptIDs": joinIDs(state.RecentAttemptIDs),
+
+		"AttemptIDs":   database.UUIDArray(listAttemptIDs(attempts)),
+		"ActivityIDs":  mapToArray(attempts, func(a scoredAttempt) string { return a.ActivityID }),
+		"StartTimes":   mapToArray(attempts, func(a scoredAttempt) time.Time { return a.FinishedAt.Add(-a.Duration) }),
+		"FinishTimes":  mapToArray(attempts, func(a scoredAttempt) time.Time { return a.FinishedAt }),
+		"LocalDates":   mapToArray(attempts, func(a scoredAttempt) time.Time { return a.LocalDate.Time() }),
+		"Difficulties": mapToArray(attempts, func(a scoredAttempt) int { return a.DifficultyServed }),
+		"Outcomes":     mapToArray(attempts, func(a scoredAttempt) string { return string(a.Outcomes) }),
+		"Responses":    mapToArray(attempts, func(a scoredAttempt) string { return encodeJSON(a.Responses) }),
+
+		"Skills":      encodeJSON(api.EmptyIfNil(changes.skills)),
+		"Badges":      encodeJSON(api.EmptyIfNil(changes.badges)),
+		"Assignments": encodeJSON(api.EmptyIfNil(changes.assignments)),
+	}
+	if encodeErr != nil {
+		return encodeErr
+	}
+	var updatedCount int
+	if err := db.Raw(saveStateQuery, parameters).Row().Scan(&updatedCount); err != nil {
+		return err
+	}
+	if updatedCount == 0 {
+		return errVersionConflict
+	}
+	return nil
+}
+
+func mapToArray[T any](attempts []scoredAttempt, getValue func(scoredAttempt) T) any {
+	return database.Array(api.MapSlice(attempts, getValue))
+}
+
+func listAttemptIDs(attempts []scoredAttempt) []uuid.UUID {
+	return api.MapSlice(attempts, func(attempt scoredAttempt) uuid.UUID { return attempt.ID })
+}
