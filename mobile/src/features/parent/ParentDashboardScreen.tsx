@@ -1,11 +1,11 @@
 import type { Schemas } from '@fanous/api-client'
 import { LIMITS } from '@fanous/domain'
-import seedling from '@iconify-icons/fluent-emoji-flat/seedling'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { QueryView } from '@/components/composites/QueryView'
+import { SkillNode } from '@/components/composites/SkillNode'
 import { Button } from '@/components/foundation/Button'
 import { IconButton } from '@/components/foundation/IconButton'
 import { Notice } from '@/components/foundation/Notice'
@@ -74,7 +74,11 @@ export function ParentDashboardScreen(): ReactElement {
           children.length > 0 ? (
             <ChildGrid profiles={children} />
           ) : (
-            <StatusPanel illustration={seedling} title={t('emptyTitle')} message={t('emptyBody')}>
+            <StatusPanel
+              illustration={<SkillNode status="available" size={140} />}
+              title={t('emptyTitle')}
+              message={t('emptyBody')}
+            >
               {addButton}
             </StatusPanel>
           )
