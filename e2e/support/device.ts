@@ -26,6 +26,8 @@ export class Device {
     await page.context().addInitScript((apiUrl) => {
       Object.assign(window, { FANOUS_API_URL: apiUrl })
     }, getTestEnvironment().apiUrl)
+    // A running Metro preview would reload the page whenever a source file is saved.
+    await page.context().routeWebSocket(/\/(hot|message)$/, () => undefined)
     return new Device(page, api, language)
   }
 

@@ -87,6 +87,7 @@ export function OrderInput({
     return (
       <View
         key={position}
+        testID={`slot-${position}`}
         collapsable={false}
         ref={(view) => void (slotViews.current[position] = view)}
         className="max-w-full"

@@ -59,7 +59,7 @@ export function SceneHeader({ nextActivity }: HomeHeaderProps): ReactElement {
   )
 
   return (
-    <View className="-mb-14 pb-12" style={{ paddingTop: insets.top + 12 }}>
+    <View className="-mb-12 pb-12" style={{ paddingTop: insets.top + (isShort ? 8 : 20) }}>
       <SceneImage scene="mountains" focus={0.62} />
       <ContentColumn>
         <View className="z-10 items-end">
@@ -75,7 +75,7 @@ export function SceneHeader({ nextActivity }: HomeHeaderProps): ReactElement {
           <Guide
             guideId="nour"
             pose={isSpeaking ? 'encourage' : 'idle'}
-            size={isTablet ? 240 : isShort ? 140 : 172}
+            size={isTablet ? 240 : isShort ? 148 : 184}
           />
           <View className="flex-1 flex-row self-stretch pb-3 pt-9">
             <SpeechBubble className="px-3 py-2">

@@ -3,7 +3,7 @@ import artistPalette from '@iconify-icons/fluent-emoji-flat/artist-palette'
 import lotus from '@iconify-icons/fluent-emoji-flat/lotus'
 import openBook from '@iconify-icons/fluent-emoji-flat/open-book'
 import sportsMedal from '@iconify-icons/fluent-emoji-flat/sports-medal'
-import videoGame from '@iconify-icons/fluent-emoji-flat/video-game'
+import joystick from '@iconify-icons/fluent-emoji-flat/joystick'
 import { clsx } from 'clsx'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
@@ -19,7 +19,7 @@ import { homeMessages } from '../messages'
 
 const SHORTCUTS = [
   { name: 'stories', emoji: openBook, icon: 'book-open' },
-  { name: 'games', emoji: videoGame, icon: 'stopwatch' },
+  { name: 'games', emoji: joystick, icon: 'stopwatch' },
   { name: 'coloring', emoji: artistPalette, icon: 'palette' },
   { name: 'calm', emoji: lotus, icon: 'spa' },
   { name: 'badges', emoji: sportsMedal, icon: 'medal' },

@@ -5,6 +5,7 @@ import evergreenTree from '@iconify-icons/fluent-emoji-flat/evergreen-tree'
 import palmTree from '@iconify-icons/fluent-emoji-flat/palm-tree'
 import pottedPlant from '@iconify-icons/fluent-emoji-flat/potted-plant'
 import tulip from '@iconify-icons/fluent-emoji-flat/tulip'
+import { LinearGradient } from 'expo-linear-gradient'
 import { type ReactElement, useEffect, useRef, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import Svg, { Path } from 'react-native-svg'
@@ -20,6 +21,8 @@ import { createPathData, layOutNodes } from '../mapLayout'
 import type { MapNode } from '../useMapNodes'
 import { MapNodeView } from './MapNodeView'
 
+/** The path fades into the scene over this height. */
+const FADE_HEIGHT = 24
 const DECORATIONS = {
   desert: [palmTree, cactus],
   mountains: [evergreenTree, tulip],
@@ -63,32 +66,26 @@ export function SkillPath({
     useDirection() === 'rtl',
   )
   const palette = scene ? sceneColors[scene] : PLAIN_COLORS
-  const headerHeight = Math.max(
+  const sceneHeight = topInset + (scene ? window.height * (window.isShort ? 0.12 : 0.17) : 0)
     topInset + (scene ? window.width * 0.5 : 8),
     viewportHeight - height,
   )
   const pathData = createPathData(positions, height)
   const walkedPositions = currentIndex < 0 ? positions : positions.slice(0, currentIndex + 1)
 
-  const focusY = headerHeight + (positions[currentIndex]?.y ?? 0)
+  const focusY = positions[currentIndex]?.y ?? 0
   useEffect(() => {
     scrollView.current?.scrollTo({
-      y: Math.max(0, focusY - viewportHeight * 0.62),
+      y: Math.max(0, focusY - viewportHeight * 0.55),
       animated: false,
     })
   }, [focusY, viewportHeight])
 
   return (
-    <ScrollView
-      ref={scrollView}
-      bounces={false}
-      style={{ backgroundColor: palette.ground }}
-      onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-    >
+    <View className="flex-1" style={{ backgroundColor: palette.ground }}>
       {!scene && <StarPattern color={colors.border} opacity={0.6} />}
-      <View style={{ height: headerHeight }}>
-        {scene && <SceneImage scene={scene} focus={scene === 'medina' ? 0.5 : 0.8} />}
-      </View>
+      <View style={{ height: sceneHeight }}>{scene && <SceneImage scene={scene} focus={scene === 'medina' ? 0.5 : 0.8} />}</View>
+      <ScrollView ref={scrollView} bounces={false} contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end', paddingTop: FADE_HEIGHT }} onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
       <DirectionView direction="ltr" className="self-center" style={{ width, height }}>
         <Svg aria-hidden width={width} height={height}>
           <Path {...PATH_STROKE} d={pathData} stroke={palette.pathEdge} strokeWidth={38} />
@@ -126,5 +123,7 @@ export function SkillPath({
         )}
       </DirectionView>
     </ScrollView>
+      <LinearGradient colors={[palette.ground, `${palette.ground}00`]} style={{ position: 'absolute', top: sceneHeight, width: '100%', height: FADE_HEIGHT, pointerEvents: 'none' }} />
+    </View>
   )
 }
