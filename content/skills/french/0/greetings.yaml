@@ -5,16 +5,16 @@ example: "Sara reçoit un cadeau. Elle dit : *merci* !"
 picture: "waving-hand"
 tables:
   words:
-    columns: [icon, name, clue, usage, question]
+    columns: [icon, name, clue, usage, question, otherIcon, otherName, thirdIcon, thirdName]
     rows:
-      - ["sunrise", "bonjour", "On le dit quand le soleil se lève.", "Bonjour, maman !", "Le soleil se lève. Que dis-tu ?"]
-      - ["person-in-bed", "bonne nuit", "On le dit avant de dormir.", "Bonne nuit, papa !", "Ton frère va dormir. Que lui dis-tu ?"]
-      - ["wrapped-gift", "merci", "On le dit quand on reçoit quelque chose.", "Merci, c’est très gentil !", "Mamie t’offre un jouet. Que lui dis-tu ?"]
-      - ["fork-and-knife-with-plate", "bon appétit", "On le dit avant de manger.", "Bon appétit, les enfants !", "Le couscous est servi. Que dis-tu ?"]
-      - ["birthday-cake", "joyeux anniversaire", "On le dit quand on souffle les bougies.", "Joyeux anniversaire, Lina !", "Ali a cinq ans aujourd’hui. Que lui dis-tu ?"]
-      - ["trophy", "bravo", "On le dit à celui qui gagne.", "Bravo, Sami !", "Rim a gagné la course. Que lui dis-tu ?"]
-      - ["luggage", "bon voyage", "On le dit à celui qui part loin.", "Bon voyage, papi !", "Papa va prendre l’avion. Que lui dis-tu ?"]
-      - ["telephone-receiver", "allô", "On le dit quand ça sonne : dring, dring !", "Allô, mamie ?", "Tu réponds au téléphone. Que dis-tu d’abord ?"]
+      - ["sunrise", "bonjour", "On le dit quand le soleil se lève.", "Bonjour, maman !", "Le soleil se lève. Que dis-tu ?", "trophy", "bravo", "luggage", "bon voyage"]
+      - ["person-in-bed", "bonne nuit", "On le dit avant de dormir.", "Bonne nuit, papa !", "Ton frère va dormir. Que lui dis-tu ?", "trophy", "bravo", "fork-and-knife-with-plate", "bon appétit"]
+      - ["wrapped-gift", "merci", "On le dit quand on reçoit quelque chose.", "Merci, c’est très gentil !", "Mamie t’offre un jouet. Que lui dis-tu ?", "person-in-bed", "bonne nuit", "luggage", "bon voyage"]
+      - ["fork-and-knife-with-plate", "bon appétit", "On le dit avant de manger.", "Bon appétit, les enfants !", "Le couscous est servi. Que dis-tu ?", "luggage", "bon voyage", "telephone-receiver", "allô"]
+      - ["birthday-cake", "joyeux anniversaire", "On le dit quand on souffle les bougies.", "Joyeux anniversaire, Lina !", "Ali a cinq ans aujourd’hui. Que lui dis-tu ?", "person-in-bed", "bonne nuit", "luggage", "bon voyage"]
+      - ["trophy", "bravo", "On le dit à celui qui gagne.", "Bravo, Sami !", "Rim a gagné la course. Que lui dis-tu ?", "person-in-bed", "bonne nuit", "telephone-receiver", "allô"]
+      - ["luggage", "bon voyage", "On le dit à celui qui part loin.", "Bon voyage, papi !", "Papa va prendre l’avion. Que lui dis-tu ?", "birthday-cake", "joyeux anniversaire", "fork-and-knife-with-plate", "bon appétit"]
+      - ["telephone-receiver", "allô", "On le dit quand ça sonne : dring, dring !", "Allô, mamie ?", "Tu réponds au téléphone. Que dis-tu d’abord ?", "trophy", "bravo", "fork-and-knife-with-plate", "bon appétit"]
   triples:
     columns: [clue, first, firstIcon, second, secondIcon, third, thirdIcon]
     rows:
@@ -39,7 +39,7 @@ items:
     difficulty: 1
     prompt: "Quand dit-on « *{name}* » ?"
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: [":{otherIcon}: {otherName}", ":{thirdIcon}: {thirdName}"]
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
@@ -50,7 +50,7 @@ items:
     difficulty: 2
     prompt: "Sara dit : « {usage} »\nTouche la bonne image."
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: [":{otherIcon}: {otherName}", ":{thirdIcon}: {thirdName}"]
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
@@ -60,7 +60,7 @@ items:
     difficulty: 4
     prompt: "{question}"
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: [":{otherIcon}: {otherName}", ":{thirdIcon}: {thirdName}"]
     hideOptionText: true
     hint: "{clue}"
     explanation: "Tu dis « *{name}* ». {clue}"
