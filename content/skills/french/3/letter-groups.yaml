@@ -44,7 +44,7 @@ tables:
     columns: [distractor, otherDistractor, clue, gap, solution, word]
     rows:
       - ["cadeau", "château", "Il a une lame.", "Je coupe le pain avec un ___.", "Je coupe le pain avec un *couteau*.", "couteau"]
-      - ["daim", "chemin", "Il nage très vite.", "Le ___ saute dans la mer.", "Le *dauphin* saute dans la mer.", "dauphin"]
+      - ["daim", "chemin", "Il nage très vite.", "Le ___ vit dans la mer.", "Le *dauphin* vit dans la mer.", "dauphin"]
       - ["pêche", "poignet", "Il a de petites dents.", "Je me coiffe avec un ___.", "Je me coiffe avec un *peigne*.", "peigne"]
       - ["fontaine", "dizaine", "Elle va du lundi au dimanche.", "Il y a sept jours dans une ___.", "Il y a sept jours dans une *semaine*.", "semaine"]
   errors:

@@ -28,7 +28,7 @@ tables:
     columns: [question, answer, distractor, clue, fact]
     rows:
       - ["Où est mon cahier", "un point d’interrogation", "un point", "Regarde le mot « où ».", "On pose une question avec *où*."]
-      - ["Je range mon cahier", "un point", "un point d’interrogation", "Demande-t-on quelque chose ?", "On donne une information."]
+      - ["Je range mon cahier", "un point", "une virgule", "La phrase est-elle terminée ?", "On donne une information."]
       - ["Quel âge as-tu", "un point d’interrogation", "un point", "Attend-on une réponse ?", "On demande l’âge : c’est une question."]
       - ["Il y a un oiseau sur le toit", "un point", "une virgule", "La phrase est terminée.", "Une phrase terminée finit par un point."]
       - ["Comme tu es grand", "un point d’exclamation", "un point d’interrogation", "La personne est très étonnée.", "On s’exclame avec *comme*."]
