@@ -21,7 +21,7 @@ tables:
       - ["en", "de", "Le complément dit à quoi sert l’objet.", "une brosse ___ dents", "une brosse *à* dents", "à"]
       - ["à", "pour", "Le complément donne la matière.", "une table ___ bois", "une table *en* bois", "en"]
       - ["en", "sans", "Le complément dit qui possède l’objet.", "le cahier ___ Salma", "le cahier *de* Salma", "de"]
-      - ["en", "sur", "Le complément donne le parfum.", "un gâteau ___ chocolat", "un gâteau *au* chocolat", "au"]
+      - ["dans", "sur", "Le complément donne le parfum.", "un gâteau ___ chocolat", "un gâteau *au* chocolat", "au"]
       - ["pour", "à", "Le ciel est tout bleu.", "un ciel ___ nuages", "un ciel *sans* nuages", "sans"]
   kinds:
     columns: [question, answer, distractor, otherDistractor, clue, fact]

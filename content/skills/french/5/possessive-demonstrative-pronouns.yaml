@@ -43,11 +43,11 @@ tables:
   contexts:
     columns: [distractor, otherDistractor, clue, fact, gap, solution, word]
     rows:
-      - ["le sien", "la tienne", "Le billet est à toi.", "Il remplace « ton billet ».", "J’ai mon billet. Et toi, as-tu ___ ?", "J’ai mon billet. Et toi, as-tu *le tien* ?", "le tien"]
-      - ["la sienne", "le leur", "La ville est à eux.", "Il remplace « leur ville ».", "Nous aimons notre ville. Ils aiment ___.", "Nous aimons notre ville. Ils aiment *la leur*.", "la leur"]
-      - ["les siens", "les leurs", "Les clés sont à Ali. On dit « une clé ».", "Il remplace « ses clés ».", "J’ai mes clés, mais Ali a perdu ___.", "J’ai mes clés, mais Ali a perdu *les siennes*.", "les siennes"]
+      - ["les tiennes", "la tienne", "Le billet est à toi.", "Il remplace « ton billet ».", "J’ai mon billet. Et toi, as-tu ___ ?", "J’ai mon billet. Et toi, as-tu *le tien* ?", "le tien"]
+      - ["la leurs", "le leur", "La ville est à eux.", "Il remplace « leur ville ».", "Nous aimons notre ville. Ils aiment ___.", "Nous aimons notre ville. Ils aiment *la leur*.", "la leur"]
+      - ["les siens", "le sien", "Les clés sont à Ali. On dit « une clé ».", "Il remplace « ses clés ».", "J’ai mes clés, mais Ali a perdu ___.", "J’ai mes clés, mais Ali a perdu *les siennes*.", "les siennes"]
       - ["la votre", "le vôtre", "Pense au genre et à l’accent.", "Il remplace « votre classe » et prend un accent circonflexe.", "Voici notre classe. Et vous, où est ___ ?", "Voici notre classe. Et vous, où est *la vôtre* ?", "la vôtre"]
-      - ["la sienne", "le leur", "Le pronom s’accorde avec l’objet.", "Il remplace « son vélo », masculin.", "Je prends mon vélo et Rim prend ___.", "Je prends mon vélo et Rim prend *le sien*.", "le sien"]
+      - ["la sienne", "les siennes", "Le pronom s’accorde avec l’objet.", "Il remplace « son vélo », masculin.", "Je prends mon vélo et Rim prend ___.", "Je prends mon vélo et Rim prend *le sien*.", "le sien"]
       - ["celles", "celui", "Regarde le verbe « plaît ».", "Il remplace « la photo », au singulier.", "Parmi ces photos, choisis ___ qui te plaît.", "Parmi ces photos, choisis *celle* qui te plaît.", "celle"]
       - ["celles", "ces", "Il faut remplacer « les joueurs ».", "Il remplace « les joueurs », masculin pluriel.", "Ces joueurs sont ___ qui ont gagné.", "Ces joueurs sont *ceux* qui ont gagné.", "ceux"]
       - ["celui-là", "cette", "On dit « une veste ».", "Il désigne la veste la plus éloignée.", "Quelle veste veux-tu : celle-ci ou ___ ?", "Quelle veste veux-tu : celle-ci ou *celle-là* ?", "celle-là"]
