@@ -39,7 +39,7 @@ tables:
       - ["Dans la médina, un artisan fabrique des babouches.", "Dans la médina", "un artisan", "des babouches"]
       - ["Ma petite sœur ouvre son cadeau avec joie.", "avec joie", "Ma petite sœur", "son cadeau"]
       - ["Les cigognes construisent leur nid au printemps.", "au printemps", "Les cigognes", "leur nid"]
-      - ["Pendant la récréation, Ali ressemble à un champion.", "Pendant la récréation", "à un champion", "Ali"]
+      - ["Chaque soir, Ali prépare son cartable.", "Chaque soir", "son cartable", "Ali"]
   harder:
     columns: [question, answer, distractor, otherDistractor, clue, fact]
     rows:

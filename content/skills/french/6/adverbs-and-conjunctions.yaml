@@ -32,14 +32,14 @@ tables:
       - ["une conséquence", "Il pleut, <donc> je prends un parapluie.", "donc"]
       - ["une addition", "Ali achète des figues <et> des dattes.", "et"]
   links:
-    columns: [distractor, otherDistractor, clue, gap, solution, word]
+    columns: [category, distractor, otherDistractor, clue, gap, solution, word]
     rows:
-      - ["car", "ou", "La deuxième partie est le résultat de la première.", "Rim a bien révisé, ___ elle a réussi.", "Rim a bien révisé, *donc* elle a réussi.", "donc"]
-      - ["mais", "ni", "La deuxième partie donne la raison.", "Je bois de l’eau, ___ j’ai soif.", "Je bois de l’eau, *car* j’ai soif.", "car"]
-      - ["car", "ou", "Le résultat est contraire à ce qu’on attendait.", "Il a cherché partout, ___ il n’a rien trouvé.", "Il a cherché partout, *mais* il n’a rien trouvé.", "mais"]
-      - ["ou", "mais", "La phrase refuse deux choses.", "Elle ne mange ni viande ___ poisson.", "Elle ne mange ni viande *ni* poisson.", "ni"]
-      - ["car", "donc", "Il faut choisir.", "Tu viens à pied ___ en bus ?", "Tu viens à pied *ou* en bus ?", "ou"]
-      - ["donc", "ou", "La deuxième partie donne la raison.", "La route est fermée, ___ il a trop neigé.", "La route est fermée, *car* il a trop neigé.", "car"]
+      - ["la conséquence", "car", "ou", "La deuxième partie est le résultat de la première.", "Rim a bien révisé, ___ elle a réussi.", "Rim a bien révisé, *donc* elle a réussi.", "donc"]
+      - ["la cause", "mais", "ni", "La deuxième partie donne la raison.", "Je bois de l’eau, ___ j’ai soif.", "Je bois de l’eau, *car* j’ai soif.", "car"]
+      - ["l’opposition", "car", "ou", "Le résultat est contraire à ce qu’on attendait.", "Il a cherché partout, ___ il n’a rien trouvé.", "Il a cherché partout, *mais* il n’a rien trouvé.", "mais"]
+      - ["la négation", "ou", "mais", "La phrase refuse deux choses.", "Elle ne mange ni viande ___ poisson.", "Elle ne mange ni viande *ni* poisson.", "ni"]
+      - ["le choix", "car", "donc", "Il faut choisir.", "Tu viens à pied ___ en bus ?", "Tu viens à pied *ou* en bus ?", "ou"]
+      - ["la cause", "donc", "ou", "La deuxième partie donne la raison.", "La route est fermée, ___ il a trop neigé.", "La route est fermée, *car* il a trop neigé.", "car"]
   harder:
     columns: [distractor, otherDistractor, clue, fact, gap, solution, word]
     rows:
@@ -47,10 +47,10 @@ tables:
       - ["couremment", "courantement", "L’adjectif est « courant ».", "Un adjectif en -ant donne un adverbe en -amment.", "Elle parle ___ anglais.", "Elle parle *couramment* anglais.", "couramment"]
       - ["fortes", "forts", "Ce mot précise le verbe.", "Employé comme adverbe, « fort » est invariable.", "Ces filles chantent ___.", "Ces filles chantent *fort*.", "fort"]
       - ["poliement", "polimment", "L’adjectif finit par une voyelle.", "Après la voyelle de « poli », on ajoute directement -ment.", "Réponds ___.", "Réponds *poliment*.", "poliment"]
-      - ["mais", "donc", "La sortie dépend d’une condition.", "« Si » exprime une condition.", "Nous sortirons ___ la pluie s’arrête.", "Nous sortirons *si* la pluie s’arrête.", "si"]
+      - ["ni", "sans", "La sortie dépend d’une condition.", "« Si » exprime une condition.", "Nous sortirons ___ la pluie s’arrête.", "Nous sortirons *si* la pluie s’arrête.", "si"]
       - ["pour que", "avant que", "On donne la raison de l’absence.", "« Parce que » exprime la cause.", "Ali est absent ___ sa mère est malade.", "Ali est absent *parce que* sa mère est malade.", "parce que"]
       - ["parce que", "depuis que", "On donne l’objectif.", "« Pour que » exprime le but.", "Parle plus fort ___ Sami t’entende.", "Parle plus fort *pour que* Sami t’entende.", "pour que"]
-      - ["pour que", "ni", "On indique le moment.", "« Quand » exprime le temps.", "Le coq chante ___ le jour se lève.", "Le coq chante *quand* le jour se lève.", "quand"]
+      - ["pendant", "ni", "On indique le moment.", "« Quand » exprime le temps.", "Le coq chante ___ le jour se lève.", "Le coq chante *quand* le jour se lève.", "quand"]
 items:
   - table: adverbs
     difficulty: 1
@@ -74,7 +74,7 @@ items:
     explanation: "*{word}* relie deux éléments et exprime {category}."
   - table: links
     difficulty: 4
-    prompt: "Choisis la conjonction.\n{gap}"
+    prompt: "Choisis la conjonction qui exprime *{category}*.\n{gap}"
     answer: "{word}"
     distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
