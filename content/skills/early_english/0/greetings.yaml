@@ -5,16 +5,16 @@ example: "Good morning, Sara! *Good morning*, Adam!"
 picture: "waving-hand"
 tables:
   words:
-    columns: [icon, name, clue, usage, question]
+    columns: [icon, name, clue, usage, question, otherIcon, otherName, thirdIcon, thirdName]
     rows:
-      - ["sunrise", "good morning", "Say it when the sun comes up.", "Good morning, Mum!", "You wake up. What do you say?"]
-      - ["person-in-bed", "good night", "Say it before you sleep.", "Good night, Dad!", "It is time for bed. What do you say?"]
-      - ["wrapped-gift", "thank you", "Say it when you get a gift.", "Thank you, Grandma!", "Dad gives you a toy. What do you say?"]
-      - ["birthday-cake", "happy birthday", "Say it when you see a cake with candles.", "Happy birthday, Lina!", "Ali is five today. What do you say?"]
-      - ["trophy", "well done", "Say it to the winner.", "Well done, Sami!", "Rim wins the race. What do you say?"]
-      - ["fork-and-knife-with-plate", "enjoy your meal", "Say it before you eat.", "Enjoy your meal, children!", "Lunch is on the table. What do you say?"]
-      - ["face-with-thermometer", "get well soon", "Say it to a sick friend.", "Get well soon, Adam!", "Your friend is sick. What do you say?"]
-      - ["luggage", "have a good trip", "Say it to someone with a suitcase.", "Have a good trip, Grandpa!", "Dad is going on a plane. What do you say?"]
+      - ["sunrise", "good morning", "Say it when the sun comes up.", "Good morning, Mum!", "You wake up. What do you say?", "trophy", "well done", "face-with-thermometer", "get well soon"]
+      - ["person-in-bed", "good night", "Say it before you sleep.", "Good night, Dad!", "It is time for bed. What do you say?", "trophy", "well done", "fork-and-knife-with-plate", "enjoy your meal"]
+      - ["wrapped-gift", "thank you", "Say it when you get a gift.", "Thank you, Grandma!", "Dad gives you a toy. What do you say?", "person-in-bed", "good night", "luggage", "have a good trip"]
+      - ["birthday-cake", "happy birthday", "Say it when you see a cake with candles.", "Happy birthday, Lina!", "Ali is five today. What do you say?", "person-in-bed", "good night", "luggage", "have a good trip"]
+      - ["trophy", "well done", "Say it to the winner.", "Well done, Sami!", "Rim wins the race. What do you say?", "person-in-bed", "good night", "face-with-thermometer", "get well soon"]
+      - ["fork-and-knife-with-plate", "enjoy your meal", "Say it before you eat.", "Enjoy your meal, children!", "Lunch is on the table. What do you say?", "luggage", "have a good trip", "trophy", "well done"]
+      - ["face-with-thermometer", "get well soon", "Say it to a sick friend.", "Get well soon, Adam!", "Your friend is sick. What do you say?", "trophy", "well done", "luggage", "have a good trip"]
+      - ["luggage", "have a good trip", "Say it to someone with a suitcase.", "Have a good trip, Grandpa!", "Dad is going on a plane. What do you say?", "birthday-cake", "happy birthday", "fork-and-knife-with-plate", "enjoy your meal"]
   triples:
     columns: [clue, first, firstIcon, second, secondIcon, third, thirdIcon]
     rows:
@@ -39,7 +39,7 @@ items:
     difficulty: 1
     prompt: "When do we say “*{name}*”?"
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: [":{otherIcon}: {otherName}", ":{thirdIcon}: {thirdName}"]
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
@@ -50,7 +50,7 @@ items:
     difficulty: 2
     prompt: "Sara says: “{usage}”\nTouch the picture."
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: [":{otherIcon}: {otherName}", ":{thirdIcon}: {thirdName}"]
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
@@ -60,7 +60,7 @@ items:
     difficulty: 4
     prompt: "{question}"
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: [":{otherIcon}: {otherName}", ":{thirdIcon}: {thirdName}"]
     hideOptionText: true
     hint: "{clue}"
     explanation: "You say “*{name}*”. {clue}"
