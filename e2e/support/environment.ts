@@ -4,6 +4,7 @@ export interface TestEnvironment {
   apiUrl: string
   databaseUrl: string
   inboxUrl: string
+  mediaDirectory: string
 }
 
 export function setTestEnvironment(environment: TestEnvironment): void {

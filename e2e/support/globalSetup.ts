@@ -26,8 +26,8 @@ async function startPreview(): Promise<LocalHttpServer> {
 export default async function setUpStack(): Promise<() => Promise<void>> {
   const preview = await startPreview()
   const backend = await startTestBackend({ allowedOrigin: new URL(preview.url).origin })
-  const { apiUrl, databaseUrl, inboxUrl } = backend
-  setTestEnvironment({ previewUrl: preview.url, apiUrl, databaseUrl, inboxUrl })
+  const { apiUrl, databaseUrl, inboxUrl, mediaDirectory } = backend
+  setTestEnvironment({ previewUrl: preview.url, apiUrl, databaseUrl, inboxUrl, mediaDirectory })
   return async () => {
     await Promise.all([backend.stop(), preview.stop()])
   }

@@ -14,6 +14,7 @@ export interface TestBackend {
   apiUrl: string
   databaseUrl: string
   inboxUrl: string
+  mediaDirectory: string
   /** Stops the processes and deletes the database, the Redis keys and the media files. */
   stop(): Promise<void>
 }
@@ -52,5 +53,11 @@ export async function startTestBackend(
     await stop()
     throw error
   }
-  return { apiUrl: backend.apiUrl, databaseUrl, inboxUrl: mailCatcher.inboxUrl, stop }
+  return {
+    apiUrl: backend.apiUrl,
+    databaseUrl,
+    inboxUrl: mailCatcher.inboxUrl,
+    mediaDirectory,
+    stop,
+  }
 }
