@@ -94,7 +94,7 @@ items:
     explanation: "{fact}"
   - table: errors
     difficulty: 5
-    prompt: "Touch the wrong word."
+    prompt: "Touch the verb with a mistake."
     sentence: "{markedSentence}"
     hint: "With can, no verb takes an s."
     explanation: "We say: *{answer}*."
