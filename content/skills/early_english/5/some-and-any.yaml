@@ -53,7 +53,7 @@ tables:
       - ["There is some soup", "Is the sentence positive or negative?", "There is <any> soup in the pot."]
       - ["We haven’t got any homework", "Is the sentence positive or negative?", "We haven’t got <some> homework at all."]
       - ["There is some water", "Can you count water?", "There <are> some water in the glass."]
-      - ["some friends", "“They” means more than one.", "I have got some <friend> and they live in Safi."]
+      - ["some rice", "Can you count this food?", "We need some <rices> for lunch."]
 items:
   - table: basic
     difficulty: 1
