@@ -91,7 +91,7 @@ items:
     explanation: "{fact}"
   - table: errors
     difficulty: 5
-    prompt: "Touch the wrong word."
+    prompt: "Touch the verb with a mistake."
     sentence: "{markedSentence}"
     hint: "{clue}"
     explanation: "We say: *{answer}*."
