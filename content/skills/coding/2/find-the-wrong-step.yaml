@@ -132,7 +132,7 @@ items:
     difficulty: "{difficulty1}"
     prompt: "يَجِبُ بُلوغُ النَّجْمَةِ عَبْرَ الْخاناتِ الْبَيْضاءِ. ما رَقْمُ السَّهْمِ الْخاطِئِ؟ | Il faut atteindre l’étoile par les cases blanches. Quel est le numéro de la flèche fausse ? | The robot must reach the star on white squares. Which arrow number is wrong?"
     number: "{position}"
-    hint: "أَتْبَعُ الْأَسْهُمَ مِنَ الْيَسارِ، وَأَتَوَقَّفُ حينَ أَتْرُكُ الطَّريقَ إِلى النَّجْمَةِ. | Suis les flèches depuis la gauche. Arrête-toi quand tu ne vas plus vers l’étoile. | Follow the arrows from the left. Stop when you leave the way to the star."
+    hint: "أَتْبَعُ الْأَسْهُمَ مِنَ الْيَسارِ، وَأَتَوَقَّفُ حينَ أَتْرُكُ الطَّريقَ إِلى النَّجْمَةِ. | Suis les flèches depuis la gauche. Arrête-toi quand tu ne vas plus vers l’étoile. | Follow the arrows in order. Stop when you leave the way to the star."
     explanation: "السَّهْمُ {position} يَجِبُ أَنْ يُشيرَ {direction}: ${program}$. | La flèche {position} doit pointer {direction} : ${program}$. | Arrow {position} should point {direction}: ${program}$."
     picture: { type: grid, rows: ["{row1}", "{row2}", "{row3}", "{row4}"], legend: { R: robot, S: star, X: rock, A: red-apple, B: banana, C: carrot } }
     code: "{code}"
@@ -157,7 +157,7 @@ items:
     difficulty: 5
     prompt: "يَجِبُ بُلوغُ النَّجْمَةِ عَبْرَ الْخاناتِ الْبَيْضاءِ. ما رَقْمُ السَّهْمِ الْخاطِئِ؟ | Il faut atteindre l’étoile par les cases blanches. Quel est le numéro de la flèche fausse ? | The robot must reach the star on white squares. Which arrow number is wrong?"
     number: "{position}"
-    hint: "أَتْبَعُ الْأَسْهُمَ مِنَ الْيَسارِ، وَأَتَوَقَّفُ حينَ أَتْرُكُ الطَّريقَ إِلى النَّجْمَةِ. | Suis les flèches depuis la gauche. Arrête-toi quand tu ne vas plus vers l’étoile. | Follow the arrows from the left. Stop when you leave the way to the star."
+    hint: "أَتْبَعُ الْأَسْهُمَ مِنَ الْيَسارِ، وَأَتَوَقَّفُ حينَ أَتْرُكُ الطَّريقَ إِلى النَّجْمَةِ. | Suis les flèches depuis la gauche. Arrête-toi quand tu ne vas plus vers l’étoile. | Follow the arrows in order. Stop when you leave the way to the star."
     explanation: "السَّهْمُ {position} يَجِبُ أَنْ يُشيرَ {direction}: ${program}$. | La flèche {position} doit pointer {direction} : ${program}$. | Arrow {position} should point {direction}: ${program}$."
     picture: { type: grid, rows: ["{row1}", "{row2}", "{row3}", "{row4}"], legend: { R: robot, S: star, X: rock, A: red-apple, B: banana, C: carrot } }
     code: "{code}"
@@ -167,7 +167,7 @@ items:
     prompt: "سَهْمٌ واحِدٌ خاطِئٌ. بِأَيِّ سَهْمٍ أُعَوِّضُهُ لِأَبْلُغَ النَّجْمَةَ عَبْرَ الْخاناتِ الْبَيْضاءِ؟ | Une flèche est fausse. Par laquelle la remplacer pour atteindre l’étoile par les cases blanches ? | One arrow is wrong. What should replace it to reach the star on white squares?"
     answer: ":{icon}: {direction}"
     distractors: 2
-    hint: "أَتْبَعُ الْأَسْهُمَ مِنَ الْيَسارِ، وَأَتَوَقَّفُ حينَ أَتْرُكُ الطَّريقَ إِلى النَّجْمَةِ. | Suis les flèches depuis la gauche. Arrête-toi quand tu ne vas plus vers l’étoile. | Follow the arrows from the left. Stop when you leave the way to the star."
+    hint: "أَتْبَعُ الْأَسْهُمَ مِنَ الْيَسارِ، وَأَتَوَقَّفُ حينَ أَتْرُكُ الطَّريقَ إِلى النَّجْمَةِ. | Suis les flèches depuis la gauche. Arrête-toi quand tu ne vas plus vers l’étoile. | Follow the arrows in order. Stop when you leave the way to the star."
     explanation: "السَّهْمُ {position} يَجِبُ أَنْ يُشيرَ {direction}: ${program}$. | La flèche {position} doit pointer {direction} : ${program}$. | Arrow {position} should point {direction}: ${program}$."
     picture: { type: grid, rows: ["{row1}", "{row2}", "{row3}", "{row4}"], legend: { R: robot, S: star, X: rock, A: red-apple, B: banana, C: carrot } }
     code: "{code}"

@@ -145,7 +145,7 @@ items:
     prompt: "إِلى أَيْنَ يَتَحَرَّكُ الرّوبوتُ في التَّعْليمَةِ رَقْمِ {position}؟ | Où va le robot à l’instruction numéro {position} ? | Which way does the robot go at instruction number {position}?"
     answer: ":{icon}: {direction}"
     distractors: 2
-    hint: "أَعُدُّ الْأَسْهُمَ مِنَ الْيَسارِ حَتّى {position}. | Compte les flèches depuis la gauche jusqu’à {position}. | Count the arrows from the left up to {position}."
+    hint: "أَعُدُّ الْأَسْهُمَ مِنَ الْيَسارِ حَتّى {position}. | Compte les flèches depuis la gauche jusqu’à {position}. | Count the arrows from the first one up to {position}."
     explanation: "السَّهْمُ رَقْمُ {position} يُشيرُ {direction}. | La flèche numéro {position} pointe {direction}. | Arrow number {position} points {direction}."
     code: "{code}"
     leftToRightOptions: true
