@@ -1,0 +1,75 @@
+package testsupport
+
+import (
+	"bytes"
+	"context"
+	"encoding/json"
+	"fmt"
+	"io"
+	"net/http"
+	"time"
+)
+
+// The timeout is the app's.
+var httpClient = &http.Client{Timeout: 15 * time.Second, Transport: &http.Transport{MaxIdleConnsPerHost: 64}}
+
+// Client calls one server with one token.
+type Client struct {
+	BaseURL string
+	Token   string
+	Header  http.Header
+}
+
+// Response is a response with its whole body.
+type Response struct {
+	*http.Response
+	Content []byte
+}
+
+// Send sends body as it is when it is an io.Reader, and otherwise as JSON. It may be nil.
+func (c Client) Send(ctx context.Context, method, path string, body any) (Response, error) {
+	content, isReader := body.(io.Reader)
+	if !isReader && body != nil {
+		content = bytes.NewReader(EncodeJSON(body))
+	}
+	request, err := http.NewRequestWithContext(ctx, method, c.BaseURL+path, content)
+	if err != nil {
+		return Response{}, err
+	}
+	request.Header.Set("Content-Type", "application/json")
+	if c.Token != "" {
+		request.Header.Set("Authorization", "Bearer "+c.Token)
+	}
+	for name, values := range c.Header {
+		request.Header[name] = values
+	}
+	response, err := httpClient.Do(request)
+	if err != nil {
+		return Response{}, err
+	}
+	defer response.Body.Close()
+	var received bytes.Buffer
+	_, err = received.ReadFrom(response.Body)
+	return Response{Response: response, Content: received.Bytes()}, err
+}
+
+// Call is Send for a request that must succeed. It decodes the response into result unless that is
+// nil.
+func (c Client) Call(ctx context.Context, method, path string, body, result any) error {
+	response, err := c.Send(ctx, method, path, body)
+	switch {
+	case err != nil:
+		return err
+	case response.StatusCode >= http.StatusMultipleChoices:
+		return fmt.Errorf("%s %s: status %d: %s", method, path, response.StatusCode, response.Content)
+	case result == nil:
+		return nil
+	default:
+		return json.Unmarshal(response.Content, result)
+	}
+}
+
+// CloseIdleConnections spares a stopping server its wait for connections that sent no request.
+func CloseIdleConnections() {
+	httpClient.CloseIdleConnections()
+}
