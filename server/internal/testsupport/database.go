@@ -19,7 +19,7 @@ import (
 )
 
 // Secret serves as every secret of a server under test.
-const Secret = "test-secret-0123456789abcdef0123456789" //nolint:gosec // Used only by tests.
+const Secret = "test-secret-0123456789abcdef0123456789"
 
 // OperatorToken is the OPERATOR_TOKEN of a server under test.
 const OperatorToken = Secret + "-operator"
