@@ -37,3 +37,13 @@ export function isolateForeignText(text: string, direction: Direction): string {
   const isForeign = direction === 'rtl' ? /[A-Za-z]/.test(text) : containsArabic(text)
   return isForeign ? `\u2068${text}\u2069` : text
 }
+
+/**
+ * True for text wholly in the other direction's script that starts or ends with a digit or a
+ * punctuation mark. Unless isolated, `4 A` reads `A 4` in Arabic, and `Salma O.` reads `.Salma O`.
+ */
+export function needsIsolation(text: string, direction: Direction): boolean {
+  const hasLatin = /[A-Za-z]/.test(text)
+  const isForeign = hasLatin !== containsArabic(text) && hasLatin === (direction === 'rtl')
+  return isForeign && /^[\d.(]|[\d.)]$/.test(text)
+}

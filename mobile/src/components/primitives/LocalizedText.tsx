@@ -9,7 +9,7 @@ import { clsx } from 'clsx'
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react'
 import { Platform, Text, type TextProps } from 'react-native'
 
-import { getDirectionMark, getScript } from '@/lib/textDirection'
+import { getDirectionMark, getScript, needsIsolation } from '@/lib/textDirection'
 
 import { useDirection } from './DirectionView'
 
@@ -47,6 +47,7 @@ export function LocalizedText({
   const token = textStyles[variant]
   const text = collectText(children)
   const script = getScript(text)
+  const isIsolated = needsIsolation(text, direction)
 
   return (
     <Text
@@ -66,8 +67,9 @@ export function LocalizedText({
         style,
       ]}
     >
-      {getDirectionMark(text, direction) || null}
+      {isIsolated ? '\u2068' : getDirectionMark(text, direction) || null}
       {children}
+      {isIsolated && '\u2069'}
     </Text>
   )
 }
