@@ -67,9 +67,6 @@ export function SkillPath({
   )
   const palette = scene ? sceneColors[scene] : PLAIN_COLORS
   const sceneHeight = topInset + (scene ? window.height * (window.isShort ? 0.12 : 0.17) : 0)
-    topInset + (scene ? window.width * 0.5 : 8),
-    viewportHeight - height,
-  )
   const pathData = createPathData(positions, height)
   const walkedPositions = currentIndex < 0 ? positions : positions.slice(0, currentIndex + 1)
 
@@ -84,46 +81,66 @@ export function SkillPath({
   return (
     <View className="flex-1" style={{ backgroundColor: palette.ground }}>
       {!scene && <StarPattern color={colors.border} opacity={0.6} />}
-      <View style={{ height: sceneHeight }}>{scene && <SceneImage scene={scene} focus={scene === 'medina' ? 0.5 : 0.8} />}</View>
-      <ScrollView ref={scrollView} bounces={false} contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end', paddingTop: FADE_HEIGHT }} onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}>
-      <DirectionView direction="ltr" className="self-center" style={{ width, height }}>
-        <Svg aria-hidden width={width} height={height}>
-          <Path {...PATH_STROKE} d={pathData} stroke={palette.pathEdge} strokeWidth={38} />
-          <Path {...PATH_STROKE} d={pathData} stroke={palette.path} strokeWidth={32} />
-          <Path
-            {...PATH_STROKE}
-            d={createPathData(walkedPositions, height)}
-            stroke={colors.accent.edge}
-            strokeWidth={6}
-            strokeDasharray="0.1 16"
-          />
-        </Svg>
-        {scene &&
-          positions.map(({ y, isLabelOnRight }, index) => (
-            <View
-              key={index}
-              style={{ position: 'absolute', top: y + 46, [isLabelOnRight ? 'left' : 'right']: 4 }}
-            >
-              {index > 0 && <Emoji icon={DECORATIONS[scene][index % 2] ?? palmTree} size={36} />}
-            </View>
-          ))}
-        {nodes.map(
-          (node, index) =>
-            positions[index] && (
-              <MapNodeView
-                key={node.skill.id}
-                node={node}
-                position={positions[index]}
-                mapWidth={width}
-                isCurrent={index === currentIndex}
-                guideId={guideId}
-                onPress={() => onSelect(node)}
-              />
-            ),
-        )}
-      </DirectionView>
-    </ScrollView>
-      <LinearGradient colors={[palette.ground, `${palette.ground}00`]} style={{ position: 'absolute', top: sceneHeight, width: '100%', height: FADE_HEIGHT, pointerEvents: 'none' }} />
+      <View style={{ height: sceneHeight }}>
+        {scene && <SceneImage scene={scene} focus={scene === 'medina' ? 0.5 : 0.8} />}
+      </View>
+      <ScrollView
+        ref={scrollView}
+        bounces={false}
+        contentContainerStyle={{ flexGrow: 1, justifyContent: 'flex-end', paddingTop: FADE_HEIGHT }}
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+      >
+        <DirectionView direction="ltr" className="self-center" style={{ width, height }}>
+          <Svg aria-hidden width={width} height={height}>
+            <Path {...PATH_STROKE} d={pathData} stroke={palette.pathEdge} strokeWidth={38} />
+            <Path {...PATH_STROKE} d={pathData} stroke={palette.path} strokeWidth={32} />
+            <Path
+              {...PATH_STROKE}
+              d={createPathData(walkedPositions, height)}
+              stroke={colors.accent.edge}
+              strokeWidth={6}
+              strokeDasharray="0.1 16"
+            />
+          </Svg>
+          {scene &&
+            positions.map(({ y, isLabelOnRight }, index) => (
+              <View
+                key={index}
+                style={{
+                  position: 'absolute',
+                  top: y + 46,
+                  [isLabelOnRight ? 'left' : 'right']: 4,
+                }}
+              >
+                {index > 0 && <Emoji icon={DECORATIONS[scene][index % 2] ?? palmTree} size={36} />}
+              </View>
+            ))}
+          {nodes.map(
+            (node, index) =>
+              positions[index] && (
+                <MapNodeView
+                  key={node.skill.id}
+                  node={node}
+                  position={positions[index]}
+                  mapWidth={width}
+                  isCurrent={index === currentIndex}
+                  guideId={guideId}
+                  onPress={() => onSelect(node)}
+                />
+              ),
+          )}
+        </DirectionView>
+      </ScrollView>
+      <LinearGradient
+        colors={[palette.ground, `${palette.ground}00`]}
+        style={{
+          position: 'absolute',
+          top: sceneHeight,
+          width: '100%',
+          height: FADE_HEIGHT,
+          pointerEvents: 'none',
+        }}
+      />
     </View>
   )
 }
