@@ -41,14 +41,23 @@ async function createActiveClass(
   administrator: TestAdult,
   language: Language,
 ): Promise<TestClass> {
-  const name = language === 'ar' ? 'الرابع أ' : '4 A'
+  const name = language === 'ar' ? 'الثاني أ' : '2 A'
   const activeClass = await api.createClass(administrator, {
     name,
-    grade: 4,
+    grade: 2,
     studentNames: listNames(language),
   })
   const subjectIds = ['mathematics', 'french']
+  const skillIds = await listMathematicsSkillIds(api, 2)
   for (const [index, accuracy] of ACCURACIES.entries()) {
+    for (const [skillIndex, skillId] of skillIds.slice(0, 3).entries()) {
+      await playHistory(api, activeClass.students[index]!, {
+        accuracy,
+        skillId,
+        lessonsPerDay: 7 - skillIndex,
+        endDaysAgo: 17 - skillIndex,
+      })
+    }
     await playHistory(api, activeClass.students[index]!, {
       accuracy,
       subjectIds,
@@ -112,12 +121,14 @@ scenario('school class', async ({ api, device, language, capture }) => {
   await playHistory(api, students[2]!, {
     accuracy: 0.2,
     lessonsPerDay: 2,
-    skillId: (await listMathematicsSkillIds(api, 4))[0],
+    skillId: (await listMathematicsSkillIds(api, 2))[0],
   })
   await device.getByTestId('live-feed').waitFor()
   await capture('school-class-live')
   await device.tap('class-tab-skills', 'subject-chip-mathematics')
   await capture('school-class-skills')
+  await device.getByText(/^(Pas commencée|Not started|لم تبدأ)$/).scrollIntoViewIfNeeded()
+  await capture('school-class-skills-end')
   await device.tap('class-tab-assignments')
   await device.getByTestId('no-assignments').waitFor()
   await capture('school-class-assignments-empty')
@@ -149,10 +160,10 @@ scenario('school class', async ({ api, device, language, capture }) => {
 scenario('student progress', async ({ api, device, language, capture }) => {
   const administrator = await createAdministrator(api, language)
   const { id, students } = await api.createClass(administrator, {
-    grade: 4,
+    grade: 2,
     studentNames: listNames(language).slice(0, 2),
   })
-  const skillId = (await listMathematicsSkillIds(api, 4))[0]
+  const skillId = (await listMathematicsSkillIds(api, 2))[0]
   await playHistory(api, students[0]!, {
     dayCount: 14,
     lessonsPerDay: 5,

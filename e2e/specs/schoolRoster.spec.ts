@@ -185,3 +185,29 @@ test('a second administrator joins with an invitation, and loses the school when
   await otherDevice.open('/school')
   await expect(otherDevice.getByTestId(/^(school-setup|role-school)$/)).toBeVisible()
 })
+
+test('a form opened on cached data does not undo a change made on another device', async ({
+  api,
+  device,
+}) => {
+  const administrator = await createAdministrator(api)
+  const { id, students } = await api.createClass(administrator, { studentNames: ['Aya'] })
+  await openClass(device, administrator, id)
+  await device.tap(`student-${students[0]!.id}`, 'open-child-settings', 'child-name', 'back')
+  await api
+    .createClient(administrator)
+    .POST('/classes/{id}/promote', { params: { path: { id } }, body: { toGrade: 3 } })
+
+  await device.network.hold(/^\/children/)
+  await device.tap('open-child-settings')
+  await device.fill({ 'child-name': 'Aya Tazi' })
+  await device.network.restore()
+  await expect(device.getByTestId('grade-3')).toBeChecked()
+  await device.tap('save')
+  await expect(device.getByText('Modifications enregistrées')).toBeVisible()
+
+  expect((await api.signInChild(students[0]!)).profile).toMatchObject({
+    displayName: 'Aya Tazi',
+    grade: 3,
+  })
+})

@@ -14,6 +14,12 @@ export const schoolMessages = defineMessages('school', {
     fr: { one: '{{count}} élève', other: '{{count}} élèves' },
     en: { one: '{{count}} student', other: '{{count}} students' },
   },
+  /** Interpolation isolates a name in the other script, which would reorder the line. */
+  pair: {
+    ar: '{{first}} · {{second}}',
+    fr: '{{first}} · {{second}}',
+    en: '{{first}} · {{second}}',
+  },
   students: { ar: 'التلاميذ', fr: 'Élèves', en: 'Students' },
   averageMastery: { ar: 'متوسط الإتقان', fr: 'maîtrise moyenne', en: 'average mastery' },
   needSupport: { ar: 'بحاجة إلى دعم', fr: 'à soutenir', en: 'need support' },

@@ -11,6 +11,10 @@ import { useLocalSearchParams } from 'expo-router'
 
 import { useRuntime } from '@/hooks/useRuntime'
 
+interface QueryOptions {
+  enabled?: (query: { state: { data: unknown } }) => boolean
+}
+
 /** Every query of a class starts with this key. */
 export function getClassKey(classId: string, ...parts: string[]): QueryKey {
   return ['class', classId, ...parts]
@@ -20,13 +24,17 @@ export function useClassId(): string {
   return useLocalSearchParams<{ classId: string }>().classId
 }
 
+type SchoolRequest<Body> = (api: ApiClient, query: { today: string }) => Promise<{ data?: Body }>
+
 /** The local date is left out of the key, so that yesterday's data still opens offline. */
 function useSchoolQuery<Body>(
   queryKey: QueryKey,
-  request: (api: ApiClient, query: { today: string }) => Promise<{ data?: Body }>,
+  request: SchoolRequest<Body>,
+  options?: QueryOptions,
 ): UseQueryResult<Body> {
   const { adultSession, clock } = useRuntime()
   return useQuery({
+    ...options,
     queryKey,
     queryFn: () => getBody(request(adultSession.api, { today: clock.getToday() })),
   })
@@ -52,22 +60,45 @@ export function useClassReport(id: string): UseQueryResult<Schemas['ClassReport'
   )
 }
 
-export function useClassSkills(id: string): UseQueryResult<Schemas['ClassSkills']> {
-  return useSchoolQuery(getClassKey(id, 'skills'), (api) =>
-    api.GET('/classes/{id}/skills', { params: { path: { id } } }),
+export function useClassSkills(
+  id: string,
+  options?: QueryOptions,
+): UseQueryResult<Schemas['ClassSkills']> {
+  return useSchoolQuery(
+    getClassKey(id, 'skills'),
+    (api) => api.GET('/classes/{id}/skills', { params: { path: { id } } }),
+    options,
   )
 }
 
-export function useMissedItems(id: string): UseQueryResult<Schemas['MissedItemList']> {
-  return useSchoolQuery(getClassKey(id, 'missedItems'), (api) =>
-    api.GET('/classes/{id}/missed-items', { params: { path: { id } } }),
+export function useMissedItems(
+  id: string,
+  options?: QueryOptions,
+): UseQueryResult<Schemas['MissedItemList']> {
+  return useSchoolQuery(
+    getClassKey(id, 'missedItems'),
+    (api) => api.GET('/classes/{id}/missed-items', { params: { path: { id } } }),
+    options,
   )
 }
 
-export function useClassAssignments(id: string): UseQueryResult<Schemas['AssignmentList']> {
-  return useSchoolQuery(getClassKey(id, 'assignments'), (api) =>
-    api.GET('/classes/{id}/assignments', { params: { path: { id } } }),
+export function useClassAssignments(
+  id: string,
+  options?: QueryOptions,
+): UseQueryResult<Schemas['AssignmentList']> {
+  return useSchoolQuery(
+    getClassKey(id, 'assignments'),
+    (api) => api.GET('/classes/{id}/assignments', { params: { path: { id } } }),
+    options,
   )
+}
+
+/** Loads each tab that has never been loaded, so that it opens at once and offline too. */
+export function usePrefetchClassTabs(id: string): void {
+  const options: QueryOptions = { enabled: ({ state }) => state.data === undefined }
+  useClassSkills(id, options)
+  useMissedItems(id, options)
+  useClassAssignments(id, options)
 }
 
 /**

@@ -7,6 +7,7 @@ import { BarChart } from 'react-native-gifted-charts'
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { formatDate } from '@/i18n/format'
+import { commonMessages } from '@/i18n/messages'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
 import { progressMessages } from '../messages'
@@ -20,6 +21,7 @@ const MIN_SCALE = 4
 
 export function ActivityChart({ report }: { report: Schemas['ChildReport'] }): ReactElement {
   const t = useMessages(progressMessages)
+  const tCommon = useMessages(commonMessages)
   const totalCount = report.days.reduce((total, day) => total + day.activityCount, 0)
   const totalMinutes = Math.ceil(report.week.durationSeconds / 60)
   const duration =
@@ -33,7 +35,7 @@ export function ActivityChart({ report }: { report: Schemas['ChildReport'] }): R
         <Figure label={t('timeThisWeek')} value={duration} />
         <Figure
           label={t('longestStreak')}
-          value={t('dayCount', { count: report.child.summary.longestStreak })}
+          value={tCommon('dayStreak', { count: report.child.summary.longestStreak })}
         />
       </View>
     </SectionCard>

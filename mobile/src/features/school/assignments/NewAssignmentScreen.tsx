@@ -45,7 +45,7 @@ function AssignmentForm({ classSkills }: { classSkills: Schemas['ClassSkills'] }
   const supportGroup = classSkills.supportGroups.find(
     ({ skill }) => parameters.group && skill.id === parameters.skillId,
   )
-  const [id] = useRequestId()
+  const [id, renewId] = useRequestId()
   const [skillId, setSkillId] = useState(parameters.skillId)
   const [audience, setAudience] = useState<'class' | 'students'>(
     supportGroup ? 'students' : 'class',
@@ -91,7 +91,14 @@ function AssignmentForm({ classSkills }: { classSkills: Schemas['ClassSkills'] }
         </>
       }
     >
-      <SkillPicker subjects={classSkills.subjects} skillId={skillId} onChange={setSkillId} />
+      <SkillPicker
+        subjects={classSkills.subjects}
+        skillId={skillId}
+        onChange={(nextSkillId) => {
+          setSkillId(nextSkillId)
+          renewId()
+        }}
+      />
       {skillId && (
         <>
           <SectionHeading title={t('dueDate')} />

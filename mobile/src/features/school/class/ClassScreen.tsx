@@ -18,7 +18,7 @@ import { TabScrollView } from '../components/TabScrollView'
 import { SkillsTab } from '../insights/SkillsTab'
 import { SupportTab } from '../insights/SupportTab'
 import { schoolMessages } from '../messages'
-import { useClassId, useClassReport } from '../queries'
+import { useClassId, useClassReport, usePrefetchClassTabs } from '../queries'
 import { classMessages } from './messages'
 import { StudentsTab } from './StudentsTab'
 import { useLiveClass } from './useLiveClass'
@@ -31,6 +31,7 @@ export function ClassScreen(): ReactElement {
   const router = useRouter()
   const classId = useClassId()
   const report = useClassReport(classId)
+  usePrefetchClassTabs(classId)
   const live = useLiveClass(classId)
   // The tab is a route parameter, so that a new assignment can return to the list of assignments.
   const { tab: selectedTab = 'students' } = useLocalSearchParams<{ tab?: Tab }>()
@@ -46,7 +47,11 @@ export function ClassScreen(): ReactElement {
       isScrollable={false}
       title={data?.class.name ?? t('title')}
       subtitle={
-        data && `${tSchool('studentCount', { count: data.students.length })} · ${data.schoolName}`
+        data &&
+        tSchool('pair', {
+          first: tSchool('studentCount', { count: data.students.length }),
+          second: data.schoolName,
+        })
       }
       headerActions={
         data && (
@@ -71,7 +76,7 @@ export function ClassScreen(): ReactElement {
       footer={
         data &&
         {
-          students: <RosterButtons />,
+          students: <RosterButtons isClassEmpty={!hasStudents} />,
           assignments: <NewAssignmentButton />,
           skills: null,
           support: null,
@@ -119,7 +124,8 @@ export function ClassScreen(): ReactElement {
   )
 }
 
-function RosterButtons(): ReactElement {
+/** An empty class is usually filled from a list, so pasting is then the main action. */
+function RosterButtons({ isClassEmpty }: { isClassEmpty: boolean }): ReactElement {
   const t = useMessages(classMessages)
   const router = useRouter()
   const path = `/school/classes/${useClassId()}/add`
@@ -129,13 +135,14 @@ function RosterButtons(): ReactElement {
         testID="paste-list"
         className="flex-auto"
         size="small"
-        variant="outline"
+        variant={isClassEmpty ? 'brand' : 'outline'}
         icon="paste"
         label={t('pasteList')}
         onPress={() => router.push(path)}
       />
       <Button
         testID="add-student"
+        variant={isClassEmpty ? 'outline' : 'brand'}
         className="flex-auto"
         size="small"
         icon="plus"

@@ -36,7 +36,7 @@ function ClassSettings({ report }: { report: Schemas['ClassReport'] }): ReactEle
   const [openSheet, setOpenSheet] = useState<'promote' | 'delete' | null>(null)
   const summary = report.class
   const form = useClassForm(summary)
-  const saving = useSaveForm(form, (api, body) =>
+  const saving = useSaveForm(form, { name: summary.name, grade: summary.grade }, (api, body) =>
     getBody(api.PATCH('/classes/{id}', { params: { path: { id: summary.id } }, body })),
   )
   const closeSheet = (): void => setOpenSheet(null)
@@ -70,7 +70,6 @@ function ClassSettings({ report }: { report: Schemas['ClassReport'] }): ReactEle
         summary={summary}
         isVisible={openSheet === 'promote'}
         onClose={closeSheet}
-        onPromoted={({ name, grade }) => form.reset({ name, grade })}
       />
       <DeleteClassSheet summary={summary} isVisible={openSheet === 'delete'} onClose={closeSheet} />
     </>

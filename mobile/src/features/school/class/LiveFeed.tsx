@@ -7,6 +7,7 @@ import { RecentActivityRow } from '@/components/composites/RecentActivityRow'
 import { Card } from '@/components/foundation/Card'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
 import { classMessages } from './messages'
@@ -27,7 +28,9 @@ export function LiveFeed({
   students: Schemas['StudentName'][]
 }): ReactElement | null {
   const t = useMessages(classMessages)
-  const { status, feed } = live
+  const { isShort } = useWindowLayout()
+  const { status } = live
+  const feed = isShort ? live.feed.slice(0, 1) : live.feed
   if (status === 'paused') return null
   const isLive = status === 'live'
   const statusLine = (

@@ -15,14 +15,12 @@ export interface PromoteClassSheetProps {
   summary: Schemas['ClassSummary']
   isVisible: boolean
   onClose: () => void
-  onPromoted: (promotedClass: Schemas['Class']) => void
 }
 
 export function PromoteClassSheet({
   summary,
   isVisible,
   onClose,
-  onPromoted,
 }: PromoteClassSheetProps): ReactElement {
   const t = useMessages(classMessages)
   const language = useInterfaceLanguage()
@@ -37,15 +35,13 @@ export function PromoteClassSheet({
   const [toGrade, setToGrade] = useState(summary.grade + 1)
   if (!isVisible && toGrade !== summary.grade + 1) setToGrade(summary.grade + 1)
   const grade = formatGrade(toGrade, language)
-  const promotion = useSchoolMutation(
-    (api) =>
-      getBody(
-        api.POST('/classes/{id}/promote', {
-          params: { path: { id: summary.id } },
-          body: { toGrade, name: form.getValues('name') },
-        }),
-      ),
-    { onSuccess: onPromoted },
+  const promotion = useSchoolMutation((api) =>
+    getBody(
+      api.POST('/classes/{id}/promote', {
+        params: { path: { id: summary.id } },
+        body: { toGrade, name: form.getValues('name') },
+      }),
+    ),
   )
 
   return (

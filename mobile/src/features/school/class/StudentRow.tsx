@@ -58,12 +58,16 @@ export const StudentRow = memo(function StudentRow({
   const lastActive = useLastActiveText(summary.lastFinishedAt, currentTime)
   const isActive = isActiveNow(student, currentTime)
   const isStruggling = isStrugglingToday(student, currentTime)
+  const needsSupport = summary.supportSkillCount > 0
+  // A tablet has a column for support.
+  const warning = isStruggling ? t('struggling') : needsSupport && !columns.support && t('support')
   const hasActivity = summary.lastActiveDate !== null
   const details = hasActivity
     ? [
         `${t('mastery')} ${formatMastery(summary.averageMastery)}`,
         isActive ? t('live') : lastActive,
         isStruggling && t('struggling'),
+        needsSupport && t('support'),
       ]
     : [tCommon('noActivity')]
 
@@ -94,22 +98,30 @@ export const StudentRow = memo(function StudentRow({
       </View>
       <View className={columns.mastery}>
         {hasActivity ? (
-          <MasteryBar key={id} mastery={summary.averageMastery} />
+          <MasteryBar
+            key={id}
+            mastery={summary.averageMastery}
+            color={needsSupport ? colors.warning.fill : undefined}
+          />
         ) : (
           <LocalizedText variant="caption" color={colors.text.muted}>
             {tCommon('noActivity')}
           </LocalizedText>
         )}
-        {isStruggling && (
-          <View testID="struggling" className="flex-row items-center gap-1">
-            <Icon name="triangle-exclamation" size={10} color={colors.warning.text} />
+        {warning && (
+          <View className="flex-row items-center gap-1">
+            <Icon
+              name={isStruggling ? 'triangle-exclamation' : 'hand-holding-heart'}
+              size={10}
+              color={colors.warning.text}
+            />
             <LocalizedText
               variant="caption"
               weight={700}
               color={colors.warning.text}
               className="flex-1"
             >
-              {t('struggling')}
+              {warning}
             </LocalizedText>
           </View>
         )}

@@ -48,7 +48,10 @@ export function CodeSheetScreen(): ReactElement {
       title={t('title')}
       subtitle={
         report.data &&
-        `${report.data.class.name} · ${tSchool('studentCount', { count: cards.length || students.length })}`
+        tSchool('pair', {
+          first: report.data.class.name,
+          second: tSchool('studentCount', { count: cards.length || students.length }),
+        })
       }
       footer={
         report.data && hasCards ? (

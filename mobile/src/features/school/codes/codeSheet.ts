@@ -7,7 +7,7 @@ import { getDirection } from '@/lib/textDirection'
 import { splitIntoChunks } from '../lists'
 import { codeMessages } from './messages'
 
-/** Three columns of seven cards fit A4 within the margins that any print dialog leaves. */
+/** Three columns of seven. The margins are padding, because iOS does not apply those of `@page`. */
 const CARDS_PER_PAGE = 21
 
 export interface CodeCard {
@@ -38,9 +38,10 @@ function createStyles({ fontBase64, logoSvg }: CodeSheet): string {
   const logoFile = logoSvg.replace('<svg', '<svg xmlns="http://www.w3.org/2000/svg"')
   return `
     @font-face { font-family: Sheet; src: url(data:font/ttf;base64,${fontBase64}); }
-    @page { size: A4; margin: 10mm; }
+    @page { size: A4; margin: 0; }
     * { box-sizing: border-box; margin: 0; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
     body { font: 9pt/1.3 Sheet, sans-serif; color: ${colors.text.default}; }
+    section { padding: 10mm 10mm 0; }
     section + section { break-before: page; }
     header { display: flex; align-items: center; gap: 3mm; height: 17mm; margin-bottom: 2mm; }
     header div { flex: 1; min-width: 0; }
@@ -49,13 +50,13 @@ function createStyles({ fontBase64, logoSvg }: CodeSheet): string {
     p, .class { color: ${colors.text.muted}; }
     .logo { flex: none; width: 10mm; height: 13mm; background: url("data:image/svg+xml,${encodeURIComponent(logoFile)}") center / contain no-repeat; }
     .cards { display: grid; grid-template-columns: repeat(3, minmax(0, 1fr)); padding: 0.3mm; }
-    .card { display: flex; flex-direction: column; justify-content: space-between; height: 35mm; margin: -0.15mm; padding: 2.5mm 3.5mm 2mm; border: 0.3mm dashed ${colors.borderStrong}; background: ${colors.surface}; break-inside: avoid; }
+    .card { display: flex; flex-direction: column; justify-content: space-between; height: 34mm; margin: -0.15mm; padding: 2.5mm 3.5mm 2mm; border: 0.3mm dashed ${colors.borderStrong}; background: ${colors.surface}; break-inside: avoid; }
     .student { display: flex; align-items: center; gap: 2.5mm; height: 14mm; }
     .student .logo { width: 7.5mm; height: 10mm; }
     .student div { min-width: 0; }
     .name { font-size: 11pt; line-height: 1.25; overflow-wrap: anywhere; }
     .class { font-size: 8pt; line-height: 1.5; }
-    .code { padding-top: 1mm; border-radius: 2.5mm; background: ${colors.brand.tint}; color: ${colors.brand.text}; font-size: 20pt; letter-spacing: 0.6mm; word-spacing: 1.5mm; text-align: center; white-space: nowrap; }
+    .code { padding-top: 1mm; border-radius: 2.5mm; background: ${colors.brand.tint}; color: ${colors.brand.text}; font-size: 19pt; letter-spacing: 0.6mm; word-spacing: 1.5mm; text-align: center; white-space: nowrap; }
     .card p { font-size: 7.5pt; text-align: center; }`
 }
 

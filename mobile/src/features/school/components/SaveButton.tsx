@@ -1,5 +1,5 @@
 import type { ApiClient } from '@fanous/api-client'
-import type { ReactElement } from 'react'
+import { type ReactElement, useEffect, useEffectEvent } from 'react'
 import type { FieldValues, UseFormReturn } from 'react-hook-form'
 
 import { DiscardChangesSheet } from '@/components/composites/DiscardChangesSheet'
@@ -19,13 +19,24 @@ export interface FormSaving {
   error: unknown
 }
 
-/** Saves a settings form in place. After a failure the form keeps what was typed. */
+/**
+ * Saves a settings form in place. After a failure the form keeps what was typed. Fields that were
+ * not edited follow `savedValues`, so a form opened on cached data never saves stale values.
+ */
 export function useSaveForm<Values extends FieldValues>(
   form: UseFormReturn<Values>,
+  savedValues: Values,
   request: (api: ApiClient, values: Values) => Promise<unknown>,
 ): FormSaving {
   const t = useMessages(schoolMessages)
   const showToast = useShowToast()
+  const { isDirty, dirtyFields } = form.formState
+  const applySavedValues = useEffectEvent(() =>
+    form.reset(savedValues, { keepDirtyValues: Object.keys(dirtyFields).length > 0 }),
+  )
+  const savedJson = JSON.stringify(savedValues)
+  useEffect(() => applySavedValues(), [savedJson])
+
   const { mutate, isPending, error } = useSchoolMutation(async (api, values: Values) => {
     await request(api, values)
     form.reset(values)
@@ -33,7 +44,7 @@ export function useSaveForm<Values extends FieldValues>(
   })
   return {
     submit: form.handleSubmit((values) => mutate(values)),
-    hasChanges: form.formState.isDirty,
+    hasChanges: isDirty,
     isPending,
     error,
   }

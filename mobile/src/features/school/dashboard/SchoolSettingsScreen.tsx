@@ -31,7 +31,9 @@ export function SchoolSettingsScreen(): ReactElement {
 
 function SchoolForm({ school }: { school: Schemas['School'] }): ReactElement {
   const form = useSchoolForm(school)
-  const saving = useSaveForm(form, (api, body) => api.PATCH('/school', { body }))
+  const saving = useSaveForm(form, { name: school.name, city: school.city }, (api, body) =>
+    api.PATCH('/school', { body }),
+  )
   return (
     <>
       <SchoolFields form={form} onSubmit={saving.submit} />

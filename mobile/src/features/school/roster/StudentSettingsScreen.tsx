@@ -36,13 +36,15 @@ function StudentSettings({ student }: { student: Schemas['Child'] }): ReactEleme
   const t = useMessages(rosterMessages)
   const router = useRouter()
   const { removeCodes } = usePendingCodes()
-  const { id, displayName, classId } = student
+  const { id, classId, displayName, grade, contentLanguage, quranEnabled } = student
   const otherClasses = useOtherClasses(classId)
   const [openSheet, setOpenSheet] = useState<'code' | 'move' | 'delete' | null>(null)
   const closeSheet = (): void => setOpenSheet(null)
   const form = useChildProfileForm(student)
-  const saving = useSaveForm(form, (api, body) =>
-    api.PATCH('/children/{id}', { params: { path: { id } }, body }),
+  const saving = useSaveForm(
+    form,
+    { displayName, grade, contentLanguage, quranEnabled },
+    (api, body) => api.PATCH('/children/{id}', { params: { path: { id } }, body }),
   )
   const deletion = useSchoolMutation(
     (api) => api.POST('/deletions', { body: { scope: 'child', targetId: id } }),
