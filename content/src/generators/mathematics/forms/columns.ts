@@ -1,4 +1,14 @@
-import { type GeneratedItem, joinTexts, roundFloat, sumValues } from '../../../generation'
+import {
+  byDifficulty,
+  defineForm,
+  type Difficulty,
+  type Form,
+  type GeneratedItem,
+  joinTexts,
+  type Random,
+  roundFloat,
+  sumValues,
+} from '../../../generation'
 import { getDigit, getPlaceName, listPowers } from './place-value'
 import { appendFormula, askMissing, askResult, type NumberItem, offerChoices } from './prompts'
 
@@ -200,5 +210,56 @@ export function addThroughTen(first: number, second: number): NumberItem | undef
     number: sum,
     hint: `أُكْمِلُ ${first} إِلى 10 أَوَّلًا. | Complète d’abord ${first} pour faire 10. | First make ${first} up to 10.`,
     explanation: `$${first} + ${needed} = 10$، ثُمَّ $10 + ${sum - 10} = ${sum}$. | $${first} + ${needed} = 10$, puis $10 + ${sum - 10} = ${sum}$. | $${first} + ${needed} = 10$, then $10 + ${sum - 10} = ${sum}$.`,
+  }
+}
+
+/** Draws two whole numbers with `digitCount` digits, for an operation with at least `minCarryCount` carries. */
+export function drawOperands(
+  random: Random,
+  operator: '+' | '−',
+  digitCount: number,
+  minCarryCount: number,
+): [number, number] {
+  const limit = 10 ** digitCount
+  const [second, first] = random.integers(2, limit / 10, limit - 1).sort((low, high) => low - high)
+  const [result, carryCount] = [
+    applyOperator(first, operator, second),
+    countCarries(first, operator, second),
+  ]
+  const isSuitable =
+    result > limit / 20 &&
+    result < limit &&
+    carryCount >= minCarryCount &&
+    carryCount <= minCarryCount + 1
+  return isSuitable ? [first, second] : drawOperands(random, operator, digitCount, minCarryCount)
+}
+
+/** The forms of a skill on written addition and subtraction, given the digit count at each difficulty. */
+export function defineAdditiveForms(
+  digitCounts: [number, number, number, number, number],
+): Record<string, Form> {
+  const draw = (random: Random, difficulty: Difficulty): [number, '+' | '−', number] => {
+    const operator = random.pick(['+', '−'] as const)
+    const [first, second] = drawOperands(
+      random,
+      operator,
+      byDifficulty(difficulty, digitCounts),
+      byDifficulty(difficulty, [0, 1, 1, 2, 2]),
+    )
+    return [first, operator, second]
+  }
+  return {
+    columns: defineForm([1, 2, 3, 4, 5], (random, difficulty) =>
+      calculateInColumns(...draw(random, difficulty)),
+    ),
+    result: defineForm([1, 2, 4], (random, difficulty) =>
+      chooseResult(...draw(random, difficulty)),
+    ),
+    estimate: defineForm([3], (random, difficulty) =>
+      estimateResult(...draw(random, difficulty), 10 ** (digitCounts[2] - 1)),
+    ),
+    missingTerm: defineForm([4, 5], (random) =>
+      findMissingTerm(...draw(random, 2), random.boolean()),
+    ),
   }
 }

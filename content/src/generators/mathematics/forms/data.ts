@@ -126,3 +126,35 @@ export function compareSales(random: Random, sales: Sales): NumberItem {
     ),
   }
 }
+
+/** Asks for the largest value in a table of three places. `heading` names the measure. */
+export function findLargestInTable(
+  random: Random,
+  heading: string,
+  values: number[],
+): GeneratedItem {
+  const names = ['A', 'B', 'C'].map((letter) =>
+    phrase(`الْمِنْطَقَةُ ${letter} | Région ${letter} | Region ${letter}`),
+  )
+  const shuffled = random.shuffle(values)
+  const sorted = values.toSorted((first, second) => second - first)
+  const answer = names[shuffled.indexOf(Math.max(...values))]
+  return {
+    prompt:
+      'أَيُّ مِنْطَقَةٍ لَها أَكْبَرُ عَدَدٍ؟ | Quelle région a le plus grand nombre ? | Which region has the largest number?',
+    picture: {
+      type: 'table',
+      rows: [
+        ['الْمِنْطَقَةُ | Région | Region', heading],
+        ...shuffled.map((value, index) => ['ABC'.charAt(index), String(value)]),
+      ],
+    },
+    answer,
+    distractors: names.filter((name) => name !== answer),
+    hint: 'أُقارِنُ الْأَعْدادَ رَقْمًا رَقْمًا، بَدْءًا مِنَ الْيَسارِ. | Compare les nombres chiffre par chiffre, depuis la gauche. | Compare the numbers digit by digit, from the left.',
+    explanation: appendFormula(
+      `أَكْبَرُ عَدَدٍ هُوَ ${sorted[0]}. | Le plus grand nombre est ${sorted[0]}. | The largest number is ${sorted[0]}.`,
+      sorted.join(' > '),
+    ),
+  }
+}

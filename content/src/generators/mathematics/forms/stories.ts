@@ -19,6 +19,7 @@ import {
   type Random,
   TREE,
 } from '../../../generation'
+import { drawOperands } from './columns'
 import { appendFormula, type NumberItem } from './prompts'
 
 export interface Story extends NumberItem {
@@ -267,4 +268,10 @@ export function tellChange(
     hint: `أَحْسُبُ ثَمَنَ الْمُشْتَرَياتِ أَوَّلًا، ثُمَّ أَطْرَحُهُ مِنْ ${budget}. | Calcule d’abord la dépense, puis enlève-la de ${budget}. | Find the total spent first, then take it from ${budget}.`,
     explanation: `الْمَصْروفُ: $${first} + ${second} = ${spent}$.\nالْباقي: $${budget} − ${spent} = ${budget - spent}$. | Dépense : $${first} + ${second} = ${spent}$.\nReste : $${budget} − ${spent} = ${budget - spent}$. | Spent: $${first} + ${second} = ${spent}$.\nLeft: $${budget} − ${spent} = ${budget - spent}$.`,
   }
+}
+
+export function tellAdditionOrSubtraction(random: Random, digitCount: number): Story {
+  return random.boolean()
+    ? tellAddition(random, ...drawOperands(random, '+', digitCount, 1))
+    : tellSubtraction(random, ...drawOperands(random, '−', digitCount, 1))
 }

@@ -1,4 +1,5 @@
 import { createRange, type GeneratedItem, type Random } from '../../../generation'
+import { getPlaceName } from './place-value'
 import { appendFormula, askMissing, askResult, type NumberItem, offerChoices } from './prompts'
 
 export function recallProduct(table: number, factor: number): NumberItem {
@@ -92,5 +93,36 @@ export function countArray(icon: string, rowCount: number, columnCount: number):
       `عَدَدُ السُّطورِ ${rowCount}، وَفي كُلِّ سَطْرٍ ${columnCount}. | Il y a ${rowCount} lignes de ${columnCount}. | There are ${rowCount} rows of ${columnCount}.`,
       `${rowCount} × ${columnCount} = ${rowCount * columnCount}`,
     ),
+  }
+}
+
+/** Multiplies by `digit` followed by `zeroCount` zeros. */
+export function multiplyByRoundNumber(value: number, digit: number, zeroCount: number): NumberItem {
+  const [size, partial] = [10 ** zeroCount, value * digit]
+  return {
+    prompt: askResult(`${value} × ${digit * size}`),
+    number: partial * size,
+    hint:
+      digit === 1
+        ? `الْوَحَداتُ تَنْتَقِلُ إِلى رُتْبَةِ ${getPlaceName(zeroCount)}. | Les unités deviennent des ${getPlaceName(zeroCount)}. | The ones become ${getPlaceName(zeroCount)}.`
+        : `أَضْرِبُ ${value} في ${digit}، ثُمَّ في ${size}. | Multiplie ${value} par ${digit}, puis par ${size}. | Multiply ${value} by ${digit}, then by ${size}.`,
+    explanation:
+      digit === 1
+        ? appendFormula(
+            `نَكْتُبُ أَصْفارَ ${size} عَلى يَمينِ الْعَدَدِ: | On écrit les zéros de ${size} à droite du nombre : | Write the zeros of ${size} on the right of the number:`,
+            `${value} × ${size} = ${value * size}`,
+          )
+        : `$${value} × ${digit} = ${partial}$\n$${partial} × ${size} = ${partial * size}$`,
+  }
+}
+
+export function completeDistribution(value: number, factor: number): NumberItem | undefined {
+  const [units, tens] = [value % 10, value - (value % 10)]
+  if (units < 2) return undefined
+  return {
+    prompt: askMissing(`${value} × ${factor} = ${tens * factor} + ___`),
+    number: units * factor,
+    hint: `$${tens} × ${factor} = ${tens * factor}$. ماذا بَقِيَ أَنْ أَضْرِبَ؟ | $${tens} × ${factor} = ${tens * factor}$. Que reste-t-il à multiplier ? | $${tens} × ${factor} = ${tens * factor}$. What is left to multiply?`,
+    explanation: `$${value} = ${tens} + ${units}$\n$${tens} × ${factor} = ${tens * factor}$\n$${units} × ${factor} = ${units * factor}$`,
   }
 }
