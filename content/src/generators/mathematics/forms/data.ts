@@ -158,3 +158,18 @@ export function findLargestInTable(
     ),
   }
 }
+
+export function averageSales(sales: Sales): NumberItem | undefined {
+  const [total, dayCount] = [sumValues(sales.values), sales.values.length]
+  if (total % dayCount !== 0) return undefined
+  return {
+    ...totalSales(sales),
+    prompt: ask(
+      sales,
+      'لو باع المجموع نفسه موزعا بالتساوي على هذه الأيام، كم يبيع كل يوم؟ | Avec le même total, réparti également sur ces jours, combien en vendrait-il par jour ? | If the same total were spread equally over these days, how many would he sell each day?',
+    ),
+    number: total / dayCount,
+    hint: `أحسب المجموع، ثم أقسمه على ${dayCount}. | Calcule le total, puis divise-le par ${dayCount}. | Find the total, then divide it by ${dayCount}.`,
+    explanation: `$${sales.values.join(' + ')} = ${total}$\n$${total} ÷ ${dayCount} = ${total / dayCount}$`,
+  }
+}
