@@ -1,5 +1,7 @@
 import { createHash, randomBytes, randomUUID } from 'node:crypto'
 
+import { act } from '@testing-library/react-native'
+
 import type {
   DeviceServices,
   FileStorage,
@@ -80,7 +82,7 @@ export function createFakeServices(
     players,
     setConnected(value) {
       isConnected = value
-      connectivityListeners.forEach((listener) => listener(value))
+      act(() => connectivityListeners.forEach((listener) => listener(value)))
     },
     apiUrl: FAKE_API_URL,
     fetch: (input, init) =>

@@ -6,7 +6,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout'
 
 import type { AnswerInputProps } from './answerDraft'
 import { useContentSource } from './ItemContent'
-import { estimateTextWidth, selectColumnCount } from './optionLayout'
+import { estimateTextWidth, selectColumnCount, selectTextVariant } from './textLayout'
 import { getOptionState, OptionTile } from './OptionTile'
 
 const GAP = 10
@@ -46,8 +46,7 @@ export function ChoiceInput({
   const tileWidth = (contentWidth - GAP * (columnCount - 1)) / columnCount
   const isRoomy = !isShort && !item.pictureId && !item.passage
   const tileHeight =
-    columnCount === 1 ? 56 : hasPictures ? (isRoomy ? 164 : 108) : isRoomy ? 96 : 68
-  const isLong = textWidth > contentWidth
+    columnCount === 1 ? 56 : hasPictures ? (isRoomy ? 164 : 108) : isRoomy ? 112 : 68
   const rows = Array.from({ length: Math.ceil(optionOrder.length / columnCount) }, (_, row) =>
     optionOrder.slice(row * columnCount, (row + 1) * columnCount),
   )
@@ -71,13 +70,7 @@ export function ChoiceInput({
                 optionIndex={optionIndex}
                 state={getOptionState(item, value, draft.includes(value), isChecked)}
                 textVariant={
-                  hasPictures || isLong
-                    ? 'body'
-                    : columnCount > 1
-                      ? 'title'
-                      : textWidth > contentWidth / 2
-                        ? 'bodyLarge'
-                        : 'heading'
+                  hasPictures ? 'body' : selectTextVariant(textWidth, tileWidth - TILE_INSET)
                 }
                 maxWidth={tileWidth - TILE_INSET}
                 pictureHeight={

@@ -12,6 +12,7 @@ import { type ContentSource, ItemContent } from './ItemContent'
 import { toSpokenPart } from './itemSpeech'
 import { PictureView } from './PictureView'
 import { CodeBlock, RichTextView } from './RichTextView'
+import { hasFormula } from './textLayout'
 
 export interface ExplanationCardProps {
   source: ContentSource
@@ -39,7 +40,7 @@ export function ExplanationCard({
       parts={[toSpokenPart(content, source.language)]}
     />
   )
-  const isWide = content.text.length > 110 || content.spans?.some(({ type }) => type === 'formula')
+  const isWide = content.text.length > 110 || hasFormula(content)
   const isButtonInHeader = heading !== undefined
   return (
     <Card testID={testID} radius="large" className="gap-2">
@@ -57,7 +58,10 @@ export function ExplanationCard({
           {listenButton}
         </View>
       )}
-      <ItemContent source={source} className="gap-2">
+      <ItemContent
+        source={source}
+        className={isButtonInHeader ? 'flex-col-reverse gap-2' : 'gap-2'}
+      >
         {pictureId && (
           <View className="items-center">
             <PictureView

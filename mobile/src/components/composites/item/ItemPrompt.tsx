@@ -1,5 +1,5 @@
 import { colors } from '@fanous/design-tokens'
-import type { AgeBand, Item } from '@fanous/domain'
+import type { AgeBand, Item, RichText } from '@fanous/domain'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -15,13 +15,21 @@ import { ListenButton } from '../ListenButton'
 import { compositeMessages } from '../messages'
 import { StarPattern } from '../StarPattern'
 import { useContentSource } from './ItemContent'
-import { estimateTextWidth } from './optionLayout'
 import { PictureView } from './PictureView'
 import { CodeBlock, RichTextView } from './RichTextView'
+import { splitPrompt } from './splitPrompt'
+import {
+  estimateLongestRunWidth,
+  estimateTextWidth,
+  hasFormula,
+  selectTextVariant,
+} from './textLayout'
 
 /** Estimated widths in dp: up to the first a prompt is set large, and past the second it takes the full width. */
 const SHORT_PROMPT_WIDTH = 420
 const LONG_PROMPT_WIDTH = 750
+/** The margins and padding between the guide and the text of the bubble. */
+const BUBBLE_INSET = 36
 
 export interface ItemPromptProps {
   item: Item
@@ -34,73 +42,87 @@ export interface ItemPromptProps {
 
 function PromptHeader({
   item,
+  lead,
   ageBand,
   guideId,
   guidePose,
   spokenParts,
-}: ItemPromptProps): ReactElement {
+}: ItemPromptProps & { lead: RichText }): ReactElement {
   const { pictures } = useContentSource()
   const { isShort, contentWidth } = useWindowLayout()
-  const textWidth = estimateTextWidth(item.prompt, pictures)
-  const hasFormula = item.prompt.spans?.some(({ type }) => type === 'formula') ?? false
+  const textWidth = estimateTextWidth(lead, pictures)
   const isLong = textWidth > LONG_PROMPT_WIDTH
+  const isLarge = ageBand === 'early' && !isShort && !item.pictureId && !item.passage && !item.code
+  const guideSize = isLarge ? 136 : isShort ? 84 : 108
+  const runRatio = estimateLongestRunWidth(lead) / (contentWidth - guideSize - BUBBLE_INSET)
   const listenButton = (
     <ListenButton parts={spokenParts} variant={ageBand === 'secondary' ? 'outline' : 'brand'} />
   )
+  const textProps = {
+    testID: 'prompt',
+    content: lead,
+    variant: isLong ? 'bodyLarge' : 'heading',
+    weight: 700,
+  } as const
 
   if (!guideId) {
     return (
       <Card radius="large" isFlush className="flex-row items-center gap-3 p-3.5">
         <StarPattern color={colors.subject.islamic_education.fill} opacity={0.16} />
-        <RichTextView
-          testID="prompt"
-          content={item.prompt}
-          variant={isLong ? 'bodyLarge' : 'heading'}
-          weight={700}
-          maxWidth={contentWidth - 96}
-          className="flex-1"
-        />
+        <RichTextView {...textProps} maxWidth={contentWidth - 96} className="flex-1" />
         {listenButton}
       </Card>
     )
   }
-  if (isLong || hasFormula || ageBand === 'secondary') {
+  if (isLong || hasFormula(lead) || runRatio > 1 || ageBand === 'secondary') {
     return (
       <View className="gap-2">
         <View className="flex-row items-center justify-between">
           <GuideAvatar guideId={guideId} pose={guidePose} />
           {listenButton}
         </View>
-        <RichTextView
-          testID="prompt"
-          content={item.prompt}
-          variant={isLong ? 'bodyLarge' : 'heading'}
-          weight={700}
-          maxWidth={contentWidth - 10}
-        />
+        <RichTextView {...textProps} maxWidth={contentWidth - 10} />
       </View>
     )
   }
 
-  const isRoomy = !isShort && !item.pictureId && !item.passage && !item.code
-  const isLarge = ageBand === 'early' && isRoomy
-  const guideSize = isLarge ? 136 : isShort ? 84 : 108
-  const isShortPrompt = textWidth <= SHORT_PROMPT_WIDTH
+  const shortVariant = isLarge && runRatio < 0.8 ? 'title' : 'heading'
   return (
-    <View className="flex-row items-center">
+    <View className="mb-4 flex-row items-center">
       <View className="-ms-2">
         <Guide guideId={guideId} pose={guidePose} size={guideSize} />
       </View>
-      <SpeechBubble className="pb-6">
-        <RichTextView
-          testID="prompt"
-          content={item.prompt}
-          variant={isShortPrompt ? (isLarge ? 'title' : 'heading') : 'bodyLarge'}
-          weight={isShortPrompt ? 800 : 700}
-        />
-      </SpeechBubble>
-      <View className="absolute -bottom-5 end-3">{listenButton}</View>
+      <View className="flex-1 flex-row">
+        <SpeechBubble className="pb-7">
+          <RichTextView
+            {...textProps}
+            variant={textWidth <= SHORT_PROMPT_WIDTH ? shortVariant : 'bodyLarge'}
+          />
+        </SpeechBubble>
+        <View className="absolute -bottom-5 end-3">{listenButton}</View>
+      </View>
     </View>
+  )
+}
+
+/** A sum, a sentence or a reading text. One that fits on a line is centered and set large. */
+function TextCard({ content }: { content: RichText }): ReactElement {
+  const { pictures } = useContentSource()
+  const availableWidth = useWindowLayout().contentWidth - BUBBLE_INSET
+  const width = estimateTextWidth(content, pictures)
+  const isBrief = width <= 2 * availableWidth
+  const wrappingVariant = width <= 8 * availableWidth ? 'bodyLarge' : 'body'
+  return (
+    <Card radius="large">
+      <RichTextView
+        content={content}
+        variant={
+          width <= availableWidth ? selectTextVariant(width, availableWidth) : wrappingVariant
+        }
+        weight={isBrief ? 700 : 600}
+        align={isBrief ? 'center' : 'start'}
+      />
+    </Card>
   )
 }
 
@@ -109,21 +131,12 @@ export function ItemPrompt(props: ItemPromptProps): ReactElement {
   const t = useMessages(compositeMessages)
   const { item } = props
   const { contentWidth, isShort } = useWindowLayout()
+  const { lead, body } = splitPrompt(item.prompt)
   return (
     <View className="gap-3">
-      <View className="pb-4">
-        <PromptHeader {...props} />
-      </View>
-      {item.passage && (
-        <Card radius="large">
-          <RichTextView
-            content={item.passage}
-            variant={item.passage.text.length > 60 ? 'bodyLarge' : 'heading'}
-            weight={600}
-            align={item.passage.text.length > 60 ? 'start' : 'center'}
-          />
-        </Card>
-      )}
+      <PromptHeader {...props} lead={lead} />
+      {body && <TextCard content={body} />}
+      {item.passage && <TextCard content={item.passage} />}
       {item.code && <CodeBlock code={item.code} />}
       {item.pictureId && (
         <Card radius="large" isFlush className="items-center p-2.5">

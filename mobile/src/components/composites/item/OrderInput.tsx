@@ -13,7 +13,7 @@ import { compositeMessages } from '../messages'
 import { type AnswerInputProps, moveOption } from './answerDraft'
 import { DraggableTile, measureCenter, type Point } from './DraggableTile'
 import { useContentSource } from './ItemContent'
-import { estimateTextWidth } from './optionLayout'
+import { estimateTextWidth } from './textLayout'
 import { type OptionState, OptionTile } from './OptionTile'
 
 /** Options whose text is wider than this are stacked, one to a row. */

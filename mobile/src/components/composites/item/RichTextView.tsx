@@ -15,6 +15,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout'
 
 import { PictureView } from './PictureView'
 import { splitIntoWords } from './splitIntoWords'
+import { hasFormula } from './textLayout'
 
 const CARD_INSET = 40
 
@@ -35,7 +36,7 @@ export interface RichTextViewProps extends Pick<
 /** Catalog text with emphasis, inline code and typeset formulas. Use it inside `ItemContent`. */
 export function RichTextView({ content, maxWidth, ...textProps }: RichTextViewProps): ReactElement {
   const { spans } = content
-  if (spans?.some(({ type }) => type === 'formula'))
+  if (hasFormula(content))
     return <FormulaText content={content} maxWidth={maxWidth} {...textProps} />
   return (
     <LocalizedText {...textProps}>
