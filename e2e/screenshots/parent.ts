@@ -36,8 +36,8 @@ scenario('parent dashboard and child settings', async ({ api, device, language, 
     lessonsPerDay: 4,
     subjectIds: ['mathematics'],
   })
-  const child = await api.createChild(parent, { displayName: LONG_NAMES[language], grade: 3 })
-  const skillId = (await findFirstSkill(api, 'mathematics', 3)).id
+  const child = await api.createChild(parent, { displayName: LONG_NAMES[language] })
+  const skillId = (await findFirstSkill(api, 'mathematics', 2)).id
   await playHistory(api, child, { skillId, dayCount: 7, endDaysAgo: 3, accuracy: 0.35 })
   await api.createChild(parent, { displayName: lastName, grade: 0 })
 

@@ -47,6 +47,8 @@ export async function startBackend(settings: BackendSettings): Promise<Backend> 
   const apiUrl = `http://127.0.0.1:${settings.port}`
   const env = {
     DATABASE_URL: settings.databaseUrl,
+    // Several runs may share one PostgreSQL, whose default limit is 100 connections.
+    DATABASE_MAX_CONNECTIONS: '6',
     REDIS_URL,
     REDIS_NAMESPACE: settings.redisNamespace,
     HTTP_ADDRESS: `${settings.listenHost}:${settings.port}`,

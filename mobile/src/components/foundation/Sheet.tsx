@@ -1,6 +1,6 @@
 import { colors, motion, sizes } from '@fanous/design-tokens'
 import type { ReactElement, ReactNode } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -37,6 +37,7 @@ export function Sheet({
   const t = useMessages(commonMessages)
   const direction = useDirection()
   const insets = useSafeAreaInsets()
+  const { width, height } = useWindowDimensions()
   const isMotionReduced = useReducedMotion()
   const duration = isMotionReduced ? motion.reducedFade : motion.transition
 
@@ -44,6 +45,8 @@ export function Sheet({
     <Modal
       aria-label={title}
       isVisible={isVisible}
+      deviceWidth={width}
+      deviceHeight={height}
       avoidKeyboard
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}

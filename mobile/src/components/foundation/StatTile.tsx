@@ -28,7 +28,7 @@ export function StatTile({ value, label, emoji, tone, testID }: StatTileProps): 
         borderColor: tintedScale?.tint ?? colors.border,
       }}
     >
-      <View className="flex-row items-center gap-1.5">
+      <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
         {emoji && <Emoji icon={emoji} size={22} />}
         <DirectionView direction="ltr">
           <LocalizedText variant="heading" color={tone && colors[tone].text}>

@@ -2,7 +2,11 @@ import { defineMessages } from '@/i18n/defineMessages'
 
 export const legalMessages = defineMessages('legal', {
   privacyTitle: { ar: 'الخصوصية', fr: 'Confidentialité', en: 'Privacy' },
-  version: { ar: 'الإصدار {{version}}', fr: 'Version {{version}}', en: 'Version {{version}}' },
+  version: {
+    ar: 'الإصدار \u2066{{version}}\u2069',
+    fr: 'Version {{version}}',
+    en: 'Version {{version}}',
+  },
   aboutTitle: { ar: 'عن فانوس', fr: 'À propos', en: 'About' },
   appName: { ar: 'فانوس', fr: 'Fanous', en: 'Fanous' },
   description: {

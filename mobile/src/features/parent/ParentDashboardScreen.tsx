@@ -5,7 +5,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { QueryView } from '@/components/composites/QueryView'
-import { SkillNode } from '@/components/composites/SkillNode'
+import { LogoMark } from '@/components/composites/SkillNode'
 import { Button } from '@/components/foundation/Button'
 import { IconButton } from '@/components/foundation/IconButton'
 import { Notice } from '@/components/foundation/Notice'
@@ -75,7 +75,11 @@ export function ParentDashboardScreen(): ReactElement {
             <ChildGrid profiles={children} />
           ) : (
             <StatusPanel
-              illustration={<SkillNode status="available" size={140} />}
+              illustration={
+                <View className="mb-2 h-40 w-32 items-center justify-center rounded-t-full bg-surfaceInverse">
+                  <LogoMark height={104} />
+                </View>
+              }
               title={t('emptyTitle')}
               message={t('emptyBody')}
             >

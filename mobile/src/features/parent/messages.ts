@@ -111,7 +111,7 @@ export const parentMessages = defineMessages('parent', {
   },
   codeTitle: { ar: 'رمز الدخول', fr: 'Code d’accès', en: 'Access code' },
   codeOwner: {
-    ar: 'رمز {{name}} السري',
+    ar: 'رمز دخول {{name}}',
     fr: 'Le code secret de {{name}}',
     en: '{{name}}’s secret code',
   },
