@@ -50,6 +50,9 @@ const GUIDE_SHADE_COLORS = {
   zahra: ['#4034B5', '#F2CC7C', '#7A5BD6'],
 }
 
+/** This tone also colors her far legs, so it is a shade only right after a shape of skin. */
+const ZAHRA_SKIN_SHADE = /(?<=fill="#7FD6A0"\/>)<path [^>]*fill="#52B582"\/>/g
+
 function drawGuide(
   name: keyof typeof GUIDE_SHADE_COLORS,
   x: number,
@@ -65,6 +68,7 @@ function drawGuide(
   const markup = source
     .replace(/(id="tail">(?:<g[^>]*>)*<path d="[^"]*" fill=")#\w+/, `$1${WHITE}`)
     .replace(shadePattern, '')
+    .replace(ZAHRA_SKIN_SHADE, '')
     .replace(/<\/?svg[^>]*>/g, '')
   return translate(x - 120 * scale, y - 227 * scale, scale, markup)
 }

@@ -11,8 +11,7 @@ export interface SourceSurah {
 
 /** Of the 571 verses of surahs 1 and 78-114, after `mapOpenTanwin`, joined by line feeds. */
 const EXPECTED_SHA256 = '306a15793e299f4095ec48d0b81fcea550512ab672315a3ccf10ab2789b30abe'
-const CREDIT =
-  'quran-json (Risan Bagja Pradana), QuranEnc.com · CC BY-SA 4.0, creativecommons.org/licenses/by-sa/4.0 · open tanwin re-encoded as U+08F0–U+08F2'
+const CREDIT = 'QuranEnc.com · quran-json, Risan Bagja Pradana · CC BY-SA 4.0'
 /** The source encodes open tanwin with legacy code points, which fonts draw as other marks. */
 const OPEN_TANWIN: Record<string, string> = {
   '\u0657': '\u08F0',

@@ -6,7 +6,7 @@ import waterWave from '@iconify-icons/fluent-emoji-flat/water-wave'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
-import { GuideGreeting } from '@/components/composites/guide/GuideGreeting'
+import { StarPattern } from '@/components/composites/StarPattern'
 import { Button } from '@/components/foundation/Button'
 import {
   NEUTRAL_SURFACE,
@@ -19,9 +19,11 @@ import { Emoji } from '@/components/primitives/Emoji'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useSettingsStore } from '@/hooks/useRuntime'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
 import { CALM_SOUNDS, type CalmSound } from './calmSounds'
+import { BreathingFlower } from './components/BreathingFlower'
 import { BreathingSession } from './components/BreathingSession'
 import { calmMessages } from './messages'
 
@@ -71,6 +73,7 @@ function ChoiceTile({
 
 export function CalmScreen(): ReactElement {
   const t = useMessages(calmMessages)
+  const { height } = useWindowLayout()
   const isMuted = useSettingsStore((settings) => settings.isMuted)
   const [patternId, setPatternId] = useState<BreathingPatternId>('calm-even')
   const [sound, setSound] = useState<CalmSound>(isMuted ? 'silence' : 'waves')
@@ -100,10 +103,13 @@ export function CalmScreen(): ReactElement {
         />
       }
     >
-      <GuideGreeting guideId="zahra" message={t(`${patternId}-description`)} />
-      <LocalizedText role="heading" variant="bodyLarge" weight={800}>
-        {t('pattern')}
-      </LocalizedText>
+      <View className="grow items-center justify-center overflow-hidden rounded-large bg-surfaceInverse px-4 py-2">
+        <StarPattern opacity={0.06} />
+        <BreathingFlower phase={null} isOpen size={Math.min(Math.max(height - 520, 120), 300)} />
+        <LocalizedText align="center" color={colors.text.inverse} className="min-h-12">
+          {t(`${patternId}-description`)}
+        </LocalizedText>
+      </View>
       <View role="radiogroup" accessibilityLabel={t('pattern')} className="flex-row gap-2">
         {BREATHING_PATTERN_IDS.map((id) => (
           <ChoiceTile
@@ -113,13 +119,10 @@ export function CalmScreen(): ReactElement {
             isSelected={id === patternId}
             onPress={() => setPatternId(id)}
           >
-            <Emoji icon={PATTERN_EMOJI[id]} size={48} />
+            <Emoji icon={PATTERN_EMOJI[id]} size={40} />
           </ChoiceTile>
         ))}
       </View>
-      <LocalizedText role="heading" variant="bodyLarge" weight={800}>
-        {t('sound')}
-      </LocalizedText>
       <View role="radiogroup" accessibilityLabel={t('sound')} className="flex-row gap-2">
         {CALM_SOUNDS.map((name) => (
           <ChoiceTile

@@ -4,7 +4,7 @@ import { useRouter } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
-import { TileGrid } from '@/components/composites/TileGrid'
+import { ColumnGrid } from '@/components/foundation/ColumnGrid'
 import { RaisedSurface } from '@/components/foundation/RaisedSurface'
 import { Screen } from '@/components/foundation/Screen'
 import { SegmentedControl } from '@/components/foundation/SegmentedControl'
@@ -69,7 +69,7 @@ export function SurahListScreen(): ReactElement {
           onChange={setChosenReading}
         />
       )}
-      <TileGrid columnCount={isTablet ? 2 : 1}>
+      <ColumnGrid columnCount={isTablet ? 2 : 1}>
         {SURAHS.map(({ number, arabicName, latinName }) => {
           const hasRecitation = quran?.recitations.some(
             (recitation) => recitation.reading === reading && recitation.surah === number,
@@ -101,7 +101,7 @@ export function SurahListScreen(): ReactElement {
             </RaisedSurface>
           )
         })}
-      </TileGrid>
+      </ColumnGrid>
     </Screen>
   )
 }

@@ -6,7 +6,7 @@ import { Screen } from '@/components/foundation/Screen'
 import { SegmentedControl } from '@/components/foundation/SegmentedControl'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
 import { GuideGreeting } from '@/components/composites/guide/GuideGreeting'
-import { TileGrid } from '@/components/composites/TileGrid'
+import { ColumnGrid } from '@/components/foundation/ColumnGrid'
 import { useCatalog, useChildProfile } from '@/hooks/useActiveChild'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
@@ -47,11 +47,11 @@ export function StoryListScreen(): ReactElement {
         <StatusPanel illustration={openBook} title={t('emptyTitle')} message={t('emptyBody')} />
       )}
       {!isTablet && wideStories.map((story) => <StoryCard key={story.id} story={story} isWide />)}
-      <TileGrid columnCount={isTablet ? 3 : 2}>
+      <ColumnGrid columnCount={isTablet ? 3 : 2}>
         {stories.slice(isTablet ? 0 : wideStories.length).map((story) => (
           <StoryCard key={story.id} story={story} />
         ))}
-      </TileGrid>
+      </ColumnGrid>
     </Screen>
   )
 }

@@ -64,13 +64,14 @@ function PetalRing({ ring, size, fullness }: PetalRingProps): ReactElement {
 export interface BreathingFlowerProps {
   /** Null keeps the flower still. */
   phase: { action: BreathingPhase['action']; remainingMs: number } | null
-  isFinished: boolean
+  /** Keeps the flower open, before and after a session. */
+  isOpen: boolean
   size: number
 }
 
-export function BreathingFlower({ phase, isFinished, size }: BreathingFlowerProps): ReactElement {
-  const fullness = useSharedValue(0)
-  const action = isFinished ? 'inhale' : phase?.action
+export function BreathingFlower({ phase, isOpen, size }: BreathingFlowerProps): ReactElement {
+  const fullness = useSharedValue(isOpen ? 1 : 0)
+  const action = isOpen ? 'inhale' : phase?.action
   const getRemainingMs = useEffectEvent(() => phase?.remainingMs ?? 3_000)
   useEffect(() => {
     if (action !== 'inhale' && action !== 'exhale') return cancelAnimation(fullness)
@@ -96,7 +97,7 @@ export function BreathingFlower({ phase, isFinished, size }: BreathingFlowerProp
           paddingBottom: size * 0.08,
         }}
       >
-        <Guide guideId="zahra" pose={isFinished ? 'encourage' : 'idle'} size={size * 0.44} />
+        <Guide guideId="zahra" pose={isOpen ? 'encourage' : 'idle'} size={size * 0.44} />
       </View>
     </View>
   )

@@ -100,11 +100,11 @@ export function BreathingSession({
             accessibilityLabel={tCommon('close')}
             onPress={onClose}
           />
-          <View className="flex-1">
+          <View className="flex-1 opacity-50">
             <ProgressBar
               value={elapsedMs / durationMs}
               height={6}
-              color={colors.subject.coding.edge}
+              color={colors.accent.edge}
               accessibilityLabel={t('timePassed')}
             />
           </View>
@@ -112,7 +112,7 @@ export function BreathingSession({
         <View className="items-center gap-4">
           <BreathingFlower
             phase={phase}
-            isFinished={isFinished}
+            isOpen={isFinished}
             size={Math.min(contentWidth, height * 0.5)}
           />
           <LocalizedText

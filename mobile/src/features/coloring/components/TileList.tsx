@@ -2,7 +2,7 @@ import { FlashList } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
-import { TileGrid } from '@/components/composites/TileGrid'
+import { ColumnGrid } from '@/components/foundation/ColumnGrid'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 
 /** A scrolling grid that mounts only the visible rows, since every tile decodes an image. */
@@ -23,8 +23,8 @@ export function TileList({
       showsVerticalScrollIndicator={false}
       ListHeaderComponent={header && <View className="pb-3">{header}</View>}
       renderItem={({ item }) => (
-        <View className="pb-3">
-          <TileGrid columnCount={columnCount}>{item}</TileGrid>
+        <View className="pb-2">
+          <ColumnGrid columnCount={columnCount}>{item}</ColumnGrid>
         </View>
       )}
     />

@@ -1,0 +1,138 @@
+import {
+  createTone,
+  finishGame,
+  finishQuiz,
+  importRecitation,
+  installVoices,
+  openActivity,
+  strokeCanvas,
+  tapCanvas,
+  turnToStoryEnd,
+} from '../support/activities'
+import { scenario } from '../support/screenshots'
+
+scenario('stories', async ({ api, device, language, capture }) => {
+  await installVoices(device)
+  await openActivity(api, device, 'open-stories', { grade: 1, contentLanguage: language })
+  await device.getByTestId('story-zahra-in-the-snow').locator('img').waitFor()
+  await capture('stories-list')
+  await device.tap('story-first-lantern', 'next-page', 'next-page')
+  await capture('stories-reader')
+  await turnToStoryEnd(device)
+  await device.tap('replay-clip')
+  await capture('stories-clip')
+  await device.tap('start-quiz', 'hint')
+  await capture('stories-quiz')
+  await finishQuiz(device, 3)
+  await capture('stories-summary')
+  await device.tap('close-summary', 'story-level-secondary', 'story-cape-spartel')
+  await device.getByTestId('page-text').waitFor()
+  await capture('stories-reader-secondary')
+  await turnToStoryEnd(device)
+  await capture('stories-ending')
+})
+
+scenario('stories without a connection', async ({ api, device, language, capture }) => {
+  await openActivity(api, device, 'open-stories', { grade: 8, contentLanguage: language })
+  await device.network.hold(/story-argan/)
+  await device.tap('story-level-primary', 'story-argan-seed')
+  await capture('stories-loading')
+  await device.tap('back')
+  await device.network.drop()
+  await device.tap('story-level-early')
+  await capture('stories-list-offline')
+  await device.tap('story-first-lantern')
+  await device.getByTestId('load-failure').waitFor()
+  await capture('stories-offline')
+  await device.network.fail()
+  await device.tap('retry')
+  await device.getByTestId('load-failure').waitFor()
+  await capture('stories-error')
+})
+
+for (const grade of [1, 8]) {
+  scenario(`games in grade ${grade}`, async ({ api, device, language, capture }) => {
+    await installVoices(device)
+    await openActivity(api, device, 'open-games', { grade, contentLanguage: language })
+    for (const gameId of ['game-sprint', 'game-catch', 'game-pairs']) {
+      await device.tap(gameId)
+      await device.getByTestId('start-game').waitFor()
+      if (gameId === 'game-catch') await capture(`games-setup-${grade}`)
+      await device.tap('start-game')
+      await capture(`${gameId}-${grade}`)
+      if (gameId === 'game-pairs') break
+      await device.tap('pause')
+      if (gameId === 'game-sprint' && grade === 1) await capture('games-paused')
+      await device.tap('quit-game', 'back')
+    }
+    await finishGame(device)
+    await capture(`games-summary-${grade}`)
+    await device.tap('close-summary')
+    await capture(`games-list-${grade}`)
+  })
+}
+
+scenario('coloring', async ({ api, device, language, capture }) => {
+  await openActivity(api, device, 'open-coloring', { contentLanguage: language })
+  await device.getByTestId('coloring-nour').locator('img').waitFor()
+  await capture('coloring-list')
+  await device.tap('tab-myDrawings')
+  await capture('coloring-drawings-empty')
+  await device.tap('tab-templates', 'coloring-zahra')
+  const fills = [
+    ['lightBlue', 300, 60],
+    ['yellow', 505, 95],
+    ['lightGreen', 300, 570],
+    ['green', 470, 260],
+    ['turquoise', 200, 330],
+  ] as const
+  for (const [color, x, y] of fills) {
+    await device.tap(`color-${color}`)
+    await tapCanvas(device, [x, y])
+  }
+  await capture('coloring-editor')
+  await device.tap('back', 'coloring-zellige', 'color-blue')
+  await tapCanvas(device, [300, 70])
+  await device.tap('color-yellow')
+  await tapCanvas(device, [300, 220])
+  await device.tap('tool-brush', 'color-pink')
+  await strokeCanvas(device, [
+    [310, 280],
+    [350, 200],
+    [390, 170],
+    [380, 90],
+  ])
+  await capture('coloring-zellige')
+  await device.tap('finish-drawing')
+  await device.getByTestId('drawing-image').waitFor()
+  await capture('coloring-drawing')
+  await device.tap('save-to-gallery')
+  await capture('coloring-adult-gate')
+  await device.tap('close-sheet', 'delete-drawing')
+  await capture('coloring-delete')
+  await device.tap('close-sheet', 'back', 'tab-myDrawings')
+  await capture('coloring-drawings')
+})
+
+scenario('calm corner', async ({ api, device, language, capture }) => {
+  await openActivity(api, device, 'open-calm', { contentLanguage: language })
+  await device.tap('calm-long-exhale')
+  await capture('calm-setup')
+  await device.tap('start-breathing')
+  await capture('calm-breathing')
+})
+
+scenario('quran', async ({ api, device, language, capture }) => {
+  await importRecitation(
+    'verse',
+    Object.fromEntries(
+      [1, 2, 3].map((verse) => [`10800${verse}.wav`, createTone(220 * verse, 20_000)]),
+    ),
+  )
+  await openActivity(api, device, 'open-quran', { contentLanguage: language, quranEnabled: true })
+  await capture('quran-list')
+  await device.tap('surah-1', 'next-verse')
+  await capture('quran-reader')
+  await device.tap('back', 'surah-108', 'verse-2', 'repeat-verse')
+  await capture('quran-recitation')
+})
