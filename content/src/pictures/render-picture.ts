@@ -18,6 +18,7 @@ import {
   shape,
 } from './mathematics/measures'
 import { columnOperation, fraction, longDivision, numberLine } from './mathematics/numbers'
+import { variationTable } from './mathematics/variation-table'
 import { drawCell, flow, orientRow, timeline } from './sequences'
 import { createPicture, type Drawing, labelSchema, type PictureRenderer } from './svg'
 
@@ -51,6 +52,7 @@ const RENDERERS: Record<string, PictureRenderer> = {
   tenFrames,
   text,
   timeline,
+  variationTable,
 }
 
 function drawPicture(source: unknown, language: Language): Drawing {
