@@ -32,6 +32,7 @@ async function compileSkillFile(skillFile: SkillFile): Promise<CompiledTask> {
   }
 }
 
+/** The import is deferred so that the processes that compile only skills do not load it. */
 async function compileExtras(): Promise<CompiledTask> {
   const { compileExtraActivities } = await import('../extras/index')
   return { activities: await compileExtraActivities(), errors: [] }

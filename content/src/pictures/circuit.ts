@@ -86,7 +86,8 @@ export const circuit = definePicture(
         ends.map((x, index) => (index % 2 ? `H${Math.round(x)}` : `M${Math.round(x)} 0`)).join(''),
       )
       const symbols = (isReturn ? row.toReversed() : row).map((part, index) => {
-        const isMirrored = isReturn && (part === 'diode' || part === 'battery')
+        // Current leaves the first row on the left; a diode is drawn in the direction that conducts.
+        const isMirrored = part === 'diode' ? rowIndex === 0 : part === 'battery' && isReturn
         return translate(
           isMirrored ? `<g transform="scale(-1 1)">${SYMBOLS[part]()}</g>` : SYMBOLS[part](),
           centers[index] ?? 0,

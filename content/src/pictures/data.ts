@@ -22,6 +22,9 @@ import {
   translate,
 } from './svg'
 
+/** A small table is enlarged by up to this factor. */
+const MAX_TABLE_SCALE = 1.4
+
 function drawLabel(
   value: Label,
   language: Language,
@@ -101,7 +104,12 @@ export const table = definePicture(
         ),
       ),
     ]
-    return { body: translate(body.join(''), 1, 1), width: width + 2, height: height + 2 }
+    const scale = Math.max(1, Math.min(MAX_TABLE_SCALE, 260 / width, 140 / height))
+    return {
+      body: translate(body.join(''), scale, scale, scale),
+      width: (width + 2) * scale,
+      height: (height + 2) * scale,
+    }
   },
 )
 

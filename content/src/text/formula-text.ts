@@ -71,6 +71,7 @@ function convertToSpeech(node: MmlNode | undefined, language: Language): string 
       { '→': 'gives', '⟶': 'gives', '◻': 'blank', '□': 'blank', '!': 'factorial' } as const
     )[text]
     if (structure) return ` ${getWord(structure)} `
+    if (/^[{}]$/.test(text)) return ' '
     if (node.kind === 'mn' || text === ',') return text
     return ` ${localizeText(FUNCTION_WORDS[text] ?? text, language)} `
   }

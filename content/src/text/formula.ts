@@ -44,6 +44,23 @@ const getMathJax = createLazy(() => {
   }
 })
 
+/**
+ * MathJax draws the middle of a stretched arrow or bar 1.5 times too long and clips it with a nested
+ * `<svg>`, which react-native-svg lays out as a separate view. Scaling it to fit needs no clipping.
+ */
+function flattenNestedSvg(markup: string): string {
+  return markup.replace(
+    /<svg [^>]*x="([^"]+)" y="([^"]+)" viewBox="([^"]+)">(.*?)<\/svg>/g,
+    (_, x: string, y: string, viewBox: string, body: string) => {
+      const [left = 0, top = 0, width = 0, height = 0] = viewBox.split(' ').map(Number)
+      const scale = body.includes('scale(1,') ? '1 0.667' : '0.667 1'
+      const target = [Number(x) + width / 2, Number(y) + height / 2].map(Math.round)
+      const center = [-left - width / 2, -top - height / 2].map(Math.round)
+      return `<g transform="translate(${target.join(' ')}) scale(${scale}) translate(${center.join(' ')})">${body}</g>`
+    },
+  )
+}
+
 /** Pads the picture so that its vertical center is the math axis, which aligns it with text. */
 function createFormulaPicture(markup: string): Picture {
   const [left = 0, top = 0, boxWidth = 0, boxHeight = 0] =
@@ -62,10 +79,10 @@ function createFormulaPicture(markup: string): Picture {
     )
   }
   const scale = Math.min(1, MAX_PICTURE_WIDTH / naturalWidth)
-  const body = markup
-    .replace(/^<svg[^>]*>|<\/svg>$/g, '')
+  const body = flattenNestedSvg(markup.replace(/^<svg[^>]*>|<\/svg>$/g, ''))
     .replace(/ (?:data-[\w-]+|style|class)="[^"]*"/g, '')
     .replace('stroke-width="0"', `stroke-width="${STROKE_WIDTH}"`)
+    .replaceAll('<line ', '<line stroke-width="60" ')
     .replace(/<path d=""[^>]*><\/path>/g, '')
     .replace(/><\/(?:path|rect)>/g, '/>')
     .replace(/<g( transform="[^"]*")?><path (d="[^"]*")\/><\/g>/g, '<path$1 $2/>')

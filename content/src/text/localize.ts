@@ -1,5 +1,7 @@
 import type { Language, LocalizedString } from '@fanous/domain'
 
+import { memoize } from '../utilities'
+
 export const ARABIC_LETTER = /[\u0621-\u064A]/
 /** The `:name:` picture prefix of an option. */
 export const PICTURE_PREFIX = /^:([\w/{}-]+):(?:\s+|$)/
@@ -32,8 +34,10 @@ export function splitLanguages(text: string): LocalizedString {
   return { ar, fr, en }
 }
 
+const getLanguages = memoize(splitLanguages)
+
 export function localizeText(text: string, language: Language): string {
-  return splitLanguages(text)[language]
+  return getLanguages(text)[language]
 }
 
 /** Removes binary floating-point error, such as that of 0.1 + 0.2. */

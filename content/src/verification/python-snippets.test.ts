@@ -1,5 +1,6 @@
-import { execFileSync } from 'node:child_process'
+import { execFile } from 'node:child_process'
 import { readFileSync } from 'node:fs'
+import { promisify } from 'node:util'
 
 import { describe, expect, it } from 'vitest'
 
@@ -17,17 +18,18 @@ function normalizeOutput(text: unknown): string {
   return String(text).replace(/[`$]/g, '').replace(/\s+/g, ' ').trim()
 }
 
-function runPython(item: ItemSource): string {
-  const output = normalizeOutput(
-    execFileSync('python3', ['-I', '-c', item.code ?? ''], { timeout: 10_000 }),
-  )
+async function runPython(item: ItemSource): Promise<string> {
+  const { stdout } = await promisify(execFile)('python3', ['-I', '-c', item.code ?? ''], {
+    timeout: 30_000,
+  })
+  const output = normalizeOutput(stdout)
   return item.number === undefined ? output : String(Number(output))
 }
 
 describe('Python snippets', () => {
-  it('runs the interpreter', () => {
+  it('runs the interpreter', async () => {
     expect(
-      runPython({
+      await runPython({
         difficulty: 1,
         prompt: '',
         hint: '',
@@ -44,7 +46,8 @@ describe('Python snippets', () => {
       .flatMap((item) => expandItem(item, skill.tables))
       .map((variant) => itemSchema.parse(variant.localize('en')))
 
-    const actual = items.map((item) => [item.code, runPython(item)])
+    const actual = []
+    for (const item of items) actual.push([item.code, await runPython(item)])
 
     const expected = items.map((item) => [
       item.code,

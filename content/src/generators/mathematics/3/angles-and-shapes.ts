@@ -157,7 +157,7 @@ export default defineSkill({
         picture,
         number: vertices.length,
         hint: 'أُقارِنُ كُلَّ زاوِيَةٍ بِرُكْنِ خانَةٍ مِنَ الشَّبَكَةِ. | Compare chaque angle au coin d’un carreau. | Compare each angle with the corner of a grid square.',
-        explanation: `رُؤوسُ الزَّوايا الْقائِمَةِ: $${vertices.join(', ')}$. | Il y a un angle droit en ${vertices.join(', en ')}. | There is a right angle at ${vertices.join(', at ')}.`,
+        explanation: `رُؤوسُ الزَّوايا الْقائِمَةِ: $${vertices.join(', ')}$. | Il y a un angle droit en ${vertices.join(' et en ')}. | There is a right angle at ${vertices.join(' and at ')}.`,
         explanationPicture: { ...picture, rightAngles },
       }
     }),

@@ -8,6 +8,7 @@ import {
   phrase,
   PUPIL,
   roundFloat,
+  sumValues,
   tex,
 } from '../../../generation'
 import { changePrice, readPercentage, takePercentage } from '../forms/decimal-arithmetic'
@@ -90,11 +91,9 @@ export default defineSkill({
       }
     }),
     survey: defineForm([4, 5], (random, difficulty) => {
-      const [first, second] = random
-        .integers(2, 1, 4)
-        .map((tenths) => tenths * (difficulty === 4 ? 20 : 5))
-      const total = difficulty === 4 ? 200 : 50
-      const amounts = [first ?? 0, second ?? 0, total - (first ?? 0) - (second ?? 0)]
+      const [total, step] = difficulty === 4 ? [200, 20] : [50, 5]
+      const riders = random.integers(2, 1, 4).map((tenths) => tenths * step)
+      const amounts = [total - sumValues(riders), ...riders]
       const index = random.integer(0, 2)
       const { way } = TRANSPORT[index] ?? {}
       return {

@@ -116,7 +116,8 @@ export function priceByMass(random: Random, price: number, mass: number): Number
   }
 }
 
-export function takePercentage(percent: number, total: number): NumberItem {
+export function takePercentage(percent: number, total: number): NumberItem | undefined {
+  if (total === 100) return undefined
   const number = roundFloat((percent * total) / 100)
   const shortcut = { 50: 2, 25: 4, 20: 5, 10: 10 }[percent]
   return {

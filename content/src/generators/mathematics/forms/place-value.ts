@@ -62,6 +62,11 @@ export function askDigit(random: Random, value: number): GeneratedItem | undefin
   const [first, second] =
     power < 0 ? [getPlaceName(-1), getPlaceName(-2)] : [getPlaceName(0), getPlaceName(1)]
   if (decompose(value).length < 2) return undefined
+  const ending = phrase(
+    Number.isInteger(value)
+      ? 'الْأَوَّلُ عَلى الْيَمينِ | tout à droite | on the far right'
+      : 'الَّذي قَبْلَ الْفاصِلَةِ | juste avant la virgule | just before the point',
+  )
   return {
     prompt: `ما رَقْمُ *${place}* في الْعَدَدِ $${value}$؟ | Quel est le chiffre des *${place}* dans $${value}$ ? | What is the *${place}* digit in $${value}$?`,
     answer: digit,
@@ -71,7 +76,7 @@ export function askDigit(random: Random, value: number): GeneratedItem | undefin
     hint:
       power < 0
         ? `بَعْدَ الْفاصِلَةِ نَجِدُ رَقْمَ ${first} ثُمَّ رَقْمَ ${second}. | Après la virgule viennent les ${first}, puis les ${second}. | After the point come the ${first}, then the ${second}.`
-        : `أَبْدَأُ بِرَقْمِ ${first} في ${value}، ثُمَّ أَتَّجِهُ يَسارًا إِلى رَقْمِ ${second}. | Dans ${value}, pars des ${first}, puis va à gauche vers les ${second}. | In ${value}, start at the ${first}, then move left to the ${second}.`,
+        : `رَقْمُ ${first} هُوَ ${ending}. أَتَّجِهُ مِنْهُ يَسارًا إِلى رَقْمِ ${second}. | Le chiffre des ${first} est ${ending}. À sa gauche vient celui des ${second}. | The ${first} digit is ${ending}. To its left comes the ${second} digit.`,
     explanation: appendFormula(
       `رَقْمُ ${place} هُوَ ${digit}. | Le chiffre des ${place} est ${digit}. | The ${place} digit is ${digit}.`,
       describeDecomposition(value),
