@@ -8,7 +8,7 @@ tables:
   claims:
     columns: [icon, sentence, clue, fact]
     rows:
-      - - flag/ma
+      - - classical-building
         - "عاصمة المغرب هي <مراكش> وعملته الدرهم. | La capitale du Maroc est <Marrakech> et sa monnaie est le dirham. | Morocco’s capital is <Marrakesh> and its currency is the dirham."
         - "أين يوجد البرلمان؟ | Où siège le Parlement ? | Where does Parliament sit?"
         - "العاصمة هي الرباط. | La capitale est Rabat. | The capital is Rabat."
