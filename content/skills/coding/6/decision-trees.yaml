@@ -16,24 +16,21 @@ tables:
         - 2
       - ["بلا ريش ولا زعانف | n’a ni plumes ni nageoires | has no feathers and no fins", "قط | chat | cat", "لا، ثم لا | non, puis non | no, then no", 2]
   oranges:
-    columns: [state, mass, leaf, fact, difficulty1]
+    columns: [state, mass, leaf, fact]
     rows:
       - - "سليمة | saine | sound"
         - 200
         - "السوق | marché | market"
         - "ليست فاسدة، وكتلتها تفوق $150 g$. | Elle n’est pas pourrie et dépasse 150 g. | It is not rotten and is over 150 g."
-        - 2
       - - "سليمة | saine | sound"
         - 90
         - "عصير | jus | juice"
         - "ليست فاسدة، وكتلتها أقل من $150 g$. | Elle n’est pas pourrie et pèse moins de 150 g. | It is not rotten and is under 150 g."
-        - 2
       - - "فاسدة | pourrie | rotten"
         - 220
         - "استبعاد | jeter | discard"
         - "هي فاسدة، فلا نسأل عن كتلتها. | Elle est pourrie : sa masse ne compte pas. | It is rotten, so its mass is never asked."
-        - 2
-      - ["سليمة | saine | sound", 150, "عصير | jus | juice", "كتلتها تساوي $150 g$ ولا تفوقها. | Elle pèse 150 g, mais pas plus. | It is 150 g, but not more.", 3]
+      - ["سليمة | saine | sound", 150, "عصير | jus | juice", "كتلتها تساوي $150 g$ ولا تفوقها. | Elle pèse 150 g, mais pas plus. | It is 150 g, but not more."]
   batches:
     columns: [list, total, kept]
     rows:
@@ -52,22 +49,21 @@ tables:
         - "هل له ريش؟ | A-t-il des plumes ? | Does it have feathers?"
         - "هل يطير؟ | Sait-il voler ? | Is it able to fly?"
         - "هل له زعانف؟ | A-t-il des nageoires ? | Does it have any fins?"
-        - 4
+        - 3
       - - "المربع والمثلث | un carré et un triangle | a square and a triangle"
         - "هل له 4 أضلاع؟ | A-t-il 4 côtés ? | Does it have 4 sides?"
         - "هل له زوايا؟ | A-t-il des angles ? | Does it have corners?"
         - "هل هو مستدير؟ | Est-il rond ? | Is it round?"
         - 4
   surprises:
-    columns: [icon, name, leaf, path, difficulty1]
+    columns: [icon, name, leaf, path]
     rows:
       - - dolphin
         - "دلفينا | un dauphin | a dolphin"
         - "سمكة | poisson | fish"
         - "لا ريش له، وله زعانف | Il n’a pas de plumes, mais a des nageoires | It has no feathers but has fins"
-        - 4
-      - [swan, "إوزة تسبح | un cygne | a swan", "بطة | canard | duck", "لها ريش وتسبح | Il a des plumes et nage | It has feathers and swims", 4]
-      - [horse, "حصانا | un cheval | a horse", "قط | chat | cat", "لا ريش له ولا زعانف | Il n’a ni plumes ni nageoires | It has no feathers and no fins", 5]
+      - [swan, "إوزة تسبح | un cygne | a swan", "بطة | canard | duck", "لها ريش وتسبح | Il a des plumes et nage | It has feathers and swims"]
+      - [horse, "حصانا | un cheval | a horse", "قط | chat | cat", "لا ريش له ولا زعانف | Il n’a ni plumes ni nageoires | It has no feathers and no fins"]
   thresholds:
     columns: [small1, small2, large1, large2, right, wrong1, wrong2]
     rows:
@@ -83,6 +79,12 @@ tables:
         - "هل له ذيل؟ | A-t-il une queue ? | Does it have a tail?"
         - "فيم يختلف عن السردين؟ | En quoi diffère-t-il de la sardine ? | How does it differ from a sardine?"
         - "الإرضاع يميز الثدييات عن الأسماك. | L’allaitement distingue les mammifères des poissons. | Suckling separates mammals from fish."
+      - - "كيف يختار الذكاء الاصطناعي السؤال الأول في الشجرة؟ | Comment une IA choisit-elle la première question de l’arbre ? | How does an AI choose a tree’s first question?"
+        - "الأفضل فصلا للأمثلة | celle qui trie le mieux | the one that sorts best"
+        - "الأقصر في الكتابة | celle qui est la plus courte | the one with fewest words"
+        - "ما جوابه نعم دائما | celle qui donne toujours oui | the one that is always yes"
+        - "ما فائدة السؤال؟ | À quoi sert une question ? | What is a question for?"
+        - "يجرب الأسئلة على أمثلته ويحتفظ بما يفصل الأنواع أكثر. | Elle essaie les questions sur ses exemples et garde celle qui les sépare le mieux. | It tries questions on its examples and keeps the one that separates them best."
       - - "ما ميزة شجرة القرار الصغيرة؟ | Quel est l’avantage d’un petit arbre de décision ? | What is an advantage of a small decision tree?"
         - "نفهم سبب قرارها | on comprend sa décision | we can see why it decides"
         - "لا تخطئ أبدا | il ne se trompe jamais | it never makes a mistake"
@@ -119,7 +121,7 @@ items:
     explanation: "في هذه الشجرة، «{leaf}» حيوان {description}. | Pour cet arbre, « {leaf} » est un animal qui {description}. | In this tree, “{leaf}” is an animal that {description}."
     picture: drawing/coding/animal-tree
   - table: oranges
-    difficulty: "{difficulty1}"
+    difficulty: 2
     prompt: "برتقالة {state} كتلتها ${mass} g$. ما قرار آلة الفرز؟ | Une orange {state} pèse {mass} g. Que décide la machine ? | A {state} orange weighs {mass} g. What does the machine decide?"
     answer: "{leaf}"
     distractors: 2
@@ -147,7 +149,7 @@ items:
     hint: "القرار في النهاية. | La décision vient à la fin. | The decision comes last."
     explanation: "كل جواب يحدد السؤال التالي حتى الورقة. | Chaque réponse mène à la question suivante, jusqu’à la feuille. | Each answer leads to the next question, down to a leaf."
   - table: surprises
-    difficulty: "{difficulty1}"
+    difficulty: 4
     prompt: "نعرض على الشجرة {name}، وهذا نوع لا تعرفه. ماذا تجيب؟ | On présente à l’arbre {name}, qu’il ne connaît pas. Que répond-il ? | We show the tree {name}, which it does not know. What does it answer?"
     answer: "{leaf}"
     distractors: 2
