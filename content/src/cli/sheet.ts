@@ -2,7 +2,7 @@
 import { writeFileSync } from 'node:fs'
 import { parseArgs } from 'node:util'
 
-import { colors } from '@fanous/design-tokens/src/colors'
+import { colors } from '@fanous/design-tokens'
 import { LANGUAGES, type Picture } from '@fanous/domain'
 import { Resvg } from '@resvg/resvg-js'
 import { z } from 'zod'

@@ -1,6 +1,6 @@
 import { existsSync, readFileSync } from 'node:fs'
 
-import { colors } from '@fanous/design-tokens/src/colors'
+import { colors } from '@fanous/design-tokens'
 import type { Language } from '@fanous/domain'
 import { DOMParser, XMLSerializer } from '@xmldom/xmldom'
 

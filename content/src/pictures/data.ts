@@ -1,4 +1,4 @@
-import { colors } from '@fanous/design-tokens/src/colors'
+import { colors } from '@fanous/design-tokens'
 import type { Language } from '@fanous/domain'
 import { z } from 'zod'
 

@@ -7,17 +7,10 @@ import { circuit } from './circuit'
 import { barChart, grid, table } from './data'
 import { baseTen, groups, money, tenFrames } from './mathematics/counting'
 import { figure, graph, protractor } from './mathematics/figures'
-import {
-  balance,
-  cuboid,
-  jug,
-  pencil,
-  position,
-  ruler,
-  scaled,
-  shape,
-} from './mathematics/measures'
-import { columnOperation, fraction, longDivision, numberLine } from './mathematics/numbers'
+import { balance, jug, pencil, ruler } from './mathematics/measures'
+import { fraction, numberLine } from './mathematics/numbers'
+import { columnOperation, longDivision } from './mathematics/operations'
+import { cuboid, position, scaled, shape } from './mathematics/shapes'
 import { variationTable } from './mathematics/variation-table'
 import { drawCell, flow, orientRow, timeline } from './sequences'
 import { createPicture, type Drawing, labelSchema, type PictureRenderer } from './svg'

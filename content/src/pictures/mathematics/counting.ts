@@ -1,4 +1,4 @@
-import { colors } from '@fanous/design-tokens/src/colors'
+import { colors } from '@fanous/design-tokens'
 import { z } from 'zod'
 
 import { createRange, sumValues } from '../../utilities'
