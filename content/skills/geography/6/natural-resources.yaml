@@ -69,7 +69,7 @@ tables:
       - - "غابة المعمورة | la forêt de la Maâmora | the Maamora forest"
         - "الفلين | le liège | cork"
         - "يُنزع من جذوع البلوط. | On le retire du tronc des chênes. | It is stripped from oak trunks."
-        - 3
+        - 2
       - - "غابات أزرو | la forêt d’Azrou | the Azrou forest"
         - "خشب الأرز | le bois de cèdre | cedar wood"
         - "شجره عال يعيش عليه قرد المكاك. | Les singes magots vivent dans ces grands arbres. | Macaques live in these tall trees."
@@ -101,7 +101,7 @@ tables:
         - "قطع النخيل | couper les palmiers | cutting down palms"
         - "ما الذي يكسر الريح؟ | Qu’est-ce qui freine le vent ? | What slows the wind?"
         - "النباتات والحواجز تمسك الرمل. | Les plantes et les palissades retiennent le sable. | Plants and fences hold the sand."
-        - 4
+        - 3
       - - "تلوث الأنهار | la pollution des oueds | river pollution"
         - "معالجة المياه العادمة | épurer les eaux usées | treating waste water"
         - "رمي النفايات ليلا | jeter les déchets la nuit | dumping waste at night"
@@ -136,6 +136,12 @@ tables:
         - "الشوح | le sapin | the fir"
         - "من ثماره زيت ثمين. | Ses fruits donnent une huile précieuse. | Its fruit gives a precious oil."
         - "جذور الأركان العميقة تبلغ الماء وتحمي التربة. | Ses racines profondes trouvent l’eau et protègent le sol. | Its deep roots reach water and protect the soil."
+      - - "لماذا يعد الماء موردا نادرا في المغرب؟ | Pourquoi l’eau est-elle une ressource rare au Maroc ? | Why is water scarce in Morocco?"
+        - "الأمطار قليلة وغير منتظمة | les pluies sont irrégulières | rain is low and irregular"
+        - "لا توجد فيه أي أنهار دائمة | le pays n’a aucun fleuve permanent | it has no year-round rivers"
+        - "لم تُبن فيه أي سدود | aucun barrage n’y a été construit | no dams have been built there"
+        - "أفكر في سنوات الجفاف. | Pense aux années de sécheresse. | Think of drought years."
+        - "يتكرر الجفاف، بينما تزيد حاجات السكان والفلاحة. | Les sécheresses reviennent, alors que les besoins augmentent. | Droughts recur while needs keep growing."
       - - "ما التنمية المستدامة؟ | Qu’est-ce que le développement durable ? | What is sustainable development?"
         - "استعمال الموارد دون حرمان من بعدنا | utiliser sans priver nos enfants | using resources and leaving enough"
         - "استهلاك الموارد كلها بأسرع ما يمكن | tout consommer le plus vite possible | using up resources as fast as we can"
@@ -201,7 +207,7 @@ items:
     explanation: "$11 + 4 = 15$. السقي أكبر مستهلك. | $11 + 4 = 15$. L’irrigation consomme le plus. | $11 + 4 = 15$. Irrigation uses most."
     unit: "%"
     picture: { type: barChart, bars: [["السقي | Irrigation | Irrigation", 85], ["البيوت | Foyers | Homes", 11], ["الصناعة | Industrie | Industry", 4]] }
-  - difficulty: 5
+  - difficulty: 4
     prompt: "في منجم 600 ألف طن، ويُستخرج منه 20 ألف طن سنويا. بعد كم سنة ينفد؟ | Une mine contient 600 000 tonnes. On en extrait 20 000 par an. Dans combien d’années sera-t-elle épuisée ? | A mine holds 600 000 tonnes, and 20 000 are dug out each year. In how many years will it run out?"
     number: 30
     hint: "المعدن لا يتجدد. | Le minerai ne se renouvelle pas. | Ore is not replaced."
