@@ -240,7 +240,7 @@ items:
     distractors: ["{wrong}"]
     hint: "هَلْ {sample} أَقْرَبُ إِلى {small} أَمْ إِلى {large}؟ | {sample} est-il plus proche de {small} ou de {large} ? | Is {sample} closer to {small} or to {large}?"
     explanation: "الْعَدَدُ {sample} أَقْرَبُ إِلى {near}، فَتَقولُ: {label}. | {sample} est plus proche de {near} : elle répond « {label} ». | {sample} is closer to {near}, so it says “{label}”."
-    picture: { type: table, rows: [["الْمِثالُ | Exemple | Example", "الطّولُ | Longueur | Length"], ["زَيْتونَةٌ | olive | olive", "{small} cm"], ["تَمْرَةٌ | datte | date", "{large} cm"]] }
+    picture: { type: table, rows: [["الْمِثالُ | Exemple | Example", "الطّولُ | Longueur | Length"], ["زَيْتونَةٌ | Olive | Olive", "{small} cm"], ["تَمْرَةٌ | Datte | Date", "{large} cm"]] }
   - table: cases
     difficulty: 5
     prompt: "{question}"

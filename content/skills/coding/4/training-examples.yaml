@@ -181,14 +181,14 @@ items:
     distractors: 2
     hint: "أَبْحَثُ عَنْ أَقَلِّ عَدَدٍ مِنَ الْأَمْثِلَةِ. | Cherche où il y a le moins d’exemples. | Look for the fewest examples."
     explanation: "عَدَدُ أَمْثِلَةِ «{rare}» {few} فَقَطْ. | « {rare} » n’a que {few} exemples. | “{rare}” has only {few} examples."
-    picture: { type: barChart, bars: [["قِطٌّ | chat | cat", "{cats}"], ["كَلْبٌ | chien | dog", "{dogs}"], ["أَرْنَبٌ | lapin | rabbit", "{rabbits}"]] }
+    picture: { type: barChart, bars: [["قِطٌّ | Chat | Cat", "{cats}"], ["كَلْبٌ | Chien | Dog", "{dogs}"], ["أَرْنَبٌ | Lapin | Rabbit", "{rabbits}"]] }
   - table: balance
     difficulty: "{difficulty1}"
     prompt: "كَمْ صورَةً نُضيفُ إِلى «{rare}» لِتَتَساوى الْمَجْموعاتُ؟ | Combien de photos ajouter à « {rare} » pour équilibrer les groupes ? | How many photos must we add to “{rare}” to balance the groups?"
     number: "{gap}"
     hint: "يَجِبُ الْوُصولُ إِلى {most}. | Il faut arriver à {most}. | It needs to reach {most}."
     explanation: "${most} - {few} = {gap}$"
-    picture: { type: barChart, bars: [["قِطٌّ | chat | cat", "{cats}"], ["كَلْبٌ | chien | dog", "{dogs}"], ["أَرْنَبٌ | lapin | rabbit", "{rabbits}"]] }
+    picture: { type: barChart, bars: [["قِطٌّ | Chat | Cat", "{cats}"], ["كَلْبٌ | Chien | Dog", "{dogs}"], ["أَرْنَبٌ | Lapin | Rabbit", "{rabbits}"]] }
   - table: splits
     difficulty: 4
     prompt: "عَدَدُ صُوَرِنا {total}، نَتْرُكُ مِنْها {test} لِلِاخْتِبارِ. كَمْ يَبْقى لِلتَّدْريبِ؟ | On a {total} photos et on en garde {test} pour le test. Combien servent à l’entraînement ? | We have {total} photos and keep {test} for testing. How many are used for training?"

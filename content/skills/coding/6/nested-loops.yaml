@@ -28,10 +28,10 @@ tables:
   trips:
     columns: [row1, row2, row3, row4, code, program, icon, fruit, difficulty1]
     rows:
-      - [".....", "R...B", ".....", "...CA", "2 × (2 × (→) ↓)", "→ → ↓ → → ↓", red-apple, "التُّفّاحَةُ | la pomme | the apple", 2]
-      - ["ABC..", ".....", "....R", ".....", "2 × (2 × (←) ↑)", "← ← ↑ ← ← ↑", red-apple, "التُّفّاحَةُ | la pomme | the apple", 2]
-      - ["....C", "....B", "....A", "R....", "2 × (↑ 2 × (→))", "↑ → → ↑ → →", banana, "الْمَوْزَةُ | la banane | the banana", 2]
-      - ["....R", "B....", "A....", "C....", "2 × (↓ 2 × (←))", "↓ ← ← ↓ ← ←", red-apple, "التُّفّاحَةُ | la pomme | the apple", 3]
+      - [".....", "R...B", ".....", "...CA", "2 × (2 × (→) ↓)", "→ → ↓ → → ↓", red-apple, "التفاحة | la pomme | the apple", 2]
+      - ["ABC..", ".....", "....R", ".....", "2 × (2 × (←) ↑)", "← ← ↑ ← ← ↑", red-apple, "التفاحة | la pomme | the apple", 2]
+      - ["....C", "....B", "....A", "R....", "2 × (↑ 2 × (→))", "↑ → → ↑ → →", banana, "الموزة | la banane | the banana", 2]
+      - ["....R", "B....", "A....", "C....", "2 × (↓ 2 × (←))", "↓ ← ← ↓ ← ←", red-apple, "التفاحة | la pomme | the apple", 3]
   steps:
     columns: [code, total, sum]
     rows:

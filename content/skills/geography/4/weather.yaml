@@ -9,7 +9,7 @@ tables:
     rows:
       - [sun, "جَوٌّ مُشْمِسٌ | du soleil | sunshine", "السَّماءُ صافِيَةٌ. | Le ciel est dégagé. | The sky is clear.", "جَوٌّ مُشْمِسٌ | Du soleil | Sunshine"]
       - [cloud-with-rain, "أَمْطارٌ | de la pluie | rain", "تَنْزِلُ قَطَراتٌ. | Des gouttes tombent. | Drops are falling.", "أَمْطارٌ | De la pluie | Rain"]
-      - [cloud-with-snow, "ثُلوجٌ | de la neige | snow", "تَنْزِلُ نُدَفٌ بَيْضاءُ. | Des flocons tombent. | Flakes are falling.", "ثُلوجٌ | De la neige | Snow"]
+      - [snowflake, "ثُلوجٌ | de la neige | snow", "تَنْزِلُ نُدَفٌ بَيْضاءُ. | Des flocons tombent. | Flakes are falling.", "ثُلوجٌ | De la neige | Snow"]
       - - cloud-with-lightning
         - "عاصِفَةٌ رَعْدِيَّةٌ | de l’orage | a thunderstorm"
         - "يَلْمَعُ الْبَرْقُ. | On voit un éclair. | Lightning flashes."
@@ -45,7 +45,7 @@ tables:
       - - "أَيْنَ تَسْقُطُ الثُّلوجُ؟ | Où neige-t-il ? | Where is it snowing?"
         - "إِفْرانُ | Ifrane | Ifrane"
         - "أَبْحَثُ عَنِ النُّدَفِ. | Cherche les flocons. | Look for flakes."
-        - "رَمْزُها سَحابَةٌ وَنُدَفٌ، وَحَرارَتُها $1 °C$. | Son symbole a des flocons, et il y fait 1 °C. | Its symbol has flakes, and it is 1 °C there."
+        - "رَمْزُها نُدْفَةُ ثَلْجٍ، وَحَرارَتُها $1 °C$. | Son symbole est un flocon, et il y fait 1 °C. | Its symbol is a flake, and it is 1 °C there."
       - - "أَيُّ مَدينَةٍ أَدْفَأُ؟ | Quelle ville est la plus chaude ? | Which city is warmest?"
         - "أَكاديرُ | Agadir | Agadir"
         - "أَبْحَثُ عَنْ أَكْبَرِ عَدَدٍ. | Cherche le plus grand nombre. | Look for the largest number."
@@ -152,13 +152,13 @@ items:
     distractors: 3
     hint: "{clue}"
     explanation: "{name}: {fact} | {name}. {fact} | {name}. {fact}"
-    picture: { type: table, rows: [["الْمَدينَةُ | Ville | City", "السَّماءُ | Ciel | Sky", "°C"], ["طَنْجَةُ | Tanger | Tangier", cloud-with-rain, 14], ["إِفْرانُ | Ifrane | Ifrane", cloud-with-snow, 1], ["الرِّباطُ | Rabat | Rabat", cloud, 17], ["أَكاديرُ | Agadir | Agadir", sun, 23]] }
+    picture: { type: table, rows: [["الْمَدينَةُ | Ville | City", "السَّماءُ | Ciel | Sky", "°C"], ["طَنْجَةُ | Tanger | Tangier", cloud-with-rain, 14], ["إِفْرانُ | Ifrane | Ifrane", snowflake, 1], ["الرِّباطُ | Rabat | Rabat", cloud, 17], ["أَكاديرُ | Agadir | Agadir", sun, 23]] }
   - difficulty: 3
     prompt: "أُرَتِّبُ الْمُدُنَ مِنَ الْأَبْرَدِ إِلى الْأَدْفَإِ. | Range les villes de la plus froide à la plus chaude. | Order the cities from coldest to warmest."
     sequence: ["إِفْرانُ | Ifrane | Ifrane", "طَنْجَةُ | Tanger | Tangier", "الرِّباطُ | Rabat | Rabat", "أَكاديرُ | Agadir | Agadir"]
     hint: "أُقارِنُ الدَّرَجاتِ. | Compare les degrés. | Compare the degrees."
     explanation: "$1 < 14 < 17 < 23$"
-    picture: { type: table, rows: [["الْمَدينَةُ | Ville | City", "السَّماءُ | Ciel | Sky", "°C"], ["طَنْجَةُ | Tanger | Tangier", cloud-with-rain, 14], ["إِفْرانُ | Ifrane | Ifrane", cloud-with-snow, 1], ["الرِّباطُ | Rabat | Rabat", cloud, 17], ["أَكاديرُ | Agadir | Agadir", sun, 23]] }
+    picture: { type: table, rows: [["الْمَدينَةُ | Ville | City", "السَّماءُ | Ciel | Sky", "°C"], ["طَنْجَةُ | Tanger | Tangier", cloud-with-rain, 14], ["إِفْرانُ | Ifrane | Ifrane", snowflake, 1], ["الرِّباطُ | Rabat | Rabat", cloud, 17], ["أَكاديرُ | Agadir | Agadir", sun, 23]] }
   - difficulty: 3
     prompt: "أَلْمَسُ نَوْعَيِ التَّساقُطاتِ. | Touche les deux sortes de précipitations. | Tap the two kinds of precipitation."
     sentence: "ريحٌ، <مَطَرٌ>، بَرْقٌ، <ثَلْجٌ>، رَعْدٌ | vent, <pluie>, éclair, <neige>, tonnerre | wind, <rain>, lightning, <snow>, thunder"

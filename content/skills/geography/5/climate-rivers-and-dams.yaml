@@ -162,8 +162,8 @@ items:
     prompt: "في {place}، {description}. ما نوع المناخ؟ | À {place}, {description}. Le climat est… | In {place}, {description}. Which climate is that?"
     answer: "{climate}"
     distractors: 2
-    hint: "أقارن المطر والبرد بموقع {place}. | Pense à la pluie, au froid et à la position de {place}. | Think about rain, cold and where {place} is."
-    explanation: "مناخ {place} {climate}، لأن هذه صفاته: {description}. | Le climat de {place} est {climate} : {description}. | {place} has a {climate} climate: {description}."
+    hint: "أقارن المطر والبرد بموقع {place}. | Pense à la pluie, au froid et à la position de cette ville. | Think about rain, cold and where {place} is."
+    explanation: "مناخ {place} {climate}، لأن هذه صفاته: {description}. | À {place}, le climat est {climate} : {description}. | {place} has a {climate} climate: {description}."
     picture: "{icon}"
   - table: terms
     difficulty: "{difficulty1}"

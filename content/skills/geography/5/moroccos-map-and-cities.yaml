@@ -137,7 +137,7 @@ items:
     explanation: "تقع {name} {site}. {clue} | {name} est {site}. {clue} | {name} is {site}. {clue}"
   - table: dots
     difficulty: "{difficulty1}"
-    prompt: "ما المدينة رقم {label}؟ | Quelle est la ville numéro {label} ? | Which city is number {label}?"
+    prompt: "هذا جزء من خريطة المغرب. ما المدينة رقم {label}؟ | Voici une partie de la carte du Maroc. Quelle est la ville numéro {label} ? | This is part of the map of Morocco. Which city is number {label}?"
     answer: "{name}"
     distractors: 3
     hint: "{clue}"

@@ -185,7 +185,7 @@ items:
     picture: "{icon}"
   - table: readings
     difficulty: "{difficulty1}"
-    prompt: "عِنْدَ أَيِّ دَرَجَةٍ {thing}؟ | À quelle température est-ce que {thing} ? | What is the temperature when {thing}?"
+    prompt: "عِنْدَ أَيِّ دَرَجَةٍ {thing}؟ | Quelle température mesure-t-on quand {thing} ? | What is the temperature when {thing}?"
     answer: "${reading} °C$"
     distractors: ["${wrong1} °C$", "${wrong2} °C$"]
     hint: "{clue}"

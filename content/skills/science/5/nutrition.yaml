@@ -97,7 +97,7 @@ tables:
         - "نجدها عند الدوري. | Les moineaux en ont. | Sparrows have them."
         - "المناقير القصيرة السميكة | Des becs courts et épais | Short, thick beaks"
       - - "الخراطيم الدقيقة الملفوفة | de fines trompes enroulées | thin, coiled tongues"
-        - "امتصاص الرحيق | aspirer le nectar | sipping nectar"
+        - "امتصاص الرحيق | boire le nectar | sipping nectar"
         - "نجدها عند الفراشات. | Les papillons en ont. | Butterflies have them."
         - "الخراطيم الدقيقة الملفوفة | De fines trompes enroulées | Thin, coiled tongues"
   cases:
