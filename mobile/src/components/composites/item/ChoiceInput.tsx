@@ -46,7 +46,20 @@ export function ChoiceInput({
   const tileWidth = (contentWidth - GAP * (columnCount - 1)) / columnCount
   const isRoomy = !isShort && !item.pictureId && !item.passage
   const tileHeight =
-    columnCount === 1 ? 56 : hasPictures ? (isRoomy ? 164 : 108) : isRoomy ? 112 : 68
+    columnCount === 1
+      ? isShort
+        ? 50
+        : 56
+      : hasPictures
+        ? isRoomy
+          ? 164
+          : 108
+        : isRoomy
+          ? 112
+          : 68
+  // Stacked options are never set larger than the prompt.
+  const sizingWidth = columnCount === 1 ? Math.max(textWidth, contentWidth * 0.8) : textWidth
+  const textVariant = hasPictures ? 'body' : selectTextVariant(sizingWidth, tileWidth - TILE_INSET)
   const rows = Array.from({ length: Math.ceil(optionOrder.length / columnCount) }, (_, row) =>
     optionOrder.slice(row * columnCount, (row + 1) * columnCount),
   )
@@ -69,9 +82,7 @@ export function ChoiceInput({
                 item={item}
                 optionIndex={optionIndex}
                 state={getOptionState(item, value, draft.includes(value), isChecked)}
-                textVariant={
-                  hasPictures ? 'body' : selectTextVariant(textWidth, tileWidth - TILE_INSET)
-                }
+                textVariant={textVariant}
                 maxWidth={tileWidth - TILE_INSET}
                 pictureHeight={
                   columnCount === 1

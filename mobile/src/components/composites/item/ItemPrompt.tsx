@@ -30,6 +30,9 @@ const SHORT_PROMPT_WIDTH = 420
 const LONG_PROMPT_WIDTH = 750
 /** The margins and padding between the guide and the text of the bubble. */
 const BUBBLE_INSET = 36
+const MAX_PICTURE_SCALE = 1.25
+/** Below this, the labels of a diagram are too small to read. */
+const MIN_PICTURE_SCALE = 0.62
 
 export interface ItemPromptProps {
   item: Item
@@ -38,6 +41,8 @@ export interface ItemPromptProps {
   guideId: GuideId | null
   guidePose: GuidePose
   spokenParts: SpokenPart[]
+  /** The picture shrinks by this many dp, as far as it stays legible. */
+  overflowHeight: number
 }
 
 function PromptHeader({
@@ -52,7 +57,8 @@ function PromptHeader({
   const { isShort, contentWidth } = useWindowLayout()
   const textWidth = estimateTextWidth(lead, pictures)
   const isLong = textWidth > LONG_PROMPT_WIDTH
-  const isLarge = ageBand === 'early' && !isShort && !item.pictureId && !item.passage && !item.code
+  const hasFigure = Boolean(item.pictureId ?? item.passage ?? item.code)
+  const isLarge = ageBand === 'early' && !isShort && !hasFigure
   const guideSize = isLarge ? 136 : isShort ? 84 : 108
   const runRatio = estimateLongestRunWidth(lead) / (contentWidth - guideSize - BUBBLE_INSET)
   const listenButton = (
@@ -74,7 +80,21 @@ function PromptHeader({
       </Card>
     )
   }
-  if (isLong || hasFormula(lead) || runRatio > 1 || ageBand === 'secondary') {
+  const needsFullWidth = isLong || hasFormula(lead) || runRatio > 1 || ageBand === 'secondary'
+  if (needsFullWidth && isShort && hasFigure) {
+    return (
+      <View className="flex-row items-center gap-2">
+        <RichTextView
+          {...textProps}
+          variant="bodyLarge"
+          maxWidth={contentWidth - 66}
+          className="flex-1"
+        />
+        {listenButton}
+      </View>
+    )
+  }
+  if (needsFullWidth) {
     return (
       <View className="gap-2">
         <View className="flex-row items-center justify-between">
@@ -126,11 +146,40 @@ function TextCard({ content }: { content: RichText }): ReactElement {
   )
 }
 
+function PictureCard({
+  pictureId,
+  overflowHeight,
+}: {
+  pictureId: string
+  overflowHeight: number
+}): ReactElement {
+  const t = useMessages(compositeMessages)
+  const { contentWidth, isShort } = useWindowLayout()
+  const { width = 1, height = 1 } = useContentSource().pictures[pictureId] ?? {}
+  const maxWidth = contentWidth - 24
+  const fullHeight = Math.min(
+    isShort ? 190 : 240,
+    height * Math.min(MAX_PICTURE_SCALE, maxWidth / width),
+  )
+  return (
+    <Card radius="large" isFlush className="items-center p-2">
+      <PictureView
+        pictureId={pictureId}
+        maxWidth={maxWidth}
+        maxHeight={Math.max(
+          fullHeight - overflowHeight,
+          Math.min(fullHeight, height * MIN_PICTURE_SCALE),
+        )}
+        maxScale={MAX_PICTURE_SCALE}
+        accessibilityLabel={t('picture')}
+      />
+    </Card>
+  )
+}
+
 /** Everything above the answers: the guide and prompt, then any passage, program and picture. */
 export function ItemPrompt(props: ItemPromptProps): ReactElement {
-  const t = useMessages(compositeMessages)
-  const { item } = props
-  const { contentWidth, isShort } = useWindowLayout()
+  const { item, overflowHeight } = props
   const { lead, body } = splitPrompt(item.prompt)
   return (
     <View className="gap-3">
@@ -138,16 +187,7 @@ export function ItemPrompt(props: ItemPromptProps): ReactElement {
       {body && <TextCard content={body} />}
       {item.passage && <TextCard content={item.passage} />}
       {item.code && <CodeBlock code={item.code} />}
-      {item.pictureId && (
-        <Card radius="large" isFlush className="items-center p-2.5">
-          <PictureView
-            pictureId={item.pictureId}
-            maxWidth={contentWidth - 24}
-            maxHeight={isShort ? 170 : 220}
-            accessibilityLabel={t('picture')}
-          />
-        </Card>
-      )}
+      {item.pictureId && <PictureCard pictureId={item.pictureId} overflowHeight={overflowHeight} />}
     </View>
   )
 }

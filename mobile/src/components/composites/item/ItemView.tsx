@@ -15,6 +15,7 @@ import { listItemParts, toSpokenPart } from './itemSpeech'
 import { NumberField, NumberKeypad } from './NumberInput'
 import { OrderInput } from './OrderInput'
 import { TapWordInput } from './TapWordInput'
+import { useOverflowHeight } from './useOverflowHeight'
 
 const ANSWER_INPUTS = {
   choice: ChoiceInput,
@@ -45,6 +46,7 @@ export function ItemView({
   const { item, optionOrder, draft, onChange, isChecked } = inputProps
   const { narrator, playEffect } = useRuntime()
   const scrollView = useRef<ScrollView>(null)
+  const { overflowHeight, onLayout, onContentSizeChange } = useOverflowHeight()
   const ageBand = getAgeBand(grade)
   const spokenParts = listItemParts(item, optionOrder, source.language)
   const isReadAloud = ageBand === 'early' || item.audioOnlyText !== undefined
@@ -59,30 +61,30 @@ export function ItemView({
   }
 
   const AnswerInput = ANSWER_INPUTS[item.kind]
-  const revealAnswers = (): void =>
-    void (isChecked && scrollView.current?.scrollToEnd({ animated: false }))
+  const revealAnswers = (): void => scrollView.current?.scrollToEnd({ animated: false })
   return (
     <ItemContent testID={`item-${item.id}`} source={source} className="flex-1">
       <ScrollView
         ref={scrollView}
         tabIndex={0}
         contentContainerStyle={{ flexGrow: 1 }}
-        onLayout={revealAnswers}
-        onContentSizeChange={revealAnswers}
+        onLayout={isChecked ? revealAnswers : onLayout}
+        onContentSizeChange={isChecked ? revealAnswers : onContentSizeChange}
       >
-        <ContentColumn className="grow gap-3 pb-4 pt-2">
+        <ContentColumn className="grow gap-3 pb-3 pt-2">
           <ItemPrompt
             item={item}
             ageBand={ageBand}
             guideId={guideId}
             guidePose={guidePose}
             spokenParts={spokenParts}
+            overflowHeight={overflowHeight}
           />
-          <View className="grow justify-center">
-            {(item.kind !== 'number' || isChecked) && (
+          {(item.kind !== 'number' || isChecked) && (
+            <View className="grow justify-center">
               <AnswerInput {...inputProps} onChange={changeSelection} />
-            )}
-          </View>
+            </View>
+          )}
         </ContentColumn>
       </ScrollView>
       {item.kind === 'number' && !isChecked && (

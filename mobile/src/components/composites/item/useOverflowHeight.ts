@@ -1,0 +1,38 @@
+import { useRef, useState } from 'react'
+import type { LayoutChangeEvent } from 'react-native'
+
+import { useWindowLayout } from '@/hooks/useWindowLayout'
+
+export interface OverflowMeasurement {
+  /** How many dp the content has to give up to fit. It only grows, until the window changes. */
+  overflowHeight: number
+  onLayout: (event: LayoutChangeEvent) => void
+  onContentSizeChange: (width: number, height: number) => void
+}
+
+/** Measures by how much a scroll view's content exceeds it, so that a picture can shrink by as much. */
+export function useOverflowHeight(): OverflowMeasurement {
+  const windowHeight = useWindowLayout().height
+  const viewportHeight = useRef(0)
+  const contentHeight = useRef(0)
+  const [overflow, setOverflow] = useState({ windowHeight, height: 0 })
+  const overflowHeight = overflow.windowHeight === windowHeight ? overflow.height : 0
+
+  function measure(): void {
+    const excess = contentHeight.current - viewportHeight.current
+    if (viewportHeight.current > 0 && excess > 1)
+      setOverflow({ windowHeight, height: overflowHeight + excess })
+  }
+
+  return {
+    overflowHeight,
+    onLayout({ nativeEvent }) {
+      viewportHeight.current = nativeEvent.layout.height
+      measure()
+    },
+    onContentSizeChange(_width, height) {
+      contentHeight.current = height
+      measure()
+    },
+  }
+}
