@@ -1,5 +1,5 @@
 import { motion } from '@fanous/design-tokens'
-import { type ReactElement, useRef, useState } from 'react'
+import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated'
@@ -28,12 +28,12 @@ export interface DraggableTileProps extends OptionTileProps {
 }
 
 export function DraggableTile({ onDrop, onPress, ...tileProps }: DraggableTileProps): ReactElement {
-  const originRef = useRef<View>(null)
+  const [originView, setOriginView] = useState<View | null>(null)
   const [isDragging, setIsDragging] = useState(false)
   const offset = useSharedValue<Point>({ x: 0, y: 0 })
 
   async function drop({ x, y }: Point): Promise<void> {
-    const origin = originRef.current && (await measureCenter(originRef.current))
+    const origin = originView && (await measureCenter(originView))
     if (origin) onDrop({ x: origin.x + x, y: origin.y + y })
     setIsDragging(false)
   }
@@ -55,7 +55,7 @@ export function DraggableTile({ onDrop, onPress, ...tileProps }: DraggableTilePr
 
   return (
     <View
-      ref={originRef}
+      ref={setOriginView}
       collapsable={false}
       style={{ zIndex: isDragging ? 1 : 0, maxWidth: '100%' }}
     >
