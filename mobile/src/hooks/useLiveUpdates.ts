@@ -3,12 +3,11 @@ import { useIsFocused } from 'expo-router'
 import { useEffect, useEffectEvent, useState, useSyncExternalStore } from 'react'
 
 import { type LiveEvent, openLiveConnection } from '@/services/liveConnection'
+import { createRefetchScheduler } from '@/services/refetchScheduler'
 
 import { useIsConnected, useRuntime } from './useRuntime'
 
 const POLL_INTERVAL_MS = 15_000
-/** A whole class can finish at once, so the events within this delay share one refetch. */
-const REFETCH_DELAY_MS = 700
 
 export type LiveActivity = Required<LiveEvent>
 export type LiveStatus = 'connecting' | 'live' | 'polling' | 'paused'
@@ -17,8 +16,11 @@ export interface LiveUpdatesOptions {
   /** Required of a school administrator. A parent follows all their children. */
   classId?: string
   isEnabled?: boolean
-  /** Runs after any change, after each connection to cover what was missed, and while polling. */
-  onRefetch: () => void
+  /**
+   * Runs after any change, after each connection to cover what was missed, and while polling.
+   * The next call waits for the promise that it returns.
+   */
+  onRefetch: () => unknown
   /** Runs at once for each finished activity. */
   onActivity?: (event: LiveActivity) => void
 }
@@ -43,39 +45,32 @@ export function useLiveUpdates({
 
   useEffect(() => {
     if (!isActive) return
-    let refetchTimer: ReturnType<typeof setTimeout> | undefined
-    const scheduleRefetch = (): void => {
-      refetchTimer ??= setTimeout(() => {
-        refetchTimer = undefined
-        refetch()
-      }, REFETCH_DELAY_MS)
-    }
+    const scheduler = createRefetchScheduler(() => refetch())
+    let isPolling = false
+    const pollTimer = setInterval(() => isPolling && scheduler.schedule(), POLL_INTERVAL_MS)
     const closeConnection = openLiveConnection({
       apiUrl: device.apiUrl,
       getSubscription: () => ({ token: adultSession.getToken() ?? '', classId }),
       onEvent(event) {
+        isPolling = false
         if (event.type === 'ready') setStatus('live')
         if (event.type === 'activity') reportActivity(event as LiveActivity)
-        if (event.type !== 'heartbeat') scheduleRefetch()
+        if (event.type !== 'heartbeat') scheduler.schedule()
       },
       onDisconnect(isRefused) {
+        isPolling = true
         setStatus('polling')
         // The request meets the same refusal, which signs the adult out or shows the error.
-        if (isRefused) scheduleRefetch()
+        if (isRefused) scheduler.schedule()
       },
     })
     return () => {
       closeConnection()
-      clearTimeout(refetchTimer)
+      clearInterval(pollTimer)
+      scheduler.stop()
       setStatus('connecting')
     }
   }, [isActive, classId, device, adultSession])
-
-  useEffect(() => {
-    if (status !== 'polling') return
-    const timer = setInterval(() => refetch(), POLL_INTERVAL_MS)
-    return () => clearInterval(timer)
-  }, [status])
 
   return isActive ? status : 'paused'
 }

@@ -125,9 +125,9 @@ export const progressMessages = defineMessages('childProgress', {
     en: 'It takes at least five good lessons.',
   },
   recentTitle: { ar: 'آخر الأنشطة', fr: 'Activités récentes', en: 'Recent activity' },
-  badgesTitle: { ar: 'الشارات', fr: 'Badges', en: 'Badges' },
+  badgesTitle: { ar: 'الأوسمة', fr: 'Badges', en: 'Badges' },
   noBadges: {
-    ar: 'تُمنح الشارات على النقاط والمواظبة والمهارات والقصص.',
+    ar: 'تُمنح الأوسمة على النقاط والمواظبة والمهارات والقصص.',
     fr: 'Les badges récompensent les points, la régularité, les compétences et les histoires.',
     en: 'Badges reward points, regular practice, skills and stories.',
   },

@@ -28,7 +28,7 @@ export function useLiveChildReport(id: string): UseQueryResult<Schemas['ChildRep
   useLiveUpdates({
     classId,
     isEnabled: isParent || classId !== undefined,
-    onRefetch: () => void report.refetch({ cancelRefetch: false }),
+    onRefetch: report.refetch,
   })
   return report
 }

@@ -9,6 +9,7 @@ import { IconButton } from '@/components/foundation/IconButton'
 import { Screen } from '@/components/foundation/Screen'
 import { SegmentedControl } from '@/components/foundation/SegmentedControl'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
 import { AssignmentsTab } from '../assignments/AssignmentsTab'
@@ -37,6 +38,8 @@ export function ClassScreen(): ReactElement {
   const { tab: selectedTab = 'students' } = useLocalSearchParams<{ tab?: Tab }>()
   const setSelectedTab = (nextTab: Tab): void => router.setParams({ tab: nextTab })
   const { data } = report
+  const { isTablet } = useWindowLayout()
+  const studentCount = tSchool('studentCount', { count: data?.students.length ?? 0 })
   const hasStudents = !!data?.students.length
   const tab = hasStudents ? selectedTab : 'students'
 
@@ -48,10 +51,9 @@ export function ClassScreen(): ReactElement {
       title={data?.class.name ?? t('title')}
       subtitle={
         data &&
-        tSchool('pair', {
-          first: tSchool('studentCount', { count: data.students.length }),
-          second: data.schoolName,
-        })
+        (isTablet
+          ? tSchool('pair', { first: studentCount, second: data.schoolName })
+          : studentCount)
       }
       headerActions={
         data && (

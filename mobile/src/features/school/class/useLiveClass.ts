@@ -20,12 +20,7 @@ export function useLiveClass(classId: string): LiveClass {
   const [feed, setFeed] = useState<LiveActivity[]>([])
   const status = useLiveUpdates({
     classId,
-    // Cancelling a slow request on every event would keep a busy class from ever refreshing.
-    onRefetch: () =>
-      void queryClient.invalidateQueries(
-        { queryKey: getClassKey(classId) },
-        { cancelRefetch: false },
-      ),
+    onRefetch: () => queryClient.invalidateQueries({ queryKey: getClassKey(classId) }),
     onActivity(event) {
       const { childId, summary, activity } = event
       setFeed((events) =>
