@@ -31,7 +31,12 @@ export function GradePicker({ value, onChange, errorMessage }: GradePickerProps)
   const t = useMessages(childProfileMessages)
   const language = useInterfaceLanguage()
   const stage = STAGES.find((name) => GRADES_BY_STAGE[name].includes(value ?? -1)) ?? 'primary'
-  const hasNumberedYears = stage === 'primary' || stage === 'middle'
+  const yearNames: Partial<Record<number, string>> = {
+    0: formatGrade(0, language),
+    10: t('commonCore'),
+    11: t('firstBaccalaureate'),
+    12: t('secondBaccalaureate'),
+  }
 
   return (
     <View className="gap-2">
@@ -55,7 +60,7 @@ export function GradePicker({ value, onChange, errorMessage }: GradePickerProps)
           <View key={grade} className="flex-1">
             <Chip
               testID={`grade-${grade}`}
-              label={hasNumberedYears ? String(index + 1) : formatGrade(grade, language)}
+              label={yearNames[grade] ?? String(index + 1)}
               isSelected={grade === value}
               onPress={() => onChange(grade)}
             />

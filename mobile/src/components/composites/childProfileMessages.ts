@@ -23,6 +23,9 @@ export const childProfileMessages = defineMessages('childProfile', {
   primary: { ar: 'ابتدائي', fr: 'Primaire', en: 'Primary' },
   middle: { ar: 'إعدادي', fr: 'Collège', en: 'Middle' },
   high: { ar: 'تأهيلي', fr: 'Lycée', en: 'High' },
+  commonCore: { ar: 'جذع مشترك', fr: 'Tronc commun', en: 'Common core' },
+  firstBaccalaureate: { ar: 'أولى باك', fr: '1re bac', en: 'Bac 1' },
+  secondBaccalaureate: { ar: 'ثانية باك', fr: '2e bac', en: 'Bac 2' },
   contentLanguage: { ar: 'لغة الدروس', fr: 'Langue des leçons', en: 'Lesson language' },
   quran: { ar: 'قراءة القرآن الكريم', fr: 'Lecture du Coran', en: 'Quran reading' },
   quranHelp: {
