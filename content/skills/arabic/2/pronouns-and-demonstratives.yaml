@@ -89,5 +89,5 @@ items:
     prompt: "أَخْتارُ الْكَلِمَةَ الْمُناسِبَةَ:\n{sentenceGap}"
     answer: "{sentenceKey}"
     distractors: ["{wrong1}", "{wrong2}"]
-    hint: "أَقْرَأُ كُلَّ كَلِمَةٍ بَعْدَ *{category}*، وَأَنْتَبِهُ لِأَوَّلِها وَآخِرِها."
+    hint: "أُجَرِّبُ كُلَّ كَلِمَةٍ بَعْدَ *{category}*، وَأَنْتَبِهُ لِأَوَّلِها وَآخِرِها."
     explanation: "الَّتي تُناسِبُ «{category}» هِيَ *{sentenceKey}*: {sentencePlain}"
