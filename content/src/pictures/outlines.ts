@@ -27,12 +27,22 @@ const DEFAULT_SIZE = 16
 const CENTER_HEIGHT = 0.31
 const bidi = createBidi()
 
+/**
+ * fontkit caches a glyph with the code points of its first use. One first read as a component of
+ * another has none, and then fails to join, so every character's glyph is loaded beforehand.
+ */
+function openFont(file: string): Font {
+  const font: Font = requirePackage('fontkit').openSync(requirePackage.resolve(file))
+  for (const codePoint of font.characterSet) font.glyphForCodePoint(codePoint)
+  return font
+}
+
 /** The app's typeface, then one for the symbols that it lacks. */
 const getFonts = createLazy((): Font[] =>
   [
     '@expo-google-fonts/baloo-bhaijaan-2/700Bold/BalooBhaijaan2_700Bold.ttf',
     'dejavu-fonts-ttf/ttf/DejaVuSans-Bold.ttf',
-  ].map((file) => requirePackage('fontkit').openSync(requirePackage.resolve(file))),
+  ].map(openFont),
 )
 
 function findFont(character: string): Font {
