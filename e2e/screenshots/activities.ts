@@ -33,9 +33,9 @@ scenario('stories', async ({ api, device, language, capture }) => {
 })
 
 scenario('stories without a connection', async ({ api, device, language, capture }) => {
-  await openActivity(api, device, 'open-stories', { grade: 8, contentLanguage: language })
-  await device.network.hold(/story-argan/)
-  await device.tap('story-level-primary', 'story-argan-seed')
+  await openActivity(api, device, 'open-stories', { grade: 4, contentLanguage: language })
+  await device.network.hold(/story-cape/)
+  await device.tap('story-level-secondary', 'story-cape-spartel')
   await capture('stories-loading')
   await device.tap('back')
   await device.network.drop()
@@ -50,7 +50,7 @@ scenario('stories without a connection', async ({ api, device, language, capture
   await capture('stories-error')
 })
 
-for (const grade of [1, 8]) {
+for (const grade of [1, 5]) {
   scenario(`games in grade ${grade}`, async ({ api, device, language, capture }) => {
     await installVoices(device)
     await openActivity(api, device, 'open-games', { grade, contentLanguage: language })
@@ -135,4 +135,40 @@ scenario('quran', async ({ api, device, language, capture }) => {
   await capture('quran-reader')
   await device.tap('back', 'surah-108', 'verse-2', 'repeat-verse')
   await capture('quran-recitation')
+})
+
+scenario('activities that are not on the device', async ({ api, device, language, capture }) => {
+  const activityFiles = /^\/catalog\/activities\//
+  await device.network.drop(activityFiles)
+  await openActivity(api, device, 'open-coloring', {
+    contentLanguage: language,
+    quranEnabled: true,
+  })
+  await capture('coloring-list-offline')
+  const routes = {
+    games: '/games/game-sprint',
+    coloring: '/coloring/coloring-nour',
+    quran: '/quran/1',
+  }
+  for (const [name, route] of Object.entries(routes)) {
+    await device.network.drop(activityFiles)
+    await device.open(route)
+    await device.getByTestId('load-failure').waitFor()
+    await capture(`${name}-offline`)
+    await device.network.fail(activityFiles)
+    await device.tap('retry')
+    await device.getByTestId('load-failure').waitFor()
+    await capture(`${name}-error`)
+  }
+})
+
+scenario('activities while they load', async ({ api, device, language, capture }) => {
+  await device.network.hold(/^\/catalog\/activities\//)
+  await openActivity(api, device, 'open-quran', { contentLanguage: language, quranEnabled: true })
+  await device.tap('surah-1')
+  await capture('quran-loading')
+  await device.tap('back', 'back', 'open-games', 'game-sprint')
+  await capture('games-loading')
+  await device.tap('back', 'back', 'open-coloring')
+  await capture('coloring-loading')
 })

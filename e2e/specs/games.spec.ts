@@ -37,11 +37,10 @@ test('dragging Atlas catches the lantern of that lane', async ({ api, device }) 
   await device.page.mouse.move(lane.x + lane.width * 1.5, lane.y + lane.height - 40)
   await device.page.mouse.down()
   await device.page.mouse.move(lane.x + lane.width / 2, lane.y + lane.height - 40, { steps: 8 })
+  const getGuideLeft = async () => (await device.getByTestId('guide-atlas').boundingBox())?.x
+  await expect.poll(getGuideLeft).toBeLessThan(lane.x + lane.width / 2)
   await device.page.mouse.up()
 
-  expect((await device.getByTestId('guide-atlas').boundingBox())!.x).toBeLessThan(
-    lane.x + lane.width / 2,
-  )
   await expect(device.getByTestId(`item-${item.id}`)).toBeHidden()
 })
 

@@ -15,7 +15,8 @@ export function Illustration({ svg }: { svg: string }): ReactElement {
       source={source}
       cachePolicy="none"
       contentFit="cover"
-      style={StyleSheet.absoluteFill}
+      contentPosition="bottom"
+      style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
     />
   )
 }

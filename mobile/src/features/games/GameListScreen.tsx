@@ -39,7 +39,11 @@ export function GameListScreen(): ReactElement {
             className="p-1"
             onPress={() => router.push(`/games/${gameId}`)}
           >
-            <GamePoster gameId={gameId} height={Math.round(height * 0.17)} isAnimated={false} />
+            <GamePoster
+              gameId={gameId}
+              height={Math.round(Math.min(Math.max((height - 330) / 3, 104), 220))}
+              isAnimated={false}
+            />
             <View className="min-h-12 flex-row items-center gap-2.5 px-3 pt-1">
               <Icon name="play" color={onFill} />
               <LocalizedText variant="heading" color={onFill} className="flex-1">

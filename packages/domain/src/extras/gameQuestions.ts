@@ -39,7 +39,10 @@ export function getCorrectOption({ item, options }: GameQuestion): GameOption {
 }
 
 function createNumberOption(item: Item, value: string, language: Language): GameOption {
-  const number = (language === 'en' ? value : value.replace('.', ',')).replace('-', '−')
+  const number = value
+    .replace(/\d+/, (digits) => digits.replace(/\B(?=(\d{3})+$)/g, '\u00A0'))
+    .replace('.', language === 'en' ? '.' : ',')
+    .replace('-', '−')
   const text = item.unit ? `${number}\u00A0${item.unit}` : number
   return {
     content: { text: language === 'ar' ? `\u2066${text}\u2069` : text },
@@ -108,6 +111,12 @@ function getPromptKey({ item }: GameQuestion): string {
   return `${item.prompt.text} ${item.pictureId}`
 }
 
+/** The prompt without its emphasized words, which is what the rows of one table share. */
+function getPromptTemplate({ skillId, item }: GameQuestion): string {
+  const spans = item.prompt.spans?.map(({ type, text }) => (type === 'emphasis' ? '*' : text))
+  return `${skillId} ${spans?.join('') ?? item.prompt.text}`
+}
+
 /** True when the answer of `other` cannot also be an answer to `question`. */
 function isSafeDistractor(question: GameQuestion, other: GameQuestion): boolean {
   const [answer, otherAnswer] = [getCorrectOption(question), getCorrectOption(other)]
@@ -117,14 +126,32 @@ function isSafeDistractor(question: GameQuestion, other: GameQuestion): boolean 
   if (question.item.kind === 'number' && other.item.kind === 'number')
     return answer.answer[0] !== otherAnswer.answer[0]
   if (question.item.options.some((option) => option.text === text)) return true
+  if (getPromptTemplate(question) === getPromptTemplate(other)) return true
   const areBothNumeric = /\d/.test(text) && /\d/.test(answer.content.text)
   return question.skillId !== other.skillId && !areBothNumeric
 }
 
+/** Returns the first board of `pairCount` questions on which each prompt has exactly one answer. */
+function findBoard(questions: readonly GameQuestion[], pairCount: number): GameRound | undefined {
+  for (const [index, question] of questions.entries()) {
+    const board: GameRound = [question]
+    for (const candidate of questions.slice(index + 1)) {
+      if (
+        board.every(
+          (dealt) => isSafeDistractor(dealt, candidate) && isSafeDistractor(candidate, dealt),
+        )
+      )
+        board.push(candidate)
+      if (board.length === pairCount) return board
+    }
+  }
+  return undefined
+}
+
 /**
- * Deals up to `boardCount` boards of `pairCount` questions, on which each prompt has exactly one
- * matching answer. A prompt that the pool uses twice, such as "Which is the largest?", depends on
- * its options and is left out.
+ * Deals up to `boardCount` boards, each from a single skill where possible: a mixed board can be
+ * solved by the look of its answers. A prompt that the pool uses twice, such as "Which is the
+ * largest?", depends on its options and is left out.
  */
 export function dealPairBoards(
   questions: readonly GameQuestion[],
@@ -132,27 +159,21 @@ export function dealPairBoards(
   boardCount: number,
 ): GameRound[] {
   const promptKeys = questions.map(getPromptKey)
-  let remaining = questions.filter((question) => {
+  const pool = questions.filter((question) => {
     const key = getPromptKey(question)
     return promptKeys.indexOf(key) === promptKeys.lastIndexOf(key)
   })
+  const skillIds = [...new Set(pool.map(({ skillId }) => skillId))]
+  const skillPools = skillIds.map((id) => pool.filter(({ skillId }) => skillId === id))
   const boards: GameRound[] = []
-  while (boards.length < boardCount && remaining[0]) {
-    const board: GameRound = [remaining[0]]
-    for (const candidate of remaining.slice(1)) {
-      if (
-        board.every(
-          (dealt) => isSafeDistractor(dealt, candidate) && isSafeDistractor(candidate, dealt),
-        )
-      )
-        board.push(candidate)
-      if (board.length === pairCount) break
-    }
-    const isFull = board.length === pairCount
-    if (isFull) boards.push(board)
-    remaining = isFull
-      ? remaining.filter((question) => !board.includes(question))
-      : remaining.slice(1)
+  for (const candidates of [...skillPools, ...Array<GameQuestion[]>(boardCount).fill(pool)]) {
+    if (boards.length === boardCount) break
+    const dealt = boards.flat()
+    const board = findBoard(
+      candidates.filter((question) => !dealt.includes(question)),
+      pairCount,
+    )
+    if (board) boards.push(board)
   }
   return boards
 }

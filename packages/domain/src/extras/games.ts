@@ -1,4 +1,5 @@
 import type { ExerciseFile, Skill } from '../catalog'
+import { getAgeBand } from '../curriculum'
 import type { LessonResponse } from '../lesson'
 import { LIMITS } from '../limits'
 import { findSkillProgress, getSkillStatus } from '../mastery'
@@ -26,6 +27,8 @@ export const PAIR_MISTAKE_PENALTY_MS = 5_000
 const PAIR_BOARD_COUNT = 3
 const RELAXED_QUESTION_COUNT = 10
 const SKILLS_PER_SUBJECT = 3
+/** Older pupils read faster, and their questions are longer. */
+const SECONDARY_PROMPT_FACTOR = 1.6
 const MIN_QUESTION_COUNT = 5
 /** Items up to this difficulty are played even in a skill that the child has only just opened. */
 const BASE_DIFFICULTY = 2
@@ -63,7 +66,9 @@ export function dealGameRounds(
     )
     return Math.max(0, item.difficulty - reachedDifficulty)
   }
-  const pool = files.flatMap((file) => listGameQuestions(file, QUESTION_LIMITS[gameId], random))
+  const limits = { ...QUESTION_LIMITS[gameId] }
+  if (getAgeBand(grade) === 'secondary') limits.promptLength *= SECONDARY_PROMPT_FACTOR
+  const pool = files.flatMap((file) => listGameQuestions(file, limits, random))
   const questions = shuffleValues(pool, random).sort(
     (a, b) => getExcessDifficulty(a) - getExcessDifficulty(b),
   )

@@ -1,5 +1,7 @@
 import { motion } from '@fanous/design-tokens'
 import { getAgeBand, getFallDurationMs } from '@fanous/domain'
+import basket from '@iconify-icons/fluent-emoji-flat/basket'
+import { Stack } from 'expo-router'
 import { type ReactElement, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -20,8 +22,10 @@ import { RichTextView } from '@/components/composites/item/RichTextView'
 import { ListenButton } from '@/components/composites/ListenButton'
 import { SceneImage } from '@/components/composites/SceneImage'
 import { Card } from '@/components/foundation/Card'
+import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { ContentColumn } from '@/components/foundation/Screen'
 import { DirectionView } from '@/components/primitives/DirectionView'
+import { Emoji } from '@/components/primitives/Emoji'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
 import { useAutomaticNarration } from '@/hooks/useNarration'
 import { useStopwatch } from '@/hooks/useStopwatch'
@@ -35,7 +39,7 @@ import { FallingLantern, LANTERN_HEIGHT } from './FallingLantern'
 const DROP_MS = 600
 /** The lanterns glide to each new reading of the stopwatch over this time. */
 const GLIDE_MS = 220
-const MAX_LANTERN_WIDTH = 132
+const MAX_LANTERN_WIDTH = 150
 
 /**
  * The answers fall in lanes, and Atlas catches the one above him. In the relaxed mode they wait
@@ -66,7 +70,7 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
   useTimeout(isLive && isDropping ? DROP_MS : null, () => choose(lane))
 
   const [fieldHeight, setFieldHeight] = useState(0)
-  const guideSize = isShort ? 104 : 136
+  const guideSize = isShort ? 120 : 156
   const laneWidth = contentWidth / lanes.length
   const fallDistance = Math.max(0, fieldHeight - LANTERN_HEIGHT - guideSize * 0.8)
   const targetY = isMotionReduced ? 0 : fallDistance * (isDropping ? 1 : fallenRatio * 0.85)
@@ -102,6 +106,8 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
   const isCaught = question.options[chosenIndex ?? -1]?.isCorrect
   return (
     <ItemContent testID={`item-${item.id}`} source={question} className="flex-1">
+      {/* Dragging Atlas must not become iOS's back swipe. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
       <ContentColumn className="flex-1 gap-2 pb-3 pt-1">
         <Card radius="large" isFlush className="items-center gap-1 p-2.5">
           <View className="min-h-14 w-full flex-row items-center gap-3">
@@ -121,6 +127,10 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
             maxHeight={isShort ? 96 : 140}
           />
         </Card>
+        {/* With reduced motion the lanterns stay still, so a bar shows the time that is left. */}
+        {isMotionReduced && settings.mode === 'challenge' && (
+          <ProgressBar value={1 - fallenRatio} />
+        )}
         <GestureDetector gesture={drag}>
           <View
             collapsable={false}
@@ -128,7 +138,7 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
             onLayout={({ nativeEvent }) => setFieldHeight(nativeEvent.layout.height)}
           >
             <SceneImage scene="medina" />
-            <View className="absolute h-full w-full bg-surfaceInverse opacity-50" />
+            <View className="absolute h-full w-full bg-surfaceInverse opacity-30" />
             <DirectionView direction="ltr" style={StyleSheet.absoluteFill}>
               <Animated.View
                 style={[
@@ -141,6 +151,9 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
                   pose={isChecked ? (isCaught ? 'celebrate' : 'encourage') : 'idle'}
                   size={guideSize}
                 />
+                <View className="absolute bottom-0">
+                  <Emoji icon={basket} size={guideSize * 0.46} />
+                </View>
               </Animated.View>
               <View className="flex-1 flex-row">
                 {item.options.map((option, index) => (

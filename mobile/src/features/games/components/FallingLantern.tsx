@@ -1,5 +1,5 @@
 import { colors } from '@fanous/design-tokens'
-import type { Item, ItemOption } from '@fanous/domain'
+import { countLetters, type Item, type ItemOption } from '@fanous/domain'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -13,7 +13,7 @@ import { RichTextView } from '@/components/composites/item/RichTextView'
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
 import { SvgImage } from '@/components/primitives/SvgImage'
 
-export const LANTERN_HEIGHT = 124
+export const LANTERN_HEIGHT = 140
 const FRAME_COLORS = [colors.warning.fill, colors.subject.arabic.fill, colors.accent.edge]
 
 function drawDome(color: string): string {
@@ -43,17 +43,14 @@ export function FallingLantern({
   const frameColor = FRAME_COLORS[lane] ?? colors.accent.edge
   const { surface, color } = OPTION_APPEARANCES[state]
   const hasText = !(item.hideOptionText && option.pictureId)
+  const letterCount = Math.max(...item.options.map(({ text }) => countLetters(text)))
   const textVariant =
-    option.pictureId || option.text.length > 9
-      ? 'label'
-      : option.text.length > 5
-        ? 'bodyLarge'
-        : 'title'
+    option.pictureId || letterCount > 8 ? 'label' : letterCount > 5 ? 'bodyLarge' : 'title'
   return (
     <View className="items-center" style={{ width }}>
       <SvgImage svg={drawDome(frameColor)} width={84} height={30} />
       <View
-        className="-mt-px min-h-20 w-full items-center justify-center rounded-medium border-4 px-0.5"
+        className="-mt-px min-h-24 w-full items-center justify-center rounded-medium border-4 px-0.5"
         style={{
           borderColor: frameColor,
           backgroundColor: state === 'idle' ? colors.accent.tint : surface.fill,
@@ -62,7 +59,7 @@ export function FallingLantern({
         <PictureView
           pictureId={option.pictureId}
           maxWidth={width - 16}
-          maxHeight={hasText ? 44 : 64}
+          maxHeight={hasText ? 56 : 84}
           maxScale={2}
         />
         {hasText && (

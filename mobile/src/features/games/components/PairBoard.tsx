@@ -1,7 +1,15 @@
-import { type GameQuestion, getAgeBand, getCorrectOption, shuffleValues } from '@fanous/domain'
+import { colors } from '@fanous/design-tokens'
+import {
+  countLetters,
+  type GameQuestion,
+  getAgeBand,
+  getCorrectOption,
+  shuffleValues,
+} from '@fanous/domain'
 import { type ReactElement, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 
+import { GuideGreeting } from '@/components/composites/guide/GuideGreeting'
 import { ItemContent } from '@/components/composites/item/ItemContent'
 import { toSpokenPart } from '@/components/composites/item/itemSpeech'
 import { type OptionState, OptionTile } from '@/components/composites/item/OptionTile'
@@ -18,6 +26,13 @@ const MISMATCH_FEEDBACK_MS = 800
 const CLEARED_BOARD_MS = 700
 /** The share of the width that each column takes. */
 const COLUMN_RATIOS = { prompt: 0.6, answer: 0.4 }
+
+/** Sets the column of answers apart from the questions. */
+const IDLE_ANSWER_STYLE = {
+  backgroundColor: colors.accent.tint,
+  borderColor: colors.accent.fill,
+  borderBottomColor: colors.accent.fill,
+}
 
 type Side = keyof typeof COLUMN_RATIOS
 type Selection = Partial<Record<Side, GameQuestion>>
@@ -81,7 +96,7 @@ export function PairBoard({
     const content = isPrompt
       ? { ...item.prompt, pictureId: item.pictureId }
       : getCorrectOption(question).content
-    const isShortAnswer = !isPrompt && content.text.length <= 8 && !content.pictureId
+    const isShortAnswer = !isPrompt && countLetters(content.text) <= 7 && !content.pictureId
     return (
       <ItemContent source={question} style={{ flex: COLUMN_RATIOS[side] }}>
         <OptionTile
@@ -93,12 +108,14 @@ export function PairBoard({
           }}
           optionIndex={0}
           state={state}
-          textVariant={isShortAnswer ? 'title' : isTablet ? 'bodyLarge' : 'body'}
+          textVariant={
+            isShortAnswer ? 'title' : isTablet || questions.length <= 3 ? 'bodyLarge' : 'body'
+          }
           maxWidth={contentWidth * COLUMN_RATIOS[side] - 32}
-          pictureHeight={isShort ? 56 : 76}
+          pictureHeight={isShort && questions.length > 3 ? 56 : 80}
           disabled={state === 'correct'}
           className="grow"
-          style={{ minHeight: isShort ? 96 : 124 }}
+          style={[{ minHeight: 88 }, state === 'idle' && !isPrompt && IDLE_ANSWER_STYLE]}
           onPress={() => selectCard(side, question)}
         />
       </ItemContent>
@@ -106,14 +123,11 @@ export function PairBoard({
   }
 
   return (
-    <ScrollView
-      testID="pair-board"
-      tabIndex={0}
-      contentContainerStyle={{ flexGrow: 1, justifyContent: 'center' }}
-    >
-      <ContentColumn className="gap-3 py-3">
+    <ScrollView testID="pair-board" tabIndex={0} contentContainerStyle={{ flexGrow: 1 }}>
+      <ContentColumn className="grow justify-center gap-3 py-3">
+        {!isShort && <GuideGreeting guideId="atlas" message={t('game-pairs-relaxed')} />}
         {questions.map((question, index) => (
-          <View key={question.item.id} className="flex-row gap-4">
+          <View key={question.item.id} className="max-h-44 grow flex-row gap-4">
             {renderCard('prompt', question)}
             {renderCard('answer', answerOrder[index] ?? question)}
           </View>

@@ -41,7 +41,7 @@ export function StoryCard({
     >
       <View
         className="m-1 items-center justify-center overflow-hidden rounded-[19px] bg-surfaceMuted"
-        style={{ aspectRatio: 4 / 3 }}
+        style={{ aspectRatio: isWide ? 5 / 3 : 4 / 3 }}
       >
         {file ? (
           <PageIllustration story={file} pageIndex={file.coverPageIndex} />

@@ -6,6 +6,7 @@ import {
   splitStoryWords,
   type StoryFile,
 } from '@fanous/domain'
+import { Stack } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -155,6 +156,8 @@ export function StoryReader({
 
   return (
     <Screen testID="story-reader" isScrollable={false} footer={footer}>
+      {/* A page turn must not become iOS's back swipe. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
       <View className="flex-row items-center gap-3 pt-2">
         <IconButton
           testID="back"
@@ -188,7 +191,10 @@ export function StoryReader({
                 >
                   <PageIllustration story={story} pageIndex={pageIndex} />
                 </View>
-                <DirectionView direction={direction} className="grow justify-center px-1">
+                <DirectionView
+                  direction={direction}
+                  className="grow justify-center rounded-large border-2 border-border bg-surface px-3.5 py-2"
+                >
                   <PageText
                     words={words}
                     highlightedIndex={
