@@ -1,6 +1,6 @@
 import { Image } from 'expo-image'
 import { type ReactElement, useMemo } from 'react'
-import { StyleSheet } from 'react-native'
+import { StyleSheet, View } from 'react-native'
 
 /**
  * Fills its parent with a large ASCII SVG document, decoded natively as one bitmap. `SvgImage`
@@ -9,14 +9,16 @@ import { StyleSheet } from 'react-native'
 export function Illustration({ svg }: { svg: string }): ReactElement {
   const source = useMemo(() => ({ uri: `data:image/svg+xml;base64,${btoa(svg)}` }), [svg])
   return (
-    <Image
-      accessibilityLabel=""
-      accessible={false}
-      source={source}
-      cachePolicy="none"
-      contentFit="cover"
-      contentPosition="bottom"
-      style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}
-    />
+    <View style={[StyleSheet.absoluteFill, { pointerEvents: 'none' }]}>
+      <Image
+        accessibilityLabel=""
+        accessible={false}
+        source={source}
+        cachePolicy="none"
+        contentFit="cover"
+        contentPosition="bottom"
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
   )
 }
