@@ -66,7 +66,7 @@ export default defineSecondarySkill({
       const [a, b] = drawSigned(random, 2, 3)
       return {
         prompt: [CURVE_INTRODUCTION, askValue(formatLimit('+∞', 'f(x)'))],
-        picture: createGraph([(x) => b + 1 / (x - a)], {
+        picture: createGraph([(x) => b + 1.2 / (x - a)], {
           points: { p: [-5, b], q: [5, b], r: [a, -5], s: [a, 5] },
           dashed: ['pq', 'rs'],
         }),

@@ -203,7 +203,8 @@ export function readSlope(random: Random): Question {
   return {
     prompt: `هذا منحنى $f$ ومماسه في $A$. أقرأ $f'(${x})$. | Voici la courbe de $f$ et sa tangente en $A$. Lis $f'(${x})$. | The graph shows $f$ and its tangent at $A$. Read off $f'(${x})$.`,
     picture: createGraph([(value) => getTangent(value) + bend * (value - x) ** 2, getTangent], {
-      points: { A: [x, y] },
+      points: { A: [x, y], p: [x - 0.1, y - slope / 10], q: [x + 0.1, y + slope / 10] },
+      segments: ['pq'],
     }),
     number: slope,
     distractors: [-slope, y, x, 0],

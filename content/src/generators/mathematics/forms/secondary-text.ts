@@ -6,7 +6,7 @@ export type Lines = string | (string | false)[]
 const SENTENCE = /[\u0621-\u064A]/
 const PLAIN_FORMULA = /^[A-Za-z\d +−×÷=<>≤≥≠≈().,;′[\]²³°%]*$/
 /** About 320 dp of typeset characters. */
-const MAX_LINE_LENGTH = 31
+const MAX_LINE_LENGTH = 35
 
 export function isSentence(line: string): boolean {
   return SENTENCE.test(line)
@@ -26,7 +26,7 @@ export function needsTypesetting(source: string): boolean {
 
 /** Prefers a plain run, because each typeset formula adds a picture to the download. */
 export function delimitFormula(source: string, isTypeset = needsTypesetting(source)): string {
-  return isTypeset ? tex(source) : `$${convertToPlainText(source)}$`
+  return isTypeset ? tex(source.replaceAll(' ; ', '\\,;\\,')) : `$${convertToPlainText(source)}$`
 }
 
 function estimateLength(source: string): number {
