@@ -108,6 +108,7 @@ func TestUploadReplacesARecordingAndIsServedInRanges(t *testing.T) {
 	s := startServer(t)
 	operator, anonymous, tone := s.newClient(testsupport.OperatorToken), s.newClient(""), testsupport.NewTone(800)
 	operator.upload(firstItemID, testsupport.NewTone(400)).requireSuccess()
+	anonymous.get("/catalog/recordings").requireSuccess()
 	recording := decode[api.Recording](operator.upload(firstItemID, tone))
 
 	assert.Equal(t, []api.Recording{recording}, decode[api.RecordingList](anonymous.get("/catalog/recordings")).Recordings)

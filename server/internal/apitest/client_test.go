@@ -236,9 +236,10 @@ func (a adult) assignToClass(target class, skillIndex int) api.Assignment {
 	return decode[api.Assignment](a.post("/assignments", api.CreateAssignmentRequest{ID: uuid.New(), SkillID: testsupport.GetSkillID(skillIndex), ClassID: &target.id}))
 }
 
-func (a adult) assignToChild(target child, skillIndex int) api.Assignment {
+func (a adult) assignToChild(target child, skillIndex int) {
 	a.t.Helper()
-	return decode[api.Assignment](a.post("/assignments", api.CreateAssignmentRequest{ID: uuid.New(), SkillID: testsupport.GetSkillID(skillIndex), ChildIds: &[]uuid.UUID{target.id}}))
+	request := api.CreateAssignmentRequest{ID: uuid.New(), SkillID: testsupport.GetSkillID(skillIndex), ChildIds: &[]uuid.UUID{target.id}}
+	a.post("/assignments", request).requireSuccess()
 }
 
 func (a adult) deleteAccount() response {

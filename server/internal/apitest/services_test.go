@@ -67,8 +67,8 @@ func (p *redisProxy) forward(connection net.Conn, target string) {
 		return
 	}
 	p.connections = append(p.connections, connection, upstream)
-	go io.Copy(upstream, connection)
-	go io.Copy(connection, upstream)
+	go func() { _, _ = io.Copy(upstream, connection) }()
+	go func() { _, _ = io.Copy(connection, upstream) }()
 }
 
 func (p *redisProxy) setDown(isDown bool) {
@@ -99,7 +99,7 @@ func startMailServer(t *testing.T) *mailServer {
 	listener := listen(t)
 	inbox := &mailServer{t: t, url: "smtp://" + listener.Addr().String(), messages: make(chan receivedMail, 10)}
 	server := smtp.NewServer(smtp.BackendFunc(func(*smtp.Conn) (smtp.Session, error) { return &mailSession{inbox: inbox}, nil }))
-	go server.Serve(listener)
+	go func() { _ = server.Serve(listener) }()
 	t.Cleanup(func() { server.Close() })
 	return inbox
 }

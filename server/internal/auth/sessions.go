@@ -2,6 +2,8 @@ package auth
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"time"
 
 	"github.com/golang-jwt/jwt/v5"
@@ -9,6 +11,7 @@ import (
 	"gorm.io/gorm"
 
 	"fanous/server/internal/api"
+	"fanous/server/internal/database"
 )
 
 const (
@@ -67,26 +70,25 @@ func (s *Sessions) Authenticate(ctx context.Context, token string) (principal Pr
 
 	query := "SELECT token_version, school_id FROM guardians WHERE id = ? AND deleted_at IS NULL"
 	if parsed.Role == Child {
-		query = "SELECT token_version FROM children WHERE id = ? AND deleted_at IS NULL"
+		query = "SELECT token_version, NULL FROM children WHERE id = ? AND deleted_at IS NULL"
 	}
-	var row struct {
-		TokenVersion int
-		SchoolID     uuid.NullUUID
-	}
-	result := s.DB.WithContext(ctx).Raw(query, id).Scan(&row)
+	var tokenVersion int
+	var schoolID uuid.NullUUID
+	err = s.DB.WithContext(ctx).Raw(query, database.UUID(id)).Row().Scan(&tokenVersion, &schoolID)
+	isMissing := errors.Is(err, sql.ErrNoRows)
 	switch {
-	case result.Error != nil:
-		return Principal{}, "", result.Error
-	case result.RowsAffected == 0 && parsed.Role == Child:
+	case err != nil && !isMissing:
+		return Principal{}, "", err
+	case isMissing && parsed.Role == Child:
 		return Principal{}, "", s.explainMissingChild(ctx, id)
-	case result.RowsAffected == 0 || row.TokenVersion != parsed.Version:
+	case isMissing || tokenVersion != parsed.Version:
 		return Principal{}, "", ErrSessionExpired
 	}
 
 	if time.Since(parsed.IssuedAt.Time) > tokenRenewalAge {
 		renewedToken, err = s.IssueToken(parsed.Role, id, parsed.Version)
 	}
-	return Principal{Role: parsed.Role, ID: id, SchoolID: row.SchoolID.UUID}, renewedToken, err
+	return Principal{Role: parsed.Role, ID: id, SchoolID: schoolID.UUID}, renewedToken, err
 }
 
 // explainMissingChild returns profile_deleted only when a deletion request names the child. That

@@ -1,4 +1,4 @@
-// Package background runs calls to Redis outside requests, so that no request waits for Redis.
+// Package background sends to Redis outside requests, so that no request waits for Redis.
 package background
 
 import (
@@ -10,73 +10,75 @@ import (
 
 const (
 	queueCapacity = 4096
-	callTimeout   = 2 * time.Second
-	drainTimeout  = 2 * time.Second
+	sendTimeout   = 2 * time.Second
 )
 
-// Queue runs calls one at a time, in order. It suits only work that may be lost.
-type Queue struct {
+// Queue sends elements in order, all the waiting ones at once. It suits only what may be lost.
+type Queue[T any] struct {
 	name      string
-	calls     chan func(context.Context) error
+	send      func(context.Context, []T) error
+	elements  chan T
 	stop      chan struct{}
 	stopped   chan struct{}
 	isFailing atomic.Bool
 }
 
 // StartQueue starts a queue whose failures are logged under name.
-func StartQueue(name string) *Queue {
-	queue := &Queue{
-		name:    name,
-		calls:   make(chan func(context.Context) error, queueCapacity),
-		stop:    make(chan struct{}),
-		stopped: make(chan struct{}),
+func StartQueue[T any](name string, send func(context.Context, []T) error) *Queue[T] {
+	queue := &Queue[T]{
+		name:     name,
+		send:     send,
+		elements: make(chan T, queueCapacity),
+		stop:     make(chan struct{}),
+		stopped:  make(chan struct{}),
 	}
 	go queue.run()
 	return queue
 }
 
-// Submit never blocks: it drops call when the queue is full.
-func (q *Queue) Submit(call func(context.Context) error) {
+// Submit never blocks: it drops element when the queue is full.
+func (q *Queue[T]) Submit(element T) {
 	select {
-	case q.calls <- call:
+	case q.elements <- element:
 	default:
 		q.logFirstFailure("the queue is full")
 	}
 }
 
-// Close runs the waiting calls for up to two seconds, then stops.
-func (q *Queue) Close() {
+// Close sends the waiting elements, then stops.
+func (q *Queue[T]) Close() {
 	close(q.stop)
 	<-q.stopped
 }
 
-func (q *Queue) run() {
+func (q *Queue[T]) run() {
 	defer close(q.stopped)
 	for {
 		select {
-		case call := <-q.calls:
-			q.runCall(call)
+		case element := <-q.elements:
+			q.sendWaiting([]T{element})
 		case <-q.stop:
-			for deadline := time.Now().Add(drainTimeout); len(q.calls) > 0 && time.Now().Before(deadline); {
-				q.runCall(<-q.calls)
-			}
+			q.sendWaiting(nil)
 			return
 		}
 	}
 }
 
-func (q *Queue) runCall(call func(context.Context) error) {
-	ctx, cancel := context.WithTimeout(context.Background(), callTimeout)
+func (q *Queue[T]) sendWaiting(batch []T) {
+	for range len(q.elements) {
+		batch = append(batch, <-q.elements)
+	}
+	ctx, cancel := context.WithTimeout(context.Background(), sendTimeout)
 	defer cancel()
-	if err := call(ctx); err != nil {
+	if err := q.send(ctx, batch); err != nil {
 		q.logFirstFailure(err.Error())
 		return
 	}
 	q.isFailing.Store(false)
 }
 
-func (q *Queue) logFirstFailure(reason string) {
+func (q *Queue[T]) logFirstFailure(reason string) {
 	if !q.isFailing.Swap(true) {
-		slog.Warn("background calls are failing", "queue", q.name, "reason", reason)
+		slog.Warn("background sending is failing", "queue", q.name, "reason", reason)
 	}
 }

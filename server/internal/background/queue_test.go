@@ -7,24 +7,20 @@ import (
 	"github.com/stretchr/testify/assert"
 )
 
-func TestSubmitDropsCallsInsteadOfBlocking(t *testing.T) {
-	queue := StartQueue("test")
-	started, released := make(chan struct{}), make(chan struct{})
-	queue.Submit(func(context.Context) error {
-		close(started)
+func TestBlockedQueueDropsOverflowAndSendsTheRestAtOnce(t *testing.T) {
+	batchSizes, released := make(chan int, 3), make(chan struct{})
+	queue := StartQueue("test", func(_ context.Context, batch []int) error {
+		batchSizes <- len(batch)
 		<-released
 		return nil
 	})
-	<-started
+	queue.Submit(0)
+	assert.Equal(t, 1, <-batchSizes)
 
-	callCount := 0
-	for range 2 * queueCapacity {
-		queue.Submit(func(context.Context) error {
-			callCount++
-			return nil
-		})
+	for element := range 2 * queueCapacity {
+		queue.Submit(element)
 	}
 	close(released)
 	queue.Close()
-	assert.Equal(t, queueCapacity, callCount)
+	assert.Equal(t, queueCapacity, <-batchSizes)
 }

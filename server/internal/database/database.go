@@ -96,9 +96,15 @@ func Array[T any](elements []T) pgtype.Array[T] {
 	return pgtype.Array[T]{Elements: elements, Dims: []pgtype.ArrayDimension{dimension}, Valid: true}
 }
 
-// UUIDArray is Array for ids, which it sends in binary form instead of as text.
+// UUID passes id in binary form. A uuid.UUID is formatted as text and parsed again, which is
+// measurable on the busiest routes.
+func UUID(id uuid.UUID) pgtype.UUID {
+	return pgtype.UUID{Bytes: id, Valid: true}
+}
+
+// UUIDArray is Array for ids.
 func UUIDArray(ids []uuid.UUID) pgtype.Array[pgtype.UUID] {
-	return Array(api.MapSlice(ids, func(id uuid.UUID) pgtype.UUID { return pgtype.UUID{Bytes: id, Valid: true} }))
+	return Array(api.MapSlice(ids, UUID))
 }
 
 // RequireRow returns the error of result, or not_found for resource when it has no row.

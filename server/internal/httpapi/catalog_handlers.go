@@ -10,7 +10,6 @@ import (
 	"fanous/server/internal/api"
 	"fanous/server/internal/catalog"
 	"fanous/server/internal/media"
-	"fanous/server/internal/quran"
 )
 
 // multipartOverheadBytes allows for the boundaries, the part headers and targetId.
@@ -45,23 +44,19 @@ func (h *handler) GetActivityFile(c *echo.Context, activityID api.CatalogID) err
 }
 
 func (h *handler) ListRecordings(c *echo.Context) error {
-	list, err := h.Recordings.List(c.Request().Context())
+	documents, err := h.Recordings.GetDocuments(c.Request().Context())
 	if err != nil {
 		return err
 	}
-	return respondWithEncodedDocument(c, list)
+	return respondWithDocument(c, documents.Recordings)
 }
 
 func (h *handler) GetQuran(c *echo.Context) error {
-	uploads, err := h.Recordings.List(c.Request().Context())
+	documents, err := h.Recordings.GetDocuments(c.Request().Context())
 	if err != nil {
 		return err
 	}
-	loaded, err := quran.Load(c.Request().Context(), h.DB, uploads.Recordings)
-	if err != nil {
-		return err
-	}
-	return respondWithEncodedDocument(c, loaded)
+	return respondWithDocument(c, documents.Quran)
 }
 
 func (h *handler) UploadRecording(c *echo.Context) error {
@@ -92,14 +87,6 @@ func (h *handler) GetMediaFile(c *echo.Context, fileName string) error {
 	header.Set("ETag", `"`+fileName+`"`)
 	http.ServeContent(c.Response(), c.Request(), fileName, time.Time{}, file)
 	return nil
-}
-
-func respondWithEncodedDocument(c *echo.Context, value any) error {
-	document, err := catalog.EncodeDocument(value)
-	if err != nil {
-		return err
-	}
-	return respondWithDocument(c, document)
 }
 
 func respondWithDocument(c *echo.Context, document catalog.Document) error {

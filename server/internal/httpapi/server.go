@@ -23,7 +23,7 @@ import (
 )
 
 const (
-	sessionTokenHeader = "X-Session-Token" //nolint:gosec // A header name, not a credential.
+	sessionTokenHeader = "X-Session-Token"
 
 	readHeaderTimeout = 10 * time.Second
 	idleTimeout       = 2 * time.Minute

@@ -35,16 +35,26 @@ const (
 type Client struct {
 	client    *asynq.Client
 	namespace string
-	queue     *background.Queue
+	queue     *background.Queue[pendingTask]
+}
+
+type pendingTask struct {
+	taskType TaskType
+	rowID    uuid.UUID
 }
 
 // StartClient returns a client whose queues are named after namespace.
 func StartClient(redisClient redis.UniversalClient, namespace string) *Client {
-	return &Client{
-		client:    asynq.NewClientFromRedisClient(redisClient),
-		namespace: namespace,
-		queue:     background.StartQueue("tasks"),
-	}
+	c := &Client{client: asynq.NewClientFromRedisClient(redisClient), namespace: namespace}
+	c.queue = background.StartQueue("tasks", func(ctx context.Context, tasks []pendingTask) error {
+		for _, task := range tasks {
+			if err := c.Enqueue(ctx, task.taskType, task.rowID); err != nil {
+				return err
+			}
+		}
+		return nil
+	})
+	return c
 }
 
 // Close enqueues the waiting tasks and stops.
@@ -65,7 +75,7 @@ func (c *Client) Enqueue(ctx context.Context, taskType TaskType, rowID uuid.UUID
 
 // EnqueueInBackground returns at once. The row must be committed, and covered by the sweep.
 func (c *Client) EnqueueInBackground(taskType TaskType, rowID uuid.UUID) {
-	c.queue.Submit(func(ctx context.Context) error { return c.Enqueue(ctx, taskType, rowID) })
+	c.queue.Submit(pendingTask{taskType: taskType, rowID: rowID})
 }
 
 // Each type has its own queue, so that a reset mail never waits behind a recomputation.

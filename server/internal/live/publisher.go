@@ -6,6 +6,7 @@ import (
 	"context"
 	"encoding/json"
 	"fmt"
+	"log/slog"
 	"time"
 
 	"github.com/google/uuid"
@@ -38,16 +39,25 @@ func NewBroker(redisURL, namespace string) (*Broker, error) {
 	return &Broker{Client: redis.NewClient(options), channel: namespace + ":live"}, nil
 }
 
+// publish sends messages in one round trip, so that a backlog clears faster than it grows.
+func (b *Broker) publish(ctx context.Context, messages []string) error {
+	pipeline := b.Client.Pipeline()
+	for _, message := range messages {
+		pipeline.Publish(ctx, b.channel, message)
+	}
+	_, err := pipeline.Exec(ctx)
+	return err
+}
+
 // Publisher sends events without waiting for Redis. An event may be lost; clients refetch whenever
 // they reconnect.
 type Publisher struct {
-	broker *Broker
-	queue  *background.Queue
+	queue *background.Queue[string]
 }
 
 // StartPublisher starts the background sender.
 func StartPublisher(broker *Broker) *Publisher {
-	return &Publisher{broker: broker, queue: background.StartQueue("live events")}
+	return &Publisher{queue: background.StartQueue("live events", broker.publish)}
 }
 
 // Close sends the waiting events and stops.
@@ -57,13 +67,12 @@ func (p *Publisher) Close() {
 
 // PublishEvent sends event to the sockets that follow topicID.
 func (p *Publisher) PublishEvent(topicID uuid.UUID, event api.LiveEvent) {
-	p.queue.Submit(func(ctx context.Context) error {
-		payload, err := json.Marshal(event)
-		if err != nil {
-			return err
-		}
-		return p.send(ctx, topicID, string(payload))
-	})
+	payload, err := json.Marshal(event)
+	if err != nil {
+		slog.Error("encode a live event", "error", err)
+		return
+	}
+	p.send(topicID, string(payload))
 }
 
 // PublishChange tells the sockets that follow topicID to refetch.
@@ -73,9 +82,9 @@ func (p *Publisher) PublishChange(topicID uuid.UUID) {
 
 // PublishRevocation makes the sockets of a guardian or a class check their access at once.
 func (p *Publisher) PublishRevocation(topicID uuid.UUID) {
-	p.queue.Submit(func(ctx context.Context) error { return p.send(ctx, topicID, reauthorizePayload) })
+	p.send(topicID, reauthorizePayload)
 }
 
-func (p *Publisher) send(ctx context.Context, topicID uuid.UUID, payload string) error {
-	return p.broker.Client.Publish(ctx, p.broker.channel, topicID.String()+" "+payload).Err()
+func (p *Publisher) send(topicID uuid.UUID, payload string) {
+	p.queue.Submit(topicID.String() + " " + payload)
 }

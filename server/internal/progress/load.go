@@ -42,7 +42,7 @@ func loadState(db *gorm.DB, childID uuid.UUID, attemptIDs []uuid.UUID) (state *S
 	state = &State{Progress: learning.NewProgress(), Assignments: []api.OpenAssignment{}, childID: childID}
 	var history, recentIDBytes, assignments, storedIDBytes []byte
 	var skills, badges sql.NullString
-	err = db.Raw(loadStateQuery, database.UUIDArray(attemptIDs), childID).Row().Scan(
+	err = db.Raw(loadStateQuery, database.UUIDArray(attemptIDs), database.UUID(childID)).Row().Scan(
 		&state.feedID, &state.version, &state.Points, &state.CurrentStreak, &state.LongestStreak,
 		&state.LastActiveDate, &state.LastFinishedAt, &state.LastAttemptID, &history, &recentIDBytes,
 		&skills, &badges, &assignments, &storedIDBytes)

@@ -77,7 +77,7 @@ func saveState(db *gorm.DB, state *State, changes stateChanges) error {
 	}
 	summary, attempts := state.summarize(), changes.attempts
 	parameters := map[string]any{
-		"ChildID": state.childID, "Version": state.version,
+		"ChildID": database.UUID(state.childID), "Version": state.version,
 		"Points": summary.Points, "CurrentStreak": summary.CurrentStreak, "LongestStreak": summary.LongestStreak,
 		"LastActiveDate": summary.LastActiveDate, "LastFinishedAt": summary.LastFinishedAt,
 		"LastAttemptID":      uuid.NullUUID{UUID: state.LastAttemptID, Valid: state.LastFinishedAt != nil},

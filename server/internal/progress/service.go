@@ -157,14 +157,14 @@ func applyAndSave(db *gorm.DB, state *State, changes *stateChanges, snapshot *ca
 		if err != nil {
 			return err
 		}
-		attemptsToApply = append(storedAttempts, newAttempts...)
+		attemptsToApply = slices.Concat(storedAttempts, newAttempts)
 		state.Progress = learning.NewProgress()
 		// Badges are never taken back, even where a replay would not award them.
 		maps.Copy(state.Badges, previousBadges)
 	}
 	endedMastered := state.ApplyAttempts(attemptsToApply, snapshot.BadgeRules)
 
-	recentIDs := append(state.RecentAttemptIDs, listAttemptIDs(changes.attempts)...)
+	recentIDs := slices.Concat(state.RecentAttemptIDs, listAttemptIDs(changes.attempts))
 	state.RecentAttemptIDs = recentIDs[max(0, len(recentIDs)-recentAttemptIDCount):]
 	changes.assignments = state.advanceAssignments(newAttempts, endedMastered)
 	for skillID, skill := range state.Skills {

@@ -11,7 +11,7 @@ import (
 )
 
 const (
-	warshCredit      = "King Fahd Glorious Quran Printing Complex; quran-ws/quran-text (CC BY 4.0)"
+	warshAttribution = "King Fahd Glorious Quran Printing Complex; quran-ws/quran-text (CC BY 4.0)"
 	basmalaWordCount = 4
 )
 
@@ -59,7 +59,7 @@ func ParseWarshText(content []byte) (api.QuranText, error) {
 	if slices.ContainsFunc(source.Words, func(word string) bool { return word == "" || strings.ContainsRune(word, 0) }) {
 		return api.QuranText{}, errors.New("words has an empty word or a NUL character")
 	}
-	text := api.QuranText{Reading: api.ReadingWarsh, Credit: warshCredit}
+	text := api.QuranText{Reading: api.ReadingWarsh, Credit: warshAttribution}
 	for _, number := range surahNumbers {
 		surah, err := source.extractSurah(number)
 		if err != nil {

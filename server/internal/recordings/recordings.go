@@ -7,6 +7,7 @@ import (
 	"io"
 	"strconv"
 	"strings"
+	"sync"
 
 	"gorm.io/gorm"
 
@@ -21,6 +22,16 @@ type Service struct {
 	DB      *gorm.DB
 	Catalog *catalog.Store
 	Media   media.Store
+
+	cacheMutex     sync.Mutex
+	cachedRevision int64
+	cached         Documents
+}
+
+// Documents holds the responses that list recordings.
+type Documents struct {
+	Recordings catalog.Document
+	Quran      catalog.Document
 }
 
 // Upload stores content and makes it the recording of targetID, replacing any earlier one.
@@ -43,8 +54,42 @@ func (s *Service) Upload(ctx context.Context, targetID string, content io.Reader
 		targetID, file.Name, file.ByteSize).Error
 }
 
-// List returns every recording, by target id.
-func (s *Service) List(ctx context.Context) (api.RecordingList, error) {
+// GetDocuments returns the current documents. Every device polls them, so they are built again only
+// after an upload or an import.
+func (s *Service) GetDocuments(ctx context.Context) (Documents, error) {
+	var revision int64
+	if err := s.DB.WithContext(ctx).Raw("SELECT revision FROM media_revision").Scan(&revision).Error; err != nil {
+		return Documents{}, err
+	}
+	s.cacheMutex.Lock()
+	defer s.cacheMutex.Unlock()
+	if revision != s.cachedRevision {
+		documents, err := s.buildDocuments(ctx)
+		if err != nil {
+			return Documents{}, err
+		}
+		s.cached, s.cachedRevision = documents, revision
+	}
+	return s.cached, nil
+}
+
+func (s *Service) buildDocuments(ctx context.Context) (documents Documents, err error) {
+	list, err := s.listRecordings(ctx)
+	if err != nil {
+		return documents, err
+	}
+	if documents.Recordings, err = catalog.EncodeDocument(list); err != nil {
+		return documents, err
+	}
+	loaded, err := quran.Load(ctx, s.DB, list.Recordings)
+	if err != nil {
+		return documents, err
+	}
+	documents.Quran, err = catalog.EncodeDocument(loaded)
+	return documents, err
+}
+
+func (s *Service) listRecordings(ctx context.Context) (api.RecordingList, error) {
 	type recordingRow struct {
 		TargetID string
 		FileName string

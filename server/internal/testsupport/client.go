@@ -6,6 +6,7 @@ import (
 	"encoding/json"
 	"fmt"
 	"io"
+	"maps"
 	"net/http"
 	"time"
 )
@@ -40,9 +41,7 @@ func (c Client) Send(ctx context.Context, method, path string, body any) (Respon
 	if c.Token != "" {
 		request.Header.Set("Authorization", "Bearer "+c.Token)
 	}
-	for name, values := range c.Header {
-		request.Header[name] = values
-	}
+	maps.Copy(request.Header, c.Header)
 	response, err := httpClient.Do(request)
 	if err != nil {
 		return Response{}, err
