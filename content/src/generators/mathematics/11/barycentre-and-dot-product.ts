@@ -30,6 +30,7 @@ export default defineSecondarySkill({
   order: 4,
   title:
     'المرجح وتحليلية الجداء السلمي | Barycentre et produit scalaire | Barycentre and dot product',
+  remedial: 'mathematics-10-dot-product',
   explanation: `إحداثيات المرجح معدل متزن لإحداثيات النقط. في معلم متعامد ممنظم لدينا $${U} ⋅ ${V} = xx' + yy'$، وينعدم هذا الجداء إذا تعامدت المتجهتان. | Les coordonnées d’un barycentre sont les moyennes pondérées de celles des points. En repère orthonormé, $${U} ⋅ ${V} = xx' + yy'$ ; ce produit est nul pour des vecteurs orthogonaux. | A barycentre’s coordinates are weighted means of the points’ coordinates. In orthonormal axes, $${U} ⋅ ${V} = xx' + yy'$, which is zero for orthogonal vectors.`,
   example: [
     describeBarycentre(1, 2),

@@ -25,6 +25,7 @@ import { defineQuestion, defineSecondarySkill } from '../forms/secondary-skill'
 export default defineSecondarySkill({
   order: 2,
   title: 'عموميات حول الدوال | Généralités sur les fonctions | Properties of functions',
+  remedial: 'mathematics-10-functions',
   explanation:
     'لحساب $(g ∘ f)(x)$ نطبق $f$ أولا ثم $g$. تكون الدالة محدودة إذا بقيت قيمها بين عددين ثابتين، وتقرأ مطارفها في جدول التغيرات. | Pour calculer $(g ∘ f)(x)$, on applique d’abord $f$, puis $g$. Une fonction est bornée si ses valeurs restent entre deux réels fixes ; ses extremums se lisent dans son tableau de variations. | To find $(g ∘ f)(x)$, apply $f$ first and then $g$. A function is bounded when its values stay between two fixed numbers; its variation table shows its extrema.',
   example: [joinFormulas('f(x) = x + 1', 'g(x) = x^2'), '(g ∘ f)(2) = g(3) = 9'],

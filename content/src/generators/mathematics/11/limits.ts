@@ -21,6 +21,7 @@ import { defineQuestion, defineSecondarySkill } from '../forms/secondary-skill'
 export default defineSecondarySkill({
   order: 6,
   title: 'نهاية دالة عددية | Limites d’une fonction | Limits',
+  remedial: 'mathematics-10-polynomials',
   explanation:
     'نبدأ بالتعويض. إذا حصلنا على شكل غير محدد، نعمل أو نستعمل المرافق. عند اللانهاية، تتصرف الحدودية مثل حدها الأعلى درجة. | On commence par remplacer. Face à une forme indéterminée, on factorise ou on utilise le conjugué. À l’infini, un polynôme se comporte comme son terme de plus haut degré. | Start by substituting. For an indeterminate form, factorise or use the conjugate. At infinity, a polynomial behaves like its leading term.',
   example: `${formatLimit(2, fraction('x^2 - 4', 'x - 2'))} = ${formatLimit(2, '(x + 2)')} = 4`,

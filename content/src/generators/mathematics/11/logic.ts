@@ -27,6 +27,7 @@ function describeNegation(statement: string, negation: string): string {
 export default defineSecondarySkill({
   order: 1,
   title: 'مبادئ في المنطق | Notions de logique | Logic',
+  remedial: 'mathematics-10-sets-and-order',
   explanation:
     'العبارة إما صحيحة وإما خاطئة. عند النفي نبادل بين $∀$ و $∃$، وبين «و» و«أو». يكفي مثال مضاد واحد لإثبات خطأ عبارة كونية. | Une proposition est vraie ou fausse. La négation échange $∀$ et $∃$, ainsi que « et » et « ou ». Un seul contre-exemple réfute une proposition universelle. | A statement is true or false. Negation swaps $∀$ with $∃$, and “and” with “or”. One counterexample disproves a universal statement.',
   example: describeNegation('(∀x ∈ ℝ)\\ x > 2', '(∃x ∈ ℝ)\\ x ≤ 2'),

@@ -28,6 +28,7 @@ function describeGeometric(ratio: number): string {
 export default defineSecondarySkill({
   order: 3,
   title: 'المتتاليات العددية | Suites numériques | Sequences',
+  remedial: 'mathematics-9-affine-functions',
   explanation:
     'في متتالية حسابية نضيف الأساس $r$ في كل مرة: $u_n = u_0 + nr$. وفي متتالية هندسية نضرب في الأساس $q$: $u_n = u_0 q^n$. | Dans une suite arithmétique, on ajoute toujours la raison $r$ : $u_n = u_0 + nr$. Dans une suite géométrique, on multiplie par la raison $q$ : $u_n = u_0 q^n$. | An arithmetic sequence adds the same difference $r$ each time: $u_n = u_0 + nr$. A geometric sequence multiplies by the same ratio $q$: $u_n = u_0 q^n$.',
   example: [describeArithmetic(3), 'u_0 = 2', 'u_{10} = 2 + 10 × 3 = 32'],

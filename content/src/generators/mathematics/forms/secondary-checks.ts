@@ -28,8 +28,8 @@ export function createDerivativeCheck(expression: string, point: number | string
 }
 
 /** `option` is the integral of `expression`, by the midpoint rule. */
-export function createIntegralCheck(expression: string, from: number, to: number): string {
-  const step = (to - from) / 400
+export function createIntegralCheck(expression: string, from: number, to: number | string): string {
+  const step = `((${to}) - (${from})) / 400`
   const integrand = replaceVariable(expression, `${from} + k * ${step}`)
   return createApproximation(`${step} * sum(map(range(0.5, 400), integrand(k) = ${integrand}))`)
 }

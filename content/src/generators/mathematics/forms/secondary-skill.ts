@@ -112,7 +112,7 @@ export function defineQuestion(
 }
 
 export function defineSecondarySkill(
-  skill: Omit<SkillDefinition, 'example'> & { example: Lines },
+  skill: Omit<SkillDefinition, 'explanation' | 'example'> & { explanation: Lines; example: Lines },
 ): SkillDefinition {
   return {
     ...skill,
