@@ -24,8 +24,8 @@ tables:
         - الرغامى | Trachée-artère | Windpipe
         - أنبوب وحيد ينقل الهواء من الحنجرة | le conduit unique qui part du larynx | the single air tube below the larynx
         - تمتد على طول العنق. | Elle descend le long du cou. | It runs down the neck.
-      - - القصبة الهوائية الرئوية | bronche | bronchus
-        - القصبة الهوائية الرئوية | Bronche | Bronchus
+      - - القصبة الرئوية | bronche | bronchus
+        - القصبة الرئوية | Bronche | Bronchus
         - أحد فرعين يدخل كل منهما رئة | l’un des deux conduits entrant dans les poumons | one of two branches entering the lungs
         - توجد واحدة يمنى وأخرى يسرى. | Il y en a une à droite et une à gauche. | There is a right one and a left one.
       - - السنخ الرئوي | alvéole | alveolus
@@ -74,7 +74,7 @@ items:
           - أنبوب وحيد ينقل الهواء من الحنجرة | le conduit unique qui part du larynx | the single air tube below the larynx
           - تمتد على طول العنق. | Elle descend le long du cou. | It runs down the neck.
         - - 2
-          - القصبة الهوائية الرئوية | bronche | bronchus
+          - القصبة الرئوية | bronche | bronchus
           - أحد فرعين يدخل كل منهما رئة | l’un des deux conduits entrant dans les poumons | one of two branches entering the lungs
           - توجد واحدة يمنى وأخرى يسرى. | Il y en a une à droite et une à gauche. | There is a right one and a left one.
         - - 3
