@@ -1,7 +1,6 @@
-import { isAnswerCorrect } from './answers'
 import type { Item } from './catalog'
 import { MAX_DIFFICULTY } from './difficulty'
-import { type RandomSource, shuffleValues } from './random'
+import { type RandomSource, scrambleValues, shuffleValues } from './random'
 
 export const SKIP_TEST_ITEM_COUNT = 8
 
@@ -49,9 +48,9 @@ export function selectItem(
 export function createOptionOrder(item: Item, random: RandomSource): number[] {
   const indexes = item.options.map((_, index) => index)
   if (item.kind === 'tapword') return indexes
-  const order = shuffleValues(indexes, random)
-  const startsSolved = item.kind === 'order' && isAnswerCorrect(item, order.map(String))
-  return startsSolved ? [...order.slice(1), ...order.slice(0, 1)] : order
+  return item.kind === 'order'
+    ? scrambleValues(item.answer.map(Number), random)
+    : shuffleValues(indexes, random)
 }
 
 /**

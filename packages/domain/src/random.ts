@@ -10,3 +10,10 @@ export function shuffleValues<Value>(values: readonly Value[], random: RandomSou
   }
   return shuffled
 }
+
+/** Returns a shuffled copy that is never in the order of `solution`, given two or more distinct values. */
+export function scrambleValues<Value>(solution: readonly Value[], random: RandomSource): Value[] {
+  const shuffled = shuffleValues(solution, random)
+  const isSolved = shuffled.every((value, index) => value === solution[index])
+  return isSolved ? [...shuffled.slice(1), ...shuffled.slice(0, 1)] : shuffled
+}

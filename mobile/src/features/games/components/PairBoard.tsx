@@ -4,7 +4,7 @@ import {
   type GameQuestion,
   getAgeBand,
   getCorrectOption,
-  shuffleValues,
+  scrambleValues,
 } from '@fanous/domain'
 import { type ReactElement, useState } from 'react'
 import { ScrollView, View } from 'react-native'
@@ -48,7 +48,7 @@ export function PairBoard({
   const t = useMessages(gameMessages)
   const { narrator, playEffect } = useRuntime()
   const { contentWidth, isShort, isTablet } = useWindowLayout()
-  const [answerOrder] = useState(() => shuffleValues(questions, Math.random))
+  const [answerOrder] = useState(() => scrambleValues(questions, Math.random))
   const [selection, setSelection] = useState<Selection>({})
   const [matched, setMatched] = useState<GameQuestion[]>([])
   const isMismatch = selection.prompt !== undefined && selection.answer !== undefined
