@@ -4,6 +4,7 @@ import { drawSigned } from '../forms/secondary-draws'
 import { askDoubleExpansion } from '../forms/secondary-expressions'
 import { askImage } from '../forms/secondary-functions'
 import {
+  evaluatePolynomial,
   formatFactor,
   formatLinear,
   formatScaled,
@@ -13,10 +14,6 @@ import {
 } from '../forms/secondary-notation'
 import { askValue, EXPAND, suggestFirstStep, suggestFormula } from '../forms/secondary-prompts'
 import { defineQuestion, defineSecondarySkill } from '../forms/secondary-skill'
-
-function evaluatePolynomial(coefficients: number[], x: number): number {
-  return coefficients.reduce((sum, coefficient) => sum * x + coefficient, 0)
-}
 
 export default defineSecondarySkill({
   order: 4,
@@ -126,6 +123,7 @@ export default defineSecondarySkill({
     }),
     quotient: defineQuestion([4, 5], (random) => {
       const [root, b, c] = drawSigned(random, 3, 5)
+      if (root === -1) return undefined
       const expression = formatPolynomial([1, b - root, c - b * root, -c * root])
       return {
         prompt: [`P(x) = ${expression}`, `P(x) = ${formatFactor(root)}Q(x)`, askValue('Q(x)')],

@@ -38,7 +38,7 @@ export default defineSecondarySkill({
   example: '(1 + 2i)(3 - i) = 3 - i + 6i - 2i^2 = 5 + 5i',
   forms: {
     affix: defineQuestion([1], (random) => {
-      const [a, b] = drawSigned(random, 2, 4)
+      const [a, b] = drawSigned(random, 2, 4, 2)
       return {
         prompt:
           'ما لحق النقطة $M$؟ | Quelle est l’affixe du point $M$ ? | Which complex number does point $M$ represent?',

@@ -193,8 +193,8 @@ export default defineSecondarySkill({
         calculation: `r = ${formatRoot(`${sphereRadius ** 2} - ${distance ** 2}`)}`,
         explanationPicture: {
           type: 'figure',
-          points: { o: [0, 0], h: [0, distance], m: [radius, distance], p: [-radius, distance] },
-          circles: [['o', sphereRadius]],
+          points: { o: [0, 0], h: [0, 3], m: [4, 3], p: [-4, 3] },
+          circles: [['o', 5]],
           lines: ['pm'],
           dashed: ['hom'],
           rightAngles: ['ohm'],

@@ -58,7 +58,7 @@ export default defineSecondarySkill({
     }),
     translate: defineQuestion([2, 3], (random) => {
       const [a, b, c] = random.integers(3, 2, 12)
-      if (a + b * c === a * (b + c)) return undefined
+      if (new Set([a + b * c, a * (b + c), a * b + c, (a + b) * c]).size < 4) return undefined
       const isProduct = random.boolean()
       const [product, sum] = [`${a} × (${b} + ${c})`, `${a} + ${b} × ${c}`]
       return {

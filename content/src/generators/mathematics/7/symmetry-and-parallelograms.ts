@@ -161,7 +161,7 @@ export default defineSecondarySkill({
       const [equalAngles, equalSides] =
         difficulty === 4
           ? [`${formatAngle('ABC')} = 90°`, `AB = BC = ${length} cm`]
-          : [`AC = BD = ${length} cm`, '(AC) ⊥ (BD)']
+          : [`AC = BD = ${length} cm`, '(AC) \\perp (BD)']
       const reasons =
         difficulty === 4
           ? ([

@@ -38,7 +38,7 @@ export default defineSecondarySkill({
   example: [describePoints({ A: [1, 1], B: [3, 5] }), `m = ${fraction('5 - 1', '3 - 1')} = 2`],
   forms: {
     readPoint: defineQuestion([1], (random) => {
-      const [x, y] = drawSigned(random, 2, 4)
+      const [x, y] = drawSigned(random, 2, 4, 2)
       return {
         prompt: askCoordinates('A'),
         picture: createGraph([], { points: { A: [x, y] } }),

@@ -51,6 +51,7 @@ export default defineSecondarySkill({
         drawSigned(random, 2, 8),
         difficulty === 1 ? 1 : random.integer(2, 5),
       ]
+      if (Math.abs(second) === Math.abs(k * first)) return undefined
       const [left, right] = [formatLinear(1, -first), formatLinear(k, -second)]
       return {
         prompt: [ASK_SOLUTIONS, `(${left})(${right}) = 0`],

@@ -6,6 +6,9 @@ import { askValue, joinFormulas, suggestSubstitution } from '../forms/secondary-
 import { defineQuestion, defineSecondarySkill } from '../forms/secondary-skill'
 import { askSystem, formatEquation } from '../forms/secondary-systems'
 
+const TICKET_UNKNOWNS =
+  'ليكن $x$ ثمن تذكرة الكبار و $y$ ثمن تذكرة الصغار. | Soit $x$ le prix adulte et $y$ le prix enfant. | Let $x$ be the adult price and $y$ the child price.'
+
 export default defineSecondarySkill({
   order: 8,
   title: 'نظمة معادلتين | Systèmes de deux équations | Systems of two equations',
@@ -99,8 +102,11 @@ export default defineSecondarySkill({
         prompt: `في حصالة ${total} قطعة نقدية من فئتي 5 DH و 10 DH، قيمتها ${amount} DH. ما عدد قطع 10 DH؟ | Une tirelire contient ${total} pièces de 5 DH et de 10 DH, pour un total de ${amount} DH. Combien y a-t-il de pièces de 10 DH ? | A money box holds ${total} coins of 5 DH and 10 DH, worth ${amount} DH. How many 10 DH coins are there?`,
         number: tens,
         distractors: [fives, amount / 10, total - 5].filter(Number.isInteger),
-        hint: 'أكتب معادلة لعدد القطع وأخرى لقيمتها. | Écris une équation pour le nombre de pièces et une autre pour leur valeur. | Write one equation for the number of coins and one for their value.',
-        explanation: formatSystem(formatEquation(1, 1, total), formatEquation(10, 5, amount)),
+        hint: `أكتب معادلة لعدد القطع، ${total}، وأخرى لقيمتها. | Écris une équation pour les ${total} pièces et une autre pour leur valeur. | Write one equation for the ${total} coins and one for their value.`,
+        explanation: [
+          'ليكن $x$ عدد قطع 10 DH و $y$ عدد قطع 5 DH. | Soit $x$ le nombre de pièces de 10 DH et $y$ celui des pièces de 5 DH. | Let $x$ be the number of 10 DH coins and $y$ the number of 5 DH coins.',
+          formatSystem(formatEquation(1, 1, total), formatEquation(10, 5, amount)),
+        ],
         calculation: `x = ${fraction(`${amount} - 5 × ${total}`, '10 - 5')}`,
       }
     }),
@@ -115,11 +121,14 @@ export default defineSecondarySkill({
         prompt: `ثمن ${a} تذاكر للكبار و 3 للصغار هو ${first} DH. وثمن ${c} تذاكر للكبار و 6 للصغار هو ${second} DH. ما ثمن تذكرة الكبار؟ | ${a} billets adulte et 3 billets enfant coûtent ${first} DH ; ${c} billets adulte et 6 billets enfant coûtent ${second} DH. Quel est le prix d’un billet adulte ? | ${a} adult tickets and 3 child tickets cost ${first} DH; ${c} adult tickets and 6 child tickets cost ${second} DH. How much is an adult ticket?`,
         number: adult,
         unit: 'DH',
-        hint: `أضرب المعادلة $${formatEquation(a, 3, first)}$ في 2. | Multiplie l’équation $${formatEquation(a, 3, first)}$ par 2. | Multiply the equation $${formatEquation(a, 3, first)}$ by 2.`,
-        explanation: formatSystem(
-          formatEquation(2 * a, 6, 2 * first),
-          formatEquation(c, 6, second),
-        ),
+        hint: [
+          TICKET_UNKNOWNS,
+          `أضرب المعادلة $${formatEquation(a, 3, first)}$ في 2. | Multiplie l’équation $${formatEquation(a, 3, first)}$ par 2. | Multiply the equation $${formatEquation(a, 3, first)}$ by 2.`,
+        ],
+        explanation: [
+          TICKET_UNKNOWNS,
+          formatSystem(formatEquation(2 * a, 6, 2 * first), formatEquation(c, 6, second)),
+        ],
         calculation: `x = ${fraction(`${2 * first} - ${second}`, `${2 * a} - ${c}`)}`,
       }
     }),

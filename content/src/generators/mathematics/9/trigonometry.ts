@@ -108,7 +108,7 @@ export default defineSecondarySkill({
           [42, 0.9],
           [50, 1.2],
         ] as const),
-        random.integer(10, 25, 5),
+        random.pick([8, 10, 12, 15]),
       ]
       return {
         prompt: `على بعد ${distance} m من نخلة، نرى قمتها من سطح الأرض بزاوية $${angle}°$. أحسب ارتفاعها بأخذ $\\tan ${angle}° ≈ ${tangent}$. | À ${distance} m d’un palmier, on voit son sommet depuis le sol sous un angle de $${angle}°$. Calcule sa hauteur avec $\\tan ${angle}° ≈ ${tangent}$. | From the ground ${distance} m away, the top of a palm tree is at an angle of $${angle}°$. Find its height, using $\\tan ${angle}° ≈ ${tangent}$.`,

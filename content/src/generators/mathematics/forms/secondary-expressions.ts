@@ -7,6 +7,7 @@ import {
 } from '../../../generation'
 import { drawSigned } from './secondary-draws'
 import {
+  evaluatePolynomial,
   formatFactor,
   formatLinear,
   formatProduct,
@@ -79,8 +80,7 @@ export function askLikeTerms(random: Random): Question {
 
 export function askExpressionValue(random: Random, coefficients: number[], x: number): Question {
   const expression = formatPolynomial(coefficients)
-  const evaluate = (value: number) =>
-    coefficients.reduce((sum, coefficient) => sum * value + coefficient, 0)
+  const evaluate = (value: number) => evaluatePolynomial(coefficients, value)
   return {
     prompt: [
       `أحسب $A$ من أجل $x = ${x}$: | Calcule $A$ pour $x = ${x}$ : | Find $A$ when $x = ${x}$:`,

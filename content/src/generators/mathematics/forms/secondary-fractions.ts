@@ -138,7 +138,7 @@ export function askMissingNumerator(random: Random, isSigned: boolean): Question
 export function askFractionOrder(random: Random, isSigned: boolean): Question {
   const common = random.pick([12, 18, 20, 24])
   const numerators = random
-    .integers(isSigned ? 4 : 3, isSigned ? -common : 1, common + 4)
+    .integers(isSigned ? 4 : 3, isSigned ? -common : 1, isSigned ? 3 : common + 4)
     .toSorted((first, second) => first - second)
   return {
     prompt: SORT_ASCENDING,

@@ -7,6 +7,7 @@ import {
 } from '../../../generation'
 import { createGraph, drawSigned } from './secondary-draws'
 import {
+  evaluatePolynomial,
   formatCall,
   formatFactor,
   formatInterval,
@@ -68,8 +69,7 @@ export function askHalfLineDomain(random: Random, name: 'sqrt' | 'ln'): Question
 
 export function askImage(random: Random, coefficients: number[]): Question {
   const [expression, x] = [formatPolynomial(coefficients), random.nonZero(-4, 5)]
-  const evaluate = (value: number) =>
-    coefficients.reduce((sum, coefficient) => sum * value + coefficient, 0)
+  const evaluate = (value: number) => evaluatePolynomial(coefficients, value)
   return {
     prompt: [`f(x) = ${expression}`, askValue(`f(${x})`)],
     number: evaluate(x),

@@ -108,6 +108,11 @@ export function formatProduct(...factors: number[]): string {
   return factors.map((factor) => (factor < 0 ? `(${factor})` : factor)).join(' × ')
 }
 
+/** `coefficients` start at the highest degree. */
+export function evaluatePolynomial(coefficients: number[], x: number): number {
+  return coefficients.reduce((sum, coefficient) => sum * x + coefficient, 0)
+}
+
 /** Writes `value` in place of `variable`, as a pupil would: `2x^2` becomes `2 × (-3)^2`. */
 export function substituteValue(expression: string, value: number, variable = 'x'): string {
   return expression

@@ -26,7 +26,9 @@ export function needsTypesetting(source: string): boolean {
 
 /** Prefers a plain run, because each typeset formula adds a picture to the download. */
 export function delimitFormula(source: string, isTypeset = needsTypesetting(source)): string {
-  return isTypeset ? tex(source.replaceAll(' ; ', '\\,;\\,')) : `$${convertToPlainText(source)}$`
+  if (!isTypeset) return `$${convertToPlainText(source)}$`
+  // MathJax sets a bare ° as an operator, which removes the space that follows it.
+  return tex(source.replaceAll(' ; ', '\\,;\\,').replaceAll('°', '\\mathrm{°}'))
 }
 
 function estimateLength(source: string): number {
