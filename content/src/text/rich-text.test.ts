@@ -68,6 +68,10 @@ describe('compileText', () => {
     })
   })
 
+  it('says which bounds of an interval are included', () => {
+    expect(compile('$$]-2 ; 3]$$', 'fr').spokenText).toBe('intervalle de moins 2 exclu à 3 inclus')
+  })
+
   it('typesets a stretched arrow without a nested svg element', () => {
     const context: TextContext = { language: 'fr', pictures: {} }
     compileText('$$\\overrightarrow{ABC}$$', context)

@@ -18,6 +18,7 @@ const QUANTITY = new RegExp(
 )
 const FRACTION = /(?<![\d/,.])(\d+)\/(\d+)(?![\d/]|[,.]\d)/g
 const EXPONENT = /[⁻⁰¹²³⁴-⁹]{2,}|[⁰¹⁴-⁹ⁿ]/g
+const INTERVAL = /([[\]])([^[\];]+);([^[\];]+)([[\]])/g
 const BLANK = /_{3,}/g
 
 export function getStructureWord(name: keyof typeof STRUCTURE_WORDS, language: Language): string {
@@ -39,11 +40,29 @@ function speakQuantity(amount: string, unit: string, language: Language): string
   return `${amount} ${name.replaceAll('(s)', isSingular ? '' : 's')}`
 }
 
+/** A voice skips brackets, so each bound is followed by whether it belongs to the interval. */
+function speakIntervals(text: string, language: Language): string {
+  const getWord = (name: keyof typeof STRUCTURE_WORDS): string => getStructureWord(name, language)
+  const speakBound = (bound: string, isIncluded: boolean): string =>
+    `${bound} ${getWord(isIncluded ? 'included' : 'excluded')}`
+  return text.replace(
+    INTERVAL,
+    (_, opening: string, lower: string, upper: string, closing: string) =>
+      [
+        getWord('interval'),
+        getWord('from'),
+        speakBound(lower, opening === '['),
+        getWord('to'),
+        speakBound(upper, closing === ']'),
+      ].join(' '),
+  )
+}
+
 /** Replaces operators, fractions, units and blanks by words. A formula's blank is a question. */
 export function speakText(text: string, language: Language, isFormula: boolean): string {
   const pad = (words = ''): string => ` ${localizeText(words, language)} `
   const hasOnlyArrows = /^[\s,←-↓]+$/.test(text)
-  return text
+  return (isFormula ? speakIntervals(text, language) : text)
     .replace(/(?<![\d,.])\d{1,3}(?:[ \u00A0]\d{3})+(?!\d)/g, (digits) => digits.replace(/\s/g, ''))
     .replaceAll('\u00A0', ' ')
     .replace(QUANTITY, (_, amount: string, unit: string) => speakQuantity(amount, unit, language))

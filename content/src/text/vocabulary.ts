@@ -96,6 +96,9 @@ export const STRUCTURE_WORDS = {
   gives: 'يعطي | donne | gives',
   absolute: 'القيمة المطلقة | valeur absolue de | the absolute value of',
   factorial: 'عاملي | factorielle | factorial',
+  interval: 'المجال | intervalle | the interval',
+  included: 'مغلق | inclus | included',
+  excluded: 'مفتوح | exclu | excluded',
   open: 'قوس | parenthèse | open bracket',
   close: 'نغلق القوس | fermer la parenthèse | close bracket',
 } as const

@@ -154,7 +154,8 @@ export const graph = definePicture(
       ...selectNumbered(ys, yStep, yStep * yScale < 15).map((value) =>
         drawText(format(value), [originX - 5, -value * yScale], { ...style, anchor: 'end' }),
       ),
-      x[0] <= 0 && y[0] <= 0 ? drawText('0', [originX - 8, originY + 11], style) : '',
+      // Beside a negative tick label, the origin's label would read as part of that number.
+      x[0] === 0 && y[0] <= 0 ? drawText('0', [originX - 8, originY + 11], style) : '',
       drawText(xName, [right + 14, originY - 14], { size: 15, anchor: 'end' }),
       drawText(yName, [originX + 10, top - 12], { size: 15, anchor: 'start' }),
       body,
