@@ -56,7 +56,7 @@ const ARABIC_NAMES =
 const CLASSES: ClassOptions[] = [
   { name: '2 A', grade: 2, contentLanguage: 'ar', studentNames: ARABIC_NAMES },
   { name: '4 A', grade: 4, contentLanguage: 'fr', studentNames: LATIN_NAMES },
-  { name: '3AC 1', grade: 9, contentLanguage: 'fr', studentNames: LATIN_NAMES.slice(6) },
+  { name: '6 B', grade: 6, contentLanguage: 'fr', studentNames: LATIN_NAMES.slice(6) },
 ]
 
 /** Assigned to the students of a class in rotation. */
