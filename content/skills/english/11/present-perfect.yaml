@@ -61,7 +61,7 @@ items:
         - ["I ___ Samir since primary school.", "have known", "knew", "know", "The friendship continues today.", "\"Since\" links the past to now: *have known*."]
         - ["When ___ your phone?", "did you lose", "have you lost", "you lost", "The question asks for a precise past time.", "\"When\" asks for a finished time: past simple."]
         - ["So far, our school ___ five matches, and the season isn't over.", "has won", "wins", "was winning", "The total can still change.", "\"So far\" means up to now: *has won*."]
-        - ["Ibn Battuta ___ to China.", "travelled", "has travelled", "has been travelling", "Is his life finished?", "A finished life takes the past simple."]
+        - ["Ibn Battuta ___ to India in the 14th century.", "travelled", "has travelled", "has been travelling", "Is his life finished?", "A finished life takes the past simple."]
         - ["This is the first time I ___ a plane.", "have taken", "took", "take", "You are counting experiences up to now.", "\"This is the first time\" takes the present perfect."]
   - difficulty: 5
     prompt: "Read and answer.\n{question}"

@@ -61,7 +61,7 @@ items:
         - ["maisonnette", "petite maison", "maison propre", "maison en ruine", "Pense à « fillette ».", "Le suffixe -ette est un diminutif."]
         - ["déboiser", "enlever les arbres", "planter des arbres", "arroser les arbres", "Pense à « défaire ».", "Le préfixe dé- indique qu'on retire quelque chose."]
         - ["coéquipier", "membre de la même équipe", "ancien membre de l'équipe", "chef de toute l'équipe", "Pense à « coopérer ».", "Le préfixe co- signifie « avec »."]
-        - ["oliveraie", "terrain planté d'oliviers", "marchande d'olives", "petite olive verte", "Pense à « palmeraie ».", "Le suffixe -aie désigne une plantation."]
+        - ["oliveraie", "terrain planté d'oliviers", "marchande d'olives au souk", "petite olive encore verte", "Pense à « palmeraie ».", "Le suffixe -aie désigne une plantation."]
   - difficulty: 5
     prompt: "Lis le texte.\n{question}"
     passage: "La tempête attaqua le port à l'aube. Une armée de vagues monta à l'assaut de la digue. Dans leurs maisons, les pêcheurs, pâles et tremblants, guettaient avec angoisse. Enfin, une éclaircie parut."

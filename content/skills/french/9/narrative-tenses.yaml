@@ -62,7 +62,7 @@ items:
         - ["Elle reconnut la maison où elle *avait vécu*.", "retour en arrière", "annonce de la suite", "action soudaine", "Y vit-elle encore ?", "Le plus-que-parfait évoque une époque antérieure."]
         - ["Il *régna* trente ans.", "action délimitée", "action répétée", "action inachevée", "Connaît-on la durée totale ?", "Le passé simple présente un fait borné, même long."]
         - ["Le salon *donnait* sur un patio.", "description", "action soudaine", "retour en arrière", "Est-ce un événement ?", "L'imparfait décrit ici un lieu."]
-        - ["Je marchais. Soudain, un chien *bondit* et me *barre* la route !", "présent de narration", "présent d'habitude", "vérité générale", "La scène est passée, mais semble vécue en direct.", "Le présent de narration rend l'action plus vive."]
+        - ["Je marchais. Soudain, un chien me *barre* la route !", "présent de narration", "présent d'habitude", "vérité générale", "La scène est passée, mais semble vécue en direct.", "Le présent de narration rend l'action plus vive."]
   - difficulty: 5
     prompt: "Lis le récit.\n{question}"
     passage: "La gare était déserte. Samia posa la valise que sa mère avait bouclée à l'aube. Elle relut sa convocation : le concours commencerait le lendemain. Tandis qu'elle cherchait un banc, une voix l'appela."

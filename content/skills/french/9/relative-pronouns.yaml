@@ -16,7 +16,7 @@ items:
         - ["J'ai un ami ___ habite à Nador.", "qui", "que", "où", "Le verbe « habite » n'a pas encore de sujet.", "*Qui* est sujet de « habite »."]
         - ["Voici le livre ___ tu cherches.", "que", "qui", "où", "Tu cherches quoi ?", "*Que* est COD de « cherches »."]
         - ["C'est la ville ___ je suis né.", "où", "que", "qui", "Le pronom indique un lieu.", "Je suis né dans cette ville : *où*."]
-        - ["Prends le bus ___ va à la gare.", "qui", "que", "où", "Qu'est-ce qui va à la gare ?", "*Qui* reprend « le bus », sujet de « va »."]
+        - ["Prends le bus ___ va à la gare.", "qui", "que", "où", "Il manque le sujet du verbe « va ».", "*Qui* reprend « le bus », sujet de « va »."]
         - ["Le gâteau ___ maman prépare sent bon.", "que", "qui", "où", "Le verbe « prépare » a déjà un sujet.", "Maman prépare le gâteau : *que* est COD."]
         - ["Voici le stade ___ nous jouons.", "où", "qui", "dont", "Nous jouons dans ce stade.", "*Où* est complément de lieu."]
         - ["Les élèves ___ révisent progressent.", "qui", "que", "dont", "Il manque le sujet de « révisent ».", "*Qui* reprend « les élèves » comme sujet."]
