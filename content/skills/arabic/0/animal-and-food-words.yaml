@@ -54,7 +54,7 @@ items:
     explanation: "{fact}"
   - table: foods
     difficulty: 2
-    prompt: "أَبْحَثُ عَنْ هَذا الطَّعامِ: *{word}*."
+    prompt: "أَنا في السّوقِ. أَيْنَ *{word}*؟"
     answer: ":{icon}: {word}"
     distractors: 2
     hideOptionText: true

@@ -71,7 +71,7 @@ items:
     explanation: "أَجْمَعُ {variant}، فَأَقولُ: *{word}*."
   - table: lengths
     difficulty: 3
-    prompt: "أَسْمَعُ الْأَسْماءَ. أَيُّ اسْمٍ هُوَ {question} الْأَسْماءِ؟"
+    prompt: "أَسْمَعُ الْأَسْماءَ. أَيُّها {question}؟"
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
     hideOptionText: true

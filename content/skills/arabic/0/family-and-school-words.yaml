@@ -55,7 +55,7 @@ items:
     explanation: "{fact}"
   - table: family
     difficulty: 2
-    prompt: "أَيْنَ صورَةُ هَذا الْفَرْدِ مِنَ الْأُسْرَةِ: *{word}*؟"
+    prompt: "هَذِهِ أُسْرَتي. أَيْنَ *{word}*؟"
     answer: ":{icon}: {word}"
     distractors: ["{wrong1}", "{wrong2}"]
     hideOptionText: true

@@ -10,8 +10,8 @@ tables:
     rows:
       - ["woman", "the mother", "We call her Mum.", "This is my mother.", "She is my dad’s wife."]
       - ["man", "the father", "We call him Dad.", "My father is tall.", "He is my mum’s husband."]
-      - ["boy", "the brother", "He is a boy.", "My brother likes football.", "He is a schoolboy in my family."]
-      - ["girl", "the sister", "She is a girl.", "My sister is seven.", "She is a schoolgirl in my family."]
+      - ["boy", "the brother", "He is a boy.", "My brother likes football.", "We have the same mum and dad. He goes to school."]
+      - ["girl", "the sister", "She is a girl.", "My sister is seven.", "We have the same mum and dad. She goes to school."]
       - ["old-man", "the grandfather", "We call him Grandpa.", "I love my grandfather.", "He is my dad’s dad."]
       - ["old-woman", "the grandmother", "We call her Grandma.", "My grandmother is kind.", "She is my mum’s mum."]
       - ["baby", "the baby", "This one drinks from a bottle.", "The baby is sleeping.", "This child is very small and cannot walk."]

@@ -45,7 +45,7 @@ tables:
     rows:
       - ["don’t", "isn’t", "Change “Sami” to “he”.", "With he, use doesn’t.", "Sami ___ like onions.", "Sami *doesn’t* like onions.", "doesn’t"]
       - ["Does", "Are", "Change “your friends” to “they”.", "With they, ask with do.", "___ your friends play chess?", "*Do* your friends play chess?", "Do"]
-      - ["Do", "Is", "Change “the shop” to “it”.", "With it, ask with does.", "___ the shop open at nine?", "*Does* the shop open at nine?", "Does"]
+      - ["Do", "Is", "Change “the shop” to “it”.", "With it, ask with does.", "___ the shop sell bread?", "*Does* the shop sell bread?", "Does"]
       - ["walks", "walking", "The s is already in “doesn’t”.", "After doesn’t, use the plain verb.", "Nora doesn’t ___ to school.", "Nora doesn’t *walk* to school.", "walk"]
       - ["doesn’t", "aren’t", "The subject is “we”.", "With we, use don’t.", "We ___ go to school on Sunday.", "We *don’t* go to school on Sunday.", "don’t"]
   errors:

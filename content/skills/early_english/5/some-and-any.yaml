@@ -50,7 +50,7 @@ tables:
   errors:
     columns: [answer, clue, markedSentence]
     rows:
-      - ["There is some soup", "Is the sentence positive or negative?", "There is <any> soup in the pot."]
+      - ["There is some soup", "Is the sentence positive or negative?", "Yes, there is <any> soup in the pot."]
       - ["We haven’t got any homework", "Is the sentence positive or negative?", "We haven’t got <some> homework at all."]
       - ["There is some water", "Can you count water?", "There <are> some water in the glass."]
       - ["some rice", "Can you count this food?", "We need some <rices> for lunch."]

@@ -52,8 +52,8 @@ tables:
     rows:
       - ["My friends are going to come", "How many friends?", "My friends <is> going to come tomorrow."]
       - ["going to buy", "Check the verb after “to”.", "She is going to <buys> a dress."]
-      - ["Are you going to study", "This question needs a form of “be”.", "<Do> you going to study tonight?"]
-      - ["We are going to paint", "Check the word after “are”.", "We are <go> to paint the classroom."]
+      - ["Are you going to study", "Which form of “be” goes with “you”?", "<Is> you going to study tonight?"]
+      - ["We are going to paint", "Check the word after “are”.", "We are <goes> to paint the classroom."]
 items:
   - table: helpers
     difficulty: 1

@@ -143,7 +143,7 @@ items:
     hint: "ماذا يَنْزِلُ مِنَ السَّحابِ؟ | Qu’est-ce qui tombe des nuages ? | What falls from the clouds?"
     explanation: "أَسْقي النَّبْتَةَ ماءً، فَأَعْتَني بِخَلْقِ اللهِ. | En l’arrosant, tu prends soin de ce qu’Allah a créé. | By watering it, you care for what Allah created."
   - difficulty: 5
-    prompt: "وَجَدَ أَمينٌ عُشّاً فَكَسَرَ بَيْضَهُ. هَلْ أَحْسَنَ؟ | Amine trouve un nid et casse les œufs. A-t-il bien agi ? | Amine finds a nest and breaks the eggs. Did he do well?"
+    prompt: "وَجَدَ أَمينٌ عُشّاً فَكَسَرَ بَيْضَهُ. هَلْ أَحْسَنَ؟ | Amine trouve un nid et casse les œufs. A-t-il bien agi ? | Amine finds a nest and breaks the eggs. Did he do the right thing?"
     picture: nest-with-eggs
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
@@ -151,7 +151,7 @@ items:
     hint: "بِماذا سَتَشْعُرُ الْعُصْفورَةُ؟ | Pense à la maman oiseau. | Think of the mother bird."
     explanation: "نَرْحَمُ مَخْلوقاتِ اللهِ وَلا نُؤْذيها. | On ne fait pas de mal aux créatures d’Allah. | We do not hurt Allah’s creatures."
   - difficulty: 5
-    prompt: "أَطْعَمَتْ سَلْمى قِطَّةً جائِعَةً. هَلْ أَحْسَنَتْ؟ | Salma nourrit un chat qui a faim. A-t-elle bien agi ? | Salma feeds a hungry cat. Did she do well?"
+    prompt: "أَطْعَمَتْ سَلْمى قِطَّةً جائِعَةً. هَلْ أَحْسَنَتْ؟ | Salma nourrit un chat qui a faim. A-t-elle bien agi ? | Salma feeds a hungry cat. Did she do the right thing?"
     picture: cat
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]

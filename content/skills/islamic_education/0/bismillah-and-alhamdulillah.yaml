@@ -147,7 +147,7 @@ items:
     hint: "هَلْ بَدَأَ أَمِ انْتَهى؟ | Il commence ou il a fini ? | Is he starting or finishing?"
     explanation: "في النِّهايَةِ نَقولُ: الْحَمْدُ لِلَّهِ. | À la fin, on dit « alhamdoulillah ». | At the end, we say “alhamdulillah”."
   - difficulty: 5
-    prompt: "قالَ سَعْدٌ «بِسْمِ اللهِ»، ثُمَّ رَمى الْخُبْزَ عَلى الْأَرْضِ. هَلْ أَحْسَنَ؟ | Saad dit « bismillah », puis jette son pain par terre. A-t-il bien agi ? | Saad says “bismillah”, then throws his bread on the floor. Did he do well?"
+    prompt: "قالَ سَعْدٌ «بِسْمِ اللهِ»، ثُمَّ رَمى الْخُبْزَ عَلى الْأَرْضِ. هَلْ أَحْسَنَ؟ | Saad dit « bismillah », puis jette son pain par terre. A-t-il bien agi ? | Saad says “bismillah”, then throws his bread on the floor. Did he do the right thing?"
     picture: bread
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
@@ -155,28 +155,28 @@ items:
     hint: "الْخُبْزُ نِعْمَةٌ مِنَ اللهِ. | Le pain est un don d’Allah. | Bread is a gift from Allah."
     explanation: "نُحافِظُ عَلى الطَّعامِ وَلا نَرْميهِ. | On respecte la nourriture : on ne la jette pas. | We respect food and do not throw it away."
   - difficulty: 5
-    prompt: "نَسِيَتْ نورُ التَّسْمِيَةَ، فَقالَتْها حينَ تَذَكَّرَتْ وَهِيَ تَأْكُلُ. هَلْ أَحْسَنَتْ؟ | Nour a oublié « bismillah ». Elle le dit au milieu du repas. A-t-elle bien agi ? | Nour forgot “bismillah”. She says it in the middle of her meal. Did she do well?"
+    prompt: "نَسِيَتْ نورُ التَّسْمِيَةَ، فَقالَتْها حينَ تَذَكَّرَتْ وَهِيَ تَأْكُلُ. هَلْ أَحْسَنَتْ؟ | Nour a oublié « bismillah ». Elle le dit au milieu du repas. A-t-elle bien agi ? | Nour forgot “bismillah”. She says it in the middle of her meal. Did she do the right thing?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
     hint: "الطَّعامُ لَمْ يَنْتَهِ بَعْدُ. | Le repas n’est pas fini. | The meal is not over yet."
     explanation: "مَنْ نَسِيَ يُسَمّي اللهَ حينَ يَتَذَكَّرُ. | Si on oublie, on le dit dès qu’on y pense. | If we forget, we say it when we remember."
   - difficulty: 5
-    prompt: "ذَكَّرَ يوسُفُ أَخاهُ بِلُطْفٍ أَنْ يَقولَ «بِسْمِ اللهِ». هَلْ أَحْسَنَ؟ | Youssef rappelle gentiment à son frère de dire « bismillah ». A-t-il bien agi ? | Youssef kindly reminds his brother to say “bismillah”. Did he do well?"
+    prompt: "ذَكَّرَ يوسُفُ أَخاهُ بِلُطْفٍ أَنْ يَقولَ «بِسْمِ اللهِ». هَلْ أَحْسَنَ؟ | Youssef rappelle gentiment à son frère de dire « bismillah ». A-t-il bien agi ? | Youssef kindly reminds his brother to say “bismillah”. Did he do the right thing?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
     hint: "هَلْ ساعَدَ أَخاهُ؟ | A-t-il aidé son frère ? | Did he help his brother?"
     explanation: "نَتَعاوَنُ عَلى الْخَيْرِ بِلُطْفٍ. | On s’aide gentiment à faire le bien. | We kindly help each other do good."
   - difficulty: 5
-    prompt: "ضَحِكَتْ ريمُ مِنْ طِفْلٍ نَسِيَ «الْحَمْدُ لِلَّهِ». هَلْ أَحْسَنَتْ؟ | Rim se moque d’un enfant qui a oublié « alhamdoulillah ». A-t-elle bien agi ? | Rim laughs at a child who forgot “alhamdulillah”. Did she do well?"
+    prompt: "ضَحِكَتْ ريمُ مِنْ طِفْلٍ نَسِيَ «الْحَمْدُ لِلَّهِ». هَلْ أَحْسَنَتْ؟ | Rim se moque d’un enfant qui a oublié « alhamdoulillah ». A-t-elle bien agi ? | Rim laughs at a child who forgot “alhamdulillah”. Did she do the right thing?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true
     hint: "بِماذا سَيَشْعُرُ الطِّفْلُ؟ | Que ressent cet enfant ? | How does that child feel?"
     explanation: "نُذَكِّرُ مَنْ نَسِيَ، وَلا نَسْخَرُ مِنْهُ. | On aide celui qui oublie, sans se moquer. | We remind those who forget, without laughing at them."
   - difficulty: 5
-    prompt: "عَطَسَ الْجَدُّ وَحَمِدَ اللهَ، فَقالَ عَلِيٌّ «يَرْحَمُكَ اللهُ». هَلْ أَحْسَنَ؟ | Grand-père éternue et remercie Allah. Ali répond « yarhamouka Allah ». A-t-il bien agi ? | Grandpa sneezes and thanks Allah. Ali replies “yarhamuk Allah”. Did he do well?"
+    prompt: "عَطَسَ الْجَدُّ وَحَمِدَ اللهَ، فَقالَ عَلِيٌّ «يَرْحَمُكَ اللهُ». هَلْ أَحْسَنَ؟ | Grand-père éternue et remercie Allah. Ali répond « yarhamouka Allah ». A-t-il bien agi ? | Grandpa sneezes and thanks Allah. Ali replies “yarhamuk Allah”. Did he do the right thing?"
     picture: sneezing-face
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
@@ -184,7 +184,7 @@ items:
     hint: "عَلِيٌّ يَدْعو لِجَدِّهِ بِالْخَيْرِ. | Ali souhaite du bien à son grand-père. | Ali is wishing his grandpa well."
     explanation: "نَدْعو بِالرَّحْمَةِ لِمَنْ عَطَسَ وَحَمِدَ اللهَ. | Cela veut dire : « Qu’Allah te fasse miséricorde. » | It means “May Allah have mercy on you.”"
   - difficulty: 5
-    prompt: "سَمّى عادِلٌ اللهَ، ثُمَّ أَخَذَ حَلْوى أُخْتِهِ دونَ إِذْنِها. هَلْ أَحْسَنَ؟ | Adil dit « bismillah », puis prend le bonbon de sa sœur sans demander. A-t-il bien agi ? | Adil says “bismillah”, then takes his sister’s sweet without asking. Did he do well?"
+    prompt: "سَمّى عادِلٌ اللهَ، ثُمَّ أَخَذَ حَلْوى أُخْتِهِ دونَ إِذْنِها. هَلْ أَحْسَنَ؟ | Adil dit « bismillah », puis prend le bonbon de sa sœur sans demander. A-t-il bien agi ? | Adil says “bismillah”, then takes his sister’s sweet without asking. Did he do the right thing?"
     picture: candy
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]

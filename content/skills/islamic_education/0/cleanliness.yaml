@@ -140,7 +140,7 @@ items:
     hint: "{clue}"
     explanation: "أَوَّلاً {answer}، ثُمَّ {wrong1}، ثُمَّ {wrong2}. | D’abord {answer}, puis {wrong1}, puis {wrong2}. | First {answer}, then {wrong1}, then {wrong2}."
   - difficulty: 5
-    prompt: "أَبْعَدَ عُمَرُ قِشْرَةَ مَوْزٍ عَنِ الطَّريقِ. هَلْ أَحْسَنَ؟ | Omar enlève une peau de banane du trottoir. A-t-il bien agi ? | Omar moves a banana skin off the path. Did he do well?"
+    prompt: "أَبْعَدَ عُمَرُ قِشْرَةَ مَوْزٍ عَنِ الطَّريقِ. هَلْ أَحْسَنَ؟ | Omar enlève une peau de banane du trottoir. A-t-il bien agi ? | Omar moves a banana skin off the path. Did he do the right thing?"
     picture: banana
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
@@ -148,7 +148,7 @@ items:
     hint: "قَدْ يَنْزَلِقُ بِها أَحَدٌ. | Quelqu’un pouvait glisser. | Someone could have slipped."
     explanation: "إِبْعادُ الْأَذى عَنِ الطَّريقِ صَدَقَةٌ. | Enlever un danger du chemin est une bonne action. | Clearing harm from the path is a good deed."
   - difficulty: 5
-    prompt: "غَسَلَتْ هِنْدُ يَدَيْها وَتَرَكَتِ الصُّنْبورَ مَفْتوحاً. هَلْ أَحْسَنَتْ؟ | Hind se lave les mains et laisse couler le robinet. A-t-elle bien agi ? | Hind washes her hands and leaves the tap running. Did she do well?"
+    prompt: "غَسَلَتْ هِنْدُ يَدَيْها وَتَرَكَتِ الصُّنْبورَ مَفْتوحاً. هَلْ أَحْسَنَتْ؟ | Hind se lave les mains et laisse couler le robinet. A-t-elle bien agi ? | Hind washes her hands and leaves the tap running. Did she do the right thing?"
     picture: potable-water
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
@@ -156,7 +156,7 @@ items:
     hint: "أَيْنَ يَذْهَبُ الْماءُ؟ | Où part toute cette eau ? | Where does all that water go?"
     explanation: "نَتَنَظَّفُ دونَ أَنْ نُضَيِّعَ الْماءَ. | On se lave sans gaspiller l’eau. | We wash without wasting water."
   - difficulty: 5
-    prompt: "خَلَعَ سَعْدٌ حِذاءَهُ عِنْدَ بابِ الْمَسْجِدِ. هَلْ أَحْسَنَ؟ | Saad enlève ses chaussures à l’entrée de la mosquée. A-t-il bien agi ? | Saad takes off his shoes at the mosque door. Did he do well?"
+    prompt: "خَلَعَ سَعْدٌ حِذاءَهُ عِنْدَ بابِ الْمَسْجِدِ. هَلْ أَحْسَنَ؟ | Saad enlève ses chaussures à l’entrée de la mosquée. A-t-il bien agi ? | Saad takes off his shoes at the mosque door. Did he do the right thing?"
     picture: mosque
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
@@ -164,7 +164,7 @@ items:
     hint: "النّاسُ يَسْجُدونَ عَلى الزَّرابِيِّ. | On pose le front sur les tapis. | People put their foreheads on the carpets."
     explanation: "هَكَذا يَبْقى الْمَسْجِدُ نَظيفاً. | Ainsi, la mosquée reste propre. | That keeps the mosque clean."
   - difficulty: 5
-    prompt: "دَفَنَتْ ريمُ الْأَزْبالَ في رَمْلِ الشّاطِئِ. هَلْ أَحْسَنَتْ؟ | Rim cache ses déchets dans le sable de la plage. A-t-elle bien agi ? | Rim hides her rubbish in the beach sand. Did she do well?"
+    prompt: "دَفَنَتْ ريمُ الْأَزْبالَ في رَمْلِ الشّاطِئِ. هَلْ أَحْسَنَتْ؟ | Rim cache ses déchets dans le sable de la plage. A-t-elle bien agi ? | Rim hides her rubbish in the beach sand. Did she do the right thing?"
     picture: beach-with-umbrella
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
@@ -172,7 +172,7 @@ items:
     hint: "هَلْ ذَهَبَتِ الْأَزْبالُ حَقّاً؟ | Les déchets sont-ils vraiment partis ? | Is the rubbish really gone?"
     explanation: "الْأَزْبالُ الْمَخْفِيَّةُ تُؤْذي أَيْضاً. | Même cachés, les déchets salissent. | Hidden rubbish still does harm."
   - difficulty: 5
-    prompt: "غَطّى أَمينٌ فَمَهُ حينَ عَطَسَ. هَلْ أَحْسَنَ؟ | Amine se couvre la bouche pour éternuer. A-t-il bien agi ? | Amine covers his mouth to sneeze. Did he do well?"
+    prompt: "غَطّى أَمينٌ فَمَهُ حينَ عَطَسَ. هَلْ أَحْسَنَ؟ | Amine se couvre la bouche pour éternuer. A-t-il bien agi ? | Amine covers his mouth to sneeze. Did he do the right thing?"
     picture: sneezing-face
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
@@ -180,7 +180,7 @@ items:
     hint: "حَوْلَهُ أَطْفالٌ آخَرونَ. | Il y a des enfants autour de lui. | Other children are near him."
     explanation: "هَكَذا لا يُؤْذي مَنْ حَوْلَهُ. | Ainsi, il protège les autres. | That protects the others."
   - difficulty: 5
-    prompt: "اِسْتَحَمَّ أَنَسٌ، ثُمَّ لَبِسَ قَميصَهُ الْمُتَّسِخَ. هَلْ أَحْسَنَ؟ | Anas se douche, puis remet son tee-shirt sale. A-t-il bien agi ? | Anas showers, then puts his dirty T-shirt back on. Did he do well?"
+    prompt: "اِسْتَحَمَّ أَنَسٌ، ثُمَّ لَبِسَ قَميصَهُ الْمُتَّسِخَ. هَلْ أَحْسَنَ؟ | Anas se douche, puis remet son tee-shirt sale. A-t-il bien agi ? | Anas showers, then puts his dirty T-shirt back on. Did he do the right thing?"
     picture: shower
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]

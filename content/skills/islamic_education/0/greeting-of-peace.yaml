@@ -167,35 +167,35 @@ items:
     hint: "يَبْدَأُ الَّذي وَصَلَ. | C’est celui qui arrive. | The one who arrives starts."
     explanation: "يُسَلِّمُ الْماشي عَلى الْقاعِدِ. | Celui qui marche salue celui qui est assis. | The walker greets the one sitting."
   - difficulty: 5
-    prompt: "سَلَّمَتْ مَرْيَمُ عَلى تِلْميذَةٍ جَديدَةٍ. هَلْ أَحْسَنَتْ؟ | Meryem salue une nouvelle élève. A-t-elle bien agi ? | Meryem greets a new pupil. Did she do well?"
+    prompt: "سَلَّمَتْ مَرْيَمُ عَلى تِلْميذَةٍ جَديدَةٍ. هَلْ أَحْسَنَتْ؟ | Meryem salue une nouvelle élève. A-t-elle bien agi ? | Meryem greets a new pupil. Did she do the right thing?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
     hint: "التِّلْميذَةُ الْجَديدَةُ وَحيدَةٌ. | La nouvelle se sent seule. | The new pupil feels lonely."
     explanation: "بِالسَّلامِ تَبْدَأُ الصَّداقَةُ. | L’amitié commence par le salam. | Friendship starts with the salam."
   - difficulty: 5
-    prompt: "غَضِبَ أَنَسٌ مِنْ أَخيهِ، فَلَمْ يَرُدَّ سَلامَهُ. هَلْ أَحْسَنَ؟ | Anas est fâché et ne répond pas au salam de son frère. A-t-il bien agi ? | Anas is cross and ignores his brother’s salam. Did he do well?"
+    prompt: "غَضِبَ أَنَسٌ مِنْ أَخيهِ، فَلَمْ يَرُدَّ سَلامَهُ. هَلْ أَحْسَنَ؟ | Anas est fâché et ne répond pas au salam de son frère. A-t-il bien agi ? | Anas is cross and ignores his brother’s salam. Did he do the right thing?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true
     hint: "أَخوهُ يُريدُ الصُّلْحَ. | Son frère veut faire la paix. | His brother wants to make up."
     explanation: "نَرُدُّ السَّلامَ وَلَوْ كُنّا غاضِبينَ. | On répond au salam, même fâché. | We return the salam even when cross."
   - difficulty: 5
-    prompt: "تَخاصَمَتْ نورُ مَعَ صَديقَتِها، ثُمَّ بَدَأَتْها بِالسَّلامِ. هَلْ أَحْسَنَتْ؟ | Après une dispute, Nour salue son amie la première. A-t-elle bien agi ? | After a quarrel, Nour greets her friend first. Did she do well?"
+    prompt: "تَخاصَمَتْ نورُ مَعَ صَديقَتِها، ثُمَّ بَدَأَتْها بِالسَّلامِ. هَلْ أَحْسَنَتْ؟ | Après une dispute, Nour salue son amie la première. A-t-elle bien agi ? | After a quarrel, Nour greets her friend first. Did she do the right thing?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
     hint: "هَلْ سَتَعودانِ صَديقَتَيْنِ؟ | Vont-elles redevenir amies ? | Will they be friends again?"
     explanation: "خَيْرُ الْمُتَخاصِمَيْنِ مَنْ يَبْدَأُ بِالسَّلامِ. | La meilleure est celle qui salue la première. | The better one is the one who greets first."
   - difficulty: 5
-    prompt: "سَلَّمَ عَلِيٌّ عَلى الْمُديرِ، وَرَفَضَ أَنْ يُسَلِّمَ عَلى الْحارِسِ. هَلْ أَحْسَنَ؟ | Ali salue le directeur, mais refuse de saluer le gardien. A-t-il bien agi ? | Ali greets the head teacher but will not greet the caretaker. Did he do well?"
+    prompt: "سَلَّمَ عَلِيٌّ عَلى الْمُديرِ، وَرَفَضَ أَنْ يُسَلِّمَ عَلى الْحارِسِ. هَلْ أَحْسَنَ؟ | Ali salue le directeur, mais refuse de saluer le gardien. A-t-il bien agi ? | Ali greets the head teacher but will not greet the caretaker. Did he do the right thing?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true
     hint: "بِماذا سَيَشْعُرُ الْحارِسُ؟ | Que ressent le gardien ? | How does the caretaker feel?"
     explanation: "نَحْتَرِمُ الْجَميعَ وَنُسَلِّمُ عَلَيْهِمْ. | On respecte et on salue tout le monde. | We respect and greet everyone."
   - difficulty: 5
-    prompt: "قالَ سَعْدٌ «السَّلامُ عَلَيْكُمْ»، ثُمَّ دَفَعَ صَديقَهُ. هَلْ أَحْسَنَ؟ | Saad dit le salam, puis pousse son ami. A-t-il bien agi ? | Saad gives the salam, then pushes his friend. Did he do well?"
+    prompt: "قالَ سَعْدٌ «السَّلامُ عَلَيْكُمْ»، ثُمَّ دَفَعَ صَديقَهُ. هَلْ أَحْسَنَ؟ | Saad dit le salam, puis pousse son ami. A-t-il bien agi ? | Saad gives the salam, then pushes his friend. Did he do the right thing?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true

@@ -21,7 +21,7 @@ tables:
     rows:
       - ["أَسْتَمِعُ إِلى الْقُرْآنِ | écoutes le Coran | listen to the Quran", "الْأُذُنُ | l’oreille | the ear", ear, "الرِّجْلُ | le pied | the foot", foot, "الْأَنْفُ | le nez | the nose", nose, "بِماذا أَلْتَقِطُ الْأَصْواتَ؟ | Qu’est-ce qui capte les sons ? | What picks up sounds?"]
       - ["أَمْشي إِلى الْمَسْجِدِ | marches vers la mosquée | walk to the mosque", "الرِّجْلُ | le pied | the foot", foot, "اللِّسانُ | la langue | the tongue", tongue, "الْأَنْفُ | le nez | the nose", nose, "بِماذا أَخْطو؟ | Avec quoi fais-tu des pas ? | What do you take steps with?"]
-      - ["أُعْطي الْفَقيرَ خُبْزاً | tends du pain à un pauvre | give bread to someone poor", "الْيَدُ | la main | the hand", raised-hand, "الْأُذُنُ | l’oreille | the ear", ear, "الْأَسْنانُ | les dents | the teeth", tooth, "بِماذا أَحْمِلُ الْخُبْزَ؟ | Avec quoi tiens-tu le pain ? | What do you hold the bread with?"]
+      - ["أُعْطي الْفَقيرَ خُبْزاً | tends du pain à un pauvre | hand bread to a poor person", "الْيَدُ | la main | the hand", raised-hand, "الْأُذُنُ | l’oreille | the ear", ear, "الْأَسْنانُ | les dents | the teeth", tooth, "بِماذا أَحْمِلُ الْخُبْزَ؟ | Avec quoi tiens-tu le pain ? | What do you hold the bread with?"]
       - ["أَقولُ الصِّدْقَ | dis la vérité | tell the truth", "اللِّسانُ | la langue | the tongue", tongue, "الرِّجْلُ | le pied | the foot", foot, "الْعَيْنُ | l’œil | the eye", eye, "ما الَّذي يَتَحَرَّكُ حينَ أَنْطِقُ؟ | Qu’est-ce qui bouge quand tu parles ? | What moves when you speak?"]
       - ["أَتَأَمَّلُ النُّجومَ | observes les étoiles | gaze at the stars", "الْعَيْنُ | l’œil | the eye", eye, "الْأَنْفُ | le nez | the nose", nose, "الْيَدُ | la main | the hand", raised-hand, "النُّجومُ بَعيدَةٌ لا أَلْمِسُها. | Elles sont trop loin pour les toucher. | They are too far away to touch."]
 items:
@@ -109,21 +109,21 @@ items:
     explanation: "أَدْعو اللهَ وَحْدَهُ. | On invoque Allah seul. | We pray to Allah alone."
   - table: goodUses
     difficulty: 4
-    prompt: "أَشْكُرُ خالِقي حينَ {meaning}. أَيَّ نِعْمَةٍ أَسْتَعْمِلُ؟ | Tu remercies ton Créateur quand tu {meaning}. Qu’utilises-tu ? | You thank your Creator when you {meaning}. What do you use?"
+    prompt: "أَيَّ نِعْمَةٍ مِنْ نِعَمِ اللهِ أَسْتَعْمِلُ حينَ {meaning}؟ | Quel don d’Allah utilises-tu quand tu {meaning} ? | Which gift from Allah do you use when you {meaning}?"
     answer: ":{answerIcon}: {answer}"
     distractors: [":{wrong1Icon}: {wrong1}", ":{wrong2Icon}: {wrong2}"]
     hideOptionText: true
     hint: "{clue}"
     explanation: "{answer} نِعْمَةٌ، وَشُكْرُها أَنْ أَسْتَعْمِلَها في الْخَيْرِ. | Utiliser {answer} pour faire le bien, c’est remercier Allah. | Using {answer} to do good is a way to thank Allah."
   - difficulty: 5
-    prompt: "سَخِرَ سَعْدٌ مِنْ لَوْنِ صَديقِهِ. هَلْ أَحْسَنَ؟ | Saad se moque de la couleur de peau d’un ami. A-t-il bien agi ? | Saad makes fun of a friend’s skin colour. Did he do well?"
+    prompt: "سَخِرَ سَعْدٌ مِنْ لَوْنِ صَديقِهِ. هَلْ أَحْسَنَ؟ | Saad se moque de la couleur de peau d’un ami. A-t-il bien agi ? | Saad makes fun of a friend’s skin colour. Did he do the right thing?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true
     hint: "مَنْ خَلَقَ أَلْوانَ النّاسِ؟ | Qui a créé toutes les couleurs de peau ? | Who created every skin colour?"
     explanation: "خالِقُنا واحِدٌ، وَكُلُّنا نَسْتَحِقُّ الِاحْتِرامَ. | Nous avons le même Créateur et méritons tous le respect. | We have the same Creator and all deserve respect."
   - difficulty: 5
-    prompt: "رَأَتْ هِنْدُ قَوْسَ قُزَحَ فَقالَتْ «سُبْحانَ اللهِ». هَلْ أَحْسَنَتْ؟ | Hind voit un arc-en-ciel et dit « soubhanallah ». A-t-elle bien agi ? | Hind sees a rainbow and says “subhanallah”. Did she do well?"
+    prompt: "رَأَتْ هِنْدُ قَوْسَ قُزَحَ فَقالَتْ «سُبْحانَ اللهِ». هَلْ أَحْسَنَتْ؟ | Hind voit un arc-en-ciel et dit « soubhanallah ». A-t-elle bien agi ? | Hind sees a rainbow and says “subhanallah”. Did she do the right thing?"
     picture: rainbow
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
@@ -139,7 +139,7 @@ items:
     hint: "مَنِ الَّذي لا يَخْفى عَلَيْهِ شَيْءٌ؟ | À qui rien n’est-il caché ? | From whom is nothing hidden?"
     explanation: "اللهُ يَرانا وَيَحْفَظُنا في اللَّيْلِ وَالنَّهارِ. | Allah nous voit et veille sur nous jour et nuit. | Allah sees us and watches over us day and night."
   - difficulty: 5
-    prompt: "مَرِضَ عُمَرُ، فَأَخَذَ دَواءَهُ مِنْ أُمِّهِ وَدَعا اللهَ. هَلْ أَحْسَنَ؟ | Omar est malade. Il prend le sirop donné par sa mère et invoque Allah. A-t-il bien agi ? | Omar is ill. He takes the medicine his mum gives him and prays to Allah. Did he do well?"
+    prompt: "مَرِضَ عُمَرُ، فَأَخَذَ دَواءَهُ مِنْ أُمِّهِ وَدَعا اللهَ. هَلْ أَحْسَنَ؟ | Omar est malade. Il prend le sirop donné par sa mère et invoque Allah. A-t-il bien agi ? | Omar is ill. He takes the medicine his mum gives him and prays to Allah. Did he do the right thing?"
     picture: face-with-thermometer
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]

@@ -33,12 +33,12 @@ items:
     hint: "بِهِ أَتَوَضَّأُ. | Elle sert aux ablutions. | It is used for wudu."
     explanation: "أَتَوَضَّأُ بِالْماءِ قَبْلَ الصَّلاةِ. | On fait ses ablutions avec de l’eau. | We make wudu with water first."
   - difficulty: 1
-    prompt: "هَلْ نُصَلّي لِلَّهِ وَحْدَهُ؟ | Prie-t-on pour Allah seul ? | Do we pray to Allah alone?"
+    prompt: "هَلْ نُصَلّي لِلَّهِ وَحْدَهُ؟ | Prie-t-on Allah seul ? | Do we pray to Allah alone?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
     hint: "مَنْ خَلَقَنا وَرَزَقَنا؟ | Qui nous a créés ? | Who created us?"
-    explanation: "الصَّلاةُ عِبادَةٌ لِلَّهِ وَحْدَهُ. | La prière est pour Allah seul. | Prayer is for Allah alone."
+    explanation: "الصَّلاةُ عِبادَةٌ لِلَّهِ وَحْدَهُ. | La prière s’adresse à Allah seul. | Prayer is for Allah alone."
   - difficulty: 1
     prompt: "هَلْ آكُلُ وَأَنا أُصَلّي؟ | Mange-t-on pendant la prière ? | Do we eat while praying?"
     picture: red-apple
@@ -108,15 +108,15 @@ items:
     explanation: "أَخْتِمُ بِقَوْلِ: السَّلامُ عَلَيْكُمْ. | On finit par « assalamou alaykoum ». | We end with “assalamu alaykum”."
   - difficulty: 3
     prompt: "مَتى نُصَلّي الصُّبْحَ؟ | Quand prie-t-on le sobh ? | When do we pray Subh?"
-    answer: ":sunrise: الصَّباحُ الْباكِرُ | le petit matin | early morning"
-    distractors: [":sunset: الْغُروبُ | le coucher du soleil | sunset", ":sun: الشَّمْسُ | le soleil | the sun"]
+    answer: ":sunrise: الْفَجْرُ | l’aube | dawn"
+    distractors: [":sunset: الْغُروبُ | le coucher du soleil | sunset", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday"]
     hideOptionText: true
     hint: "هِيَ أَوَّلُ صَلاةٍ بَعْدَ النَّوْمِ. | C’est la première prière après le sommeil. | It is the first prayer after sleep."
     explanation: "نُصَلّي الصُّبْحَ في الْفَجْرِ قَبْلَ الشُّروقِ. | Le sobh se prie à l’aube, avant le lever du soleil. | Subh is prayed at dawn, before sunrise."
   - difficulty: 3
     prompt: "مَتى نُصَلّي الْعِشاءَ؟ | Quand prie-t-on l’icha ? | When do we pray Isha?"
     answer: ":night-with-stars: اللَّيْلُ | la nuit | night"
-    distractors: [":sunrise: الصَّباحُ الْباكِرُ | le petit matin | early morning", ":sun: الشَّمْسُ | le soleil | the sun"]
+    distractors: [":sunrise: الْفَجْرُ | l’aube | dawn", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday"]
     hideOptionText: true
     hint: "هِيَ آخِرُ الصَّلَواتِ الْخَمْسِ. | C’est la dernière des cinq prières. | It is the last of the five prayers."
     explanation: "نُصَلّي الْعِشاءَ حينَ يَحُلُّ الظَّلامُ. | L’icha se prie quand il fait noir. | Isha is prayed once it is dark."
@@ -130,21 +130,21 @@ items:
   - difficulty: 3
     prompt: "مَتى يَبْدَأُ وَقْتُ صَلاةِ الْمَغْرِبِ؟ | Quand commence l’heure du maghrib ? | When does Maghrib time begin?"
     answer: ":sunset: الْغُروبُ | le coucher du soleil | sunset"
-    distractors: [":sunrise: الصَّباحُ الْباكِرُ | le petit matin | early morning", ":sun: الشَّمْسُ | le soleil | the sun"]
+    distractors: [":sunrise: الْفَجْرُ | l’aube | dawn", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday"]
     hideOptionText: true
     hint: "في هَذا الْوَقْتِ نُفْطِرُ في رَمَضانَ. | C’est l’heure du ftour pendant le ramadan. | It is when we break the fast in Ramadan."
     explanation: "نُصَلّي الْمَغْرِبَ بَعْدَ أَنْ تَغيبَ الشَّمْسُ. | Le maghrib se prie quand le soleil a disparu. | Maghrib is prayed once the sun has gone down."
   - difficulty: 3
     prompt: "كَيْفَ يَكونُ الْمُصَلّي حينَ يَبْدَأُ صَلاتَهُ؟ | Comment se tient-on pour commencer la prière ? | How do we start the prayer?"
     answer: ":person-standing: الْوُقوفُ | debout | standing"
-    distractors: [":person-running: الْجَرْيُ | en courant | running", ":person-in-bed: النَّوْمُ | le sommeil | sleeping"]
+    distractors: [":person-running: الْجَرْيُ | en courant | running", ":person-in-bed: النَّوْمُ | en dormant | sleeping"]
     hideOptionText: true
     hint: "يَكونُ ثابِتاً عَلى قَدَمَيْهِ. | On reste immobile sur ses pieds. | We keep still on our feet."
     explanation: "يَبْدَأُ الْقادِرُ صَلاتَهُ واقِفاً. | Celui qui le peut commence debout. | Anyone who is able starts standing."
   - difficulty: 4
     prompt: "كَمْ صَلاةً مَفْروضَةً في الْيَوْمِ؟ | Combien de prières obligatoires y a-t-il par jour ? | How many required prayers are there each day?"
     number: 5
-    hint: "مِثْلَ عَدَدِ أَصابِعِ يَدي. | Autant que les doigts d’une main. | As many as the digits on one hand."
+    hint: "مِثْلَ عَدَدِ أَصابِعِ يَدي. | Autant que les doigts d’une main. | Count the fingers and thumb of one hand."
     explanation: "هِيَ خَمْسٌ: الصُّبْحُ، الظُّهْرُ، الْعَصْرُ، الْمَغْرِبُ، الْعِشاءُ. | Cinq : sobh, dohr, asr, maghrib et icha. | Five: Subh, Dhuhr, Asr, Maghrib and Isha."
   - difficulty: 4
     prompt: "صَلَّتْ أُمّي الصُّبْحَ وَالظُّهْرَ وَالْعَصْرَ. كَمْ صَلاةً مَفْروضَةً بَقِيَتْ؟ | Maman a prié le sobh, le dohr et l’asr. Combien de prières obligatoires reste-t-il ? | Mum has prayed Subh, Dhuhr and Asr. How many required prayers are left?"
@@ -165,12 +165,12 @@ items:
     explanation: "أَسْمَعُ الْأَذانَ، فَأَتَوَضَّأُ، ثُمَّ أُصَلّي. | On entend l’appel, on se purifie, puis on prie. | We hear the call, make wudu, then pray."
   - difficulty: 4
     prompt: "أُرَتِّبُ أَوْقاتَ الصُّبْحِ، ثُمَّ الظُّهْرِ، ثُمَّ الْعِشاءِ. | Range les moments du sobh, du dohr, puis de l’icha. | Order the times of Subh, Dhuhr, then Isha."
-    sequence: [":sunrise: الصَّباحُ الْباكِرُ | le petit matin | early morning", ":sun: الشَّمْسُ | le soleil | the sun", ":night-with-stars: اللَّيْلُ | la nuit | night"]
+    sequence: [":sunrise: الْفَجْرُ | l’aube | dawn", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday", ":night-with-stars: اللَّيْلُ | la nuit | night"]
     hideOptionText: true
     hint: "أَبْدَأُ بِأَوَّلِ النَّهارِ. | Commence au début de la journée. | Start at the beginning of the day."
     explanation: "الصُّبْحُ فَجْراً، وَالظُّهْرُ نَهاراً، وَالْعِشاءُ لَيْلاً. | Le sobh est à l’aube, le dohr en journée, l’icha la nuit. | Subh is at dawn, Dhuhr by day and Isha at night."
   - difficulty: 5
-    prompt: "أَذَّنَ الْمُؤَذِّنُ، فَأَطْفَأَ عُمَرُ التِّلْفازَ وَقامَ يُصَلّي. هَلْ أَحْسَنَ؟ | À l’appel, Omar éteint la télévision et va prier. A-t-il bien agi ? | At the call, Omar turns off the TV and goes to pray. Did he do well?"
+    prompt: "أَذَّنَ الْمُؤَذِّنُ، فَأَطْفَأَ عُمَرُ التِّلْفازَ وَقامَ يُصَلّي. هَلْ أَحْسَنَ؟ | À l’appel, Omar éteint la télévision et va prier. A-t-il bien agi ? | At the call, Omar turns off the TV and goes to pray. Did he do the right thing?"
     picture: television
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
@@ -178,21 +178,21 @@ items:
     hint: "أَيُّهُما أَهَمُّ؟ | Qu’est-ce qui compte le plus ? | Which matters more?"
     explanation: "اللهُ يُحِبُّ الصَّلاةَ في وَقْتِها. | Allah aime la prière faite à l’heure. | Allah loves prayer made on time."
   - difficulty: 5
-    prompt: "تُكَلِّمُ ريمُ أُخْتَها وَهِيَ تُصَلّي. هَلْ أَحْسَنَتْ؟ | Rim bavarde avec sa sœur en pleine prière. Fait-elle bien ? | Rim chats to her sister in the middle of praying. Is she doing well?"
+    prompt: "تُكَلِّمُ ريمُ أُخْتَها وَهِيَ تُصَلّي. هَلْ أَحْسَنَتْ؟ | Rim bavarde avec sa sœur en pleine prière. Fait-elle bien ? | Rim chats to her sister in the middle of praying. Is she doing the right thing?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true
     hint: "مَنْ نُناجي في الصَّلاةِ؟ | À qui s’adresse-t-on en priant ? | Whom do we speak to in prayer?"
     explanation: "لا نُكَلِّمُ النّاسَ حَتّى نُسَلِّمَ. | On attend la fin de la prière pour parler. | We wait until the prayer ends to talk."
   - difficulty: 5
-    prompt: "خَفَضَ أَمينٌ صَوْتَهُ لِأَنَّ جَدَّتَهُ تُصَلّي. هَلْ أَحْسَنَ؟ | Amine parle bas, car sa grand-mère prie. A-t-il bien agi ? | Amine speaks softly because his grandma is praying. Did he do well?"
+    prompt: "خَفَضَ أَمينٌ صَوْتَهُ لِأَنَّ جَدَّتَهُ تُصَلّي. هَلْ أَحْسَنَ؟ | Amine parle bas, car sa grand-mère prie. A-t-il bien agi ? | Amine speaks softly because his grandma is praying. Did he do the right thing?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
     hint: "ماذا يَحْتاجُ الْمُصَلّي؟ | De quoi a-t-on besoin pour prier ? | What does someone praying need?"
     explanation: "الْهُدوءُ يُساعِدُ عَلى الْخُشوعِ. | Le calme aide à se concentrer. | Quiet helps people focus on prayer."
   - difficulty: 5
-    prompt: "يُسْرِعُ سَعْدٌ جِدّاً في صَلاتِهِ لِيَعودَ إِلى اللَّعِبِ. هَلْ أَحْسَنَ؟ | Saad prie à toute vitesse pour retourner jouer. Fait-il bien ? | Saad rushes his prayer to get back to playing. Is he doing well?"
+    prompt: "يُسْرِعُ سَعْدٌ جِدّاً في صَلاتِهِ لِيَعودَ إِلى اللَّعِبِ. هَلْ أَحْسَنَ؟ | Saad prie à toute vitesse pour retourner jouer. Fait-il bien ? | Saad rushes his prayer to get back to playing. Is he doing the right thing?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true
@@ -220,9 +220,9 @@ items:
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
     hint: "في الصَّلاةِ نَحْمَدُ اللهَ. | Dans la prière, on dit « alhamdoulillah ». | In prayer we say “alhamdulillah”."
-    explanation: "الصَّلاةُ شُكْرٌ لِلَّهِ عَلى نِعَمِهِ. | Prier, c’est remercier Allah pour Ses bienfaits. | Prayer thanks Allah for His gifts."
+    explanation: "الصَّلاةُ شُكْرٌ لِلَّهِ عَلى نِعَمِهِ. | Prier, c’est remercier Allah pour Ses bienfaits. | In prayer we thank Allah for His gifts."
   - difficulty: 5
-    prompt: "يَدْفَعُ عَلِيٌّ الْمُصَلّينَ لِيَصِلَ إِلى الصَّفِّ الْأَوَّلِ. هَلْ أَحْسَنَ؟ | Ali bouscule les gens pour aller au premier rang. Fait-il bien ? | Ali pushes people to reach the front row. Is he doing well?"
+    prompt: "يَدْفَعُ عَلِيٌّ الْمُصَلّينَ لِيَصِلَ إِلى الصَّفِّ الْأَوَّلِ. هَلْ أَحْسَنَ؟ | Ali bouscule les gens pour aller au premier rang. Fait-il bien ? | Ali pushes people to reach the front row. Is he doing the right thing?"
     picture: mosque
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]

@@ -43,7 +43,7 @@ items:
     answer: ":kaaba: الْكَعْبَةُ | la Kaaba | the Kaaba"
     distractors: [":stadium: الْمَلْعَبُ | le stade | the stadium", ":hospital: الْمُسْتَشْفى | l’hôpital | the hospital"]
     hideOptionText: true
-    hint: "يَطوفُ حَوْلَهُ الْحُجّاجُ. | Les pèlerins tournent autour. | Pilgrims walk around it."
+    hint: "يَطوفُ حَوْلَها الْحُجّاجُ. | Les pèlerins tournent autour. | Pilgrims walk around it."
     explanation: "الْكَعْبَةُ في مَكَّةَ، حَيْثُ وُلِدَ. | La Kaaba est à La Mecque, où il est né. | The Kaaba is in Mecca, where he was born."
   - difficulty: 1
     prompt: "عامُ مَوْلِدِ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ يَحْمِلُ اسْمَ حَيَوانٍ. ما هُوَ؟ | L’année de naissance du Prophète (paix et salut sur lui) porte le nom d’un animal. Lequel ? | The Prophet (peace be upon him) was born in a year named after an animal. Which one?"
@@ -78,7 +78,7 @@ items:
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
-    hint: "اِسْمُ أُمِّهِ يُشْبِهُ كَلِمَةَ «أَمانٌ». | Sa mère est la fille de Wahb. | His mother was the daughter of Wahb."
+    hint: "اِسْمُ أُمِّهِ يُشْبِهُ كَلِمَةَ «أَمانٌ». | Deux femmes l’ont élevé : sa mère et sa nourrice, Halima. | Two women cared for him: his mother and his nurse, Halima."
     explanation: "أُمُّهُ هِيَ آمِنَةُ بِنْتُ وَهْبٍ. | Sa mère est Amina, fille de Wahb. | His mother was Amina, daughter of Wahb."
   - difficulty: 2
     prompt: "هَلْ عَبْدُ اللهِ هُوَ والِدُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ؟ | Abdallah est-il le père du Prophète (paix et salut sur lui) ? | Was Abdullah the father of the Prophet (peace be upon him)?"
@@ -99,12 +99,12 @@ items:
     answer: ":desert: الْبادِيَةُ | le désert | the desert"
     distractors: [":water-wave: الْبَحْرُ | la mer | the sea", ":snow-capped-mountain: جِبالُ الثَّلْجِ | les montagnes enneigées | the snowy mountains"]
     hideOptionText: true
-    hint: "هُناكَ رِمالٌ وَخِيامٌ. | Il y a du sable et des tentes. | There are sand and tents there."
+    hint: "هُناكَ رِمالٌ وَخِيامٌ. | Il y a du sable et des tentes. | It has sand and tents."
     explanation: "عاشَ في بادِيَةِ بَني سَعْدٍ. | Il a vécu dans le désert des Banou Saad. | He lived in the desert of the Banu Sad."
   - difficulty: 2
     prompt: "بِماذا غَذَّتْ حَليمَةُ النَّبِيَّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ وَهُوَ رَضيعٌ؟ | De quoi Halima nourrissait-elle le Prophète (paix et salut sur lui) bébé ? | What did Halima feed the Prophet (peace be upon him) as a baby?"
-    answer: ":glass-of-milk: الْحَليبُ | le lait | the milk"
-    distractors: [":bread: الْخُبْزُ | le pain | the bread", ":fish: السَّمَكَةُ | le poisson | the fish"]
+    answer: ":glass-of-milk: الْحَليبُ | du lait | milk"
+    distractors: [":bread: الْخُبْزُ | du pain | bread", ":fish: السَّمَكَةُ | du poisson | fish"]
     hideOptionText: true
     hint: "الرَّضيعُ لَيْسَتْ لَهُ أَسْنانٌ. | Un bébé n’a pas de dents. | A baby has no teeth."
     explanation: "حَليمَةُ هِيَ مُرْضِعَتُهُ. | Halima était sa nourrice. | Halima was his wet nurse."
@@ -176,15 +176,15 @@ items:
     hint: "نَتَّجِهُ إِلَيْها في الصَّلاةِ. | On se tourne vers elle pour prier. | We face it to pray."
     explanation: "أَرادَ أَبْرَهَةُ هَدْمَ الْكَعْبَةِ، فَحَماها اللهُ. | Abraha voulait détruire la Kaaba, mais Allah l’a protégée. | Abraha wanted to destroy the Kaaba, but Allah protected it."
   - difficulty: 4
-    prompt: "ماذا أَرْسَلَ اللهُ عَلى جَيْشِ الْفيلِ؟ | Quelle sorte d’animal Allah a-t-Il envoyée contre l’armée de l’Éléphant ? | Which kind of animal did Allah send against the army of the Elephant?"
-    answer: ":bird: الْعُصْفورُ | l’oiseau | the bird"
-    distractors: [":lion: الْأَسَدُ | le lion | the lion", ":horse: الْحِصانُ | le cheval | the horse"]
+    prompt: "ماذا أَرْسَلَ اللهُ عَلى جَيْشِ الْفيلِ؟ | Quels animaux Allah a-t-Il envoyés contre l’armée de l’Éléphant ? | Which animals did Allah send against the army of the Elephant?"
+    answer: ":bird: الطُّيورُ | les oiseaux | birds"
+    distractors: [":lion: الْأُسودُ | les lions | lions", ":horse: الْخُيولُ | les chevaux | horses"]
     hideOptionText: true
     hint: "جاءَتْ مِنَ السَّماءِ. | Ils sont venus du ciel. | They came from the sky."
     explanation: "أَرْسَلَ اللهُ طُيوراً تَحْمِلُ حِجارَةً. | Allah a envoyé des oiseaux portant des pierres. | Allah sent birds carrying stones."
   - table: example
     difficulty: 5
-    prompt: "{text}. هَلْ يَقْتَدي بِالنَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ؟ | {text}. Suit-il l’exemple du Prophète (paix et salut sur lui) ? | {text}. Is he following the Prophet (peace be upon him)?"
+    prompt: "{text}. هَلْ يَقْتَدي بِالنَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ؟ | {text}. Suit-il l’exemple du Prophète (paix et salut sur lui) ? | {text}. Is he following the example of the Prophet (peace be upon him)?"
     answer: ":{answerIcon}: {answer}"
     distractors: [":{wrong1Icon}: {wrong1}"]
     hideOptionText: true

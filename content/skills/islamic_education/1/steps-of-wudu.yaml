@@ -176,7 +176,7 @@ items:
     hint: "هَلِ الْوَجْهُ مِنْ أَعْضاءِ الْوُضوءِ؟ | Le visage fait-il partie des ablutions ? | Is the face part of wudu?"
     explanation: "لا يَصِحُّ الْوُضوءُ دونَ غَسْلِ الْوَجْهِ. | Laver le visage est obligatoire. | Washing the face is required."
   - difficulty: 5
-    prompt: "تَوَضَّأَتْ هِنْدُ جَيِّداً بِماءٍ قَليلٍ. هَلْ أَحْسَنَتْ؟ | Hind fait bien ses ablutions avec peu d’eau. A-t-elle bien agi ? | Hind makes wudu properly with little water. Did she do well?"
+    prompt: "تَوَضَّأَتْ هِنْدُ جَيِّداً بِماءٍ قَليلٍ. هَلْ أَحْسَنَتْ؟ | Hind fait bien ses ablutions avec peu d’eau. A-t-elle bien agi ? | Hind makes wudu properly with little water. Did she do the right thing?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true

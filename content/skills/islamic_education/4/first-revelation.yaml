@@ -6,22 +6,22 @@ example: "أَوَّلُ ما نَزَلَ أَمْرٌ بِالْقِراءَة
 picture: mountain
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrong1, wrong2]
     rows:
-      - ["الْغارُ الَّذي بَدَأَ فيهِ نُزولُ الْقُرْآنِ | la grotte de la première révélation | the cave of the first revelation", "حِراءُ | Hira | Hira", "هُوَ مَكانٌ في جَبَلِ النّورِ. | C’est un lieu du mont An-Nour. | It is a place on Mount An-Nur."]
-      - ["السّورَةُ الَّتي نَزَلَ أَوَّلُها أَوَّلاً | la sourate dont le début fut révélé en premier | the surah whose opening was revealed first", "الْعَلَقُ | Al-Alaq | Al-Alaq", "تَبْدَأُ بِالْأَمْرِ بِالْقِراءَةِ. | Elle commence par l’ordre de lire. | It begins with the command to read."]
-      - ["الشَّهْرُ الَّذي بَدَأَ فيهِ نُزولُ الْقُرْآنِ | le mois de la première révélation | the month of the first revelation", "رَمَضانُ | Ramadan | Ramadan", "فيهِ نَصومُ. | On y jeûne. | We fast in it."]
-      - ["ما يُبَلِّغُهُ اللهُ لِأَنْبِيائِهِ | ce qu’Allah révèle à Ses prophètes | what Allah reveals to His prophets", "الْوَحْيُ | Le wahy | Wahy", "الْقُرْآنُ مِنْهُ. | Le Coran en fait partie. | The Quran is part of it."]
-      - ["الِانْفِرادُ لِلتَّفَكُّرِ وَالْعِبادَةِ | s’isoler pour méditer et adorer | being alone to reflect and worship", "الْخَلْوَةُ | La retraite | Retreat", "تَكونُ بَعيداً عَنِ الضَّجيجِ. | Elle se fait loin du bruit. | It happens far from noise."]
-      - ["الْمَلَكُ الَّذي نَزَلَ بِالْقُرْآنِ | l’ange qui a apporté le Coran | the angel who brought the Quran", "جِبْريلُ عَلَيْهِ السَّلامُ | Jibril (paix sur lui) | Jibril (peace be upon him)", "يُسَمّى الرّوحَ الْأَمينَ. | On l’appelle l’Esprit fidèle. | He is called the Trustworthy Spirit."]
-      - ["الزَّوْجَةُ الَّتي طَمْأَنَتِ النَّبِيَّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | l’épouse qui a rassuré le Prophète (paix et salut sur lui) | the wife who reassured the Prophet (peace be upon him)", "خَديجَةُ رَضِيَ اللهُ عَنْها | Khadija (qu’Allah l’agrée) | Khadija (may Allah be pleased with her)", "هِيَ أَوَّلُ مَنْ آمَنَ. | Elle fut la première à croire. | She was the first to believe."]
-      - ["شَيْخٌ عالِمٌ بِالْكُتُبِ السّابِقَةِ | un vieil homme qui connaissait les anciens Livres | an old man learned in the earlier books", "وَرَقَةُ بْنُ نَوْفَلٍ | Waraqa ibn Nawfal | Waraqa ibn Nawfal", "هُوَ ابْنُ عَمِّ خَديجَةَ رَضِيَ اللهُ عَنْها. | C’était le cousin de Khadija (qu’Allah l’agrée). | He was the cousin of Khadija (may Allah be pleased with her)."]
+      - ["الْغارُ الَّذي بَدَأَ فيهِ نُزولُ الْقُرْآنِ | la grotte de la première révélation | the cave of the first revelation", "حِراءُ | Hira | Hira", "هُوَ مَكانٌ في جَبَلِ النّورِ. | C’est un lieu du mont An-Nour. | It is a place on Mount An-Nur.", "ثَوْرٌ | Thawr | Thawr", "أُحُدٌ | Ouhoud | Uhud"]
+      - ["السّورَةُ الَّتي نَزَلَ أَوَّلُها أَوَّلاً | la sourate dont le début fut révélé en premier | the surah whose opening was revealed first", "الْعَلَقُ | Al-Alaq | Al-Alaq", "تَبْدَأُ بِالْأَمْرِ بِالْقِراءَةِ. | Elle commence par l’ordre de lire. | It begins with the command to read.", "الْفاتِحَةُ | Al-Fatiha | Al-Fatiha", "الْفَلَقُ | Al-Falaq | Al-Falaq"]
+      - ["الشَّهْرُ الَّذي بَدَأَ فيهِ نُزولُ الْقُرْآنِ | le mois de la première révélation | the month of the first revelation", "رَمَضانُ | Ramadan | Ramadan", "فيهِ نَصومُ. | On y jeûne. | We fast in it.", "شَعْبانُ | Chaabane | Sha’ban", "رَجَبٌ | Rajab | Rajab"]
+      - ["ما يُبَلِّغُهُ اللهُ لِأَنْبِيائِهِ | ce qu’Allah révèle à Ses prophètes | what Allah reveals to His prophets", "الْوَحْيُ | Le wahy | Wahy", "الْقُرْآنُ مِنْهُ. | Le Coran en fait partie. | The Quran is part of it.", "الدُّعاءُ | Le doua | Dua", "الْأَذانُ | L’adhan | Adhan"]
+      - ["الِانْفِرادُ لِلتَّفَكُّرِ وَالْعِبادَةِ | s’isoler pour méditer et adorer | being alone to reflect and worship", "الْخَلْوَةُ | La retraite | Retreat", "تَكونُ بَعيداً عَنِ الضَّجيجِ. | Elle se fait loin du bruit. | It happens far from noise.", "الْهِجْرَةُ | L’émigration | Migration", "الدَّعْوَةُ | La prédication | Preaching"]
+      - ["الْمَلَكُ الَّذي نَزَلَ بِالْقُرْآنِ | l’ange qui a apporté le Coran | the angel who brought the Quran", "جِبْريلُ عَلَيْهِ السَّلامُ | Jibril (paix sur lui) | Jibril (peace be upon him)", "يُسَمّى الرّوحَ الْأَمينَ. | On l’appelle l’Esprit fidèle. | He is called the Trustworthy Spirit.", "ميكائيلُ عَلَيْهِ السَّلامُ | Mikaïl (paix sur lui) | Mikail (peace be upon him)", "إِسْرافيلُ عَلَيْهِ السَّلامُ | Israfil (paix sur lui) | Israfil (peace be upon him)"]
+      - ["الزَّوْجَةُ الَّتي طَمْأَنَتِ النَّبِيَّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | l’épouse qui a rassuré le Prophète (paix et salut sur lui) | the wife who reassured the Prophet (peace be upon him)", "خَديجَةُ رَضِيَ اللهُ عَنْها | Khadija (qu’Allah l’agrée) | Khadija (may Allah be pleased with her)", "هِيَ أَوَّلُ مَنْ آمَنَ. | Elle fut la première à croire. | She was the first to believe.", "عائِشَةُ رَضِيَ اللهُ عَنْها | Aïcha (qu’Allah l’agrée) | Aisha (may Allah be pleased with her)", "حَفْصَةُ رَضِيَ اللهُ عَنْها | Hafsa (qu’Allah l’agrée) | Hafsa (may Allah be pleased with her)"]
+      - ["شَيْخٌ عالِمٌ بِالْكُتُبِ السّابِقَةِ | un vieil homme qui connaissait les anciens Livres | an old man learned in the earlier books", "وَرَقَةُ بْنُ نَوْفَلٍ | Waraqa ibn Nawfal | Waraqa ibn Nawfal", "هُوَ ابْنُ عَمِّ خَديجَةَ رَضِيَ اللهُ عَنْها. | C’était le cousin de Khadija (qu’Allah l’agrée). | He was the cousin of Khadija (may Allah be pleased with her).", "أَبو طالِبٍ | Abou Talib | Abu Talib", "عَبْدُ الْمُطَّلِبِ | Abd al-Mouttalib | Abd al-Muttalib"]
 items:
   - table: terms
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrong1}", "{wrong2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
@@ -37,9 +37,9 @@ items:
     hint: "هُناكَ سُوَرٌ مَكِّيَّةٌ وَسُوَرٌ مَدَنِيَّةٌ. | Il y a des sourates mecquoises et médinoises. | There are Meccan and Medinan surahs."
     explanation: "نَزَلَ مُفَرَّقاً في نَحْوِ ثَلاثٍ وَعِشْرينَ سَنَةً. | Il a été révélé peu à peu, en vingt-trois ans environ. | It was revealed gradually, over about twenty-three years."
   - difficulty: 2
-    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nكانَ النَّبِيُّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ أُمِّيّاً لا يَقْرَأُ وَلا يَكْتُبُ. | Vrai ou faux ?\nLe Prophète (paix et salut sur lui) n’avait pas appris à lire ni à écrire. | True or false?\nThe Prophet (peace be upon him) had not learned to read or write."
-    answer: "صَحيحٌ | Vrai | True"
-    distractors: ["خَطَأٌ | Faux | False"]
+    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nتَعَلَّمَ النَّبِيُّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ الْقِراءَةَ وَالْكِتابَةَ في صِغَرِهِ. | Vrai ou faux ?\nLe Prophète (paix et salut sur lui) a appris à lire et à écrire dans son enfance. | True or false?\nThe Prophet (peace be upon him) learned to read and write as a child."
+    answer: "خَطَأٌ | Faux | False"
+    distractors: ["صَحيحٌ | Vrai | True"]
     hint: "بِماذا أَجابَ حينَ أُمِرَ بِالْقِراءَةِ؟ | Qu’a-t-il répondu à l’ordre de lire ? | How did he answer the command to read?"
     explanation: "أَجابَ بِأَنَّهُ لا يَقْرَأُ. | Il a répondu qu’il ne savait pas lire. | He answered that he could not read."
   - difficulty: 2
@@ -55,9 +55,9 @@ items:
     hint: "هَيَّأَ اللهُ نَبِيَّهُ شَيْئاً فَشَيْئاً. | Allah a préparé Son Prophète peu à peu. | Allah prepared His Prophet gradually."
     explanation: "كانَ يَرى الرُّؤْيا فَتَقَعُ كَما رَآها. | Ce qu’il voyait en rêve arrivait tel quel. | What he dreamed happened just as he saw it."
   - difficulty: 2
-    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nكَذَّبَ وَرَقَةُ النَّبِيَّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ. | Vrai ou faux ?\nWaraqa n’a pas cru le Prophète (paix et salut sur lui). | True or false?\nWaraqa did not believe the Prophet (peace be upon him)."
-    answer: "خَطَأٌ | Faux | False"
-    distractors: ["صَحيحٌ | Vrai | True"]
+    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nصَدَّقَ وَرَقَةُ النَّبِيَّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ. | Vrai ou faux ?\nWaraqa a cru le Prophète (paix et salut sur lui). | True or false?\nWaraqa believed the Prophet (peace be upon him)."
+    answer: "صَحيحٌ | Vrai | True"
+    distractors: ["خَطَأٌ | Faux | False"]
     hint: "كانَ يَعْرِفُ أَخْبارَ الْأَنْبِياءِ. | Il connaissait l’histoire des prophètes. | He knew the stories of the prophets."
     explanation: "صَدَّقَهُ وَتَمَنّى أَنْ يَنْصُرَهُ. | Il l’a cru et a souhaité le soutenir. | He believed him and wished to support him."
   - table: terms
@@ -132,7 +132,7 @@ items:
     hint: "لِماذا اخْتارَتْهُ هُوَ بِالذّاتِ؟ | Pourquoi l’avoir choisi, lui ? | Why was he the one chosen?"
     explanation: "كانَ وَرَقَةُ عارِفاً بِالْكُتُبِ، فَاسْتَشاراهُ. | Waraqa connaissait les Livres : ils lui ont demandé conseil. | Waraqa knew the books, so they sought his advice."
   - difficulty: 5
-    prompt: "بِأَيِّ لَيْلَةٍ نَتَذَكَّرُ نُزولَ الْقُرْآنِ؟ | Quelle nuit rappelle la descente du Coran ? | Which night marks the sending down of the Quran?"
+    prompt: "ما اللَّيْلَةُ الَّتي أُنْزِلَ فيها الْقُرْآنُ؟ | Quelle nuit rappelle la descente du Coran ? | Which night marks the sending down of the Quran?"
     answer: "لَيْلَةُ الْقَدْرِ | La nuit d’Al-Qadr | The night of Al-Qadr"
     distractors: ["لَيْلَةُ الْمَوْلِدِ | La nuit du Mawlid | The night of the Mawlid", "لَيْلَةُ الْإِسْراءِ | La nuit de l’Isra | The night of the Isra"]
     hint: "هِيَ في أَواخِرِ رَمَضانَ. | Elle est à la fin du ramadan. | It is late in Ramadan."

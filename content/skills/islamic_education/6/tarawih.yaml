@@ -101,9 +101,9 @@ items:
     hint: "كان رحيما بالناس. | Il voulait épargner les gens. | He wished to spare people."
     explanation: "ترك الخروج رحمة بأمته، مع أن المسجد امتلأ. | Il a cessé par bonté, alors que la mosquée était pleine. | He stopped out of mercy, though the mosque was full."
   - difficulty: 5
-    prompt: "يسهر رجل في النوافل، فتفوته صلاة الصبح كل يوم. بم أنصحه؟ | Un homme prie si tard qu’il manque le sobh chaque jour. Que lui conseiller ? | A man prays so late that he misses Subh every day. What is the best advice?"
-    answer: "يخفف ليدرك الفريضة | Abréger pour assurer le sobh | Shorten it to keep Subh"
-    distractors: ["يستمر، فالنافلة تعوضها | Continuer, cela compense | Carry on, as it compensates", "يصلي الصبح قبل وقتها | Prier le sobh avant l’heure | Pray Subh before its time"]
+    prompt: "يسهر رجل في النوافل، فتفوته صلاة الصبح كل يوم. بم أنصحه؟ | Un homme prolonge tant ses prières facultatives de la nuit qu’il manque le sobh chaque jour. Que lui conseiller ? | A man stays up so late for optional prayers that he misses Subh every day. What is the best advice?"
+    answer: "يخفف ليدرك الفريضة | Abréger pour assurer le sobh | Shorten them and pray Subh on time"
+    distractors: ["يستمر، فالنافلة تعوضها | Continuer, cela compense | Carry on, as they make up for Subh", "يصلي الصبح قبل وقتها | Prier le sobh avant l’heure | Pray Subh before its time"]
     hint: "أيهما أعظم: الفرض أم النفل؟ | Qu’est-ce qui prime : l’obligatoire ou le facultatif ? | Which matters more: duty or extra?"
     explanation: "الفريضة مقدمة على النافلة. | L’obligatoire passe avant le facultatif. | The obligatory comes before the optional."
   - difficulty: 5
@@ -129,7 +129,7 @@ items:
     prompt: "تعبت جدتي من الوقوف في التراويح. ماذا يمكنها أن تفعل؟ | Grand-mère est fatiguée de rester debout aux tarawih. Que peut-elle faire ? | Grandma is tired of standing in Tarawih. What can she do?"
     answer: "تصلي جالسة | Prier assise | Pray sitting down"
     distractors: ["تكلف من يصلي عنها | Faire prier quelqu’un à sa place | Have someone pray for her", "تسبق الإمام لتنتهي | Devancer l’imam pour finir | Race ahead of the imam"]
-    hint: "الدين يسر. | La religion est facilité. | The religion is ease."
+    hint: "الدين يسر. | La religion est facilité. | Religion is meant to be easy."
     explanation: "تجوز النافلة من جلوس. | On peut faire assis une prière facultative. | An optional prayer may be prayed sitting."
   - difficulty: 5
     prompt: "كيف أستفيد أكثر من التراويح؟ | Comment profiter au mieux des tarawih ? | How do you gain most from Tarawih?"
