@@ -70,7 +70,7 @@ items:
     explanation: "مَعَ كَلِمَةِ *{word}* أَقولُ «{category}»، فَأَكْتُبُ: {sentenceMarked}"
   - table: pairs
     difficulty: 3
-    prompt: "هُوَ *{word}*. ماذا أُسَمّي الْأُنْثى؟"
+    prompt: "أُكْمِلُ: هُوَ *{word}*، وَهِيَ ___."
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "{clue}"

@@ -14,7 +14,7 @@ tables:
       - ["يَسْقي الزَّرْعَ | qui arrose les champs | that waters the fields", "الْمَطَرُ | la pluie | the rain", cloud-with-rain, "الشَّمْسُ | le soleil | the sun", sun, "النَّجْمُ | l’étoile | the star", star, "يَنْزِلُ مِنَ السَّحابِ. | Elle tombe des nuages. | It falls from the clouds."]
       - ["رائِحَتُهُ طَيِّبَةٌ | qui sent très bon | that smells lovely", "الْوَرْدَةُ | la rose | the rose", rose, "الْجَبَلُ | la montagne | the mountain", mountain, "النَّمْلَةُ | la fourmi | the ant", ant, "يَنْبُتُ في الْحَديقَةِ. | Elle pousse au jardin. | It grows in the garden."]
       - ["يَمْشي في الصَّحْراءِ | qui marche dans le désert | that walks in the desert", "الْجَمَلُ | le dromadaire | the camel", camel, "السَّمَكَةُ | le poisson | the fish", fish, "الْبَقَرَةُ | la vache | the cow", cow, "لَهُ سَنامٌ. | Il a une bosse. | It has a hump."]
-      - ["عالٍ، وَكُلُّهُ صُخورٌ | de très haut et tout en roche | that is high and rocky", "الْجَبَلُ | la montagne | the mountain", mountain, "الْبَحْرُ | la mer | the sea", water-wave, "النَّخْلَةُ | le palmier | the palm tree", palm-tree, "نَصْعَدُ إِلى قِمَّتِهِ. | On grimpe jusqu’à son sommet. | People climb to its top."]
+      - ["عالِياً، وَكُلُّهُ صُخورٌ | de très haut et tout en roche | that is high and rocky", "الْجَبَلُ | la montagne | the mountain", mountain, "الْبَحْرُ | la mer | the sea", water-wave, "النَّخْلَةُ | le palmier | the palm tree", palm-tree, "نَصْعَدُ إِلى قِمَّتِهِ. | On grimpe jusqu’à son sommet. | People climb to its top."]
   gifts:
     columns: [meaning, answer, answerIcon, wrong1, wrong1Icon, wrong2, wrong2Icon, clue]
     rows:
@@ -34,7 +34,7 @@ tables:
 items:
   - table: creatures
     difficulty: 1
-    prompt: "أَيْنَ مَخْلوقٌ {meaning}؟ | Allah a créé quelque chose {meaning}. Qu’est-ce que c’est ? | Allah created something {meaning}. What is it?"
+    prompt: "خَلَقَ اللهُ شَيْئاً {meaning}. ما هُوَ؟ | Allah a créé quelque chose {meaning}. Qu’est-ce que c’est ? | Allah created something {meaning}. What is it?"
     answer: ":{answerIcon}: {answer}"
     distractors: [":{wrong1Icon}: {wrong1}", ":{wrong2Icon}: {wrong2}"]
     hideOptionText: true
@@ -115,7 +115,7 @@ items:
     hint: "أَبْدَأُ بِمَنْ يَقِفُ عَلى زَهْرَةٍ. | Commence par celle qui tient sur une fleur. | Start with the one that can sit on a flower."
     explanation: "النَّحْلَةُ أَصْغَرُها، وَالْجَمَلُ أَكْبَرُها، وَكُلُّها خَلَقَها اللهُ. | L’abeille est la plus petite, le dromadaire le plus grand. Allah les a tous créés. | The bee is smallest and the camel biggest. Allah created them all."
   - difficulty: 4
-    prompt: "خَلَقَ اللهُ الْكَتْكوتَ. أُرَتِّبُ كَيْفَ يَكْبُرُ. | Allah a créé le poussin. Range les images : il grandit. | Allah created the chick. Show how it grows."
+    prompt: "خَلَقَ اللهُ الْكَتْكوتَ. أُرَتِّبُ كَيْفَ يَكْبُرُ. | Allah a créé le poussin. Range les images pour montrer comment il grandit. | Allah created the chick. Show how it grows."
     sequence: [":egg: الْبَيْضَةُ | l’œuf | the egg", ":hatching-chick: الْكَتْكوتُ | le poussin | the chick", ":chicken: الدَّجاجَةُ | la poule | the hen"]
     hideOptionText: true
     hint: "أَيْنَ كانَ قَبْلَ أَنْ يَخْرُجَ؟ | Où était-il avant de sortir ? | Where was it before it came out?"
@@ -128,7 +128,7 @@ items:
     explanation: "النَّخْلَةُ أَعْلى مِنَ الْوَرْدَةِ، وَالْجَبَلُ أَعْلى مِنْهُما. | Le palmier est plus haut que la rose, et la montagne encore plus. | The palm is taller than the rose, and the mountain is taller still."
   - table: natural
     difficulty: 5
-    prompt: "ما الَّذي خَلَقَهُ اللهُ وَلا يَقْدِرُ النّاسُ عَلى صُنْعِهِ؟ | Qu’est-ce qu’Allah a créé et que personne ne peut fabriquer ? | Which did Allah create that nobody can make?"
+    prompt: "ما الَّذي خَلَقَهُ اللهُ وَلا يَقْدِرُ النّاسُ عَلى صُنْعِهِ؟ | Qu’est-ce qu’Allah a créé et que personne ne peut fabriquer ? | Which of these can only Allah create?"
     answer: ":{answerIcon}: {answer}"
     distractors: [":{wrong1Icon}: {wrong1}", ":{wrong2Icon}: {wrong2}"]
     hideOptionText: true

@@ -15,6 +15,15 @@ tables:
       - ["صاحب الدار التي اجتمع فيها المسلمون سرا | l’hôte des réunions secrètes | the host of the secret meetings", "الأرقم رضي الله عنه | Al-Arqam (qu’Allah l’agrée) | Al-Arqam (may Allah be pleased with him)", "كانت داره قرب الصفا. | Sa maison était près de Safa. | His house was near Safa."]
 items:
   - table: people
+    rows: [1, 1]
+    difficulty: 1
+    prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
+    answer: "{term}"
+    distractors: ["سمية رضي الله عنها | Soumaya (qu’Allah l’agrée) | Sumayya (may Allah be pleased with her)", "عائشة رضي الله عنها | Aïcha (qu’Allah l’agrée) | Aisha (may Allah be pleased with her)"]
+    hint: "{clue}"
+    explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
+  - table: people
+    rows: [2, 5]
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"

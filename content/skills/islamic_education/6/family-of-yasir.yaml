@@ -15,6 +15,15 @@ tables:
       - ["التاجر الذي حرر بماله عبيدا معذبين | le marchand qui a racheté et libéré des esclaves | the merchant who bought and freed tortured slaves", "أبو بكر رضي الله عنه | Abou Bakr (qu’Allah l’agrée) | Abu Bakr (may Allah be pleased with him)", "لقبه الصديق. | On l’appelle As-Siddiq. | He is called As-Siddiq."]
 items:
   - table: people
+    rows: [1, 1]
+    difficulty: 1
+    prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
+    answer: "{term}"
+    distractors: ["خديجة رضي الله عنها | Khadija (qu’Allah l’agrée) | Khadija (may Allah be pleased with her)", "أسماء رضي الله عنها | Asma (qu’Allah l’agrée) | Asma (may Allah be pleased with her)"]
+    hint: "{clue}"
+    explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
+  - table: people
+    rows: [2, 5]
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
