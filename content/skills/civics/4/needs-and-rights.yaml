@@ -27,12 +27,12 @@ tables:
   statements:
     columns: [situation, answer, clue]
     rows:
-      - ["أَتَلَقّى الْعِلاجَ حينَ أَمْرَضُ. | Recevoir des soins quand je suis malade. | Getting care when I am ill.", "حَقٌّ | Un droit | A right", "هَذا مَضْمونٌ لِكُلِّ طِفْلٍ. | C’est garanti à chaque enfant. | This is promised to every child."]
-      - ["أُحافِظُ عَلى طاوِلاتِ الْقِسْمِ. | Prendre soin des tables de la classe. | Looking after the classroom desks.", "واجِبٌ | Un devoir | A duty", "هَذا ما يُنْتَظَرُ مِنّي. | C’est ce que l’on attend de moi. | This is expected of me."]
-      - ["أَحْصُلُ عَلى أَحْدَثِ هاتِفٍ. | Avoir le dernier téléphone. | Having the newest phone.", "مُجَرَّدُ رَغْبَةٍ | Une simple envie | Just a want", "لا أَحَدَ مُلْزَمٌ بِتَوْفيرِهِ لي. | Personne n’est obligé de me l’offrir. | Nobody has to give me one."]
-      - ["يَكونُ لي اسْمٌ وَجِنْسِيَّةٌ. | Avoir un nom et une nationalité. | Having a name and a nationality.", "حَقٌّ | Un droit | A right", "يَسْتَحِقُّهُما كُلُّ مَوْلودٍ. | Tout nouveau-né doit les recevoir. | Every newborn should receive them."]
-      - ["أُعيدُ الْكِتابَ إِلى الْمَكْتَبَةِ في مَوْعِدِهِ. | Rendre à temps un livre emprunté. | Returning a library book on time.", "واجِبٌ | Un devoir | A duty", "هَذا الْتِزامٌ نَحْوَ الْقُرّاءِ الْآخَرينَ. | C’est un engagement envers les autres lecteurs. | I owe this to other readers."]
-      - ["آكُلُ الْمُثَلَّجاتِ كُلَّ يَوْمٍ. | Manger une glace chaque jour. | Eating ice cream every day.", "مُجَرَّدُ رَغْبَةٍ | Une simple envie | Just a want", "هَذا مُمْتِعٌ لَكِنَّهُ غَيْرُ ضَرورِيٍّ. | C’est agréable, mais pas nécessaire. | It is nice but not necessary."]
+      - ["أَنْ أَتَلَقّى الْعِلاجَ حينَ أَمْرَضُ. | Recevoir des soins quand je suis malade. | Getting care when I am ill.", "حَقٌّ | Un droit | A right", "هَذا مَضْمونٌ لِكُلِّ طِفْلٍ. | C’est garanti à chaque enfant. | This is promised to every child."]
+      - ["أَنْ أُحافِظَ عَلى طاوِلاتِ الْقِسْمِ. | Prendre soin des tables de la classe. | Looking after the classroom desks.", "واجِبٌ | Un devoir | A duty", "هَذا ما يُنْتَظَرُ مِنّي. | C’est ce que l’on attend de moi. | This is expected of me."]
+      - ["أَنْ أَحْصُلَ عَلى أَحْدَثِ هاتِفٍ. | Avoir le dernier téléphone. | Having the newest phone.", "مُجَرَّدُ رَغْبَةٍ | Une simple envie | Just a want", "لا أَحَدَ مُلْزَمٌ بِتَوْفيرِهِ لي. | Personne n’est obligé de me l’offrir. | Nobody has to give me one."]
+      - ["أَنْ يَكونَ لي اسْمٌ وَجِنْسِيَّةٌ. | Avoir un nom et une nationalité. | Having a name and a nationality.", "حَقٌّ | Un droit | A right", "يَسْتَحِقُّهُما كُلُّ مَوْلودٍ. | Tout nouveau-né doit les recevoir. | Every newborn should receive them."]
+      - ["أَنْ أُعيدَ الْكِتابَ إِلى الْمَكْتَبَةِ في مَوْعِدِهِ. | Rendre à temps un livre emprunté. | Returning a library book on time.", "واجِبٌ | Un devoir | A duty", "هَذا الْتِزامٌ نَحْوَ الْقُرّاءِ الْآخَرينَ. | C’est un engagement envers les autres lecteurs. | I owe this to other readers."]
+      - ["أَنْ آكُلَ الْمُثَلَّجاتِ كُلَّ يَوْمٍ. | Manger une glace chaque jour. | Eating ice cream every day.", "مُجَرَّدُ رَغْبَةٍ | Une simple envie | Just a want", "هَذا مُمْتِعٌ لَكِنَّهُ غَيْرُ ضَرورِيٍّ. | C’est agréable, mais pas nécessaire. | It is nice but not necessary."]
   questions:
     columns: [question, answer, distractor, otherDistractor, clue, fact]
     rows:

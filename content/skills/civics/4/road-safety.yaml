@@ -66,7 +66,7 @@ items:
     explanation: "{answer}. {clue}"
   - table: behaviours
     difficulty: 4
-    prompt: "{situation} كَيْفَ أَصِفُ هَذا السُّلوكَ؟ | {situation} Comment juges-tu ce comportement ? | {situation} What is this behaviour like?"
+    prompt: "{situation} كَيْفَ أَصِفُ هَذا السُّلوكَ؟ | {situation} Comment juges-tu ce comportement ? | {situation} Is this safe or dangerous?"
     answer: "{answer}"
     distractors: ["{distractor}"]
     hint: "{clue}"
@@ -79,10 +79,10 @@ items:
     hint: "{clue}"
     explanation: "{fact}"
   - difficulty: 5
-    prompt: "ما رَقْمُ الْوِقايَةِ الْمَدَنِيَّةِ في الْمَغْرِبِ لِإِسْعافِ جَريحٍ؟ | Quel numéro appelle la Protection civile au Maroc pour secourir un blessé ? | Which number calls Civil Protection in Morocco to help an injured person?"
+    prompt: "ما رَقْمُ الْوِقايَةِ الْمَدَنِيَّةِ في الْمَغْرِبِ، الْمُكَوَّنُ مِنْ رَقْمَيْنِ؟ | Quel numéro à deux chiffres compose-t-on au Maroc pour appeler la Protection civile ? | Which two-digit number do you call in Morocco for Civil Protection?"
     picture: "ambulance"
     number: 15
-    hint: "يَتَكَوَّنُ مِنْ رَقْمَيْنِ، وَهُوَ رَقْمُ رِجالِ الْإِطْفاءِ أَيْضاً. | Il a deux chiffres. C’est aussi celui des pompiers. | It has two digits. It is also the firefighters’ number."
+    hint: "هُوَ رَقْمُ رِجالِ الْإِطْفاءِ أَيْضاً. | C’est aussi celui des pompiers. | It is also the firefighters’ number."
     explanation: "نَتَّصِلُ بِالرَّقْمِ 15 وَنَذْكُرُ مَكانَ الْحادِثَةِ. | On compose le 15 et on indique le lieu de l’accident. | Call 15 and say where the accident is."
   - difficulty: 5
     prompt: "أُرَتِّبُ خُطُواتِ عُبورِ الشّارِعِ. | Range les étapes pour traverser la rue. | Order the steps for crossing the street."

@@ -8,14 +8,14 @@ tables:
   terms:
     columns: [term, definition, clue]
     rows:
-      - ["المركز الصحي | Le centre de santé | A health centre", "يقدم العلاج والتلقيح | On y soigne et on y vaccine | It gives treatment and vaccines", "يعمل فيه ممرضون. | Des infirmiers y travaillent. | Nurses work there."]
-      - ["الوقاية المدنية | La Protection civile | Civil Protection", "تطفئ الحرائق وتنقذ المصابين | Ses équipes éteignent les feux et secourent | It fights fires and rescues people", "شاحناتها حمراء. | Ses camions sont rouges. | Its trucks are red."]
-      - ["مكتب البريد | La poste | A post office", "يرسل الرسائل والطرود | On y envoie lettres et colis | It sends letters and parcels", "نشتري منه الطوابع. | On y achète des timbres. | We buy stamps there."]
-      - ["المحكمة | Le tribunal | A court", "تفصل في النزاعات بالقانون | On y juge les conflits selon la loi | It settles disputes by law", "يعمل فيها قضاة. | Des juges y travaillent. | Judges work there."]
-      - ["الأمن الوطني | La police | The police", "يحمي الناس ويبحث عن المجرمين | Ses agents protègent les gens et enquêtent | They protect people and investigate crime", "رقمه في المدن 19. | Son numéro en ville est le 19. | Their number in towns is 19."]
-      - ["الخزانة العمومية | La bibliothèque publique | A public library", "تعير الكتب للقراء | On y emprunte des livres | It lends books", "نلتزم فيها الهدوء. | On y reste silencieux. | We keep quiet there."]
-      - ["مكتب الحالة المدنية | Le bureau d’état civil | The civil registry", "يسجل الولادات والوفيات | On y inscrit naissances et décès | It records births and deaths", "يقصده الوالدان بعد قدوم مولود. | Les parents y vont pour leur bébé. | Parents go there for a new baby."]
-      - ["دار الشباب | La maison des jeunes | A youth centre", "تنظم أنشطة ثقافية وترفيهية | On y pratique des activités de loisirs | It runs clubs and leisure activities", "فيها ناد للمسرح والموسيقى. | On y fait du théâtre et de la musique. | It has drama and music groups."]
+      - ["المركز الصحي | Le centre de santé | A health centre", "تقديم العلاج والتلقيح | Soigner et vacciner | Giving treatment and vaccines", "يعمل فيه ممرضون. | Des infirmiers y travaillent. | Nurses work there."]
+      - ["الوقاية المدنية | La Protection civile | Civil Protection", "إطفاء الحرائق وإنقاذ المصابين | Éteindre les feux et secourir les blessés | Fighting fires and rescuing people", "شاحناتها حمراء. | Ses camions sont rouges. | Its trucks are red."]
+      - ["مكتب البريد | La poste | A post office", "إرسال الرسائل والطرود | Envoyer les lettres et les colis | Sending letters and parcels", "نشتري منه الطوابع. | On y achète des timbres. | We buy stamps there."]
+      - ["المحكمة | Le tribunal | A court", "الفصل في النزاعات بالقانون | Juger les conflits selon la loi | Settling disputes by law", "يعمل فيها قضاة. | Des juges y travaillent. | Judges work there."]
+      - ["الأمن الوطني | La police | The police", "حفظ النظام والبحث عن المجرمين | Maintenir l’ordre et enquêter | Keeping order and investigating crime", "رقمه في المدن 19. | Son numéro en ville est le 19. | Their number in towns is 19."]
+      - ["الخزانة العمومية | La bibliothèque publique | A public library", "إعارة الكتب للقراء | Prêter des livres | Lending books", "نلتزم فيها الهدوء. | On y reste silencieux. | We keep quiet there."]
+      - ["مكتب الحالة المدنية | Le bureau d’état civil | The civil registry", "تسجيل الولادات والوفيات | Inscrire les naissances et les décès | Recording births and deaths", "يقصده الوالدان بعد قدوم مولود. | Les parents y vont pour leur bébé. | Parents go there for a new baby."]
+      - ["دار الشباب | La maison des jeunes | A youth centre", "تنظيم أنشطة ثقافية وترفيهية | Organiser des activités de loisirs | Running clubs and leisure activities", "فيها ناد للمسرح والموسيقى. | On y fait du théâtre et de la musique. | It has drama and music groups."]
   owners:
     columns: [situation, answer, distractor, clue]
     rows:
@@ -45,7 +45,7 @@ tables:
 items:
   - table: terms
     difficulty: 1
-    prompt: "أختار ما يناسب هذا الوصف:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
+    prompt: "أي مرفق يقوم بهذه المهمة؟\n{definition} | Quel service a cette mission ?\n{definition} | Which service has this job?\n{definition}"
     answer: "{term}"
     distractors: 2
     hint: "{clue}"
@@ -53,7 +53,7 @@ items:
   - table: terms
     rows: [1, 5]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح:\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
+    prompt: "ما مهمة هذا المرفق؟\n*{term}* | Quelle est la mission de ce service ?\n*{term}* | What is this service’s job?\n*{term}*"
     answer: "{definition}"
     distractors: 2
     hint: "{clue}"

@@ -67,7 +67,7 @@ tables:
     rows:
       - - camera
         - "آلَةُ التَّصْويرِ | l’appareil photo | the camera"
-        - "تَلْتَقِطُ الصُّوَرَ | prend des images | takes pictures"
+        - "تَلْتَقِطُ الصُّوَرَ | prend des photos | takes pictures"
         - "لَها عَدَسَةٌ كَالْعَيْنِ. | Son objectif est comme un œil. | Its lens is like an eye."
         - "آلَةُ التَّصْويرِ | L’appareil photo | The camera"
         - 2
@@ -133,7 +133,7 @@ tables:
         - "تُخْطِئُ الْآلاتُ، فَأَسْأَلُ الْكِبارَ. | Les machines se trompent : je demande à un adulte. | Machines make mistakes, so I ask a grown-up."
         - 5
       - - deciduous-tree
-        - "الشَّجَرَةُ لا تَمْشي. هَلْ هِيَ حَيَّةٌ؟ | L’arbre ne marche pas. Est-il vivant ? | A tree cannot walk. Is it alive?"
+        - "الشَّجَرَةُ لا تَمْشي. هَلْ هِيَ حَيَّةٌ؟ | L’arbre ne se déplace pas. Est-il vivant ? | A tree cannot walk. Is it alive?"
         - thumbs-up
         - "نَعَمْ | oui | yes"
         - "هَلْ كانَتْ صَغيرَةً؟ | A-t-il été petit ? | Was it ever small?"
@@ -163,7 +163,7 @@ tables:
         - "الْمِصْباحُ | une lampe | a lamp"
         - "أَبْحَثُ عَمّا يَلْتَقِطُ الصَّوْتَ. | Cherche ce qui capte les sons. | Look for what picks up sound."
         - "الْميكْروفونُ يُعْطيهِ الْأَصْواتَ. | Le micro lui donne les sons. | A microphone gives it sounds."
-      - - "ماذا يَحْتاجُ الرّوبوتُ لِيَعْمَلَ؟ | Que faut-il au robot pour fonctionner ? | What does a robot need to work?"
+      - - "ماذا يَلْزَمُ الرّوبوتَ لِيَعْمَلَ؟ | Que faut-il au robot pour fonctionner ? | What does a robot need to work?"
         - battery
         - "بَطّارِيَّةٌ | une batterie | a battery"
         - bread

@@ -10,7 +10,7 @@ tables:
     rows:
       - - soap
         - "لِغَسْلِ الْيَدَيْنِ | pour se laver les mains | to wash hands"
-        - "أَلْمَسُ التُّرابَ | toucher la terre | touch the soil"
+        - "أَلْمِسُ التُّرابَ | toucher la terre | touch the soil"
         - "أَفْرُكُ بِالصّابونِ | frotter avec du savon | rub with soap"
         - "أَشْطُفُ بِالْماءِ | rincer à l’eau | rinse with water"
         - "أَيُّ خُطْوَةٍ لا تُنَظِّفُ؟ | Quelle étape ne nettoie pas ? | Which step does not clean?"

@@ -145,7 +145,7 @@ items:
     hint: "أَبْدَأُ بِما تَلْمَسُهُ أَصابِعي. | Commence par ce que touchent tes doigts. | Start with what your fingers touch."
     explanation: "يَدْخُلُ الْحَرْفُ، ثُمَّ يُعالَجُ، ثُمَّ يَظْهَرُ. | La lettre entre, est traitée, puis s’affiche. | The letter goes in, is processed and is shown."
   - difficulty: 5
-    prompt: "أَلْمَسُ الْجُزْءَ الَّذي يُخْرِجُ الْمَعْلوماتِ. | Touche l’élément qui fait sortir l’information. | Tap the part that sends information out."
+    prompt: "أَلْمِسُ الْجُزْءَ الَّذي يُخْرِجُ الْمَعْلوماتِ. | Touche l’élément qui fait sortir l’information. | Tap the part that sends information out."
     sentence: "فَأْرَةٌ، <طابِعَةٌ>، كاميرا، ميكْروفونٌ | souris, <imprimante>, caméra, micro | mouse, <printer>, camera, microphone"
     hint: "يُعْطيني شَيْئاً. | Il te donne quelque chose. | It gives you something."
     explanation: "الطّابِعَةُ تُخْرِجُ النَّتيجَةَ عَلى الْوَرَقِ. | L’imprimante sort le résultat sur papier. | A printer puts the result on paper."

@@ -147,7 +147,7 @@ items:
     passage: "إِذا كانَ الْعَدَدُ أَكْبَرَ مِنْ {limit}، يُصَفِّقُ الرّوبوتُ. | Si le nombre est plus grand que {limit}, alors le robot applaudit. | If the number is greater than {limit}, then the robot claps."
   - table: parts
     difficulty: 3
-    prompt: "أَلْمَسُ الْفِعْلَ الَّذي يَقومُ بِهِ الرّوبوتُ. | Touche le verbe qui dit l’action du robot. | Tap the verb that gives the robot’s action."
+    prompt: "أَلْمِسُ الْفِعْلَ الَّذي يَقومُ بِهِ الرّوبوتُ. | Touche le verbe qui dit l’action du robot. | Tap the verb that gives the robot’s action."
     sentence: "{sentence}"
     hint: "أَتْرُكُ الشَّرْطَ الَّذي بَعْدَ «إِذا». | Laisse la condition qui suit « si ». | Leave out the condition after “if”."
     explanation: "{fact}"

@@ -190,7 +190,7 @@ items:
     leftToRightOptions: true
   - table: messages
     difficulty: 3
-    prompt: "هَذِهِ رِسالَةٌ إِلى غَريبٍ. أَلْمَسُ الِاسْمَ أَوِ الْعَدَدَ الَّذي يَجِبُ إِخْفاؤُهُ. | Ce message est pour un inconnu. Touche le nom propre ou le nombre à cacher. | This message is for a stranger. Tap the name or number to hide."
+    prompt: "هَذِهِ رِسالَةٌ إِلى غَريبٍ. أَلْمِسُ الِاسْمَ أَوِ الْعَدَدَ الَّذي يَجِبُ إِخْفاؤُهُ. | Ce message est pour un inconnu. Touche le nom propre ou le nombre à cacher. | This message is for a stranger. Tap the name or number to hide."
     sentence: "{sentence}"
     hint: "الْهِواياتُ وَالْأَذْواقُ لَيْسَتْ سِرّاً. | Les goûts et les loisirs ne sont pas secrets. | Likes and hobbies are not secret."
     explanation: "{fact}"

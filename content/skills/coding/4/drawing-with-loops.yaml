@@ -95,7 +95,7 @@ items:
     passage: "أُكَرِّرُ {sides} مَرّاتٍ:\nأَتَقَدَّمُ $5 cm$، ثُمَّ أَدورُ {turn} يَميناً. | Répéter {sides} fois :\navancer de 5 cm, puis faire {turn} à droite. | Repeat {sides} times:\nmove 5 cm, then make {turn} right."
   - table: headings
     difficulty: 2
-    prompt: "يَدورُ هَذا السَّهْمُ رُبْعَ دَوْرَةٍ مَعَ عَقارِبِ السّاعَةِ. عَدَدُ التَّكْراراتِ {count}. إِلى أَيْنَ يُشيرُ في النِّهايَةِ؟ | Cette flèche fait {count} fois un quart de tour dans le sens des aiguilles d’une montre. Où pointe-t-elle à la fin ? | This arrow makes a clockwise quarter turn. Number of repeats: {count}. Which way does it point at the end?"
+    prompt: "يَدورُ هَذا السَّهْمُ رُبْعَ دَوْرَةٍ مَعَ عَقارِبِ السّاعَةِ. عَدَدُ التَّكْراراتِ {count}. إِلى أَيْنَ يُشيرُ في النِّهايَةِ؟ | Cette flèche fait {count} fois un quart de tour dans le sens des aiguilles d’une montre. Où pointe-t-elle à la fin ? | This arrow turns clockwise. Number of quarter turns: {count}. Which way does it point at the end?"
     answer: ":{icon}: {heading}"
     distractors: 3
     hint: "أُديرُ قَلَمي رُبْعاً رُبْعاً. | Tourne ton crayon, un quart à la fois. | Turn your pencil a quarter at a time."

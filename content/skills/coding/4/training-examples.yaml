@@ -201,7 +201,7 @@ items:
     hint: "التَّدْريبُ يَحْتاجُ إِلى الْأَجْوِبَةِ الصَّحيحَةِ. | L’entraînement a besoin des bonnes réponses. | Training needs the right answers."
     explanation: "نُحَضِّرُ الْأَمْثِلَةَ وَتَسْمِياتِها، ثُمَّ نُدَرِّبُ وَنَخْتَبِرُ. | On prépare exemples et étiquettes, puis on entraîne et on teste. | We prepare examples and labels, then train and test."
   - difficulty: 4
-    prompt: "نُمَيِّزُ اللَّيْمونَ عَنِ الْبُرْتُقالِ. أَلْمَسُ الصِّفَتَيْنِ الْمُفيدَتَيْنِ. | On veut distinguer citrons et oranges. Touche les deux indices utiles. | We want to tell lemons from oranges. Tap the two useful features."
+    prompt: "نُمَيِّزُ اللَّيْمونَ عَنِ الْبُرْتُقالِ. أَلْمِسُ الصِّفَتَيْنِ الْمُفيدَتَيْنِ. | On veut distinguer citrons et oranges. Touche les deux indices utiles. | We want to tell lemons from oranges. Tap the two useful features."
     sentence: "<اللَّوْنُ>، الصَّحْنُ، <الشَّكْلُ>، الْمُصَوِّرُ | <couleur>, assiette, <forme>, photographe | <colour>, plate, <shape>, photographer"
     hint: "أَخْتارُ ما يَخُصُّ الثَّمَرَةَ نَفْسَها. | Choisis ce qui appartient au fruit. | Choose what belongs to the fruit itself."
     explanation: "يَخْتَلِفانِ لَوْناً وَشَكْلاً أَيْنَما صُوِّرا. | Leur couleur et leur forme diffèrent sur toutes les photos. | They differ in colour and shape wherever they are photographed."

@@ -113,10 +113,11 @@ items:
     leftToRightOptions: true
   - table: missing
     difficulty: 4
-    prompt: "للحلقة الخارجية {outer} دورات، ونريد {total} نجمة. كم دورة يلزم للحلقة الداخلية التي ترسم نجمة في كل دورة؟ | La boucle extérieure fait {outer} tours. La boucle intérieure dessine une étoile par tour. Combien de tours lui faut-il pour obtenir {total} étoiles en tout ? | The outer loop has {outer} turns. The inner loop draws one star per turn. How many inner turns give {total} stars in all?"
+    prompt: "نريد {total} نجمة في المجموع. ما العدد الناقص؟ | On veut {total} étoiles en tout. Quel nombre manque ? | We want {total} stars in all. Which number is missing?"
     number: "{inner}"
     hint: "أوزع {total} على الدورات الخارجية. | Partage {total} entre les tours extérieurs. | Share {total} between the outer turns."
     explanation: "${total} ÷ {outer} = {inner}$"
+    passage: "أكرر {outer} مرات: (أكرر ___ مرات: أرسم نجمة). | Répéter {outer} fois : (répéter ___ fois : dessiner une étoile). | Repeat {outer} times: (repeat ___ times: draw a star)."
     picture: star
   - table: programs
     difficulty: 5

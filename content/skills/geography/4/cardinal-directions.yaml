@@ -178,7 +178,7 @@ items:
     explanation: "أَرْجِعُ عَلى طَريقي: $8 - 3 = 5$. | Je reviens sur mes pas : $8 - 3 = 5$. | I walk back along my path: $8 - 3 = 5$."
     unit: "m"
   - difficulty: 4
-    prompt: "أَلْمَسُ الْجِهَةَ الَّتي تَغيبُ فيها الشَّمْسُ. | Touche la direction où le soleil se couche. | Tap the direction where the sun sets."
+    prompt: "أَلْمِسُ الْجِهَةَ الَّتي تَغيبُ فيها الشَّمْسُ. | Touche la direction où le soleil se couche. | Tap the direction where the sun sets."
     sentence: "الشَّمالُ، الشَّرْقُ، الْجَنوبُ، <الْغَرْبُ> | nord, est, sud, <ouest> | north, east, south, <west>"
     hint: "تُقابِلُ جِهَةَ الطُّلوعِ. | Pense à l’opposé du lever. | It is opposite the sunrise."
     explanation: "تَطْلُعُ الشَّمْسُ شَرْقاً وَتَغيبُ غَرْباً. | Le soleil se lève à l’est et se couche à l’ouest. | The sun rises in the east and sets in the west."

@@ -127,13 +127,13 @@ items:
     leftToRightOptions: true
   - table: parts
     difficulty: "{difficulty1}"
-    prompt: "أَجِدُ عَلى تَصْميمٍ: {sample}. ما هَذا الْعُنْصُرُ؟ | Sur un plan, je vois {sample}. Quel est cet élément ? | On a plan I see {sample}. Which part is that?"
+    prompt: "يَظْهَرُ عَلى تَصْميمٍ {sample}. ما هَذا الْعُنْصُرُ؟ | Sur un plan, je vois {sample}. Quel est cet élément ? | On a plan I see {sample}. Which part is that?"
     answer: "{name}"
     distractors: 3
     hint: "هُوَ يُبَيِّنُ {need}. | Cela donne {need}. | It shows {need}."
     explanation: "{name} يُبَيِّنُ {need}. | {nameCapitalized} donne {need}. | {nameCapitalized} shows {need}."
   - difficulty: 4
-    prompt: "أُرَتِّبُ مِنْ أَصْغَرِ مَكانٍ إِلى أَكْبَرِهِ. | Range du plus petit lieu au plus grand. | Order from the smallest place to the largest."
+    prompt: "أُرَتِّبُ الْأَماكِنَ مِنَ الْأَصْغَرِ إِلى الْأَكْبَرِ. | Range du plus petit lieu au plus grand. | Order from the smallest place to the largest."
     sequence: ["الْقِسْمُ | la classe | classroom", "الْمَدْرَسَةُ | l’école | school", "الْحَيُّ | le quartier | neighbourhood", "الْمَدينَةُ | la ville | city"]
     hint: "كُلُّ مَكانٍ داخِلَ الَّذي يَليهِ. | Chaque lieu est dans le suivant. | Each place is inside the next."
     explanation: "كُلَّما كَبُرَ الْمَكانُ صَغَّرْناهُ أَكْثَرَ لِنَرْسُمَهُ. | Plus le lieu est grand, plus on le réduit pour le dessiner. | The larger the place, the more we shrink it to draw it."

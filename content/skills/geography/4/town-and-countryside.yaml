@@ -182,7 +182,7 @@ items:
     explanation: "{fact} فَتُنْقَلُ {flow}. | {fact} Le trajet va {flow}. | {fact} So they go {flow}."
     picture: "{icon}"
   - difficulty: 3
-    prompt: "أَلْمَسُ الْمِهْنَتَيْنِ الْمُرْتَبِطَتَيْنِ بِالْبادِيَةِ. | Touche les deux métiers typiques de la campagne. | Tap the two typical countryside jobs."
+    prompt: "أَلْمِسُ الْمِهْنَتَيْنِ الْمُرْتَبِطَتَيْنِ بِالْبادِيَةِ. | Touche les deux métiers typiques de la campagne. | Tap the two typical countryside jobs."
     sentence: "<فَلّاحٌ>، مُحامٍ، <راعٍ>، صَحَفِيٌّ | <agriculteur>, avocat, <berger>, journaliste | <farmer>, lawyer, <shepherd>, journalist"
     hint: "أُفَكِّرُ في الْأَرْضِ وَالْماشِيَةِ. | Pense à la terre et au bétail. | Think of land and livestock."
     explanation: "الزِّراعَةُ وَتَرْبِيَةُ الْماشِيَةِ أَهَمُّ أَنْشِطَةِ الْبادِيَةِ. | La culture et l’élevage sont les grandes activités rurales. | Growing crops and raising animals are the main rural work."

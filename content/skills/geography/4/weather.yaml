@@ -61,7 +61,7 @@ tables:
   cases:
     columns: [question, right, wrong1, wrong2, clue, fact, difficulty1]
     rows:
-      - - "أَيُّ فَصْلٍ هُوَ الْأَحَرُّ وَالْأَجَفُّ في مُرّاكُشَ؟ | Quelle saison est la plus chaude et la plus sèche à Marrakech ? | Which season is hottest and driest in Marrakesh?"
+      - - "أَيُّ الْفُصولِ أَشَدُّ حَرارَةً وَجَفافاً في مُرّاكُشَ؟ | Quelle saison est la plus chaude et la plus sèche à Marrakech ? | Which season is hottest and driest in Marrakesh?"
         - "الصَّيْفُ | l’été | summer"
         - "الشِّتاءُ | l’hiver | winter"
         - "الرَّبيعُ | le printemps | spring"
@@ -160,7 +160,7 @@ items:
     explanation: "$1 < 14 < 17 < 23$"
     picture: { type: table, rows: [["الْمَدينَةُ | Ville | City", "السَّماءُ | Ciel | Sky", "°C"], ["طَنْجَةُ | Tanger | Tangier", cloud-with-rain, 14], ["إِفْرانُ | Ifrane | Ifrane", snowflake, 1], ["الرِّباطُ | Rabat | Rabat", cloud, 17], ["أَكاديرُ | Agadir | Agadir", sun, 23]] }
   - difficulty: 3
-    prompt: "أَلْمَسُ نَوْعَيِ التَّساقُطاتِ. | Touche les deux sortes de précipitations. | Tap the two kinds of precipitation."
+    prompt: "أَلْمِسُ نَوْعَيِ التَّساقُطاتِ. | Touche les deux sortes de précipitations. | Tap the two kinds of precipitation."
     sentence: "ريحٌ، <مَطَرٌ>، بَرْقٌ، <ثَلْجٌ>، رَعْدٌ | vent, <pluie>, éclair, <neige>, tonnerre | wind, <rain>, lightning, <snow>, thunder"
     hint: "هُما ماءٌ يَنْزِلُ مِنَ السَّحابِ. | C’est de l’eau qui tombe des nuages. | They are water falling from clouds."
     explanation: "التَّساقُطاتُ ماءٌ سائِلٌ أَوْ مُتَجَمِّدٌ. | Les précipitations sont de l’eau liquide ou gelée. | Precipitation is liquid or frozen water."
@@ -190,9 +190,9 @@ items:
   - table: rains
     rows: [2, 3]
     difficulty: 5
-    prompt: "هَذِهِ كَمِّيّاتُ الْمَطَرِ بِالْميليمِتْرِ. بِكَمْ يَزيدُ أَمْطَرُ يَوْمٍ عَلى أَقَلِّها مَطَراً؟ | Voici la pluie tombée, en millimètres. Quel est l’écart entre le jour le plus pluvieux et le moins pluvieux ? | This is the rainfall in millimetres. How much more fell on the wettest day than on the driest?"
+    prompt: "هَذِهِ كَمِّيّاتُ الْمَطَرِ بِالْميليمِتْرِ. ما الْفَرْقُ بَيْنَ أَكْثَرِ الْأَيّامِ مَطَراً وَأَقَلِّها؟ | Voici la pluie tombée, en millimètres. Quel est l’écart entre le jour le plus pluvieux et le moins pluvieux ? | This is the rainfall in millimetres. How much more fell on the wettest day than on the driest?"
     number: "{gap}"
-    hint: "أُقارِنُ أَطْوَلَ عَمودٍ بِأَقْصَرِها. | Compare la plus haute barre et la plus basse. | Compare the tallest bar with the shortest."
+    hint: "أُقارِنُ أَطْوَلَ الْأَعْمِدَةِ بِأَقْصَرِها. | Compare la plus haute barre et la plus basse. | Compare the tallest bar with the shortest."
     explanation: "${most} - {least} = {gap}$"
     unit: mm
     picture: { type: barChart, bars: [["الِاثْنَيْنُ | Lundi | Monday", "{first}"], ["الثُّلاثاءُ | Mardi | Tuesday", "{second}"], ["الْأَرْبِعاءُ | Mercredi | Wednesday", "{third}"]] }

@@ -64,21 +64,21 @@ tables:
   specialities:
     columns: [place, product, clue, difficulty1]
     rows:
-      - - "واحات تافيلالت | les oasis du Tafilalet | the Tafilalet oases"
+      - - "واحات تافيلالت | des oasis du Tafilalet | the Tafilalet region"
         - "التمور | les dattes | dates"
         - "تنمو على النخيل. | Elles poussent sur des palmiers. | They grow on palms."
         - 2
-      - ["بركان | Berkane | Berkane", "الكليمانتين | les clémentines | clementines", "هي من الحوامض. | Ce sont des agrumes. | They are citrus fruit.", 2]
-      - - "قلعة مكونة | Kelaat Mgouna | Kelaat Mgouna"
+      - ["بركان | de Berkane | Berkane", "الكليمانتين | les clémentines | clementines", "هي من الحوامض. | Ce sont des agrumes. | They are citrus fruit.", 2]
+      - - "قلعة مكونة | de Kelaat Mgouna | Kelaat Mgouna"
         - "الورود | les roses | roses"
         - "يُقطَّر منها ماء عطر. | On en tire une eau parfumée. | A scented water is made from them."
         - 2
-      - - "ميدلت | Midelt | Midelt"
+      - - "ميدلت | de Midelt | Midelt"
         - "التفاح | les pommes | apples"
         - "فاكهة تحب برد الجبال. | Ce fruit aime le froid des montagnes. | This fruit likes mountain cold."
         - 2
-      - ["تالوين | Taliouine | Taliouine", "الزعفران | le safran | saffron", "هو أغلى التوابل. | C’est l’épice la plus chère. | It is the most costly spice.", 3]
-      - - "نواحي الصويرة | la région d’Essaouira | the Essaouira area"
+      - ["تالوين | de Taliouine | Taliouine", "الزعفران | le safran | saffron", "هو أغلى التوابل. | C’est l’épice la plus chère. | It is the most costly spice.", 3]
+      - - "نواحي الصويرة | de la région d’Essaouira | the Essaouira area"
         - "زيت الأركان | l’huile d’argan | argan oil"
         - "يدخل في تحضير أملو. | On en met dans l’amlou. | It goes into amlou."
         - 3
@@ -155,11 +155,11 @@ items:
     explanation: "{name}: {definition}. | {nameCapitalized} est {definition}. | {nameCapitalized} is {definition}."
   - table: specialities
     difficulty: "{difficulty1}"
-    prompt: "بأي منتج تشتهر {place}؟ | Quel produit a rendu célèbre ce lieu : {place} ? | Which product is this place famous for: {place}?"
+    prompt: "بأي منتج تشتهر {place}؟ | Quel produit fait la renommée {place} ? | Which product is {place} famous for?"
     answer: "{product}"
     distractors: 2
     hint: "{clue}"
-    explanation: "أشهر منتجات {place}: {product}. {clue} | Sa spécialité : {product}. {clue} | It is famous for {product}. {clue}"
+    explanation: "أشهر منتجات {place}: {product}. {clue} | La spécialité {place} : {product}. {clue} | It is famous for {product}. {clue}"
   - table: ports
     difficulty: "{difficulty1}"
     prompt: "على أي واجهة يقع ميناء {name}؟ | {name} a un port. Sur quelle côte ? | Which coast is the port of {name} on?"
@@ -174,7 +174,7 @@ items:
     hint: "نطحنهما دقيقا. | On en fait de la farine. | They are ground into flour."
     explanation: "الحبوب تشغل أكبر مساحة مزروعة في المغرب. | Les céréales couvrent la plus grande surface cultivée du Maroc. | Cereals cover more of Morocco’s farmland than any other crop."
   - difficulty: 4
-    prompt: "أرتب أعمال زراعة القمح. | Range les travaux de la culture du blé. | Order the jobs in growing wheat."
+    prompt: "أرتب مراحل إنتاج دقيق القمح. | Range les étapes, du champ de blé à la farine. | Order the steps from wheat field to flour."
     sequence: ["الحرث | labourer | ploughing", "البذر | semer | sowing", "الحصاد | moissonner | harvesting", "الطحن | moudre | milling"]
     hint: "نهيئ الأرض أولا. | On prépare d’abord la terre. | The soil is prepared first."
     explanation: "نحرث ونبذر في الخريف، ونحصد في بداية الصيف. | On laboure et on sème en automne, on moissonne au début de l’été. | We plough and sow in autumn and harvest in early summer."
@@ -194,7 +194,7 @@ items:
   - difficulty: 5
     prompt: "يبين المبيان محصول حقل بوري بالقنطار. كم قنطارا خسر الفلاح في السنة الجافة مقارنة بالممطرة؟ | Voici la récolte d’un champ bour, en quintaux. Combien l’année sèche donne-t-elle de moins que l’année pluvieuse ? | This is a rain-fed field’s harvest in quintals. How much less did the dry year give than the wet year?"
     number: 55
-    hint: "أقارن أقصر عمود بأطولها. | Compare la plus petite barre à la plus grande. | Compare the shortest bar with the tallest."
+    hint: "أقارن أقصر الأعمدة بأطولها. | Compare la plus petite barre à la plus grande. | Compare the shortest bar with the tallest."
     explanation: "$80 - 25 = 55$"
     picture: { type: barChart, bars: [["ممطرة | Pluvieuse | Wet", 80], ["عادية | Normale | Average", 50], ["جافة | Sèche | Dry", 25]] }
   - table: cases

@@ -34,10 +34,10 @@ tables:
         - "جبل | une montagne | a mountain"
         - "يقصده المتسلقون. | Les alpinistes y viennent. | Climbers go there."
         - "توبقال | Le Toubkal | Toubkal"
-      - - "الغرب، حول القنيطرة | le Gharb | the Gharb"
+      - - "منطقة الغرب حول القنيطرة | le Gharb | the Gharb"
         - "سهل | une plaine | a plain"
         - "أرض منخفضة يعبرها نهر سبو. | Cette terre basse est traversée par le Sebou. | The Sebou crosses this low land."
-        - "الغرب، حول القنيطرة | Le Gharb | The Gharb"
+        - "منطقة الغرب حول القنيطرة | Le Gharb | The Gharb"
       - - "منطقة الفوسفاط حول خريبكة | la région des phosphates de Khouribga | the phosphate area around Khouribga"
         - "هضبة | un plateau | a plateau"
         - "سطح منبسط على ارتفاع نحو $800 m$. | C’est une surface plate, vers 800 m. | It is flat land at about 800 m."
@@ -157,7 +157,7 @@ items:
     explanation: "{name}: {definition}. | {nameCapitalized} est {definition}. | {nameCapitalized} is {definition}."
   - table: places
     difficulty: 2
-    prompt: "ما نوع التضاريس: {name}؟ | {nameCapitalized}, c’est… | {nameCapitalized} is…"
+    prompt: "في أي نوع من التضاريس نصنف {name}؟ | {nameCapitalized}, c’est… | {nameCapitalized} is…"
     answer: "{form}"
     distractors: 2
     hint: "{clue}"

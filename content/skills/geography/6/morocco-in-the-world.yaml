@@ -157,7 +157,7 @@ tables:
 items:
   - table: countries
     difficulty: 1
-    prompt: "في أي قارة يوجد هذا البلد: {name}؟ | Sur quel continent se trouve {name} ? | Which part of the world is {name} in?"
+    prompt: "في أي قارة نجد {name}؟ | Sur quel continent se trouve {name} ? | Which part of the world is {name} in?"
     answer: "{continent}"
     distractors: 2
     hint: "{clue}"

@@ -54,27 +54,27 @@ tables:
         - "الأسلاك الكهربائية | des fils électriques | electric wire"
         - "هو موصل جيد. | C’est un bon conducteur. | It is a good conductor."
         - 2
-      - ["الطين | l’argile | clay", "الفخار | de la poterie | pottery", "تشتهر به آسفي. | Safi en est réputée. | Safi is famous for it.", 2]
+      - ["الطين | l’argile | clay", "الفخار | de la poterie | pottery", "تشتهر به آسفي. | Cet artisanat fait la réputation de Safi. | Safi is famous for it.", 2]
   sites:
     columns: [place, resource, clue, difficulty1]
     rows:
-      - - "خريبكة | Khouribga | Khouribga"
+      - - "خريبكة | à Khouribga | Khouribga"
         - "الفوسفاط | le phosphate | phosphate"
         - "هو أول معدن يصدره المغرب. | C’est le premier minerai exporté par le pays. | It is the country’s top mineral export."
         - 2
-      - - "محطة نور بورزازات | la centrale Noor | the Noor plant"
+      - - "محطة نور بورزازات | à la centrale Noor | the Noor plant"
         - "الطاقة الشمسية | l’énergie solaire | solar energy"
         - "فيها آلاف المرايا. | Elle a des milliers de miroirs. | It has thousands of mirrors."
         - 2
-      - - "غابة المعمورة | la forêt de la Maâmora | the Maamora forest"
+      - - "غابة المعمورة | dans la forêt de la Maâmora | the Maamora forest"
         - "الفلين | le liège | cork"
         - "يُنزع من جذوع البلوط. | On le retire du tronc des chênes. | It is stripped from oak trunks."
         - 2
-      - - "غابات أزرو | la forêt d’Azrou | the Azrou forest"
+      - - "غابات أزرو | dans la forêt d’Azrou | the Azrou forest"
         - "خشب الأرز | le bois de cèdre | cedar wood"
         - "شجره عال يعيش عليه قرد المكاك. | Les singes magots vivent dans ces grands arbres. | Macaques live in these tall trees."
         - 3
-      - - "ميناء الداخلة | le port de Dakhla | the port of Dakhla"
+      - - "ميناء الداخلة | au port de Dakhla | the port of Dakhla"
         - "الأسماك | le poisson | fish"
         - "تعود به المراكب كل يوم. | Les bateaux en ramènent chaque jour. | Boats bring it in daily."
         - 3
@@ -143,7 +143,7 @@ tables:
         - "أفكر في سنوات الجفاف. | Pense aux années de sécheresse. | Think of drought years."
         - "يتكرر الجفاف، بينما تزيد حاجات السكان والفلاحة. | Les sécheresses reviennent, alors que les besoins augmentent. | Droughts recur while needs keep growing."
       - - "ما التنمية المستدامة؟ | Qu’est-ce que le développement durable ? | What is sustainable development?"
-        - "استعمال الموارد دون حرمان من بعدنا | utiliser sans priver nos enfants | using resources and leaving enough"
+        - "استعمال الموارد مع حفظها للمستقبل | utiliser les ressources en les préservant | using resources while preserving them"
         - "استهلاك الموارد كلها بأسرع ما يمكن | tout consommer le plus vite possible | using up resources as fast as we can"
         - "الامتناع عن استعمال أي مورد طبيعي | ne plus utiliser aucune ressource | never using any natural resource"
         - "أفكر في اليوم والغد معا. | Pense à aujourd’hui et à demain. | Think of today and tomorrow."
@@ -171,14 +171,14 @@ items:
     picture: "{icon}"
   - table: uses
     difficulty: "{difficulty1}"
-    prompt: "ماذا نصنع من {name}؟ | Que fabrique-t-on avec {name} ? | What is made from {name}?"
+    prompt: "ماذا نصنع أساسا من {name}؟ | Que fabrique-t-on surtout avec {name} ? | What is mainly made from {name}?"
     answer: "{product}"
     distractors: 2
     hint: "{clue}"
     explanation: "نصنع {product} من {name}. {clue} | Avec {name}, on fabrique {product}. {clue} | From {name} we make {product}. {clue}"
   - table: sites
     difficulty: "{difficulty1}"
-    prompt: "بأي مورد تُعرف هذه المنطقة: {place}؟ | Quelle ressource associe-t-on à ce lieu : {place} ? | Which resource is {place} known for?"
+    prompt: "ما المورد الذي يُستغل في {place}؟ | Quelle ressource exploite-t-on {place} ? | Which resource is {place} known for?"
     answer: "{resource}"
     distractors: 2
     hint: "{clue}"
@@ -208,7 +208,7 @@ items:
     unit: "%"
     picture: { type: barChart, bars: [["السقي | Irrigation | Irrigation", 85], ["البيوت | Foyers | Homes", 11], ["الصناعة | Industrie | Industry", 4]] }
   - difficulty: 4
-    prompt: "في منجم 600 ألف طن، ويُستخرج منه 20 ألف طن سنويا. بعد كم سنة ينفد؟ | Une mine contient 600 000 tonnes. On en extrait 20 000 par an. Dans combien d’années sera-t-elle épuisée ? | A mine holds 600 000 tonnes, and 20 000 are dug out each year. In how many years will it run out?"
+    prompt: "يحتوي منجم على 600 ألف طن، ويُستخرج منه 20 ألف طن سنويا. بعد كم سنة ينفد؟ | Une mine contient 600 000 tonnes. On en extrait 20 000 par an. Dans combien d’années sera-t-elle épuisée ? | A mine holds 600 000 tonnes, and 20 000 are dug out each year. In how many years will it run out?"
     number: 30
     hint: "المعدن لا يتجدد. | Le minerai ne se renouvelle pas. | Ore is not replaced."
     explanation: "$600 ÷ 20 = 30$"

@@ -20,7 +20,7 @@ tables:
     columns: [situation, icon, answer, clue]
     rows:
       - ["الشَّمْعَةُ | La bougie | The candle", "light-bulb", "الْمِصْباحُ الْكَهْرَبائِيُّ | L’ampoule | The light bulb", "الْحاجَةُ هِيَ الْإِنارَةُ. | Le besoin est de s’éclairer. | The need is light."]
-      - ["الْعَرَبَةُ وَالْحِصانُ | La charrette à cheval | The horse and cart", "delivery-truck", "الشّاحِنَةُ | Le camion | The lorry", "الْحاجَةُ هِيَ نَقْلُ السِّلَعِ. | Le besoin est de transporter des marchandises. | The need is to carry goods."]
+      - ["قافِلَةُ الْجِمالِ | La caravane de dromadaires | The camel caravan", "delivery-truck", "الشّاحِنَةُ | Le camion | The lorry", "الْحاجَةُ هِيَ نَقْلُ السِّلَعِ. | Le besoin est de transporter des marchandises. | The need is to carry goods."]
       - ["الْحَمامُ الزّاجِلُ | Le pigeon voyageur | The carrier pigeon", "mobile-phone", "الْهاتِفُ | Le téléphone | The phone", "الْحاجَةُ هِيَ إِرْسالُ الْأَخْبارِ. | Le besoin est d’envoyer des messages. | The need is to send messages."]
       - ["الْبِئْرُ وَالدَّلْوُ | Le puits et le seau | The well and bucket", "potable-water", "الصُّنْبورُ | Le robinet | The tap", "الْحاجَةُ هِيَ الْحُصولُ عَلى الْماءِ. | Le besoin est d’avoir de l’eau. | The need is water."]
       - ["الْمِحْراثُ الْخَشَبِيُّ | La charrue en bois | The wooden plough", "tractor", "الْجَرّارُ | Le tracteur | The tractor", "الْحاجَةُ هِيَ حَرْثُ الْأَرْضِ. | Le besoin est de labourer. | The need is to prepare fields."]

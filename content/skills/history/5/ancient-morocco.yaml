@@ -6,16 +6,16 @@ example: "تشهد أعمدة وليلي وفسيفساؤها على الوجو�
 picture: "classical-building"
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["الأمازيغ | Les Amazighs | The Amazighs", "سكان المغرب الأوائل | Les premiers habitants du Maroc | Morocco’s first inhabitants", "لغتهم رسمية في المغرب اليوم. | Leur langue est officielle au Maroc. | Their language is official in Morocco today."]
-      - ["الفينيقيون | Les Phéniciens | The Phoenicians", "تجار بحارة من ساحل لبنان | Des marins marchands venus du Liban actuel | Sea traders from today’s Lebanon", "من مدنهم صور وصيدا. | Tyr et Sidon étaient leurs villes. | Tyre and Sidon were their cities."]
-      - ["الرومان | Les Romains | The Romans", "شعب أقام إمبراطورية انطلاقا من إيطاليا | Un peuple d’Italie à la tête d’un empire | A people from Italy who built an empire", "كانوا يتكلمون اللاتينية. | Ils parlaient latin. | They spoke Latin."]
-      - ["وليلي | Volubilis | Volubilis", "مدينة أثرية قرب مكناس | Une cité antique près de Meknès | An ancient city near Meknes", "تقع عند سفح جبل زرهون. | Elle est au pied du Zerhoun. | It lies at the foot of Mount Zerhoun."]
-      - ["ليكسوس | Lixus | Lixus", "مدينة أثرية قرب العرائش | Une cité antique près de Larache | An ancient city near Larache", "تطل على وادي اللوكوس. | Elle domine l’oued Loukkos. | It overlooks the Loukkos river."]
-      - ["تيفيناغ | Le tifinagh | Tifinagh", "حروف تكتب بها الأمازيغية | L’alphabet de la langue amazighe | The Amazigh alphabet", "نراها على واجهات المدارس. | On le voit sur la façade des écoles. | You see it on school signs."]
-      - ["الفسيفساء | La mosaïque | A mosaic", "لوحة من قطع حجرية صغيرة ملونة | Une image en petits cubes colorés | A picture made of tiny coloured stones", "كانت تزين أرضية البيوت. | Elle décorait le sol des maisons. | It decorated house floors."]
-      - ["قرطاج | Carthage | Carthage", "مدينة أسسها الفينيقيون في تونس | Une ville phénicienne de l’actuelle Tunisie | A Phoenician city in today’s Tunisia", "كانت أكبر منافسة لروما. | C’était la grande rivale de Rome. | It was Rome’s great rival."]
+      - ["الأمازيغ | Les Amazighs | The Amazighs", "سكان المغرب الأوائل | Les premiers habitants du Maroc | Morocco’s first inhabitants", "لغتهم رسمية في المغرب اليوم. | Leur langue est officielle au Maroc. | Their language is official in Morocco today.", "الفينيقيون | Les Phéniciens | The Phoenicians", "الرومان | Les Romains | The Romans"]
+      - ["الفينيقيون | Les Phéniciens | The Phoenicians", "تجار بحارة من ساحل لبنان | Des marins marchands venus du Liban actuel | Sea traders from today’s Lebanon", "من مدنهم صور وصيدا. | Tyr et Sidon étaient leurs villes. | Tyre and Sidon were their cities.", "الرومان | Les Romains | The Romans", "الأمازيغ | Les Amazighs | The Amazighs"]
+      - ["الرومان | Les Romains | The Romans", "شعب أقام إمبراطورية انطلاقا من إيطاليا | Un peuple d’Italie à la tête d’un empire | A people from Italy who built an empire", "كانوا يتكلمون اللاتينية. | Ils parlaient latin. | They spoke Latin.", "الفينيقيون | Les Phéniciens | The Phoenicians", "الأمازيغ | Les Amazighs | The Amazighs"]
+      - ["وليلي | Volubilis | Volubilis", "مدينة أثرية قرب مكناس | Une cité antique près de Meknès | An ancient city near Meknes", "تقع عند سفح جبل زرهون. | Elle est au pied du Zerhoun. | It lies at the foot of Mount Zerhoun.", "ليكسوس | Lixus | Lixus", "تمودة | Tamuda | Tamuda"]
+      - ["ليكسوس | Lixus | Lixus", "مدينة أثرية قرب العرائش | Une cité antique près de Larache | An ancient city near Larache", "تطل على وادي اللوكوس. | Elle domine l’oued Loukkos. | It overlooks the Loukkos river.", "وليلي | Volubilis | Volubilis", "تمودة | Tamuda | Tamuda"]
+      - ["تيفيناغ | Le tifinagh | Tifinagh", "حروف تكتب بها الأمازيغية | L’alphabet de la langue amazighe | The Amazigh alphabet", "نراها على واجهات المدارس. | On le voit sur la façade des écoles. | You see it on school signs.", "الكتابة المسمارية | Le cunéiforme | Cuneiform", "الهيروغليفية | Les hiéroglyphes | Hieroglyphs"]
+      - ["الفسيفساء | La mosaïque | A mosaic", "لوحة من قطع حجرية صغيرة ملونة | Une image en petits cubes colorés | A picture made of tiny coloured stones", "كانت تزين أرضية البيوت. | Elle décorait le sol des maisons. | It decorated house floors.", "التمثال | La statue | A statue", "الجدارية | La fresque | A fresco"]
+      - ["قرطاج | Carthage | Carthage", "مدينة أسسها الفينيقيون في تونس | Une ville phénicienne de l’actuelle Tunisie | A Phoenician city in today’s Tunisia", "كانت أكبر منافسة لروما. | C’était la grande rivale de Rome. | It was Rome’s great rival.", "ليكسوس | Lixus | Lixus", "وليلي | Volubilis | Volubilis"]
   peoples:
     columns: [situation, answer, clue]
     rows:
@@ -47,7 +47,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | De qui ou de quoi s’agit-il ?\n{definition} | Who or what is this?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

@@ -6,16 +6,16 @@ example: "أسست فاطمة الفهرية جامع القرويين بفاس 
 picture: "mosque"
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["إدريس الأول | Idris Ier | Idris I", "مؤسس الدولة، جاء من المشرق | Le fondateur de l’État, venu d’Orient | The state’s founder, who came from the East", "ضريحه في جبل زرهون. | Son mausolée est sur le Zerhoun. | His shrine is on Mount Zerhoun."]
-      - ["أَوْرَبَة | Les Awraba | The Awraba", "قبيلة أمازيغية ساندت الأدارسة | La tribu amazighe alliée des Idrissides | The Amazigh tribe that backed the Idrisids", "كان أفرادها يعيشون حول وليلي. | Ses membres vivaient autour de Volubilis. | Its members lived around Volubilis."]
-      - ["فاس | Fès | Fez", "المدينة التي بناها الأدارسة عاصمة لهم | La capitale bâtie par les Idrissides | The capital the Idrisids built", "تشتهر بأزقتها ودور الدباغة. | Elle est connue pour ses ruelles et ses tanneries. | It is known for its lanes and tanneries."]
-      - ["فاطمة الفهرية | Fatima al-Fihriya | Fatima al-Fihriya", "مؤسِّسة جامع القرويين | La fondatrice d’Al Quaraouiyine | The founder of Al Quaraouiyine", "أنفقت إرثها في البناء. | Elle a consacré son héritage à un chantier. | She spent her inheritance on a building."]
-      - ["البيعة | La bay’a | The bay’a", "عهد بالطاعة يقدم للحاكم | Un serment de fidélité au souverain | An oath of loyalty to a ruler", "بها يعترف الناس بأميرهم. | Par elle, on reconnaît son chef. | With it, people recognise their leader."]
-      - ["كنزة | Kenza | Kenza", "أم إدريس الثاني | La mère d’Idris II | The mother of Idris II", "هي أمازيغية تزوجها مؤسس الدولة. | Cette Amazighe a épousé le fondateur. | This Amazigh woman married the founder."]
-      - ["العباسيون | Les Abbassides | The Abbasids", "خلفاء حكموا من بغداد | Les califes de Bagdad | The caliphs of Baghdad", "منهم هارون الرشيد. | Haroun al-Rachid est l’un d’eux. | Harun al-Rashid was one of them."]
-      - ["راشد | Rachid | Rashid", "رفيق إدريس الأول في رحلته | Le compagnon de voyage d’Idris Ier | Idris I’s travelling companion", "رعى الأمير الصغير بعد موت أبيه. | Il veille sur le jeune prince orphelin. | He looked after the young orphaned prince."]
+      - ["إدريس الأول | Idris Ier | Idris I", "مؤسس الدولة، جاء من المشرق | Le fondateur de l’État, venu d’Orient | The state’s founder, who came from the East", "ضريحه في جبل زرهون. | Son mausolée est sur le Zerhoun. | His shrine is on Mount Zerhoun.", "إدريس الثاني | Idris II | Idris II", "هارون الرشيد | Haroun al-Rachid | Harun al-Rashid"]
+      - ["أَوْرَبَة | Les Awraba | The Awraba", "قبيلة أمازيغية ساندت الأدارسة | La tribu amazighe alliée des Idrissides | The Amazigh tribe that backed the Idrisids", "كان أفرادها يعيشون حول وليلي. | Ses membres vivaient autour de Volubilis. | Its members lived around Volubilis.", "صنهاجة | Les Sanhaja | The Sanhaja", "مصمودة | Les Masmouda | The Masmuda"]
+      - ["فاس | Fès | Fez", "المدينة التي بناها الأدارسة عاصمة لهم | La capitale bâtie par les Idrissides | The capital the Idrisids built", "تشتهر بأزقتها ودور الدباغة. | Elle est connue pour ses ruelles et ses tanneries. | It is known for its lanes and tanneries.", "مراكش | Marrakech | Marrakesh", "الرباط | Rabat | Rabat"]
+      - ["فاطمة الفهرية | Fatima al-Fihriya | Fatima al-Fihriya", "مؤسِّسة جامع القرويين | La fondatrice d’Al Quaraouiyine | The founder of Al Quaraouiyine", "أنفقت إرثها في البناء. | Elle a consacré son héritage à un chantier. | She spent her inheritance on a building.", "كنزة | Kenza | Kenza", "زينب النفزاوية | Zaynab Nefzaouia | Zaynab al-Nafzawiyya"]
+      - ["البيعة | La bay’a | The bay’a", "عهد بالطاعة يقدم للحاكم | Un serment de fidélité au souverain | An oath of loyalty to a ruler", "بها يعترف الناس بأميرهم. | Par elle, on reconnaît son chef. | With it, people recognise their leader.", "الزكاة | La zakat | Zakat", "الهجرة | L’hégire | The hijra"]
+      - ["كنزة | Kenza | Kenza", "أم إدريس الثاني | La mère d’Idris II | The mother of Idris II", "هي أمازيغية تزوجها مؤسس الدولة. | Cette Amazighe a épousé le fondateur. | This Amazigh woman married the founder.", "فاطمة الفهرية | Fatima al-Fihriya | Fatima al-Fihriya", "زينب النفزاوية | Zaynab Nefzaouia | Zaynab al-Nafzawiyya"]
+      - ["العباسيون | Les Abbassides | The Abbasids", "خلفاء حكموا من بغداد | Les califes de Bagdad | The caliphs of Baghdad", "منهم هارون الرشيد. | Haroun al-Rachid est l’un d’eux. | Harun al-Rashid was one of them.", "الأمويون | Les Omeyyades | The Umayyads", "الفاطميون | Les Fatimides | The Fatimids"]
+      - ["راشد | Rachid | Rashid", "رفيق إدريس الأول في رحلته | Le compagnon de voyage d’Idris Ier | Idris I’s travelling companion", "رعى الأمير الصغير بعد موت أبيه. | Il veille sur le jeune prince orphelin. | He looked after the young orphaned prince.", "إدريس الثاني | Idris II | Idris II", "هارون الرشيد | Haroun al-Rachid | Harun al-Rashid"]
   rulers:
     columns: [situation, answer, distractor, otherDistractor, clue]
     rows:
@@ -28,7 +28,7 @@ tables:
   dates:
     columns: [question, answer, clue, fact]
     rows:
-      - ["في أي سنة وصل إدريس الأول إلى وليلي؟ | En quelle année Idris Ier arrive-t-il à Volubilis ? | In which year did Idris I reach Volubilis?", "788", "أبحث عن أقدم حدث على الخط الزمني. | Cherche le plus ancien événement de la frise. | Find the earliest event on the timeline.", "وصل سنة 788م، وبها يبدأ تاريخ الأدارسة. | Il arrive en 788 : l’histoire des Idrissides commence. | He arrived in 788, which starts Idrisid history."]
+      - ["كم سنة بين وصول إدريس الأول ووفاة إدريس الثاني؟ | Combien d’années séparent l’arrivée d’Idris Ier et la mort d’Idris II ? | How many years passed between Idris I’s arrival and Idris II’s death?", "40", "أحسب الفرق بين التاريخين الأولين. | Calcule l’écart entre les deux premières dates. | Find the gap between the first two dates.", "$828 - 788 = 40$"]
       - ["كم سنة بين وصول إدريس الأول وتأسيس القرويين؟ | Combien d’années séparent l’arrivée d’Idris Ier et la fondation d’Al Quaraouiyine ? | How many years passed between Idris I’s arrival and the founding of Al Quaraouiyine?", "71", "أحسب الفرق بين أول تاريخ وآخر تاريخ. | Calcule l’écart entre la première et la dernière date. | Subtract the first date from the last.", "$859 - 788 = 71$"]
       - ["في أي قرن ميلادي تأسس جامع القرويين؟ | En quel siècle Al Quaraouiyine est-elle fondée ? | In which century was Al Quaraouiyine founded?", "9", "أضيف واحدا إلى عدد المئات. | Ajoute un au nombre de centaines. | Add one to the number of hundreds.", "يمتد القرن التاسع من 801 إلى 900. | Le 9e siècle va de 801 à 900. | The 9th century runs from 801 to 900."]
       - ["في أي قرن ميلادي وصل إدريس الأول إلى المغرب؟ | En quel siècle Idris Ier arrive-t-il au Maroc ? | In which century did Idris I reach Morocco?", "8", "أقرأ السنة، ثم أضيف واحدا إلى عدد المئات. | Lis l’année, puis ajoute un au nombre de centaines. | Read the year, then add one to the hundreds.", "يمتد القرن الثامن من 701 إلى 800. | Le 8e siècle va de 701 à 800. | The 8th century runs from 701 to 800."]
@@ -47,7 +47,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | De qui ou de quoi s’agit-il ?\n{definition} | Who or what is this?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms
@@ -60,7 +60,7 @@ items:
     explanation: "{definition}. {clue}"
   - table: rulers
     difficulty: 3
-    prompt: "من المقصود؟\n{situation} | De qui parle-t-on ?\n{situation} | Who is meant?\n{situation}"
+    prompt: "من المقصود؟\n{situation} | De qui parle-t-on ?\n{situation} | Who is this?\n{situation}"
     answer: "{answer}"
     distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
@@ -83,7 +83,7 @@ items:
     prompt: "أرتب الأحداث من الأقدم إلى الأحدث. | Range les événements du plus ancien au plus récent. | Order the events from earliest to latest."
     sequence: ["معركة فخ | la bataille de Fakh | the Battle of Fakh", "بيعة إدريس الأول | la bay’a d’Idris Ier | the oath to Idris I", "حكم إدريس الثاني | le règne d’Idris II | the reign of Idris II", "تأسيس القرويين | la fondation d’Al Quaraouiyine | the founding of Al Quaraouiyine"]
     hint: "أبدأ بما وقع في المشرق. | Commence par ce qui se passe en Orient. | Start with what happened in the East."
-    explanation: "وقعت معركة فخ سنة 786م، وتأسس القرويين سنة 859م بعد وفاة إدريس الثاني. | Fakh date de 786. Al Quaraouiyine est fondée en 859, après la mort d’Idris II. | Fakh was in 786. Al Quaraouiyine was founded in 859, after Idris II died."
+    explanation: "وقعت معركة فخ سنة 786م، وتأسس جامع القرويين سنة 859م بعد وفاة إدريس الثاني. | Fakh date de 786. Al Quaraouiyine est fondée en 859, après la mort d’Idris II. | Fakh was in 786. Al Quaraouiyine was founded in 859, after Idris II died."
   - difficulty: 5
     prompt: "أرتب محطات رحلة إدريس الأول من الشرق إلى الغرب. | Range les étapes du voyage d’Idris Ier, d’est en ouest. | Order the stages of Idris I’s journey from east to west."
     sequence: ["الحجاز | le Hedjaz | the Hejaz", "مصر | l’Égypte | Egypt", "تلمسان | Tlemcen | Tlemcen", "وليلي | Volubilis | Volubilis"]

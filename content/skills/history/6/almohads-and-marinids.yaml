@@ -6,16 +6,16 @@ example: "الكتبية وحسان والخيرالدا ثلاث صوامع م�
 picture: ["mosque", "books"]
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["الكتبية | La Koutoubia | The Koutoubia", "جامع موحدي في مراكش | Une mosquée almohade de Marrakech | An Almohad mosque in Marrakesh", "ترتفع صومعته قرب ساحة جامع الفنا. | Elle se dresse près de Jemaa el-Fna. | It stands near Jemaa el-Fna."]
-      - ["صومعة حسان | La tour Hassan | Hassan Tower", "مئذنة لم تكتمل في الرباط | Un minaret inachevé de Rabat | An unfinished minaret in Rabat", "تطل على نهر أبي رقراق. | Elle domine le Bouregreg. | It overlooks the Bouregreg."]
-      - ["الخيرالدا | La Giralda | The Giralda", "صومعة موحدية في إشبيلية | Un minaret almohade de Séville | An Almohad minaret in Seville", "توجد اليوم في إسبانيا. | Elle est aujourd’hui en Espagne. | It is in Spain today."]
-      - ["البوعنانية | La Bou Inania | The Bou Inania", "مدرسة مرينية في فاس | Une médersa mérinide de Fès | A Marinid madrasa in Fez", "كان الطلبة يدرسون ويسكنون فيها. | Des étudiants y logeaient. | Students lived there."]
-      - ["الزليج | Le zellige | Zellige", "قطع خزفية ملونة للزخرفة | Un décor de petits carreaux colorés | Decoration made of small coloured tiles", "يشكل نجوما على الجدران. | Il dessine des étoiles sur les murs. | It forms stars on walls."]
-      - ["تينمل | Tinmel | Tinmel", "مهد الموحدين في الأطلس الكبير | Le berceau des Almohades dans le Haut Atlas | The Almohads’ first base in the High Atlas", "هي قرية جبلية. | C’est un village de montagne. | It is a mountain village."]
-      - ["الأوقاف | Les habous | Waqf endowments", "أملاك يخصص دخلها للخير | Des biens dont le revenu sert à tous | Property whose income goes to good works", "منها كانت تدفع نفقات الطلبة. | Ils payaient l’entretien des étudiants. | They paid for students’ upkeep."]
-      - ["المارستان | Le maristane | A maristan", "مستشفى في العصر الوسيط | Un hôpital du Moyen Âge | A medieval hospital", "كان يعمل فيه الأطباء. | Des médecins y travaillaient. | Doctors worked there."]
+      - ["الكتبية | La Koutoubia | The Koutoubia", "جامع موحدي في مراكش | Une mosquée almohade de Marrakech | An Almohad mosque in Marrakesh", "ترتفع صومعته قرب ساحة جامع الفنا. | Elle se dresse près de Jemaa el-Fna. | It stands near Jemaa el-Fna.", "القرويين | Al Quaraouiyine | Al Quaraouiyine", "البوعنانية | La Bou Inania | The Bou Inania"]
+      - ["صومعة حسان | La tour Hassan | Hassan Tower", "مئذنة لم تكتمل في الرباط | Un minaret inachevé de Rabat | An unfinished minaret in Rabat", "تطل على نهر أبي رقراق. | Elle domine le Bouregreg. | It overlooks the Bouregreg.", "الكتبية | La Koutoubia | The Koutoubia", "الخيرالدا | La Giralda | The Giralda"]
+      - ["الخيرالدا | La Giralda | The Giralda", "صومعة موحدية في إشبيلية | Un minaret almohade de Séville | An Almohad minaret in Seville", "توجد اليوم في إسبانيا. | Elle est aujourd’hui en Espagne. | It is in Spain today.", "الكتبية | La Koutoubia | The Koutoubia", "صومعة حسان | La tour Hassan | Hassan Tower"]
+      - ["البوعنانية | La Bou Inania | The Bou Inania", "مدرسة مرينية في فاس | Une médersa mérinide de Fès | A Marinid madrasa in Fez", "كان الطلبة يدرسون ويسكنون فيها. | Des étudiants y logeaient. | Students lived there.", "الكتبية | La Koutoubia | The Koutoubia", "الخيرالدا | La Giralda | The Giralda"]
+      - ["الزليج | Le zellige | Zellige", "قطع خزفية ملونة للزخرفة | Un décor de petits carreaux colorés | Decoration made of small coloured tiles", "يشكل نجوما على الجدران. | Il dessine des étoiles sur les murs. | It forms stars on walls.", "الجبس المنقوش | Le plâtre sculpté | Carved plaster", "تادلاكت | Le tadelakt | Tadelakt"]
+      - ["تينمل | Tinmel | Tinmel", "مهد الموحدين في الأطلس الكبير | Le berceau des Almohades dans le Haut Atlas | The Almohads’ first base in the High Atlas", "هي قرية جبلية. | C’est un village de montagne. | It is a mountain village.", "سجلماسة | Sijilmassa | Sijilmasa", "وليلي | Volubilis | Volubilis"]
+      - ["الأوقاف | Les habous | Waqf endowments", "أملاك يخصص دخلها للخير | Des biens dont le revenu sert à tous | Property whose income goes to good works", "منها كانت تدفع نفقات الطلبة. | Ils payaient l’entretien des étudiants. | They paid for students’ upkeep.", "المكوس | Les taxes de marché | Market taxes", "الغنائم | Le butin | Spoils of war"]
+      - ["المارستان | Le maristane | A maristan", "مستشفى في العصر الوسيط | Un hôpital du Moyen Âge | A medieval hospital", "كان يعمل فيه الأطباء. | Des médecins y travaillaient. | Doctors worked there.", "الفندق | Un fondouk | A funduq", "القصبة | Une kasbah | A kasbah"]
   works:
     columns: [situation, answer, distractor, clue]
     rows:
@@ -47,7 +47,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

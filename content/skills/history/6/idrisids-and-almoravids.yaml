@@ -6,16 +6,16 @@ example: "انتصر يوسف بن تاشفين في معركة الزلاقة �
 picture: ["camel", "coin", "mosque"]
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["يوسف بن تاشفين | Youssef ben Tachfine | Yusuf ibn Tashfin", "أمير مرابطي وحد المغرب والأندلس | L’émir almoravide qui unit Maroc et Andalousie | The Almoravid ruler who united Morocco and al-Andalus", "لقب بأمير المسلمين. | On l’appelait « émir des musulmans ». | He was called Commander of the Muslims."]
-      - ["مراكش | Marrakech | Marrakesh", "عاصمة المرابطين | La capitale des Almoravides | The Almoravid capital", "هي المدينة الحمراء. | C’est la ville ocre. | It is the red city."]
-      - ["الزلاقة | Zallaqa | Zallaqa", "معركة وقعت في الأندلس سنة 1086م | Une bataille de 1086 en Andalousie | A battle in al-Andalus in 1086", "هزم فيها ألفونسو السادس. | Alphonse VI y est vaincu. | Alfonso VI was defeated there."]
-      - ["الخطارات | Les khettaras | Khettaras", "قنوات باطنية لجلب الماء | Des galeries souterraines pour l’eau | Underground water channels", "بها سقيت البساتين. | Elles irriguaient les jardins. | They fed the gardens."]
-      - ["سجلماسة | Sijilmassa | Sijilmasa", "مدينة القوافل في تافيلالت | La cité caravanière du Tafilalet | The caravan city of Tafilalt", "كانت باب الصحراء. | C’était la porte du désert. | It was the gateway to the desert."]
-      - ["صنهاجة | Les Sanhaja | The Sanhaja", "القبائل التي ينحدر منها المرابطون | Les tribus dont sont issus les Almoravides | The tribes the Almoravids came from", "كان رجالها يضعون اللثام. | Leurs hommes portaient un voile. | Their men wore face veils."]
-      - ["القرويين | Al Quaraouiyine | Al Quaraouiyine", "جامع ومركز علمي في فاس | Une mosquée-université de Fès | A mosque and university in Fez", "أسسته فاطمة الفهرية. | Fatima al-Fihriya l’a fondée. | Fatima al-Fihriya founded it."]
-      - ["الدينار | Le dinar | The dinar", "عملة من الذهب | Une monnaie d’or | A gold coin", "كان التجار يدفعون به. | Les marchands payaient avec lui. | Merchants paid with it."]
+      - ["يوسف بن تاشفين | Youssef ben Tachfine | Yusuf ibn Tashfin", "أمير مرابطي وحد المغرب والأندلس | L’émir almoravide qui unit Maroc et Andalousie | The Almoravid ruler who united Morocco and al-Andalus", "لقب بأمير المسلمين. | On l’appelait « émir des musulmans ». | He was called Commander of the Muslims.", "إدريس الثاني | Idris II | Idris II", "يعقوب المنصور | Yacoub al-Mansour | Yaqub al-Mansur"]
+      - ["مراكش | Marrakech | Marrakesh", "عاصمة المرابطين | La capitale des Almoravides | The Almoravid capital", "هي المدينة الحمراء. | C’est la ville ocre. | It is the red city.", "فاس | Fès | Fez", "الرباط | Rabat | Rabat"]
+      - ["الزلاقة | Zallaqa | Zallaqa", "معركة وقعت في الأندلس سنة 1086م | Une bataille de 1086 en Andalousie | A battle in al-Andalus in 1086", "هزم فيها ألفونسو السادس. | Alphonse VI y est vaincu. | Alfonso VI was defeated there.", "الأرك | Alarcos | Alarcos", "فخ | Fakh | Fakh"]
+      - ["الخطارات | Les khettaras | Khettaras", "قنوات باطنية لجلب الماء | Des galeries souterraines pour l’eau | Underground water channels", "بها سقيت البساتين. | Elles irriguaient les jardins. | They fed the gardens.", "النواعير | Les norias | Norias", "المطفيات | Les citernes | Cisterns"]
+      - ["سجلماسة | Sijilmassa | Sijilmasa", "مدينة القوافل في تافيلالت | La cité caravanière du Tafilalet | The caravan city of Tafilalt", "كانت باب الصحراء. | C’était la porte du désert. | It was the gateway to the desert.", "طنجة | Tanger | Tangier", "وليلي | Volubilis | Volubilis"]
+      - ["صنهاجة | Les Sanhaja | The Sanhaja", "القبائل التي ينحدر منها المرابطون | Les tribus dont sont issus les Almoravides | The tribes the Almoravids came from", "كان رجالها يضعون اللثام. | Leurs hommes portaient un voile. | Their men wore face veils.", "أَوْرَبَة | Les Awraba | The Awraba", "مصمودة | Les Masmouda | The Masmuda"]
+      - ["القرويين | Al Quaraouiyine | Al Quaraouiyine", "جامع ومركز علمي في فاس | Une mosquée-université de Fès | A mosque and university in Fez", "أسسته فاطمة الفهرية. | Fatima al-Fihriya l’a fondée. | Fatima al-Fihriya founded it.", "الكتبية | La Koutoubia | The Koutoubia", "صومعة حسان | La tour Hassan | Hassan Tower"]
+      - ["الدينار | Le dinar | The dinar", "عملة من الذهب | Une monnaie d’or | A gold coin", "كان التجار يدفعون به. | Les marchands payaient avec lui. | Merchants paid with it.", "الدرهم | Le dirham | The dirham", "الفلس | Le fels | The fals"]
   achievements:
     columns: [situation, answer, distractor, clue]
     rows:
@@ -47,7 +47,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | De qui ou de quoi s’agit-il ?\n{definition} | Who or what is this?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

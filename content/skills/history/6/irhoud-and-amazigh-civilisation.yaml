@@ -6,16 +6,16 @@ example: "المخزن الجماعي (أكادير) شاهد على تعاون 
 picture: ["bone", "rock", "mountain"]
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["جبل إيغود | Jebel Irhoud | Jebel Irhoud", "موقع أقدم بقايا للإنسان العاقل | Le site des plus anciens Homo sapiens connus | The site of the oldest known Homo sapiens", "كان منجما في إقليم اليوسفية. | C’était une mine de la province de Youssoufia. | It was a mine in Youssoufia province."]
-      - ["المستحاثة | Un fossile | A fossil", "بقايا كائن حي حفظتها الصخور | Un reste d’être vivant conservé dans la roche | Remains of a living thing kept in rock", "قد تكون عظما أو سنا. | Ce peut être un os ou une dent. | It can be a bone or a tooth."]
-      - ["تيفيناغ | Le tifinagh | Tifinagh", "الكتابة الأمازيغية | L’écriture amazighe | The Amazigh script", "في حروفها دوائر وخطوط ونقط. | Ses signes sont faits de cercles, de traits et de points. | Its signs use circles, lines and dots."]
-      - ["إيكودار | Les igoudar | Igoudar", "مخازن جماعية محصنة | Des greniers collectifs fortifiés | Fortified shared granaries", "لكل أسرة فيها غرفة لشعيرها. | Chaque famille y a une case pour son orge. | Each family has a room there for its barley."]
-      - ["تويزا | La touiza | Twiza", "عمل جماعي تطوعي | Un travail d’entraide bénévole | Unpaid work done together", "يجتمع فيها الجيران وقت الحصاد. | Les voisins s’y retrouvent pour la moisson. | Neighbours join in at harvest time."]
-      - ["أحيدوس | L’ahidous | Ahidous", "رقصة جماعية من الأطلس المتوسط | Une danse collective du Moyen Atlas | A group dance of the Middle Atlas", "يرافقها البندير. | Le bendir l’accompagne. | The bendir drum goes with it."]
-      - ["إيض يناير | Yennayer | Yennayer", "رأس السنة الأمازيغية | Le Nouvel An amazigh | The Amazigh New Year", "يحتفل به في الشتاء. | On le fête en hiver. | It is celebrated in winter."]
-      - ["موريطنية | La Maurétanie | Mauretania", "مملكة أمازيغية قديمة | Un royaume amazigh antique | An ancient Amazigh kingdom", "حكمها باكا وبوكوس. | Baga et Bocchus y ont régné. | Baga and Bocchus ruled it."]
+      - ["جبل إيغود | Jebel Irhoud | Jebel Irhoud", "موقع أقدم بقايا للإنسان العاقل | Le site des plus anciens Homo sapiens connus | The site of the oldest known Homo sapiens", "كان منجما في إقليم اليوسفية. | C’était une mine de la province de Youssoufia. | It was a mine in Youssoufia province.", "تافوغالت | Taforalt | Taforalt", "ليكسوس | Lixus | Lixus"]
+      - ["المستحاثة | Un fossile | A fossil", "بقايا كائن حي حفظتها الصخور | Un reste d’être vivant conservé dans la roche | Remains of a living thing kept in rock", "قد تكون عظما أو سنا. | Ce peut être un os ou une dent. | It can be a bone or a tooth.", "الصوان | Un silex | A flint", "النقش الصخري | Une gravure rupestre | A rock engraving"]
+      - ["تيفيناغ | Le tifinagh | Tifinagh", "الكتابة الأمازيغية | L’écriture amazighe | The Amazigh script", "في حروفها دوائر وخطوط ونقط. | Ses signes sont faits de cercles, de traits et de points. | Its signs use circles, lines and dots.", "الكتابة المسمارية | Le cunéiforme | Cuneiform", "الهيروغليفية | Les hiéroglyphes | Hieroglyphs"]
+      - ["إيكودار | Les igoudar | Igoudar", "مخازن جماعية محصنة | Des greniers collectifs fortifiés | Fortified shared granaries", "لكل أسرة فيها غرفة لشعيرها. | Chaque famille y a une case pour son orge. | Each family has a room there for its barley.", "الخطارات | Les khettaras | Khettaras", "الأسواق | Les souks | Souks"]
+      - ["تويزا | La touiza | Twiza", "عمل جماعي تطوعي | Un travail d’entraide bénévole | Unpaid work done together", "يجتمع فيها الجيران وقت الحصاد. | Les voisins s’y retrouvent pour la moisson. | Neighbours join in at harvest time.", "الموسم | Le moussem | A moussem", "التبوريدة | La tbourida | Tbourida"]
+      - ["أحيدوس | L’ahidous | Ahidous", "رقصة جماعية من الأطلس المتوسط | Une danse collective du Moyen Atlas | A group dance of the Middle Atlas", "يرافقها البندير. | Le bendir l’accompagne. | The bendir drum goes with it.", "الكدرة | La guedra | Guedra", "الطقطوقة | La taqtouqa | Taqtuqa"]
+      - ["إيض يناير | Yennayer | Yennayer", "رأس السنة الأمازيغية | Le Nouvel An amazigh | The Amazigh New Year", "يحتفل به في الشتاء. | On le fête en hiver. | It is celebrated in winter.", "عاشوراء | Achoura | Ashura", "عيد المولد | Le Mawlid | Mawlid"]
+      - ["موريطنية | La Maurétanie | Mauretania", "مملكة أمازيغية قديمة | Un royaume amazigh antique | An ancient Amazigh kingdom", "حكمها باكا وبوكوس. | Baga et Bocchus y ont régné. | Baga and Bocchus ruled it.", "فينيقيا | La Phénicie | Phoenicia", "بلاد الغال | La Gaule | Gaul"]
   fields:
     columns: [situation, answer, clue]
     rows:
@@ -47,7 +47,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

@@ -132,7 +132,7 @@ items:
     difficulty: "{difficulty1}"
     prompt: "كَمْ {things}؟ | Combien {things} as-tu ? | How many {things} do you have?"
     number: "{total}"
-    hint: "أَلْمَسُ هَذا الْجُزْءَ وَأَعُدُّ. | Touche cette partie et compte. | Touch this part and count."
+    hint: "أَلْمِسُ هَذا الْجُزْءَ وَأَعُدُّ. | Touche cette partie et compte. | Touch this part and count."
     explanation: "{fact}"
     picture: "{icon}"
   - difficulty: 5
@@ -146,14 +146,14 @@ items:
     prompt: "ما الَّذي لَيْسَ في الرَّأْسِ؟ | Quelle partie n’est pas sur la tête ? | Which part is not on the head?"
     answer: ":raised-hand: الْيَدُ | la main | the hand"
     distractors: [":ear: الْأُذُنُ | l’oreille | the ear", ":eye: الْعَيْنُ | l’œil | the eye"]
-    hint: "أَقِفُ وَأَلْمَسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
+    hint: "أَقِفُ وَأَلْمِسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
     explanation: "الْيَدُ في طَرَفِ الذِّراعِ. | La main est au bout du bras. | The hand is at the end of the arm."
     hideOptionText: true
   - difficulty: 5
     prompt: "ماذا يوجَدُ تَحْتَ الْأَنْفِ؟ | Qu’y a-t-il sous le nez ? | What is below the nose?"
     answer: ":mouth: الْفَمُ | la bouche | the mouth"
     distractors: [":eye: الْعَيْنُ | l’œil | the eye", ":ear: الْأُذُنُ | l’oreille | the ear"]
-    hint: "أَقِفُ وَأَلْمَسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
+    hint: "أَقِفُ وَأَلْمِسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
     explanation: "الْفَمُ بَيْنَ الْأَنْفِ وَالذَّقَنِ. | La bouche est entre le nez et le menton. | The mouth is between the nose and chin."
     hideOptionText: true
   - difficulty: 5
@@ -166,18 +166,18 @@ items:
   - difficulty: 5
     prompt: "أُرَتِّبُ مِنَ الْأَعْلى إِلى الْأَسْفَلِ. | Range de haut en bas. | Put in order from top to bottom."
     sequence: [":eye: الْعَيْنُ | l’œil | the eye", ":nose: الْأَنْفُ | le nez | the nose", ":mouth: الْفَمُ | la bouche | the mouth"]
-    hint: "أَقِفُ وَأَلْمَسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
+    hint: "أَقِفُ وَأَلْمِسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
     explanation: "الْأَنْفُ تَحْتَ الْعَيْنَيْنِ وَفَوْقَ الْفَمِ. | Le nez est sous les yeux et au-dessus de la bouche. | The nose is below the eyes and above the mouth."
     hideOptionText: true
   - difficulty: 5
     prompt: "أُرَتِّبُ مِنَ الرَّأْسِ إِلى الْأَرْضِ. | Range de la tête jusqu’au sol. | Put in order from the head to the floor."
     sequence: [":ear: الْأُذُنُ | l’oreille | the ear", ":flexed-biceps: الذِّراعُ | le bras | the arm", ":foot: الْقَدَمُ | le pied | the foot"]
-    hint: "أَقِفُ وَأَلْمَسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
+    hint: "أَقِفُ وَأَلْمِسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
     explanation: "الْأُذُنُ في الْأَعْلى وَالْقَدَمُ في الْأَسْفَلِ. | L’oreille est en haut, le pied en bas. | The ear is at the top and the foot at the bottom."
     hideOptionText: true
   - difficulty: 5
     prompt: "أُرَتِّبُ مِنَ الْأَسْفَلِ إِلى الْأَعْلى. | Range de bas en haut. | Put in order from bottom to top."
     sequence: [":foot: الْقَدَمُ | le pied | the foot", ":mouth: الْفَمُ | la bouche | the mouth", ":eye: الْعَيْنُ | l’œil | the eye"]
-    hint: "أَقِفُ وَأَلْمَسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
+    hint: "أَقِفُ وَأَلْمِسُ كُلَّ جُزْءٍ. | Mets-toi debout et touche chaque partie. | Stand up and touch each part."
     explanation: "الْقَدَمُ عَلى الْأَرْضِ، وَالْعَيْنُ فَوْقَ الْفَمِ. | Le pied touche le sol. L’œil est plus haut que la bouche. | The foot is on the floor. The eye is above the mouth."
     hideOptionText: true

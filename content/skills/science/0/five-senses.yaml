@@ -1,6 +1,6 @@
 order: 2
 title: "أَرى، أَسْمَعُ، أَشُمُّ | Je vois, j’entends, je sens | I see, hear and smell"
-explanation: "أَرى بِعَيْنَيَّ، وَأَسْمَعُ بِأُذُنَيَّ، وَأَشُمُّ بِأَنْفي. أَتَذَوَّقُ بِلِساني، وَأَلْمَسُ بِيَدي. | Je vois avec mes yeux, j’entends avec mes oreilles, je sens avec mon nez. Je goûte avec ma langue et je touche avec ma main. | I see with my eyes, hear with my ears and smell with my nose. I taste with my tongue and touch with my hand."
+explanation: "أَرى بِعَيْنَيَّ، وَأَسْمَعُ بِأُذُنَيَّ، وَأَشُمُّ بِأَنْفي. أَتَذَوَّقُ بِلِساني، وَأَلْمِسُ بِيَدي. | Je vois avec mes yeux, j’entends avec mes oreilles, je sens avec mon nez. Je goûte avec ma langue et je touche avec ma main. | I see with my eyes, hear with my ears and smell with my nose. I taste with my tongue and touch with my hand."
 example: "يَرِنُّ الْجَرَسُ، فَأَسْمَعُهُ بِأُذُنَيَّ. | La cloche sonne : je l’entends avec mes oreilles. | A bell rings: I hear it with my ears."
 picture: eyes
 tables:
@@ -36,11 +36,11 @@ tables:
         - "أَتَذَوَّقُ الْعَسَلَ | Je goûte le miel | I taste honey"
         - 1
       - - teddy-bear
-        - "أَلْمَسُ الدُّبَّ | je touche l’ours en peluche | I touch the teddy"
+        - "أَلْمِسُ الدُّبَّ | je touche l’ours en peluche | I touch the teddy"
         - raised-hand
         - "بِالْيَدِ | avec la main | with my hand"
         - "لَها خَمْسُ أَصابِعَ. | Elle a cinq doigts. | It has fingers."
-        - "أَلْمَسُ الدُّبَّ | Je touche l’ours en peluche | I touch the teddy"
+        - "أَلْمِسُ الدُّبَّ | Je touche l’ours en peluche | I touch the teddy"
         - 1
       - - crescent-moon
         - "أَنْظُرُ إِلى الْقَمَرِ | je regarde la lune | I look at the moon"
@@ -258,14 +258,14 @@ items:
     explanation: "الْعَيْنُ تَرى، وَالْأَنْفُ يَشُمُّ، وَاللِّسانُ يَتَذَوَّقُ. | L’œil voit, le nez sent, la langue goûte. | The eye sees, the nose smells, the tongue tastes."
     hideOptionText: true
   - difficulty: 5
-    prompt: "أَسْمَعُ الْقِطَّ، ثُمَّ أَراهُ، ثُمَّ أَلْمَسُهُ. أُرَتِّبُ. | J’entends le chat, je le vois, puis je le caresse. Mets dans l’ordre. | I hear the cat, see it, then stroke it. Put in order."
+    prompt: "أَسْمَعُ الْقِطَّ، ثُمَّ أَراهُ، ثُمَّ أَلْمِسُهُ. أُرَتِّبُ. | J’entends le chat, je le vois, puis je le caresse. Mets dans l’ordre. | I hear the cat, see it, then stroke it. Put in order."
     sequence: [":ear: الْأُذُنُ | l’oreille | the ear", ":eye: الْعَيْنُ | l’œil | the eye", ":raised-hand: الْيَدُ | la main | the hand"]
     hint: "بِماذا أَسْمَعُ؟ | Avec quoi entends-tu ? | What do you hear with?"
     explanation: "الْأُذُنُ تَسْمَعُ، وَالْعَيْنُ تَرى، وَالْيَدُ تَلْمَسُ. | L’oreille entend, l’œil voit, la main touche. | The ear hears, the eye sees, the hand touches."
     hideOptionText: true
   - difficulty: 5
-    prompt: "أَلْمَسُ، ثُمَّ أَشُمُّ، ثُمَّ أَسْمَعُ. أُرَتِّبُ. | Je touche, je sens l’odeur, puis j’écoute. Mets dans l’ordre. | I touch, then smell, then listen. Put in order."
+    prompt: "أَلْمِسُ، ثُمَّ أَشُمُّ، ثُمَّ أَسْمَعُ. أُرَتِّبُ. | Je touche, je sens l’odeur, puis j’écoute. Mets dans l’ordre. | I touch, then smell, then listen. Put in order."
     sequence: [":raised-hand: الْيَدُ | la main | the hand", ":nose: الْأَنْفُ | le nez | the nose", ":ear: الْأُذُنُ | l’oreille | the ear"]
-    hint: "بِماذا أَلْمَسُ؟ | Avec quoi touches-tu ? | What do you touch with?"
+    hint: "بِماذا أَلْمِسُ؟ | Avec quoi touches-tu ? | What do you touch with?"
     explanation: "الْيَدُ تَلْمَسُ، وَالْأَنْفُ يَشُمُّ، وَالْأُذُنُ تَسْمَعُ. | La main touche, le nez sent, l’oreille entend. | The hand touches, the nose smells, the ear hears."
     hideOptionText: true

@@ -254,7 +254,7 @@ items:
     hideOptionText: true
   - table: snacks
     difficulty: 4
-    prompt: "ما الْأَفْضَلُ لِصِحَّتي: {wrong} أَمْ {name}؟ | Quoi de mieux pour ma santé : {wrong} ou {name} ? | Which is healthier: {wrong} or {name}?"
+    prompt: "أَيُّهُما أَفْضَلُ لِصِحَّتي؟ | Qu’est-ce qui est meilleur pour ma santé ? | Which one is healthier?"
     answer: ":{icon}: {name}"
     distractors: [":{wrongIcon}: {wrong}"]
     hint: "أَخْتارُ الْأَقَلَّ سُكَّراً. | Choisis le moins sucré. | Choose the one with less sugar."

@@ -119,7 +119,7 @@ tables:
         - "الْأَبُ يَغْسِلُ السَّيّارَةَ بِدَلْوٍ واحِدٍ. | Papa lave la voiture avec un seul seau. | Dad washes the car with one bucket."
         - thumbs-up
         - "نَعَمْ | oui | yes"
-        - "الدَّلْوُ يَسْتَهْلِكُ أَقَلَّ مِنَ الْخُرْطومِ. | Le seau use moins d’eau que le tuyau. | A bucket uses less than a hose."
+        - "الدَّلْوُ يَسْتَهْلِكُ أَقَلَّ مِنَ الْخُرْطومِ. | Avec un seau, on consomme moins d’eau qu’avec un tuyau. | A bucket uses less than a hose."
         - 3
       - - canned-food
         - "أَنَسٌ يَرْمي عُلْبَةً في النَّهْرِ. | Anas jette une boîte dans la rivière. | Anas throws a tin in the river."
@@ -215,7 +215,7 @@ items:
     muteOptions: true
   - table: needs
     difficulty: "{difficulty1}"
-    prompt: "مَنْ يَحْتاجُ إِلى الْماءِ: {wrong} أَمِ {name}؟ | Qui a besoin d’eau : {wrong} ou {name} ? | Which needs water: {wrong} or {name}?"
+    prompt: "مَنْ يَحْتاجُ إِلى الْماءِ لِيَعيشَ؟ | Qui a besoin d’eau pour vivre ? | Which one needs water to live?"
     answer: ":{icon}: {name}"
     distractors: [":{wrongIcon}: {wrong}"]
     hint: "أَبْحَثُ عَنِ الْكائِنِ الْحَيِّ. | Cherche l’être vivant. | Look for the living thing."
@@ -256,7 +256,7 @@ items:
     explanation: "{fact}"
     picture: ["{icon1}", "{icon2}", "{icon3}", "{icon4}"]
   - difficulty: 5
-    prompt: "أُرَتِّبُ مِنْ أَقَلِّ ماءٍ إِلى أَكْثَرِهِ. | Range de celui qui contient le moins d’eau à celui qui en contient le plus. | Order from least water to most."
+    prompt: "أُرَتِّبُ الْأَوانِيَ مِنَ الْأَقَلِّ سَعَةً إِلى الْأَكْثَرِ سَعَةً. | Range de celui qui contient le moins d’eau à celui qui en contient le plus. | Put them in order, starting with the one that holds the least water."
     sequence: [":spoon: مِلْعَقَةٌ | la cuillère | a spoon", ":bucket: دَلْوٌ | le seau | a bucket", ":bathtub: حَوْضٌ | la baignoire | a bath"]
     hint: "أَيُّها يَمْتَلِئُ بِسُرْعَةٍ؟ | Lequel se remplit le plus vite ? | Which fills up fastest?"
     explanation: "الْإِناءُ الْأَكْبَرُ يَسَعُ ماءً أَكْثَرَ. | Un grand récipient contient plus d’eau. | A bigger container holds more."

@@ -205,7 +205,7 @@ items:
     explanation: "إِنَّهُ الْمَريءُ، وَهُوَ يَعْبُرُ الصَّدْرَ. | C’est l’œsophage, qui traverse la poitrine. | It is the food pipe, which runs through the chest."
     picture: drawing/science/digestive-tract
   - difficulty: 5
-    prompt: "أَلْمَسُ الْعُضْوَ الَّذي يَمُرُّ مِنْهُ الطَّعامُ. | Touche l’organe où passent les aliments. | Tap the organ that food goes through."
+    prompt: "أَلْمِسُ الْعُضْوَ الَّذي يَمُرُّ مِنْهُ الطَّعامُ. | Touche l’organe où passent les aliments. | Tap the organ that food goes through."
     sentence: "الْقَلْبُ، <الْمَعِدَةُ>، الرِّئَةُ، الدِّماغُ | cœur, <estomac>, poumon, cerveau | heart, <stomach>, lung, brain"
     hint: "هُوَ في الْبَطْنِ. | Il est dans le ventre. | It is in the belly."
     explanation: "الْمَعِدَةُ جُزْءٌ مِنَ الْأُنْبوبِ الْهَضْمِيِّ. | L’estomac fait partie du tube digestif. | The stomach is part of the digestive tube."

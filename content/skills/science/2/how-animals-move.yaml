@@ -207,7 +207,7 @@ items:
     picture: "{icon}"
   - table: lists
     difficulty: 4
-    prompt: "أَلْمَسُ الْحَيَوانَ الَّذي {action}. | Touche l’animal qui {action}. | Tap the animal that {action}."
+    prompt: "أَلْمِسُ الْحَيَوانَ الَّذي {action}. | Touche l’animal qui {action}. | Tap the animal that {action}."
     sentence: "{words}"
     hint: "{clue}"
     explanation: "{fact}"

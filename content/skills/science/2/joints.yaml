@@ -140,7 +140,7 @@ items:
     hint: "{clue}"
     explanation: "{name} مَفْصِلٌ بَيْنَ {link}. | {nameCapitalized} relie {link}. | {nameCapitalized} joins {link}."
   - difficulty: 4
-    prompt: "أَلْمَسُ اسْمَ الْمَفْصِلِ. | Touche le nom de l’articulation. | Tap the name of the joint."
+    prompt: "أَلْمِسُ اسْمَ الْمَفْصِلِ. | Touche le nom de l’articulation. | Tap the name of the joint."
     sentence: "سَقَطَ عُمَرُ فَجَرَحَ جَبْهَتَهُ ثُمَّ <رُكْبَتَهُ>. | Omar s’est blessé au front et au <genou>. | Omar hurt his forehead and his <knee>."
     hint: "أَبْحَثُ عَنْ مَكانِ انْثِناءِ الرِّجْلِ. | Cherche un endroit qui se plie. | Look for a place that bends."
     explanation: "الرُّكْبَةُ مَفْصِلٌ يَثْني الرِّجْلَ. | Le genou permet de plier la jambe. | The knee lets the leg bend."
@@ -159,15 +159,15 @@ items:
   - difficulty: 5
     prompt: "أُرَتِّبُ مِنَ الْجِذْعِ إِلى الْيَدِ. | Range du tronc vers la main. | Order from the trunk to the hand."
     sequence: ["الْكَتِفُ | l’épaule | shoulder", "الْمِرْفَقُ | le coude | elbow", "الْمِعْصَمُ | le poignet | wrist"]
-    hint: "أَلْمَسُ كُلَّ جُزْءٍ في جِسْمي. | Touche chaque partie sur ton corps. | Touch each part on your body."
+    hint: "أَلْمِسُ كُلَّ جُزْءٍ في جِسْمي. | Touche chaque partie sur ton corps. | Touch each part on your body."
     explanation: "الْمِرْفَقُ بَيْنَ الْكَتِفِ وَالْمِعْصَمِ. | Le coude est entre l’épaule et le poignet. | The elbow is between the shoulder and wrist."
   - difficulty: 5
     prompt: "أُرَتِّبُ مِنَ الْجِذْعِ إِلى الْقَدَمِ. | Range du tronc vers le pied. | Order from the trunk to the foot."
     sequence: ["الْوَرِكُ | la hanche | hip", "الْفَخِذُ | la cuisse | thigh", "الرُّكْبَةُ | le genou | knee", "الْكاحِلُ | la cheville | ankle"]
-    hint: "أَلْمَسُ كُلَّ جُزْءٍ في جِسْمي. | Touche chaque partie sur ton corps. | Touch each part on your body."
+    hint: "أَلْمِسُ كُلَّ جُزْءٍ في جِسْمي. | Touche chaque partie sur ton corps. | Touch each part on your body."
     explanation: "الْفَخِذُ بَيْنَ الْوَرِكِ وَالرُّكْبَةِ، وَالْكاحِلُ في الْأَسْفَلِ. | La cuisse va de la hanche au genou. La cheville est en bas. | The thigh runs from hip to knee. The ankle is lowest."
   - difficulty: 5
     prompt: "أُرَتِّبُ مِنَ الْأَصابِعِ نَحْوَ الْكَتِفِ. | Range des doigts vers l’épaule. | Order from the fingers towards the shoulder."
     sequence: ["الْكَفُّ | la paume | palm", "الْمِعْصَمُ | le poignet | wrist", "السّاعِدُ | l’avant-bras | forearm", "الْمِرْفَقُ | le coude | elbow"]
-    hint: "أَلْمَسُ كُلَّ جُزْءٍ في جِسْمي. | Touche chaque partie sur ton corps. | Touch each part on your body."
+    hint: "أَلْمِسُ كُلَّ جُزْءٍ في جِسْمي. | Touche chaque partie sur ton corps. | Touch each part on your body."
     explanation: "السّاعِدُ بَيْنَ الْمِعْصَمِ وَالْمِرْفَقِ. | L’avant-bras va du poignet au coude. | The forearm runs from wrist to elbow."

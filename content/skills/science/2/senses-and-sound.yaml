@@ -135,7 +135,7 @@ tables:
         - "أَبْحَثُ عَنْ صَوْتٍ يُشْبِهُ الصَّفّارَةَ. | Cherche un son proche du sifflet. | Look for a sound like a whistle."
         - "صَوْتُ الْعُصْفورِ حادٌّ، وَالْآخَرانِ غَليظانِ. | Le moineau a un son aigu. Les deux autres sont graves. | The chirp is high. The other two are low."
         - 5
-      - - "أَلْمَسُ حَنْجَرَتي وَأَنا أَتَكَلَّمُ. بِماذا أُحِسُّ؟ | Je touche ma gorge en parlant. Que sentent mes doigts ? | I touch my throat as I speak. What do I feel?"
+      - - "أَلْمِسُ حَنْجَرَتي وَأَنا أَتَكَلَّمُ. بِماذا أُحِسُّ؟ | Je touche ma gorge en parlant. Que sentent mes doigts ? | I touch my throat as I speak. What do I feel?"
         - "بِاهْتِزازٍ | une vibration | a vibration"
         - "بِبُرودَةٍ | du froid | cold"
         - "بِريحٍ | du vent | a breeze"
@@ -200,12 +200,12 @@ items:
     hint: "أَبْدَأُ بِحَرَكَةِ يَدي. | Commence par le geste. | Start with the action of your hand."
     explanation: "يَنْشَأُ الصَّوْتُ عَنِ الِاهْتِزازِ، ثُمَّ يَنْتَقِلُ إِلى الْأُذُنِ. | Le son naît d’une vibration, puis voyage jusqu’à l’oreille. | Sound starts with a vibration, then travels to the ear."
   - difficulty: 5
-    prompt: "أَلْمَسُ الْكَلِمَةَ الَّتي تَدُلُّ عَلى صَوْتٍ. | Touche le mot qui désigne un son. | Tap the word that names a sound."
+    prompt: "أَلْمِسُ الْكَلِمَةَ الَّتي تَدُلُّ عَلى صَوْتٍ. | Touche le mot qui désigne un son. | Tap the word that names a sound."
     sentence: "أَيْقَظَني <نُباحُ> كَلْبٍ أَسْوَدَ. | Un chien noir pousse un <aboiement>. | The black dog gives a <bark>."
     hint: "ما الَّذي يَصِلُ إِلى الْأُذُنِ؟ | Qu’est-ce qui arrive à l’oreille ? | What reaches the ear?"
     explanation: "أَسْمَعُ النُّباحَ، وَأَرى اللَّوْنَ. | J’entends l’aboiement. Je vois la couleur. | I hear the bark. I see the colour."
   - difficulty: 5
-    prompt: "أَلْمَسُ الصِّفَةَ الَّتي أَعْرِفُها بِالذَّوْقِ. | Touche la qualité que le goût me fait connaître. | Tap the describing word that I learn by taste."
+    prompt: "أَلْمِسُ الصِّفَةَ الَّتي أَعْرِفُها بِالذَّوْقِ. | Touche la qualité que le goût me fait connaître. | Tap the describing word that I learn by taste."
     sentence: "اللَّيْمونُ أَصْفَرُ <حامِضٌ> أَمْلَسُ. | Le citron est jaune, <acide> et lisse. | The lemon is yellow, <sour> and smooth."
     hint: "ماذا يُخْبِرُني لِساني؟ | Que te dit ta langue ? | What does your tongue tell you?"
     explanation: "اللِّسانُ يَعْرِفُ الْحُموضَةَ، وَالْعَيْنُ تَعْرِفُ اللَّوْنَ. | La langue sent l’acidité, l’œil voit la couleur. | The tongue tastes sourness and the eye sees colour."

@@ -216,13 +216,13 @@ items:
     unit: "°C"
     picture: thermometer
   - difficulty: 4
-    prompt: "أَلْمَسُ الْمادَّةَ الَّتي يَجْذِبُها الْمِغْناطيسُ. | Touche le matériau attiré par un aimant. | Tap the material that a magnet attracts."
+    prompt: "أَلْمِسُ الْمادَّةَ الَّتي يَجْذِبُها الْمِغْناطيسُ. | Touche le matériau attiré par un aimant. | Tap the material that a magnet attracts."
     sentence: "خَشَبٌ، نُحاسٌ، <حَديدٌ>، زُجاجٌ | bois, cuivre, <fer>, verre | wood, copper, <iron>, glass"
     hint: "هُوَ مَعْدِنٌ يَصْدَأُ. | C’est un métal qui rouille. | It is a metal that rusts."
     explanation: "يَجْذِبُ الْمِغْناطيسُ الْحَديدَ وَلا يَجْذِبُ النُّحاسَ. | L’aimant attire le fer, mais pas le cuivre. | A magnet attracts iron but not copper."
     picture: magnet
   - difficulty: 4
-    prompt: "أَلْمَسُ الْمادَّةَ الَّتي تَأْتي مِنْ نَباتٍ. | Touche le matériau qui vient d’une plante. | Tap the material that comes from a plant."
+    prompt: "أَلْمِسُ الْمادَّةَ الَّتي تَأْتي مِنْ نَباتٍ. | Touche le matériau qui vient d’une plante. | Tap the material that comes from a plant."
     sentence: "صوفٌ، <قُطْنٌ>، زُجاجٌ، حَديدٌ | laine, <coton>, verre, fer | wool, <cotton>, glass, iron"
     hint: "نَصْنَعُ مِنْهُ الْقُمْصانَ الْخَفيفَةَ. | On en fait des tee-shirts. | T-shirts are made from it."
     explanation: "نَجْني الْقُطْنَ مِنَ الْحَقْلِ. | Le coton se récolte dans les champs. | Cotton is picked in fields."

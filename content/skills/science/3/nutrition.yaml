@@ -201,7 +201,7 @@ items:
     picture: "{icon}"
   - table: menus
     difficulty: "{difficulty1}"
-    prompt: "أَلْمَسُ غِذاءَ {kind}. | Touche l’aliment {kind}. | Tap the {kind} food."
+    prompt: "أَلْمِسُ غِذاءَ {kind}. | Touche l’aliment {kind}. | Tap the {kind} food."
     sentence: "{words}"
     hint: "{clue}"
     explanation: "{fact}"

@@ -175,7 +175,7 @@ items:
     explanation: "{name}: الْجُزْءُ الَّذي {role}. | {nameCapitalized} {role}. | {nameCapitalized} {role}."
   - table: pairs
     difficulty: "{difficulty1}"
-    prompt: "أَلْمَسُ أُنْثى {male}. | Touche la femelle {male}. | Tap the female partner of {male}."
+    prompt: "أَلْمِسُ أُنْثى {male}. | Touche la femelle {male}. | Tap the female partner of {male}."
     sentence: "{words}"
     hint: "هِيَ أُمُّ {young}. | C’est la mère {young}. | She is the mother of {young}."
     explanation: "أُنْثى {male} هِيَ أُمُّ {young}: كُلُّها مِنْ نَوْعٍ واحِدٍ. | La femelle {male} est la mère {young} : ils sont de la même espèce. | The partner of {male} is the mother of {young}: they are the same species."

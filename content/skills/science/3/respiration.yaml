@@ -50,7 +50,7 @@ tables:
       - - 2
         - "الْقَصَبَةُ الْهَوائِيَّةُ | la trachée | the windpipe"
         - "هُنا يَنْزِلُ الْهَواءُ في أُنْبوبٍ واحِدٍ. | Ici, l’air descend dans un seul tuyau. | Here air goes down a single tube."
-        - "أَلْمَسُها في مُقَدِّمَةِ عُنُقي. | On la sent à l’avant du cou. | I can feel it at the front of my neck."
+        - "أَلْمِسُها في مُقَدِّمَةِ عُنُقي. | On la sent à l’avant du cou. | I can feel it at the front of my neck."
         - "الْقَصَبَةُ الْهَوائِيَّةُ | La trachée | The windpipe"
         - 1
       - - 3
@@ -140,7 +140,7 @@ tables:
         - "الْأَضْلاعُ | les côtes | the ribs"
         - "الْجُمْجُمَةُ | le crâne | the skull"
         - "الْمَعِدَةُ | l’estomac | the stomach"
-        - "أَلْمَسُ جانِبَيْ صَدْري. | Touche ta poitrine. | Feel the sides of your chest."
+        - "أَلْمِسُ جانِبَيْ صَدْري. | Touche ta poitrine. | Feel the sides of your chest."
         - "تُكَوِّنُ الْأَضْلاعُ قَفَصاً حَوْلَ الرِّئَتَيْنِ. | Les côtes forment une cage autour des poumons. | The ribs form a cage round the lungs."
       - - "لِماذا نَفْتَحُ نَوافِذَ الْقِسْمِ في الِاسْتِراحَةِ؟ | Pourquoi ouvrir les fenêtres de la classe à la récréation ? | Why open the classroom windows at break?"
         - "لِتَجْديدِ الْهَواءِ | pour renouveler l’air | to freshen the air"
@@ -205,12 +205,12 @@ items:
     hint: "{clue}"
     explanation: "{fact}"
   - difficulty: 5
-    prompt: "أَلْمَسُ ما يَضُرُّ الرِّئَتَيْنِ. | Touche ce qui abîme les poumons. | Tap what harms the lungs."
+    prompt: "أَلْمِسُ ما يَضُرُّ الرِّئَتَيْنِ. | Touche ce qui abîme les poumons. | Tap what harms the lungs."
     sentence: "الرِّياضَةُ، <الدُّخانُ>، النَّوْمُ، التَّهْوِيَةُ | sport, <fumée>, sommeil, aération | sport, <smoke>, sleep, singing"
     hint: "يَجْعَلُني أَسْعُلُ. | Cela fait tousser. | It makes you cough."
     explanation: "الدُّخانُ يَحْمِلُ مَوادَّ سامَّةً إِلى الرِّئَتَيْنِ. | La fumée apporte des produits toxiques dans les poumons. | Smoke carries poisons into the lungs."
   - difficulty: 5
-    prompt: "أَلْمَسُ الْعُضْوَ الَّذي لَيْسَ لِلتَّنَفُّسِ. | Touche l’organe qui ne sert pas à respirer. | Tap the organ that is not for breathing."
+    prompt: "أَلْمِسُ الْعُضْوَ الَّذي لَيْسَ لِلتَّنَفُّسِ. | Touche l’organe qui ne sert pas à respirer. | Tap the organ that is not for breathing."
     sentence: "الْأَنْفُ، الْقَصَبَةُ، <الْمَريءُ>، الرِّئَةُ | nez, trachée, <œsophage>, poumon | nose, windpipe, <stomach>, lung"
     hint: "يَمُرُّ مِنْهُ الطَّعامُ. | Les aliments y passent. | Food goes through it."
     explanation: "الْمَريءُ مِنَ الْأُنْبوبِ الْهَضْمِيِّ. | L’œsophage fait partie du tube digestif. | The stomach is part of the digestive tube."

@@ -217,7 +217,7 @@ items:
     picture: { type: table, rows: [["الْغِذاءُ | Aliment | Food", "السُّكَّرُ | Sucre | Sugar"], ["A", "4 g"], ["B", "22 g"], ["C", "13 g"]] }
     leftToRightOptions: true
   - difficulty: 5
-    prompt: "أَلْمَسُ الْغِذاءَيْنِ اللَّذَيْنِ يَجِبُ التَّقْليلُ مِنْهُما. | Touche les deux aliments à limiter. | Tap the two foods to limit."
+    prompt: "أَلْمِسُ الْغِذاءَيْنِ اللَّذَيْنِ يَجِبُ التَّقْليلُ مِنْهُما. | Touche les deux aliments à limiter. | Tap the two foods to limit."
     sentence: "عَدَسٌ، <حَلْوى>، تُفّاحٌ، <مَقْلِيّاتٌ>، جَزَرٌ | lentilles, <bonbons>, pomme, <frites>, carotte | lentils, <sweets>, apple, <crisps>, carrot"
     hint: "أَبْحَثُ عَنِ السُّكَّرِ وَالدُّهونِ. | Cherche le très sucré et le très gras. | Look for lots of sugar or fat."
     explanation: "الْإِكْثارُ مِنَ السُّكَّرِ وَالدُّهونِ يُسَبِّبُ السِّمْنَةَ. | Trop de sucre et de graisse favorise l’obésité. | Too much sugar and fat can lead to obesity."

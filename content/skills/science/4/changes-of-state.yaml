@@ -203,7 +203,7 @@ items:
     hint: "{clue}"
     explanation: "{fact}"
   - difficulty: 5
-    prompt: "أَلْمَسُ التَّحَوُّلَيْنِ اللَّذَيْنِ يَحْدُثانِ بِالتَّبْريدِ. | Touche les deux changements causés par le froid. | Tap the two changes caused by cooling."
+    prompt: "أَلْمِسُ التَّحَوُّلَيْنِ اللَّذَيْنِ يَحْدُثانِ بِالتَّبْريدِ. | Touche les deux changements causés par le froid. | Tap the two changes caused by cooling."
     sentence: "انْصِهارٌ، <تَجَمُّدٌ>، تَبَخُّرٌ، <تَكاثُفٌ> | fusion, <solidification>, vaporisation, <condensation> | melting, <freezing>, evaporation, <condensation>"
     hint: "أُفَكِّرُ في الْجَليدِ وَالنَّدى. | Pense à la glace et à la rosée. | Think of ice and dew."
     explanation: "التَّبْريدُ يُحَوِّلُ الْبُخارَ إِلى سائِلٍ، وَالسّائِلَ إِلى صُلْبٍ. | Le froid change la vapeur en liquide et le liquide en solide. | Cooling turns vapour to liquid and liquid to solid."

@@ -201,13 +201,13 @@ items:
     explanation: "$20 ÷ 5 = 4$"
     unit: "L"
   - difficulty: 4
-    prompt: "أَلْمَسُ اسْمَ الْهَواءِ الْمُتَحَرِّكِ. | Touche le nom de l’air en mouvement. | Tap the name for moving air."
+    prompt: "أَلْمِسُ اسْمَ الْهَواءِ الْمُتَحَرِّكِ. | Touche le nom de l’air en mouvement. | Tap the name for moving air."
     sentence: "مَطَرٌ، ضَبابٌ، <ريحٌ>، سَحابٌ | pluie, brouillard, <vent>, nuage | rain, fog, <wind>, cloud"
     hint: "تَدْفَعُ الشِّراعَ. | Il pousse les voiles. | It pushes sails."
     explanation: "الرّيحُ هَواءٌ يَنْتَقِلُ مِنْ مَكانٍ إِلى آخَرَ. | Le vent est de l’air qui se déplace. | Wind is air moving from place to place."
     picture: sailboat
   - difficulty: 4
-    prompt: "أَلْمَسُ الْغازَيْنِ. | Touche les deux gaz. | Tap the two gases."
+    prompt: "أَلْمِسُ الْغازَيْنِ. | Touche les deux gaz. | Tap the two gases."
     sentence: "حَليبٌ، <أُكْسِجينٌ>، مِلْحٌ، <آزوتٌ>، زَيْتٌ | lait, <oxygène>, sel, <azote>, huile | milk, <oxygen>, salt, <nitrogen>, oil"
     hint: "هُما في الْهَواءِ. | Ils sont dans l’air. | They are in the air."
     explanation: "الْهَواءُ أَساساً آزوتٌ وَأُكْسِجينٌ. | L’air est surtout fait d’azote et d’oxygène. | Air is mostly nitrogen and oxygen."

@@ -149,7 +149,7 @@ items:
     picture: drawing/science/day-and-night
   - table: bodies
     difficulty: 1
-    prompt: "ما نوع هذا الجرم: {name}؟ | {nameCapitalized} est… | {nameCapitalized} is…"
+    prompt: "إلى أي نوع من الأجرام ننسب {name}؟ | {nameCapitalized} est… | {nameCapitalized} is…"
     answer: "{kind}"
     distractors: 2
     hint: "{clue}"

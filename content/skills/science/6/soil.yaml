@@ -102,7 +102,7 @@ tables:
         - "الدبالية | le sol humifère | humus-rich soil"
         - "أين الفراغات أكبر؟ | Où les vides sont-ils les plus grands ? | Where are the gaps biggest?"
         - "بين حبات الرمل فراغات واسعة. | Il y a de grands vides entre les grains de sable. | Sand grains have wide gaps between them."
-      - - "لماذا تنزل حيوانات التربة حين نضع فوقها مصباحا؟ | Pourquoi les animaux du sol descendent-ils sous une lampe ? | Why do soil animals move down under a lamp?"
+      - - "لماذا تنزل حيوانات التربة حين نضع فوقها مصباحا؟ | On place une lampe au-dessus de la terre. Pourquoi ses petits animaux s’enfoncent-ils ? | We put a lamp above some soil. Why do its small animals move deeper?"
         - "تهرب من الضوء والجفاف | ils fuient lumière et sécheresse | they avoid light and dryness"
         - "تبحث عن الضوء والدفء | ils cherchent lumière et chaleur | they seek light and warmth"
         - "تبحث عن صخور تأكلها | ils cherchent des roches à manger | they look for rocks to eat"
@@ -141,7 +141,7 @@ tables:
 items:
   - table: parts
     difficulty: 1
-    prompt: "نجد في التربة: {name}. ما أصل هذا المكوّن؟ | Dans le sol, {name} est de la matière… | In soil, {name} is…"
+    prompt: "ما أصل {name} في التربة؟ | Dans le sol, {name} est de la matière… | In soil, {name} is…"
     answer: "{origin}"
     distractors: 1
     hint: "{name}: هل كان جزءا من كائن حي؟ | {nameCapitalized} : cela a-t-il été vivant ? | Was {name} ever part of something alive?"
@@ -157,11 +157,11 @@ items:
     picture: drawing/science/soil-profile
   - table: dwellers
     difficulty: 2
-    prompt: "ما الدور الرئيسي الذي يؤديه هذا الكائن: {name}؟ | Quel est le rôle principal de cet être vivant : {name} ? | What is the main role of {name} in the soil?"
+    prompt: "ما أهم أدوار {name} في التربة؟ | Quel rôle principal joue {name} dans le sol ? | What is the main role of {name} in the soil?"
     answer: "{role}"
     distractors: 2
     hint: "{clue}"
-    explanation: "دوره {role}. {clue} | Son rôle est de {role}. {clue} | Its role is {role}. {clue}"
+    explanation: "دور {name} هو {role}. {clue} | Son rôle est de {role}. {clue} | Its role is {role}. {clue}"
     picture: "{icon}"
   - table: tests
     difficulty: 3
@@ -169,10 +169,10 @@ items:
     answer: "{result}"
     distractors: 2
     hint: "{clue}"
-    explanation: "{clue} إذن في التربة {result}. | {clue} Le sol contient donc {result}. | {clue} So the soil contains {result}."
+    explanation: "{clue} إذن تحتوي التربة على {result}. | {clue} Le sol contient donc {result}. | {clue} So the soil contains {result}."
   - table: drainage
     difficulty: "{difficulty1}"
-    prompt: "أسكب ${poured} mL$ من الماء على تربة {soil} جافة، فينزل منها ${drained} mL$. كم احتفظت؟ | Je verse {poured} mL d’eau sur un sol {soil} sec. Il en ressort {drained} mL. Quel volume a-t-il retenu ? | I pour {poured} mL of water on dry {soil} soil and {drained} mL drains out. How much did it hold?"
+    prompt: "أسكب ${poured} mL$ من الماء على تربة {soil} جافة، فينزل منها ${drained} mL$. ما حجم الماء الذي احتفظت به؟ | Je verse {poured} mL d’eau sur un sol {soil} sec. Il en ressort {drained} mL. Quel volume a-t-il retenu ? | I pour {poured} mL of water on dry {soil} soil and {drained} mL drains out. How much did it hold?"
     number: "{retained}"
     hint: "ما لم ينزل بقي في التربة. | Ce qui n’est pas sorti est resté dans le sol. | What did not drain stayed in the soil."
     explanation: "${poured} - {drained} = {retained}$"

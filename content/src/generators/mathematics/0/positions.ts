@@ -65,7 +65,7 @@ export default defineSkill({
       const character = random.pick(CHARACTERS)
       const position = random.pick(difficulty === 1 ? POSITIONS.slice(0, 2) : POSITIONS.slice(2))
       return {
-        prompt: `أَيْنَ يوجَدُ ${character.name}ُ *${position.words}*؟ | Où vois-tu ${character.name} *${position.words}* ? | Where is ${character.name} *${position.words}*?`,
+        prompt: `في أَيِّ صورَةٍ أَرى ${character.name}َ *${position.words}*؟ | Où vois-tu ${character.name} *${position.words}* ? | Which picture shows ${character.name} *${position.words}*?`,
         answer: createSceneOption(character, position),
         distractors: POSITIONS.filter((other) => other !== position)
           .slice(difficulty === 1 ? 0 : 1, difficulty + 1)
@@ -105,7 +105,7 @@ export default defineSkill({
         random.sample(POSITIONS, 3),
       ]
       return {
-        prompt: `أَيْنَ يوجَدُ ${character.name}ُ في الْمَكانِ نَفْسِهِ؟ | Où ${character.name} est-il à la même place que ${model.name} ? | Where is ${character.name} in the same place as ${model.name}?`,
+        prompt: `في أَيِّ صورَةٍ أَرى ${character.name}َ في مَكانِ ${model.name}ِ؟ | Sur quelle image ${character.name} est-il à la même place que ${model.name} ? | Which picture shows ${character.name} in the same place as ${model.name}?`,
         picture: drawScene(model, position),
         answer: createSceneOption(character, position),
         distractors: others.map((other) => createSceneOption(character, other)),

@@ -90,7 +90,7 @@ export default defineSkill({
       const [[first, second], thing] = [drawSmallTerms(random, difficulty), random.pick(BELONGINGS)]
       return {
         ...subtract(first, second),
-        prompt: `عِنْدي ${count(first, thing)}. أَعْطَيْتُ أُخْتي ${count(second, thing, 'accusative')}. كَمْ بَقِيَ عِنْدي؟ | J’ai ${count(first, thing)}. J’en donne ${second} à ma sœur. Combien m’en reste-t-il ? | I have ${count(first, thing)}. I give ${second} to my sister. How many do I have left?`,
+        prompt: `كانَ عِنْدي ${count(first, thing)}. أَعْطَيْتُ أُخْتي ${count(second, thing, 'accusative')}. كَمْ بَقِيَ عِنْدي؟ | J’ai ${count(first, thing)}. J’en donne ${second} à ma sœur. Combien m’en reste-t-il ? | I have ${count(first, thing)}. I give ${second} to my sister. How many do I have left?`,
         picture:
           difficulty === 5 ? thing.icon : { type: 'counters', icon: thing.icon, count: first },
       }

@@ -1,5 +1,5 @@
 import { defineForm, defineSkill } from '../../../generation'
-import { findLargestInTable } from '../forms/data'
+import { findLargestPopulation } from '../forms/data'
 import {
   compareNumbers,
   drawCloseNumbers,
@@ -39,11 +39,7 @@ export default defineSkill({
       compareNumbers(drawCloseNumbers(random, 2, difficulty === 1 ? 5 : 6, difficulty - 1)),
     ),
     table: defineForm([2, 4], (random, difficulty) =>
-      findLargestInTable(
-        random,
-        'السُّكّانُ | Habitants | Population',
-        drawCloseNumbers(random, 3, 6, difficulty - 2),
-      ),
+      findLargestPopulation(random, drawCloseNumbers(random, 3, 6, difficulty - 2)),
     ),
     digitValue: defineForm([2, 3], (random) =>
       askDigitValue(random, random.integer(102345, 987654)),

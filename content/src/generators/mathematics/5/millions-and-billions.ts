@@ -1,5 +1,5 @@
 import { defineForm, defineSkill, type Random } from '../../../generation'
-import { findLargestInTable } from '../forms/data'
+import { findLargestPopulation } from '../forms/data'
 import { compareNumbers, drawCloseNumbers, orderNumbers, roundNumber } from '../forms/ordering'
 import {
   askDigit,
@@ -34,11 +34,7 @@ export default defineSkill({
       compareNumbers(drawCloseNumbers(random, 2, difficulty === 1 ? 7 : 8, difficulty - 1)),
     ),
     table: defineForm([1, 4], (random, difficulty) =>
-      findLargestInTable(
-        random,
-        'السكان | Habitants | Population',
-        drawCloseNumbers(random, 3, 7, difficulty === 1 ? 0 : 2),
-      ),
+      findLargestPopulation(random, drawCloseNumbers(random, 3, 7, difficulty === 1 ? 0 : 2)),
     ),
     digit: defineForm([2, 3], (random, difficulty) => {
       const item = askDigit(random, drawMillions(random, 5 + difficulty))

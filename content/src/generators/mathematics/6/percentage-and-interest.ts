@@ -97,7 +97,7 @@ export default defineSkill({
       const index = random.integer(0, 2)
       const { way } = TRANSPORT[index] ?? {}
       return {
-        prompt: `هكذا يأتي تلاميذ مدرسة إليها. ما النسبة المئوية لمن يأتون ${way}؟ | Voici comment les élèves viennent à l’école. Quel pourcentage vient ${way} ? | This is how the pupils come to school. What percentage come ${way}?`,
+        prompt: `هذه أعداد التلاميذ حسب طريقة مجيئهم إلى المدرسة. ما النسبة المئوية لمن يأتون ${way}؟ | Voici comment les élèves viennent à l’école. Quel pourcentage vient ${way} ? | This is how the pupils come to school. What percentage come ${way}?`,
         picture:
           difficulty === 4
             ? { type: 'table', rows: [TRANSPORT.map(({ icon }) => icon), amounts] }

@@ -127,12 +127,8 @@ export function compareSales(random: Random, sales: Sales): NumberItem {
   }
 }
 
-/** Asks for the largest value in a table of three places. `heading` names the measure. */
-export function findLargestInTable(
-  random: Random,
-  heading: string,
-  values: number[],
-): GeneratedItem {
+/** Asks for the largest of three populations, `values`, shown in a table of regions. */
+export function findLargestPopulation(random: Random, values: number[]): GeneratedItem {
   const names = ['A', 'B', 'C'].map((letter) =>
     phrase(`الْمِنْطَقَةُ ${letter} | Région ${letter} | Region ${letter}`),
   )
@@ -141,11 +137,11 @@ export function findLargestInTable(
   const answer = names[shuffled.indexOf(Math.max(...values))]
   return {
     prompt:
-      'أَيُّ مِنْطَقَةٍ لَها أَكْبَرُ عَدَدٍ؟ | Quelle région a le plus grand nombre ? | Which region has the largest number?',
+      'أَيُّ الْمَناطِقِ أَكْثَرُ سُكّانًا؟ | Quelle région a le plus d’habitants ? | Which region has the largest population?',
     picture: {
       type: 'table',
       rows: [
-        ['الْمِنْطَقَةُ | Région | Region', heading],
+        ['الْمِنْطَقَةُ | Région | Region', 'السُّكّانُ | Habitants | Population'],
         ...shuffled.map((value, index) => ['ABC'.charAt(index), String(value)]),
       ],
     },
