@@ -1,6 +1,6 @@
 order: 1
 title: الهضم والتغذية | Digestion et nutrition | Digestion and nutrition
-remedial: life_earth_sciences-7-diets-and-food-chains
+remedial: physics_chemistry-8-air-atoms-and-molecules
 explanation: 'تحول أنزيمات العصارات الهضمية الأغذية إلى مواد قيت: يعطي النشا الكليكوز، والبروتيدات أحماضا أمينية، والدهنيات أحماضا دهنية وغليسيرول. تُمتص هذه المواد في المعي الدقيق. | Les enzymes des sucs digestifs transforment les aliments en nutriments : l’amidon donne du glucose, les protides des acides aminés, les lipides des acides gras et du glycérol. Ils sont absorbés dans l’intestin grêle. | Enzymes in digestive juices turn food into nutrients: starch gives glucose, proteins give amino acids, and fats give fatty acids and glycerol. These are absorbed in the small intestine.'
 example: 'يصبح الخبز حلوا بعد مضغ طويل، لأن نشواز اللعاب يحول النشا إلى مالتوز. | Longuement mâché, le pain devient sucré : l’amylase de la salive transforme l’amidon en maltose. | Bread tastes sweet after long chewing, because amylase in saliva turns starch into maltose.'
 picture: green-salad
