@@ -1,6 +1,6 @@
 order: 1
 title: تقنيات الدراسة البيئية الميدانية | Les techniques écologiques de terrain | Ecological field methods
-remedial: mathematics-9-linear-and-affine-functions
+remedial: mathematics-9-affine-functions
 explanation: تُدرس محطة متجانسة بجرود لا تقل مساحتها عن المساحة الدنيا. تردد النوع هو النسبة المئوية للجرود التي تضمه، وكثافته عدد أفراده في وحدة المساحة. | On étudie une station homogène par des relevés couvrant au moins l’aire minimale. La fréquence d’une espèce est le pourcentage des relevés qui la contiennent ; sa densité est son effectif par unité de surface. | A uniform site is studied with samples that cover at least the minimal area. A species’ frequency is the percentage of samples containing it; its density is the number of individuals per unit area.
 example: 'يوجد الدوم في 6 جرود من أصل 8، فتردده 75%. | Le doum figure dans 6 relevés sur 8 : sa fréquence est de 75 %. | Dwarf palm appears in 6 samples out of 8, so its frequency is 75%.'
 picture: herb
