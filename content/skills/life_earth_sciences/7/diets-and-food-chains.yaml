@@ -209,7 +209,7 @@ items:
           - 6 m
           - 1 m
   - difficulty: 5
-    prompt: أي نبتتين أقارن لمعرفة أثر الأملاح المعدنية وحدها؟ | Quels plants comparer pour connaître l’effet des seuls sels minéraux ? | Which plants show the effect of minerals alone?
+    prompt: تعني علامة الزائد وجود العامل، والصفر غيابه. أي نبتتين أقارن لمعرفة أثر الأملاح المعدنية وحدها؟ | Le signe + indique la présence, 0 l’absence. Quels plants comparer pour connaître l’effet des seuls sels minéraux ? | A + means present and 0 absent. Which plants show the effect of minerals alone?
     answer: A و B | A et B | A and B
     distractors:
       - A و C | A et C | A and C

@@ -164,7 +164,7 @@ items:
           - 16%
           - 4%
   - difficulty: 4
-    prompt: يبين المبيان ثنائي الأكسجين المذاب في حوض مغلق به سمكة. ماذا أستنتج؟ | Voici le dioxygène dissous dans un bocal fermé contenant un poisson. Que conclure ? | The chart shows dissolved oxygen in a sealed tank with a fish. What can you conclude?
+    prompt: يبين المبيان ثنائي الأكسجين المذاب (mg/L) في حوض مغلق به سمكة. ماذا أستنتج؟ | Voici le dioxygène dissous (mg/L) dans un bocal fermé contenant un poisson. Que conclure ? | The chart shows dissolved oxygen (mg/L) in a sealed tank with a fish. What can you conclude?
     answer: تمتصه السمكة | le poisson en absorbe | the fish takes it in
     distractors:
       - تطرحه السمكة | le poisson en rejette | the fish gives it out
