@@ -163,7 +163,7 @@ items:
       type: table
       rows:
         - - البعد عن الذروة | Distance à la dorsale | Distance from ridge
-          - العمر (مليون سنة) | Âge (Ma) | Age (million years)
+          - العمر (مليون سنة) | Âge (millions d’années) | Age (million years)
         - - 100 km
           - '5'
         - - 200 km
@@ -179,7 +179,7 @@ items:
       type: table
       rows:
         - - البعد عن الذروة | Distance à la dorsale | Distance from ridge
-          - العمر (مليون سنة) | Âge (Ma) | Age (million years)
+          - العمر (مليون سنة) | Âge (millions d’années) | Age (million years)
         - - 100 km
           - '5'
         - - 200 km
@@ -196,7 +196,7 @@ items:
       type: table
       rows:
         - - البعد عن الذروة | Distance à la dorsale | Distance from ridge
-          - العمر (مليون سنة) | Âge (Ma) | Age (million years)
+          - العمر (مليون سنة) | Âge (millions d’années) | Age (million years)
         - - 100 km
           - '5'
         - - 200 km
