@@ -122,7 +122,7 @@ items:
           - الكريات الحمراء | les globules rouges | red blood cells
           - دفاعه ضد الجراثيم ضعيف. | Il se défend mal contre les microbes. | The defence against germs is weak.
           - تحمي الكريات البيضاء الجسم من الجراثيم. | Les globules blancs défendent l’organisme. | White cells defend the body.
-        - - ينزف طويلا بعد جرح صغير | qui saigne longtemps après une coupure | bleeds for long after a small cut
+        - - ينزف طويلا بعد جرح صغير | qui saigne longtemps après une coupure | bleeds for a long time after a small cut
           - الصفيحات | les plaquettes | platelets
           - الكريات الحمراء | les globules rouges | red blood cells
           - الكريات البيضاء | les globules blancs | white blood cells

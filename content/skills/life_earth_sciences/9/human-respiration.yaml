@@ -181,7 +181,7 @@ items:
           - 20 mL
           - 49 mL
   - difficulty: 5
-    prompt: لماذا يرتفع الاستهلاكان معا؟ | Pourquoi ces deux consommations augmentent-elles ensemble ? | Why does the use of both substances rise together?
+    prompt: لماذا تستهلك العضلة النشيطة كمية أكبر من المادتين معا؟ | Pourquoi le muscle actif consomme-t-il davantage de ces deux substances ? | Why does an active muscle use more of both substances?
     answer: تزداد أكسدة الكليكوز | plus de glucose est oxydé | more glucose is oxidised
     distractors:
       - يزداد تخزين الكليكوز | plus de glucose est stocké | more glucose is stored
