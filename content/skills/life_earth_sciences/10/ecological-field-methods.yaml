@@ -123,7 +123,7 @@ items:
     explanation: $20 - 10 = 10$
     picture: drawing/life_earth_sciences/species-area
   - difficulty: 4
-    prompt: يعطي الجدول عدد الأفراد في خمسة جرود. ما تردد النوع C؟ | Voici les effectifs de cinq relevés. Quelle est la fréquence de l’espèce C ? | The table gives counts in five samples. What is the frequency of species C?
+    prompt: ما تردد النوع C؟ | Quelle est la fréquence de l’espèce C ? | What is the frequency of species C?
     number: 60
     unit: '%'
     hint: أعد الجرود التي تضمه، لا الأفراد. | Compte les relevés où elle figure. | Count the samples it appears in.
@@ -155,6 +155,7 @@ items:
           - '3'
           - '3'
           - '0'
+    passage: يعطي الجدول عدد أفراد كل نوع في خمسة جرود. | Le tableau donne l’effectif de chaque espèce dans cinq relevés. | The table gives the count of each species in five samples.
   - difficulty: 4
     prompt: مساحة كل جرد 2 m². ما متوسط كثافة النوع B في المتر المربع؟ | Chaque relevé couvre 2 m². Quelle est la densité moyenne de B par mètre carré ? | Each sample covers 2 m². What is the mean density of B per square metre?
     number: 3
@@ -187,6 +188,7 @@ items:
           - '3'
           - '3'
           - '0'
+    passage: يعطي الجدول عدد أفراد كل نوع في خمسة جرود. | Le tableau donne l’effectif de chaque espèce dans cinq relevés. | The table gives the count of each species in five samples.
   - difficulty: 4
     prompt: أرتب الأنواع من الأكبر ترددا إلى الأصغر. | Range les espèces par fréquence décroissante. | Order the species from highest to lowest frequency.
     sequence:
@@ -222,6 +224,7 @@ items:
           - '3'
           - '3'
           - '0'
+    passage: يعطي الجدول عدد أفراد كل نوع في خمسة جرود. | Le tableau donne l’effectif de chaque espèce dans cinq relevés. | The table gives the count of each species in five samples.
   - difficulty: 4
     prompt: لمنحنى ترددات الأنواع قمتان واضحتان. على ماذا يدل ذلك في طريقة الجرود؟ | La courbe de fréquence des espèces a deux sommets nets. Qu’en déduit-on sur la végétation relevée ? | The species frequency curve has two clear peaks. What does this suggest about the vegetation sampled?
     answer: المجموعة غير متجانسة | elle est hétérogène | it is mixed
@@ -281,6 +284,7 @@ items:
           - '3'
           - '3'
           - '0'
+    passage: يعطي الجدول عدد أفراد كل نوع في خمسة جرود. | Le tableau donne l’effectif de chaque espèce dans cinq relevés. | The table gives the count of each species in five samples.
   - difficulty: 5
     prompt: ما النسبة المئوية لأفراد النوع A من مجموع الأفراد؟ | Quel pourcentage de tous les individus l’espèce A représente-t-elle ? | What percentage of all individuals belong to species A?
     number: 20
@@ -314,6 +318,7 @@ items:
           - '3'
           - '3'
           - '0'
+    passage: يعطي الجدول عدد أفراد كل نوع في خمسة جرود. | Le tableau donne l’effectif de chaque espèce dans cinq relevés. | The table gives the count of each species in five samples.
   - difficulty: 5
     prompt: نعلّم 40 حلزونا ونطلقها. ثم نلتقط 50، منها 10 معلَّمة. بكم نقدر الساكنة؟ | On marque et relâche 40 escargots. On en capture ensuite 50, dont 10 marqués. À combien estimer la population ? | 40 snails are marked and released. Later 50 are caught, 10 of them marked. What is the estimated population?
     number: 200

@@ -265,7 +265,7 @@ items:
         - - أرض عارية | sol nu | bare soil
           - '30'
   - difficulty: 5
-    prompt: كيف أفسر نتيجة الغابة؟ | Comment expliquer le résultat de la forêt ? | What explains the forest’s result?
+    prompt: لماذا يفقد السفح الغابوي تربة أقل؟ | Pourquoi le versant boisé perd-il moins de sol ? | Why does the forested slope lose less soil?
     answer: تثبت الجذور التربة ويقل الجريان | les racines fixent le sol et freinent l’eau | roots hold the soil and slow runoff
     distractors:
       - تمنع الأشجار تسرب الماء | les arbres empêchent l’eau de s’infiltrer | trees stop water from soaking in
