@@ -152,11 +152,11 @@ items:
       rows:
         - - القد (mm) | Taille (mm) | Size (mm)
           - الكتلة | Masse | Mass
-        - - '> 2'
+        - - $2 – 4$
           - 10 g
-        - - 1 – 2
+        - - $1 – 2$
           - 30 g
-        - - < 1
+        - - $0 – 1$
           - 160 g
   - difficulty: 4
     prompt: على سطح طبقة طينية شقوق مضلعة. على ماذا تدل؟ | Une couche d’argile porte des fentes en polygones. Qu’indiquent-elles ? | A clay bed has polygonal cracks. What do they indicate?

@@ -134,7 +134,7 @@ items:
     explanation: خرج الماء وبقي الصباغ في حجم أصغر. | L’eau est sortie, et le pigment reste dans un volume réduit. | Water left, and the pigment stays in a smaller volume.
     picture: drawing/life_earth_sciences/osmosis-cells
   - difficulty: 4
-    prompt: كان طول قطع البطاطس 50 mm. بأي نسبة مئوية زاد طولها في الماء الخالص؟ | Ces frites de pomme de terre mesuraient 50 mm. De quel pourcentage s’allongent-elles dans l’eau pure ? | These potato strips were 50 mm long. By what percentage did they lengthen in pure water?
+    prompt: كان طول قطع البطاطس 50 mm. بأي نسبة مئوية زاد طولها في الماء الخالص؟ | Ces bâtonnets de pomme de terre mesuraient 50 mm. De quel pourcentage s’allongent-ils dans l’eau pure ? | These potato strips were 50 mm long. By what percentage did they lengthen in pure water?
     number: 8
     unit: '%'
     hint: أنسب الزيادة إلى الطول الأصلي. | Rapporte le gain à la longueur initiale. | Divide the gain by the starting length.
@@ -153,7 +153,7 @@ items:
         - - '600'
           - 46 mm
   - difficulty: 4
-    prompt: ماذا تبين التجربة؟ | Que montre cette expérience ? | What does this experiment show?
+    prompt: يُغمر كل جزء من الجذر في الماء أو الزيت. ماذا تبين النتائج؟ | Chaque partie de la racine plonge dans l’eau ou dans l’huile. Que montrent les résultats ? | Each part of the root sits in water or in oil. What do the results show?
     answer: الامتصاص أساسا في منطقة الزغب | l’eau entre surtout par la zone pilifère | water enters mainly at the hair zone
     distractors:
       - الامتصاص أساسا في طرف الجذر | l’eau entre surtout par la pointe de la racine | water enters mainly at the root tip
@@ -184,7 +184,7 @@ items:
     hint: ما الذي تنفرد به الخلية النباتية؟ | Qu’a de plus une cellule végétale ? | What extra part does a plant cell have?
     explanation: يدخل الماء إليهما معا، لكن الجدار يحد من الانتفاخ. | L’eau entre dans les deux, mais la paroi limite le gonflement. | Water enters both, but the wall limits swelling.
   - difficulty: 5
-    prompt: كان طول قطع البطاطس 50 mm. ما تركيز المحلول المتساوي التوتر مع خلاياها؟ | Ces frites mesuraient 50 mm. Quelle concentration est isotonique à leurs cellules ? | These potato strips were 50 mm long. Which concentration is isotonic with their cells?
+    prompt: كان طول قطع البطاطس 50 mm. ما تركيز المحلول المتساوي التوتر مع خلاياها؟ | Ces bâtonnets de pomme de terre mesuraient 50 mm. Quelle concentration est isotonique à leurs cellules ? | These potato strips were 50 mm long. Which concentration is isotonic with their cells?
     number: 300
     unit: mmol/L
     hint: أبحث عن غياب التغير. | Cherche l’absence de variation. | Look for no change.
