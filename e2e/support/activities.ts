@@ -59,6 +59,8 @@ export async function finishQuiz(device: Device, questionCount: number): Promise
   await device.getByTestId('story-summary').waitFor()
 }
 
+const CARD_TIMEOUT_MS = 3_000
+
 /** Plays a game to its summary, matching every pair, and otherwise choosing the first option. */
 export async function finishGame(device: Device): Promise<void> {
   const summary = device.getByTestId('game-summary')
@@ -66,13 +68,15 @@ export async function finishGame(device: Device): Promise<void> {
     .getByTestId(/^(option-0|prompt-.+)$/)
     .and(device.page.locator(':not([aria-disabled])'))
     .first()
-  for (;;) {
-    await summary.or(card).first().waitFor()
+  async function playCard(): Promise<void> {
     if (await summary.isVisible()) return
-    const testId = (await card.getAttribute('data-testid')) ?? ''
-    await device.tap(testId)
+    const testId = (await card.getAttribute('data-testid', { timeout: CARD_TIMEOUT_MS })) ?? ''
+    await device.getByTestId(testId).click({ timeout: CARD_TIMEOUT_MS })
     if (testId.startsWith('prompt-')) await device.tap(testId.replace('prompt-', 'answer-'))
   }
+
+  // A timer can replace the card, or end the game, between finding the card and tapping it.
+  while (!(await summary.isVisible())) await expect(playCard).toPass({ timeout: 30_000 })
 }
 
 export async function tapCanvas(device: Device, [x, y]: PagePoint): Promise<void> {

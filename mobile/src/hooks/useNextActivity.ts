@@ -6,17 +6,18 @@ import {
   selectNextActivity,
 } from '@fanous/domain'
 import { useMemo } from 'react'
+import { useShallow } from 'zustand/react/shallow'
 
 import type { ChildData } from '@/stores/childDataStore'
 
-import { useActiveChild, useCatalog } from './useActiveChild'
+import { useActiveChild, useCatalog, useChildProfile, useChildProgress } from './useActiveChild'
 import { useIsDownloaded } from './useActivityFile'
 import { useIsConnected, useRuntime } from './useRuntime'
 
 const LESSONS_PER_ASSIGNMENT = 3
 
 /** Only the server completes an assignment, but one that the queue will complete is not offered again. */
-export function listOutstandingAssignments({
+function listOutstandingAssignments({
   assignments,
   queue,
   progress,
@@ -31,14 +32,26 @@ export function listOutstandingAssignments({
   })
 }
 
+export function useOutstandingAssignments(): ChildData['assignments'] {
+  return useActiveChild(useShallow(listOutstandingAssignments))
+}
+
+/** False in airplane mode, and on a network where the last sync failed. */
+export function useIsServerReachable(): boolean {
+  const hasSyncFailed = useActiveChild(({ syncStatus }) => syncStatus === 'failed')
+  return useIsConnected() && !hasSyncFailed
+}
+
 /** Returns the lesson to offer. Without a working connection, only downloaded ones count. */
 export function useNextActivity(): NextActivity | null {
   const catalog = useCatalog()
-  const { profile, progress, assignments, queue, unfinishedLessons, syncStatus } = useActiveChild(
-    (child) => child,
-  )
+  // Selected one by one, so that saving each answer of a lesson redraws no screen behind it.
+  const profile = useChildProfile()
+  const progress = useChildProgress()
+  const assignments = useOutstandingAssignments()
+  const unfinishedSkillId = useActiveChild(({ unfinishedLessons }) => unfinishedLessons[0]?.skillId)
   const isDownloaded = useIsDownloaded()
-  const isOnline = useIsConnected() && syncStatus !== 'failed'
+  const isOnline = useIsServerReachable()
   const currentDate = useRuntime().clock.getToday()
 
   return useMemo(
@@ -48,8 +61,8 @@ export function useNextActivity(): NextActivity | null {
         grade: profile.grade,
         progress,
         currentDate,
-        unfinishedSkillId: unfinishedLessons[0]?.skillId,
-        assignments: listOutstandingAssignments({ assignments, queue, progress }),
+        unfinishedSkillId,
+        assignments,
         isPlayable(skill) {
           const activity = findSkillActivity(catalog, skill, profile.contentLanguage)?.activity
           return activity !== undefined && (isOnline || isDownloaded(activity))
@@ -60,9 +73,8 @@ export function useNextActivity(): NextActivity | null {
       profile,
       progress,
       currentDate,
-      unfinishedLessons,
+      unfinishedSkillId,
       assignments,
-      queue,
       isOnline,
       isDownloaded,
     ],

@@ -51,12 +51,15 @@ export function addFrenchSpacing(text: string): string {
   return text.replace(/ ([!?:;»%])/g, '\u00A0$1').replace(/« /g, '«\u00A0')
 }
 
+/** Most messages take no values, and i18next is slow enough to show in the response to a tap. */
+const constantTexts = new Map<string, string>()
+
 export function createTranslate<Key extends string>(
   { namespace }: MessageCatalog<Key>,
   language: Language,
 ): Translate<Key> {
   const direction = getDirection(language)
-  return (key, values = {}) => {
+  const translate: Translate<Key> = (key, values = {}) => {
     const replace = Object.fromEntries(
       Object.entries(values).map(([name, value]) => [
         name,
@@ -71,5 +74,12 @@ export function createTranslate<Key extends string>(
       interpolation: { escapeValue: false },
     })
     return language === 'fr' ? addFrenchSpacing(text) : text
+  }
+  return (key, values) => {
+    if (values) return translate(key, values)
+    const cacheKey = `${language}/${namespace}/${key}`
+    const text = constantTexts.get(cacheKey) ?? translate(key)
+    constantTexts.set(cacheKey, text)
+    return text
   }
 }

@@ -6,11 +6,20 @@ import {
   type SkillStatus,
   UNLOCK_THRESHOLD,
 } from '@fanous/domain'
+import { useShallow } from 'zustand/react/shallow'
 
-import { useActiveChild, useCatalog } from '@/hooks/useActiveChild'
+import {
+  useActiveChild,
+  useCatalog,
+  useChildProfile,
+  useChildProgress,
+} from '@/hooks/useActiveChild'
 import { useIsDownloaded } from '@/hooks/useActivityFile'
-import { listOutstandingAssignments, useNextActivity } from '@/hooks/useNextActivity'
-import { useIsConnected } from '@/hooks/useRuntime'
+import {
+  useIsServerReachable,
+  useNextActivity,
+  useOutstandingAssignments,
+} from '@/hooks/useNextActivity'
 
 export interface MapNode {
   skill: Skill
@@ -23,25 +32,25 @@ export interface MapNode {
 /** Returns a node for each skill, and the index of the one to play next (-1 when all are mastered). */
 export function useMapNodes(skills: Skill[]): { nodes: MapNode[]; currentIndex: number } {
   const catalog = useCatalog()
-  const child = useActiveChild((data) => data)
+  const { contentLanguage } = useChildProfile()
+  const progress = useChildProgress()
+  const unfinishedIds = useActiveChild(
+    useShallow(({ unfinishedLessons }) => unfinishedLessons.map(({ skillId }) => skillId)),
+  )
   const nextActivity = useNextActivity()
   const isDownloaded = useIsDownloaded()
-  const isOnline = useIsConnected() && child.syncStatus !== 'failed'
-  const assignedIds = listOutstandingAssignments(child).map(({ skillId }) => skillId)
+  const isOnline = useIsServerReachable()
+  const assignedIds = useOutstandingAssignments().map(({ skillId }) => skillId)
   // An assigned, remedial or started skill opens even when its prerequisites are not met.
-  const openedIds = [
-    ...assignedIds,
-    nextActivity?.skill.id,
-    ...child.unfinishedLessons.map(({ skillId }) => skillId),
-  ]
+  const openedIds = [...assignedIds, nextActivity?.skill.id, ...unfinishedIds]
 
   const nodes = skills.map((skill): MapNode => {
-    const status = getSkillStatus(child.progress, skill)
-    const activity = findSkillActivity(catalog, skill, child.profile.contentLanguage)?.activity
+    const status = getSkillStatus(progress, skill)
+    const activity = findSkillActivity(catalog, skill, contentLanguage)?.activity
     return {
       skill,
       status: status === 'locked' && openedIds.includes(skill.id) ? 'available' : status,
-      mastery: findSkillProgress(child.progress, skill.id)?.mastery ?? 0,
+      mastery: findSkillProgress(progress, skill.id)?.mastery ?? 0,
       isAssigned: assignedIds.includes(skill.id),
       needsConnection: !isOnline && !(activity && isDownloaded(activity)),
     }

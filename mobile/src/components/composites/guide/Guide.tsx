@@ -1,5 +1,5 @@
 import { colors } from '@fanous/design-tokens'
-import { memo, type ReactElement } from 'react'
+import { memo, type ReactElement, useDeferredValue } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
@@ -12,6 +12,7 @@ import { type GuideMotion, useGuideMotion } from './useGuideMotion'
 
 const DRAWING_SIZE = 240
 const GROUND_POINT = [120, 227]
+const EMPTY_DRAWING: GuideDrawing = { layers: [], pivots: {} }
 
 /** The center of each guide's face, in drawing units. */
 const FACE_CENTERS: Record<GuideId, [number, number]> = {
@@ -19,6 +20,11 @@ const FACE_CENTERS: Record<GuideId, [number, number]> = {
   atlas: [120, 104],
   bellarj: [128, 78],
   zahra: [172, 140],
+}
+
+interface GuideDrawing {
+  layers: { part: string; svg: string }[]
+  pivots: Record<string, number[]>
 }
 
 interface LayerProps {
@@ -81,7 +87,11 @@ export const Guide = memo(function Guide({
 }: GuideProps) {
   const isMirrored = (useDirection() === 'rtl') !== isFacingStart
   const motion = useGuideMotion(pose, isAnimated)
-  const { layers, pivots } = GUIDE_DRAWINGS[guideId][pose]
+  // A drawing has over a hundred shapes, so the text and buttons around it are painted first.
+  const { layers, pivots } = useDeferredValue<GuideDrawing>(
+    GUIDE_DRAWINGS[guideId][pose],
+    EMPTY_DRAWING,
+  )
   return (
     <View
       testID={`guide-${guideId}`}

@@ -1,6 +1,6 @@
 import { colors } from '@fanous/design-tokens'
 import { getAgeBand, type Item } from '@fanous/domain'
-import { type ReactElement, type ReactNode, useEffect } from 'react'
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -68,10 +68,14 @@ export function FeedbackPanel({
     ? []
     : [toSpokenPart(item.simpleExplanation, source.language), ...(extraHelp?.spokenParts ?? [])]
 
-  useEffect(() => playEffect(event === 'levelDown' ? 'incorrect' : event), [playEffect, event])
+  // Starting a sound blocks the thread briefly, so the panel is painted first.
+  const isPainted = useDeferredValue(true, false)
+  useEffect(() => {
+    if (isPainted) playEffect(event === 'levelDown' ? 'incorrect' : event)
+  }, [isPainted, playEffect, event])
   useAnnouncement(`${heading} ${line}`)
   useAutomaticNarration(
-    item.id,
+    isPainted ? item.id : null,
     ageBand === 'early' ? [toGuideSpeech(guideId, line, language), ...explanationParts] : [],
   )
 

@@ -1,6 +1,6 @@
 import { colors } from '@fanous/design-tokens'
 import type { AgeBand, Item, RichText } from '@fanous/domain'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Card } from '@/components/foundation/Card'
@@ -178,7 +178,7 @@ function PictureCard({
 }
 
 /** Everything above the answers: the guide and prompt, then any passage, program and picture. */
-export function ItemPrompt(props: ItemPromptProps): ReactElement {
+export const ItemPrompt = memo(function ItemPrompt(props: ItemPromptProps) {
   const { item, overflowHeight } = props
   const { lead, body } = splitPrompt(item.prompt)
   return (
@@ -190,4 +190,4 @@ export function ItemPrompt(props: ItemPromptProps): ReactElement {
       {item.pictureId && <PictureCard pictureId={item.pictureId} overflowHeight={overflowHeight} />}
     </View>
   )
-}
+})

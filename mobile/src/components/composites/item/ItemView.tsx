@@ -1,5 +1,5 @@
 import { getAgeBand } from '@fanous/domain'
-import { type ReactElement, useRef } from 'react'
+import { type ReactElement, useMemo, useRef } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { ContentColumn } from '@/components/foundation/Screen'
@@ -48,7 +48,10 @@ export function ItemView({
   const scrollView = useRef<ScrollView>(null)
   const { overflowHeight, onLayout, onContentSizeChange } = useOverflowHeight()
   const ageBand = getAgeBand(grade)
-  const spokenParts = listItemParts(item, optionOrder, source.language)
+  const spokenParts = useMemo(
+    () => listItemParts(item, optionOrder, source.language),
+    [item, optionOrder, source.language],
+  )
   const isReadAloud = ageBand === 'early' || item.audioOnlyText !== undefined
   useAutomaticNarration(isChecked ? null : item.id, isReadAloud ? spokenParts : [])
 

@@ -10,9 +10,9 @@ import {
   resumeLesson,
   type Skill,
 } from '@fanous/domain'
-import { type ReactElement, useEffect, useState } from 'react'
+import { type ReactElement, useDeferredValue, useEffect, useState } from 'react'
 
-import { useActiveChild, useChildProfile, useChildProgress } from '@/hooks/useActiveChild'
+import { useChildProfile, useChildProgress } from '@/hooks/useActiveChild'
 import { useRuntime } from '@/hooks/useRuntime'
 import { getSubjectGuide } from '@/lib/guides'
 
@@ -42,12 +42,12 @@ export function ExerciseRun({
   const { childDataStore, clock, device } = useRuntime()
   const { id: childId, grade } = useChildProfile()
   const progress = useChildProgress()
-  const storedLesson = useActiveChild(({ unfinishedLessons }) =>
-    unfinishedLessons.find(({ activityId }) => activityId === file.id),
-  )
   const skillProgress = findSkillProgress(progress, skill.id)
 
   function startLesson(): Lesson {
+    const storedLesson = childDataStore
+      .getState()
+      .children[childId]?.unfinishedLessons.find(({ activityId }) => activityId === file.id)
     if (storedLesson?.responses.length) return resumeLesson(storedLesson, source)
     const identity = {
       attemptId: device.crypto.createUuid(),
@@ -70,15 +70,17 @@ export function ExerciseRun({
     lesson.responses.length === 0 && (!skillProgress || needsSupport(skillProgress)),
   )
 
-  // A stored lesson keeps a locked skill open after its skip test. Otherwise it needs an answer to be worth resuming.
-  const isWorthResuming =
-    lesson.responses.length > 0 || getSkillStatus(progress, skill) === 'locked'
-  const isFinished = lesson.step.phase === 'finished'
+  const isLocked = getSkillStatus(progress, skill) === 'locked'
+  // Storing follows the paint. `useLessonRun` queues a finished lesson first, and writes run in order.
+  const lessonToStore = useDeferredValue(lesson)
   useEffect(() => {
-    // The queue write comes first in `useLessonRun`, and writes run in order.
-    if (isWorthResuming)
-      void childDataStore.getState().saveLesson(childId, lesson.skillId, isFinished ? null : lesson)
-  }, [childDataStore, childId, lesson, isWorthResuming, isFinished])
+    const { skillId, step, responses } = lessonToStore
+    // A stored lesson keeps a locked skill open after its skip test. Otherwise it needs an answer to be worth resuming.
+    if (responses.length === 0 && !isLocked) return
+    void childDataStore
+      .getState()
+      .saveLesson(childId, skillId, step.phase === 'finished' ? null : lessonToStore)
+  }, [childDataStore, childId, lessonToStore, isLocked])
 
   function continueLesson(): void {
     if (lesson.step.phase === 'feedback') onItemSeen(lesson.step.presented.itemId)

@@ -87,7 +87,6 @@ export function LessonStepView({
         isChecked={feedback !== undefined}
         grade={grade}
         guideId={guideId}
-        guidePose={feedback ? 'idle' : 'think'}
         hasMinusKey={file.items.some(
           ({ kind, answer: [value] }) => kind === 'number' && value?.startsWith('-'),
         )}
