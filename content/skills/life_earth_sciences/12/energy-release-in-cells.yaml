@@ -175,7 +175,7 @@ items:
           - 20 mg
           - +++
   - difficulty: 5
-    prompt: لماذا نمو الزرع B ضعيف رغم استهلاكه نفس الكليكوز؟ | Pourquoi B pousse-t-elle peu, pour autant de glucose consommé ? | Why does B grow little on the same amount of glucose?
+    prompt: لماذا نمو الزرع B ضعيف رغم استهلاكه نفس الكليكوز؟ | Pourquoi la culture B pousse-t-elle peu, pour autant de glucose consommé ? | Why does culture B grow little on the same amount of glucose?
     answer: تبقى طاقة كثيرة في الإيثانول | beaucoup d’énergie reste dans l’éthanol | much energy stays in the ethanol
     distractors:
       - لا ينتج أي جزيئة ATP | elle ne produit aucune molécule d’ATP | it produces no ATP molecules at all
@@ -195,7 +195,7 @@ items:
           - 20 mg
           - +++
   - difficulty: 5
-    prompt: أُنجزت التجربة على ميتوكندريات معزولة. لماذا لا أثر للكليكوز؟ | L’expérience porte sur des mitochondries isolées. Pourquoi le glucose est-il sans effet ? | The experiment uses isolated mitochondria. Why does glucose have no effect?
+    prompt: لماذا لا أثر للكليكوز؟ | Pourquoi le glucose est-il sans effet ? | Why does glucose have no effect?
     answer: تنقصها أنزيمات انحلال الكليكوز | les enzymes de la glycolyse manquent | the glycolysis enzymes are missing
     distractors:
       - تنقصها أنزيمات حلقة كريبس | les enzymes du cycle de Krebs manquent | the Krebs cycle enzymes are missing
@@ -213,6 +213,7 @@ items:
           - +++
         - - بيروفات وسيانور | pyruvate et cyanure | pyruvate and cyanide
           - '0'
+    passage: نقيس استهلاك الأكسجين في عالق من ميتوكندريات معزولة. | On mesure le dioxygène consommé par des mitochondries isolées. | The oxygen used by isolated mitochondria is measured.
   - difficulty: 5
     prompt: يكبح السيانور آخر مركب في السلسلة التنفسية. ماذا يحدث في الميتوكندري؟ | Le cyanure bloque le dernier complexe de la chaîne. Que se passe-t-il dans la mitochondrie ? | Cyanide blocks the last complex of the chain. What happens in the mitochondrion?
     answer: يتراكم NADH وينخفض ATP | le NADH s’accumule, l’ATP baisse | NADH builds up, ATP falls
@@ -232,6 +233,7 @@ items:
           - +++
         - - بيروفات وسيانور | pyruvate et cyanure | pyruvate and cyanide
           - '0'
+    passage: نقيس استهلاك الأكسجين في عالق من ميتوكندريات معزولة. | On mesure le dioxygène consommé par des mitochondries isolées. | The oxygen used by isolated mitochondria is measured.
   - difficulty: 5
     prompt: يعطي كليكوز 4 ATP مباشرة و 10 NADH و 2 $FADH₂$. باعتماد 3 ATP لكل NADH و 2 لكل $FADH₂$، ما الحصيلة؟ | Un glucose donne 4 ATP directs, 10 NADH et 2 $FADH₂$. Avec 3 ATP par NADH et 2 par $FADH₂$, quel est le bilan ? | One glucose gives 4 ATP directly, 10 NADH and 2 $FADH₂$. At 3 ATP per NADH and 2 per $FADH₂$, what is the total?
     number: 38
