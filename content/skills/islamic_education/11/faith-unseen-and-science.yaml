@@ -86,7 +86,7 @@ items:
   - difficulty: 5
     prompt: "هل النشرة الجوية ادعاء لعلم الغيب؟ | La météo prétend-elle connaître l’invisible ? | Does a weather forecast claim knowledge of the unseen?"
     answer: "لا، هي تقدير مبني على قياسات | Non, elle estime à partir de mesures | No, it estimates from measurements"
-    distractors: ["نعم، لأنها تتحدث عن الغد | Oui, puisqu’elle parle de demain | Yes, since it speaks of tomorrow", "لا، لأنها لا تخطئ أبدا | Non, car elle est infaillible | No, because it is never wrong"]
+    distractors: ["نعم، لأنها تتحدث عما سيقع في الغد | Oui, puisqu’elle annonce ce qui arrivera | Yes, since it says what will happen tomorrow", "لا، لأنها لا تخطئ أبدا | Non, car elle est infaillible | No, because it is never wrong"]
     hint: "على ماذا تعتمد، وهل تجزم؟ | Sur quoi repose-t-elle, et est-elle certaine ? | What is it based on, and is it certain?"
     explanation: "هي ترجيح من أسباب مشاهدة، يصيب ويخطئ. | C’est une probabilité tirée de causes observées. | It is a probability drawn from observed causes."
   - difficulty: 5
@@ -104,6 +104,6 @@ items:
   - difficulty: 5
     prompt: "قال النبي صلى الله عليه وسلم في شأن تلقيح النخل إن الناس أعلم بأمر دنياهم. ماذا أستنتج؟ | À propos de la pollinisation des palmiers, le Prophète (paix et salut sur lui) dit que les gens connaissent mieux leurs affaires d’ici-bas. Qu’en déduis-tu ? | On pollinating palms, the Prophet (peace be upon him) said that people know their worldly affairs best. What follows?"
     answer: "التقنيات مرجعها الخبرة والتجربة | Les techniques relèvent de l’expérience | Techniques are a matter of expertise"
-    distractors: ["المعاملات لا تحكمها الأخلاق | Les affaires échappent à la morale | Business is exempt from ethics", "العبادات تتغير بحسب التجربة | Le culte varie selon l’expérience | Worship changes with experiment"]
+    distractors: ["المعاملات الدنيوية لا تحكمها الأخلاق | Les affaires d’ici-bas échappent à la morale | Worldly dealings are exempt from ethics", "العبادات تتغير بحسب التجربة | Le culte varie selon l’expérience | Worship changes with experiment"]
     hint: "ما نوع المسألة التي قيل فيها ذلك؟ | De quel type de question s’agissait-il ? | What kind of question was it?"
     explanation: "تُركت الوسائل الفنية لأهل الاختصاص في إطار قيم الدين. | Les moyens techniques reviennent aux spécialistes, dans le cadre des valeurs. | Technical means are left to specialists, within religion’s values."

@@ -93,7 +93,7 @@ items:
   - difficulty: 5
     prompt: "رد النبي صلى الله عليه وسلم أبا جندل رضي الله عنه التزاما بالشرط رغم تألمه. من يقتدي به؟ | Malgré sa peine, le Prophète (paix et salut sur lui) renvoya Abou Jandal (qu’Allah l’agrée), comme le voulait l’accord. Qui suit cet exemple ? | Though pained, the Prophet (peace be upon him) sent Abu Jandal (may Allah be pleased with him) back as the treaty required. Who follows this example?"
     answer: "من يفي بعقد صار مكلفا له | Qui honore un contrat devenu coûteux | One who honours a contract turned costly"
-    distractors: ["من يفي ما دام رابحا | Qui tient parole tant qu’il y gagne | One who keeps his word while it pays", "من يتجنب كل التزام | Qui évite de prendre tout engagement | One who avoids making any commitment"]
+    distractors: ["من يفي بالعقد ما دام رابحا منه | Qui tient parole tant qu’il y trouve profit | One who keeps his word as long as it pays", "من يتجنب كل التزام | Qui évite de prendre tout engagement | One who avoids making any commitment"]
     hint: "متى يُختبر الصدق في العهد؟ | Quand une promesse est-elle mise à l’épreuve ? | When is a promise really tested?"
     explanation: "الوفاء مبدأ لا يتغير بتغير المصلحة. | La fidélité ne varie pas avec l’intérêt. | Keeping faith does not shift with self-interest."
   - difficulty: 5

@@ -103,6 +103,6 @@ items:
   - difficulty: 5
     prompt: "عند اجتماع الأسرة شكر يوسف عليه السلام ربه على الخروج من السجن، ولم يذكر الجب. ما الدلالة الخلقية؟ | Aux retrouvailles, Youssouf (paix sur lui) remercie Allah pour sa sortie de prison, sans parler du puits. Quelle qualité montre-t-il ? | At the reunion Yusuf (peace be upon him) thanks Allah for his release from prison but omits the well. What does this show?"
     answer: "تجنب إحراج من عفا عنهم | Il ménage ceux à qui il a pardonné | He spares those he has forgiven"
-    distractors: ["نسي ما وقع في طفولته | Il a oublié son enfance | He has forgotten his childhood", "خاف من بطش إخوته | Il craint encore ses frères | He still fears his brothers"]
+    distractors: ["نسي ما وقع له في أيام طفولته | Il a oublié les épreuves de son enfance | He has forgotten his childhood ordeal", "خاف من بطش إخوته | Il craint encore ses frères | He still fears his brothers"]
     hint: "من كان حاضرا يسمع؟ | Qui est là pour l’entendre ? | Who is there to hear him?"
     explanation: "من تمام العفو ألا يُذكَّر التائب بذنبه. | Pardonner vraiment, c’est ne plus rappeler la faute. | Full pardon means not reminding people of their wrong."

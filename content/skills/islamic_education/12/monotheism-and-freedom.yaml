@@ -91,7 +91,7 @@ items:
   - difficulty: 5
     prompt: "يقول زميل: الصيام قيد ينافي الحرية. أي رد يوافق التصور الإسلامي؟ | Un camarade dit : « Jeûner contredit la liberté. » Quelle réponse suit la conception islamique ? | A classmate says: “Fasting contradicts freedom.” Which reply fits the Islamic view?"
     answer: "ضبط الرغبة اختيارا يقوي الإرادة | Se maîtriser par choix fortifie la volonté | Chosen self-control strengthens the will"
-    distractors: ["الحرية لا قيمة لها في الدين | La liberté n’a aucune valeur en religion | Freedom has no value in religion", "الحرية هي تلبية كل رغبة | Être libre, c’est céder à toute envie | Freedom is satisfying every urge"]
+    distractors: ["حرية الإنسان لا قيمة لها في نظر الدين | La liberté humaine n’a aucune valeur en religion | Human freedom has no value at all in religion", "الحرية هي تلبية كل رغبة | Être libre, c’est céder à toute envie | Freedom is satisfying every urge"]
     hint: "من الأكثر حرية: من يستطيع الامتناع أم من لا يستطيع؟ | Qui est plus libre : celui qui peut s’abstenir ou celui qui ne le peut pas ? | Who is freer: one who can abstain or one who cannot?"
     explanation: "الالتزام الطوعي يجعل الإنسان سيد شهوته. | L’engagement volontaire rend maître de ses désirs. | Willing commitment makes a person master of desire."
   - difficulty: 5

@@ -103,6 +103,6 @@ items:
   - difficulty: 5
     prompt: "ظهر مخدر مصنّع لم يرد اسمه في النصوص. كيف يُعرف حكمه؟ | Une drogue de synthèse n’est nommée dans aucun texte. Comment établir son statut ? | A new synthetic drug is named in no text. How is its ruling found?"
     answer: "يُمنع لاشتراكه في علة إفساد العقل | Interdite, car elle altère la raison | Banned, as it impairs the mind"
-    distractors: ["يُباح لأن اسمه لم يُذكر | Permise, car elle n’est pas nommée | Allowed, as it is not named", "يُمنع لأن كل جديد ممنوع | Interdite, comme toute nouveauté | Banned, like everything new"]
+    distractors: ["يُباح لأن اسمه لم يُذكر في أي نص شرعي | Permise, car aucun texte ne la nomme | Allowed, as no text gives its name", "يُمنع لأن كل جديد ممنوع | Interdite, comme toute nouveauté | Banned, like everything new"]
     hint: "هل يتعلق الحكم بالاسم أم بالأثر؟ | La règle tient-elle au nom ou à l’effet ? | Does a ruling follow the name or the effect?"
     explanation: "يدور الحكم مع علته، وبذلك تستوعب الشريعة المستجدات. | La règle suit sa raison d’être, ce qui permet de traiter les cas nouveaux. | A ruling follows its reason, which lets the law address new cases."

@@ -103,6 +103,6 @@ items:
   - difficulty: 5
     prompt: "سعى رجال من مشركي قريش في نقض صحيفة المقاطعة. ما العبرة؟ | Des polythéistes de Qouraych firent annuler le boycott. Quelle leçon en tirer ? | Some polytheists of Quraysh worked to end the boycott. What is the lesson?"
     answer: "قد ينصفك من يخالفك في الدين | On peut être juste sans partager ta foi | People of other beliefs can be fair"
-    distractors: ["كل المخالفين على موقف واحد | Tous les opposants se ressemblent | All opponents are the same", "الظلم يزول دون سعي أحد | L’injustice cesse toute seule | Injustice ends by itself"]
+    distractors: ["كل المخالفين في الدين على موقف واحد | Ceux d’une autre foi agissent tous de même | People of other beliefs all act the same", "الظلم يزول دون سعي أحد | L’injustice cesse toute seule | Injustice ends by itself"]
     hint: "ما الذي حركهم وهم غير مسلمين؟ | Qu’est-ce qui les poussait, eux qui n’étaient pas musulmans ? | What moved them, though they were not Muslims?"
     explanation: "دفعتهم المروءة وصلة الرحم إلى رفض الظلم. | L’honneur et la parenté leur ont fait refuser l’injustice. | Decency and kinship led them to reject injustice."

@@ -104,6 +104,6 @@ items:
   - difficulty: 5
     prompt: "طلب النبي صلى الله عليه وسلم من المبايعين أن يختاروا اثني عشر نقيبا. ماذا يعلمنا ذلك؟ | Le Prophète (paix et salut sur lui) demanda aux gens de Yathrib de choisir douze délégués. Qu’est-ce que cela enseigne ? | The Prophet (peace be upon him) asked the people of Yathrib to choose twelve delegates. What does this teach?"
     answer: "التنظيم وإشراك المعنيين | S’organiser en associant les concernés | Organising with those concerned"
-    distractors: ["الانفراد بكل القرارات | Décider de tout sans les autres | Making every decision alone", "الاكتفاء بحسن النية | Se contenter de bonnes intentions | Relying on good intentions"]
+    distractors: ["انفراد القائد بكل القرارات | Décider de tout sans consulter les autres | Making every decision without others", "الاكتفاء بحسن النية | Se contenter de bonnes intentions | Relying on good intentions"]
     hint: "من اختار الممثلين؟ | Qui a choisi les représentants ? | Who chose the representatives?"
     explanation: "اختاروا ممثليهم بأنفسهم، فتوزعت المسؤولية. | Ils ont choisi leurs représentants et partagé la responsabilité. | They chose their own representatives and shared responsibility."

@@ -103,6 +103,6 @@ items:
   - difficulty: 5
     prompt: "عبد بعض العرب نجم الشعرى، فذكرت السورة أن الله ربه. لماذا؟ | Des Arabes adoraient Sirius. Pourquoi la sourate dit-elle qu’Allah en est le Seigneur ? | Some Arabs worshipped Sirius. Why does the surah say that Allah is its Lord?"
     answer: "لأن المخلوق لا يستحق العبادة | Une créature ne mérite pas de culte | A created thing deserves no worship"
-    distractors: ["لأن النجوم تحدد مصير الناس | Les astres fixent notre destin | The stars decide our fate", "لأن دراسة النجوم ممنوعة | Étudier les astres est interdit | Studying the stars is forbidden"]
+    distractors: ["لأن حركة النجوم تحدد مصير الناس | La course des astres fixe notre destin | The motion of the stars decides our fate", "لأن دراسة النجوم ممنوعة | Étudier les astres est interdit | Studying the stars is forbidden"]
     hint: "أقارن بين المالك والمملوك. | Compare le maître et ce qu’il possède. | Compare an owner with what is owned."
     explanation: "النجم مهما عظم مخلوق، والعبادة لخالقه. | Si brillante soit-elle, l’étoile est créée : le culte revient à son Créateur. | However bright, a star is created, and worship belongs to its Creator."

@@ -92,7 +92,7 @@ items:
   - difficulty: 5
     prompt: "في المسجد النبوي كان المسلمون يصلون ويتعلمون ويتشاورون ويؤوون الفقير. ما الخلاصة؟ | À la mosquée de Médine, on priait, étudiait, délibérait et logeait les pauvres. Qu’en conclure ? | In Medina’s mosque people prayed, learned, consulted and housed the poor. What is the conclusion?"
     answer: "العبادة متصلة بخدمة المجتمع | Le culte est lié au service de la société | Worship is tied to serving society"
-    distractors: ["الصلاة كانت وظيفة ثانوية | La prière y était secondaire | Prayer was a minor function", "المسجد كان خاصا بالقادة | Elle était réservée aux chefs | It was reserved for the leaders"]
+    distractors: ["الصلاة كانت وظيفة ثانوية للمسجد | La prière n’y était qu’une fonction secondaire | Prayer was only a minor part of its role", "المسجد كان خاصا بالقادة | Elle était réservée aux chefs | It was reserved for the leaders"]
     hint: "أصنف الوظائف المذكورة. | Classe les fonctions citées. | Sort the functions listed."
     explanation: "جمع المسجد وظائف روحية وتعليمية واجتماعية. | Elle avait un rôle spirituel, éducatif et social. | The mosque had spiritual, educational and social roles."
   - difficulty: 5

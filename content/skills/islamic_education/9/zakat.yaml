@@ -2,7 +2,7 @@ order: 4
 title: "الزكاة: أحكامها ومقاصدها | La zakat : règles et finalités | Zakat: rules and aims"
 remedial: islamic_education-6-fasting
 explanation: "*الزكاة* حق واجب في مال بلغ *النصاب*. في النقود والتجارة يُخرج 2,5% بعد مرور *الحول*. وفي الزرع يُخرج عند الحصاد 10% إن سُقي بالمطر، و5% إن سُقي بكلفة. ومصارفها ثمانية. | La *zakat* est due sur un bien qui atteint le *nissab*. Sur l’argent et le commerce, on verse 2,5 % après *une année lunaire*. Sur les récoltes, on verse à la moisson 10 % si la pluie les arrose et 5 % si l’irrigation est coûteuse. Elle a huit catégories de bénéficiaires. | *Zakat* is due on wealth that reaches the *nisab*. On money and trade it is 2.5% after *one lunar year*. On crops it is paid at harvest: 10% if rain-fed and 5% if irrigated at a cost. It has eight categories of recipients."
-example: "مدخرات قدرها 200 000 درهم حال عليها الحول: $200 000 ÷ 40 = 5 000$ درهم. | Une épargne de 200 000 DH gardée un an : $200 000 ÷ 40 = 5 000$ DH. | Savings of 200 000 DH held for a year: $200 000 ÷ 40 = 5 000$ DH."
+example: "زكاة مدخرات قدرها 160 000 درهم حال عليها الحول: $160 000 ÷ 40 = 4 000$ درهم. | Zakat d’une épargne de 160 000 DH gardée un an : $160 000 ÷ 40 = 4 000$ DH. | Zakat on savings of 160 000 DH held for a year: $160 000 ÷ 40 = 4 000$ DH."
 picture: coin
 tables:
   terms:
