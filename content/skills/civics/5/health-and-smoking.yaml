@@ -11,11 +11,11 @@ tables:
       - ["الإدمان | La dépendance | Addiction", "صعوبة التوقف عن عادة ضارة | La difficulté à arrêter une habitude nocive | Finding it very hard to stop a harmful habit", "يفقد فيه الشخص حرية الاختيار. | On y perd sa liberté de choisir. | It takes away free choice."]
       - ["التدخين السلبي | Le tabagisme passif | Passive smoking", "استنشاق دخان الآخرين | Respirer la fumée des autres | Breathing other people’s smoke", "يصيب من لا يحمل سيجارة. | Il touche ceux qui n’ont pas de cigarette. | It affects people with no cigarette."]
       - ["الرئتان | Les poumons | The lungs", "عضوا التنفس | Les organes de la respiration | The organs of breathing", "توجدان في الصدر. | Ils sont dans la poitrine. | They are in the chest."]
-      - ["اللقاح | Un vaccin | A vaccine", "مستحضر يدرب الجسم على مقاومة مرض | Un produit qui entraîne le corps contre une maladie | A product that trains the body to fight a disease", "يعطى غالبا بحقنة. | On le reçoit souvent par piqûre. | It is often given by injection."]
+      - ["اللقاح | Un vaccin | A vaccine", "مستحضر يدرب الجسم على مقاومة مرض | Un produit qui prépare le corps à combattre une maladie | A product that trains the body to fight a disease", "يعطى غالبا بحقنة. | On le reçoit souvent par piqûre. | It is often given by injection."]
       - ["النيكوتين | La nicotine | Nicotine", "مادة في التبغ يتعلق بها الدماغ | La substance du tabac que le cerveau réclame | The tobacco substance the brain craves", "توجد أيضا في سجائر إلكترونية كثيرة. | Beaucoup de cigarettes électroniques en contiennent aussi. | Many vapes contain it too."]
       - ["القطران | Le goudron | Tar", "مادة سوداء لزجة في الدخان | Un dépôt noir et collant de la fumée | A sticky black substance in smoke", "يلطخ الأسنان والأصابع. | Il tache les dents et les doigts. | It stains teeth and fingers."]
       - ["الوصفة الطبية | L’ordonnance | A prescription", "ورقة تحدد الدواء ومقداره | Le papier qui indique les médicaments à prendre | A paper saying which medicine to take", "نقدمها للصيدلي. | On la donne au pharmacien. | We give it to the pharmacist."]
-      - ["التغذية المتوازنة | L’alimentation équilibrée | A balanced diet", "أكل متنوع بكميات مناسبة | Manger de tout en bonne quantité | Eating varied food in the right amounts", "فيها خضر وفواكه وحبوب. | Elle comprend légumes, fruits et céréales. | It includes vegetables, fruit and grains."]
+      - ["التغذية المتوازنة | L’alimentation équilibrée | A balanced diet", "أكل متنوع بكميات مناسبة | Manger varié et sans excès | Eating varied food in the right amounts", "فيها خضر وفواكه وحبوب. | Elle comprend légumes, fruits et céréales. | It includes vegetables, fruit and grains."]
   habits:
     columns: [icon, situation, answer, clue]
     rows:
@@ -86,7 +86,7 @@ items:
     hint: "أضرب مصروف اليوم في عدد الأيام. | Multiplie la dépense par le nombre de jours. | Multiply the daily cost by the days."
     explanation: "يضر التدخين ميزانية الأسرة أيضا: $30 × 30 = 900$ | Le tabac pèse aussi sur le budget : $30 × 30 = 900$ | Smoking hurts the budget too: $30 × 30 = 900$"
   - difficulty: 5
-    prompt: "أرتب مسار سموم الدخان في الجسم. | Range le trajet des poisons de la fumée dans le corps. | Order the path of smoke’s poisons through the body."
+    prompt: "أرتب مسار سموم الدخان في الجسم. | Range le trajet des poisons de la fumée dans le corps. | Order the path that the poisons in smoke take through the body."
     sequence: ["الفم | la bouche | the mouth", "القصبة الهوائية | la trachée | the windpipe", "الرئتان | les poumons | the lungs", "الدم | le sang | the blood"]
     hint: "يتبع الدخان طريق الهواء. | La fumée suit le chemin de l’air. | Smoke follows the same path as air."
     explanation: "تمر السموم من الرئتين إلى الدم، فتصل إلى الجسم كله. | Des poumons, les poisons passent dans le sang et gagnent tout le corps. | From the lungs, the poisons enter the blood and reach the whole body."

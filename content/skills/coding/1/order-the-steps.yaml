@@ -7,14 +7,14 @@ tables:
   tasks:
     columns: [task, icon1, step1, icon2, step2, icon3, step3, firstClue, lastClue, step1Capitalized, difficulty1]
     rows:
-      - - "أَسْتَعِدُّ لِلْجَرْيِ | Je me prépare à courir | I get ready to run"
+      - - "أُمارِسُ الرِّياضَةَ | Je fais du sport | I do some sport"
         - socks
         - "أَلْبَسُ الْجَوارِبَ | je mets mes chaussettes | I put on socks"
         - running-shoe
         - "أَلْبَسُ الْحِذاءَ | je mets mes chaussures | I put on shoes"
         - person-running
         - "أَجْري | je cours | I run"
-        - "ماذا يَلْمَسُ قَدَمي؟ | Qu’est-ce qui touche le pied ? | What touches the foot?"
+        - "ماذا يَلْمِسُ قَدَمي؟ | Qu’est-ce qui touche le pied ? | What touches the foot?"
         - "ماذا أَفْعَلُ بَعْدَ اللُّبْسِ؟ | Que fait-on une fois les chaussures mises ? | What do you do once ready?"
         - "أَلْبَسُ الْجَوارِبَ | Je mets mes chaussettes | I put on socks"
         - 3
@@ -29,7 +29,7 @@ tables:
         - "ماذا يَظْهَرُ حينَ تَكْبُرُ النَّبْتَةُ؟ | Que voit-on quand la plante est grande ? | What appears on the grown plant?"
         - "أَزْرَعُ الْبَذْرَةَ | Je sème la graine | I sow the seed"
         - 3
-      - - "أُحَضِّرُ بَيْضَةً | Je prépare un œuf | I make an egg"
+      - - "أُحَضِّرُ بَيْضَةً | Je prépare un œuf | I prepare an egg"
         - egg
         - "آخُذُ الْبَيْضَةَ | je prends l’œuf | I take the egg"
         - cooking
@@ -40,13 +40,13 @@ tables:
         - "الطَّعامُ جاهِزٌ. | Le plat est prêt. | The food is ready."
         - "آخُذُ الْبَيْضَةَ | Je prends l’œuf | I take the egg"
         - 3
-      - - "أُرْسِلُ رِسالَةً | J’envoie une lettre | I send a letter"
+      - - "أُراسِلُ جَدَّتي | J’envoie une lettre à grand-mère | I send Grandma a letter"
         - writing-hand
         - "أَكْتُبُ | j’écris | I write"
         - envelope
         - "أُغْلِقُ الظَّرْفَ | je ferme l’enveloppe | I seal the envelope"
         - postbox
-        - "أَضَعُها في الصُّنْدوقِ | je la poste | I post it"
+        - "أَضَعُ الرِّسالَةَ في الصُّنْدوقِ | je la poste | I post it"
         - "الْوَرَقَةُ ما زالَتْ بَيْضاءَ. | La feuille est encore blanche. | The page is still blank."
         - "مَتى تَتْرُكُ الرِّسالَةُ يَدي؟ | Quand la lettre quitte-t-elle ta main ? | When does the letter leave your hand?"
         - "أَكْتُبُ | J’écris | I write"
@@ -62,7 +62,7 @@ tables:
         - "ماذا أَفْعَلُ بَعْدَ الدُّخولِ؟ | Que fait-on à l’intérieur ? | What do you do once you are in?"
         - "أُديرُ الْمِفْتاحَ | Je tourne la clé | I turn the key"
         - 4
-      - - "أُعَلِّقُ رَسْمي | J’expose mon dessin | I display my drawing"
+      - - "أُزَيِّنُ غُرْفَتي | Je décore ma chambre | I decorate my room"
         - page-facing-up
         - "آخُذُ وَرَقَةً | je prends une feuille | I take some paper"
         - crayon
@@ -88,7 +88,7 @@ tables:
         - alarm-clock
         - "أَسْتَيْقِظُ | je me réveille | I wake up"
         - t-shirt
-        - "أَلْبَسُ | je m’habille | I get dressed"
+        - "أَلْبَسُ ثِيابي | je m’habille | I get dressed"
         - school
         - "أَصِلُ إِلى الْمَدْرَسَةِ | j’arrive à l’école | I get to school"
         - "أَنا في السَّريرِ. | Tu es encore au lit. | You are still in bed."

@@ -61,7 +61,7 @@ tables:
     columns: [name, feature, clue, nameCapitalized, difficulty1]
     rows:
       - - "أبو رقراق | le Bouregreg | the Bouregreg"
-        - "يصب بين الرباط وسلا | se jette entre Rabat et Salé | reaches the sea between Rabat and Salé"
+        - "يصب بين الرباط وسلا | se jette dans l’océan entre Rabat et Salé | reaches the sea between Rabat and Salé"
         - "تطل عليه قصبة الأوداية. | La kasbah des Oudayas le domine. | The Oudayas kasbah overlooks it."
         - "أبو رقراق | Le Bouregreg | The Bouregreg"
         - 2
@@ -81,12 +81,12 @@ tables:
         - "درعة | Le Drâa | The Draa"
         - 2
       - - "أم الربيع | l’Oum Er-Rbia | the Oum Er-Rbia"
-        - "يصب عند أزمور | se jette à Azemmour | reaches the sea at Azemmour"
+        - "يصب عند أزمور | se jette dans l’océan à Azemmour | reaches the sea at Azemmour"
         - "عيونه قرب خنيفرة. | Ses sources sont près de Khénifra. | Its springs are near Khenifra."
         - "أم الربيع | L’Oum Er-Rbia | The Oum Er-Rbia"
         - 3
       - - "اللوكوس | le Loukkos | the Loukkos"
-        - "يصب عند العرائش | se jette à Larache | reaches the sea at Larache"
+        - "يصب عند العرائش | se jette dans l’océan à Larache | reaches the sea at Larache"
         - "يمر قرب القصر الكبير. | Il passe près de Ksar El Kébir. | It passes near Ksar El Kebir."
         - "اللوكوس | Le Loukkos | The Loukkos"
         - 3
@@ -187,25 +187,25 @@ items:
     explanation: "تنزل من نحو 700 في طنجة إلى نحو 50 في العيون. | On passe d’environ 700 mm à Tanger à 50 mm à Laâyoune. | It drops from about 700 mm in Tangier to 50 mm in Laayoune."
     picture: { type: barChart, bars: [["طنجة | Tanger | Tangier", 700], ["الرباط | Rabat | Rabat", 500], ["مراكش | Marrakech | Marrakesh", 250], ["العيون | Laâyoune | Laayoune", 50]] }
   - difficulty: 3
-    prompt: "هذه أمطار سنوية تقريبية بالميليمتر. بكم تزيد طنجة على مراكش؟ | Voici des pluies annuelles approximatives, en mm. Combien Tanger reçoit-elle de plus que Marrakech ? | This is approximate yearly rainfall in mm. How much more does Tangier get than Marrakesh?"
+    prompt: "هذه أمطار سنوية تقريبية بالميليمتر. بكم تزيد أمطار طنجة على أمطار مراكش؟ | Voici des pluies annuelles approximatives, en mm. Combien de millimètres tombe-t-il de plus à Tanger qu’à Marrakech ? | This is approximate yearly rainfall in mm. How much more does Tangier get than Marrakesh?"
     number: 450
     hint: "أحسب الفرق بين العمودين. | Calcule l’écart entre les deux barres. | Find the difference between the two bars."
     explanation: "$700 - 250 = 450$"
     unit: mm
     picture: { type: barChart, bars: [["طنجة | Tanger | Tangier", 700], ["الرباط | Rabat | Rabat", 500], ["مراكش | Marrakech | Marrakesh", 250], ["العيون | Laâyoune | Laayoune", 50]] }
   - difficulty: 3
-    prompt: "هذه أمطار سنوية تقريبية. كم مرة تساوي أمطار الرباط أمطار العيون؟ | Voici des pluies annuelles approximatives. Combien de fois Rabat reçoit-elle la pluie de Laâyoune ? | This is approximate yearly rainfall. How many times Laayoune’s rain does Rabat get?"
+    prompt: "هذه أمطار سنوية تقريبية. في أي عدد نضرب أمطار العيون لنحصل على أمطار الرباط؟ | Voici des pluies annuelles approximatives. Il pleut combien de fois plus à Rabat qu’à Laâyoune ? | This is approximate yearly rainfall. Rabat gets how many times as much rain as Laayoune?"
     number: 10
     hint: "أقسم الأكبر على الأصغر. | Divise le grand nombre par le petit. | Divide the larger by the smaller."
     explanation: "$500 ÷ 50 = 10$"
     picture: { type: barChart, bars: [["طنجة | Tanger | Tangier", 700], ["الرباط | Rabat | Rabat", 500], ["مراكش | Marrakech | Marrakesh", 250], ["العيون | Laâyoune | Laayoune", 50]] }
   - difficulty: 4
-    prompt: "يسع سد 800 مليون متر مكعب، وهو مملوء إلى الربع. كم مليون متر مكعب فيه؟ | Un barrage peut contenir 800 millions de m³. Il est rempli au quart. Combien de millions de m³ contient-il ? | A dam can hold 800 million m³ and is a quarter full. How many million m³ does it hold?"
+    prompt: "يسع سد 800 مليون متر مكعب، وهو مملوء إلى الربع. كم مليون متر مكعب فيه؟ | Un barrage peut contenir 800 millions de m³. Il est rempli au quart. Combien de millions de m³ contient-il ? | A dam can hold 800 million m³ and is a quarter full. How many million m³ are in it?"
     number: 200
     hint: "أقسم السعة إلى أربعة أجزاء. | Partage la capacité en quatre. | Share the capacity into four."
     explanation: "$800 ÷ 4 = 200$"
   - difficulty: 4
-    prompt: "ألمس فائدتين للسد. | Touche deux utilités d’un barrage. | Tap two uses of a dam."
+    prompt: "ألمس فائدتين للسد. | Touche deux usages d’un barrage. | Tap two uses of a dam."
     sentence: "<السقي>، التصحر، <الكهرباء>، الجفاف | <irrigation>, désertification, <électricité>, sécheresse | <irrigation>, desertification, <electricity>, drought"
     hint: "ماذا نفعل بالماء المخزن؟ | Que fait-on de l’eau retenue ? | What is the stored water used for?"
     explanation: "ماء السد يسقي الحقول ويدير العنفات. | L’eau arrose les champs et fait tourner des turbines. | The water irrigates fields and turns turbines."
@@ -218,7 +218,7 @@ items:
     prompt: "أرتب من الأكثر مطرا إلى الأقل. | Range de la plus arrosée à la plus sèche. | Order from wettest to driest."
     sequence: ["شفشاون | Chefchaouen | Chefchaouen", "الدار البيضاء | Casablanca | Casablanca", "ورزازات | Ouarzazate | Ouarzazate"]
     hint: "أفكر في الجبل والساحل وباب الصحراء. | Pense à la montagne du nord, à la côte et au désert. | Think of northern mountains, coast and desert."
-    explanation: "الريف الغربي من أمطر المناطق، وما وراء الأطلس جاف. | Le Rif occidental est très arrosé, l’arrière de l’Atlas est sec. | The western Rif is very wet and the land beyond the Atlas is dry."
+    explanation: "الريف الغربي من أكثر المناطق مطرا، وما وراء الأطلس جاف. | Le Rif occidental est très arrosé, l’arrière de l’Atlas est sec. | The western Rif is very wet and the land beyond the Atlas is dry."
   - table: cases
     difficulty: "{difficulty1}"
     prompt: "{question}"

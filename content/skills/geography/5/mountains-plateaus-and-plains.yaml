@@ -104,7 +104,7 @@ tables:
         - "هو لون الحقول. | C’est la couleur des prés. | It is the colour of fields."
         - "الأخضر للمنخفض، والبني للمرتفع، والأزرق للماء. | Le vert est pour les terres basses, le marron pour les hauteurs, le bleu pour l’eau. | Green is for low land, brown for high land and blue for water."
       - - "لماذا يكثر السكان في السهول الأطلسية؟ | Pourquoi les plaines atlantiques sont-elles très peuplées ? | Why do many people live on the Atlantic plains?"
-        - "تسهل الزراعة والتنقل | cultures et transports faciles | farming and travel are easy"
+        - "تسهل فيها الزراعة والتنقل | on y cultive et on y circule facilement | farming and travel are easy"
         - "تغطيها الثلوج طويلا | la neige y reste très longtemps | snow lies there for months"
         - "سفوحها شديدة الانحدار | les pentes y sont très fortes | the slopes are very steep"
         - "الأرض منبسطة وخصبة. | La terre est plate et fertile. | The land is flat and fertile."

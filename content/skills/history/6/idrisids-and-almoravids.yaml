@@ -15,7 +15,7 @@ tables:
       - ["سجلماسة | Sijilmassa | Sijilmasa", "مدينة القوافل في تافيلالت | La cité caravanière du Tafilalet | The caravan city of Tafilalt", "كانت باب الصحراء. | C’était la porte du désert. | It was the gateway to the desert.", "طنجة | Tanger | Tangier", "وليلي | Volubilis | Volubilis"]
       - ["صنهاجة | Les Sanhaja | The Sanhaja", "القبائل التي ينحدر منها المرابطون | Les tribus dont sont issus les Almoravides | The tribes the Almoravids came from", "كان رجالها يضعون اللثام. | Leurs hommes portaient un voile. | Their men wore face veils.", "أَوْرَبَة | Les Awraba | The Awraba", "مصمودة | Les Masmouda | The Masmuda"]
       - ["القرويين | Al Quaraouiyine | Al Quaraouiyine", "جامع ومركز علمي في فاس | Une mosquée-université de Fès | A mosque and university in Fez", "أسسته فاطمة الفهرية. | Fatima al-Fihriya l’a fondée. | Fatima al-Fihriya founded it.", "الكتبية | La Koutoubia | The Koutoubia", "صومعة حسان | La tour Hassan | Hassan Tower"]
-      - ["الدينار | Le dinar | The dinar", "عملة من الذهب | Une monnaie d’or | A gold coin", "كان التجار يدفعون به. | Les marchands payaient avec lui. | Merchants paid with it.", "الدرهم | Le dirham | The dirham", "الفلس | Le fels | The fals"]
+      - ["الدينار | Le dinar | The dinar", "عملة من الذهب | Une monnaie d’or | A gold coin", "كان التجار يدفعون به أثمان السلع الغالية. | Les marchands s’en servaient pour les gros achats. | Merchants used it for large purchases.", "الدرهم | Le dirham | The dirham", "الفلس | Le fels | The fals"]
   achievements:
     columns: [situation, answer, distractor, clue]
     rows:
@@ -29,7 +29,6 @@ tables:
     columns: [situation, answer, clue]
     rows:
       - ["فقيه أطلق دعوة المرابطين | Le savant qui lance le mouvement almoravide | The scholar who started the Almoravid movement", "عبد الله بن ياسين | Abdallah ben Yassine | Abdallah ibn Yasin", "علّم قبائل الصحراء أمور الدين. | Il enseigne la religion aux tribus du désert. | He taught religion to the desert tribes."]
-      - ["زوجة يوسف بن تاشفين ومستشارته | L’épouse et conseillère de Youssef ben Tachfine | The wife and adviser of Yusuf ibn Tashfin", "زينب النفزاوية | Zaynab Nefzaouia | Zaynab al-Nafzawiyya", "هي من أغمات، وعرفت بذكائها. | Cette femme d’Aghmat était réputée pour son intelligence. | This woman from Aghmat was known for her intelligence."]
       - ["أمير مرابطي وسع جامع القرويين | L’émir almoravide qui agrandit Al Quaraouiyine | The Almoravid ruler who enlarged Al Quaraouiyine", "علي بن يوسف | Ali ben Youssef | Ali ibn Yusuf", "خلف أباه سنة 1106م. | Il succède à son père en 1106. | He succeeded his father in 1106."]
       - ["حاكم جعل فاس عاصمة مزدهرة في القرن 9م | Le souverain qui fait prospérer Fès au 9e siècle | The ruler who made Fez thrive in the 9th century", "إدريس الثاني | Idris II | Idris II", "هو ابن كنزة. | C’est le fils de Kenza. | He was Kenza’s son."]
       - ["ملك إشبيلية الذي استنجد بالمرابطين | Le roi de Séville qui appelle les Almoravides à l’aide | The king of Seville who asked the Almoravids for help", "المعتمد بن عباد | Al-Mutamid ibn Abbad | Al-Mutamid ibn Abbad", "كان شاعرا، ودفن في أغمات. | Ce poète est enterré à Aghmat. | He was a poet and is buried at Aghmat."]
@@ -72,6 +71,12 @@ items:
     distractors: 2
     hint: "{clue}"
     explanation: "{answer}. {clue}"
+  - difficulty: 4
+    prompt: "من هي زوجة يوسف بن تاشفين ومستشارته؟ | Qui est l’épouse et la conseillère de Youssef ben Tachfine ? | Who was the wife and adviser of Yusuf ibn Tashfin?"
+    answer: "زينب النفزاوية | Zaynab Nefzaouia | Zaynab al-Nafzawiyya"
+    distractors: ["فاطمة الفهرية | Fatima al-Fihriya | Fatima al-Fihriya", "كنزة الأوربية | Kenza al-Awrabiya | Kenza al-Awrabiya"]
+    hint: "هي من أغمات، ولم تعش في عهد الأدارسة. | Cette femme d’Aghmat n’a pas vécu sous les Idrissides. | This woman from Aghmat did not live under the Idrisids."
+    explanation: "عرفت زينب النفزاوية بذكائها، أما فاطمة وكنزة فعاشتا في عهد الأدارسة. | Zaynab Nefzaouia était réputée pour son intelligence. Fatima et Kenza ont vécu sous les Idrissides. | Zaynab al-Nafzawiyya was known for her intelligence. Fatima and Kenza lived under the Idrisids."
   - table: questions
     difficulty: 5
     prompt: "{question}"

@@ -5,63 +5,55 @@ example: "أُمْسِكُ الْقَلَمَ بِيَدي. | Je tiens le crayon
 picture: child
 tables:
   parts:
-    columns: [icon, name, clue, action, nameCapitalized, actionCapitalized, difficulty1]
+    columns: [icon, name, clue, action, nameCapitalized, difficulty1]
     rows:
       - - eye
         - "الْعَيْنُ | l’œil | the eye"
         - "أُغْمِضُها لِأَنامَ. | Je le ferme pour dormir. | I close it to sleep."
         - "أَرى | je vois | I see"
         - "الْعَيْنُ | L’œil | The eye"
-        - "أَرى | Je vois | I see"
         - 2
       - - ear
         - "الْأُذُنُ | l’oreille | the ear"
         - "هِيَ عَلى جانِبِ الرَّأْسِ. | Elle est sur le côté de la tête. | It is on the side of the head."
         - "أَسْمَعُ | j’entends | I hear"
         - "الْأُذُنُ | L’oreille | The ear"
-        - "أَسْمَعُ | J’entends | I hear"
         - 2
       - - nose
         - "الْأَنْفُ | le nez | the nose"
         - "هُوَ وَسَطَ الْوَجْهِ. | Il est au milieu du visage. | It is in the middle of the face."
-        - "أَشُمُّ | je sens les odeurs | I smell"
+        - "أَشُمُّ | je sens les odeurs | I smell something"
         - "الْأَنْفُ | Le nez | The nose"
-        - "أَشُمُّ | Je sens les odeurs | I smell"
         - 3
       - - raised-hand
         - "الْيَدُ | la main | the hand"
         - "هِيَ في طَرَفِ الذِّراعِ. | Elle est au bout du bras. | It is at the end of the arm."
         - "أَكْتُبُ | j’écris | I write"
         - "الْيَدُ | La main | The hand"
-        - "أَكْتُبُ | J’écris | I write"
         - 3
       - - foot
         - "الْقَدَمُ | le pied | the foot"
         - "أَضَعُها في الْحِذاءِ. | Je le mets dans la chaussure. | It goes in a shoe."
         - "أَرْكُلُ الْكُرَةَ | je tire dans le ballon | I kick a ball"
         - "الْقَدَمُ | Le pied | The foot"
-        - "أَرْكُلُ الْكُرَةَ | Je tire dans le ballon | I kick a ball"
         - 3
       - - tooth
         - "السِّنُّ | la dent | the tooth"
         - "هِيَ بَيْضاءُ وَصُلْبَةٌ. | Elle est blanche et dure. | It is white and hard."
         - "أَقْضِمُ | je croque | I bite"
         - "السِّنُّ | La dent | The tooth"
-        - "أَقْضِمُ | Je croque | I bite"
         - 3
       - - tongue
         - "اللِّسانُ | la langue | the tongue"
         - "هُوَ وَرْدِيٌّ وَيَتَحَرَّكُ في فَمي. | Elle est rose et bouge dans ma bouche. | It is pink and moves in my mouth."
         - "أَتَذَوَّقُ | je goûte | I taste"
         - "اللِّسانُ | La langue | The tongue"
-        - "أَتَذَوَّقُ | Je goûte | I taste"
         - 3
       - - flexed-biceps
         - "الذِّراعُ | le bras | the arm"
         - "أُدْخِلُها في كُمِّ الْقَميصِ. | Je le passe dans la manche. | It goes in a sleeve."
         - "أَحْمِلُ | je porte | I carry"
         - "الذِّراعُ | Le bras | The arm"
-        - "أَحْمِلُ | Je porte | I carry"
         - 3
   objects:
     columns: [objectIcon, object, icon, name, fact]
@@ -122,11 +114,11 @@ items:
   - table: parts
     rows: [1, 7]
     difficulty: "{difficulty1}"
-    prompt: "{action}. بِماذا؟ | {actionCapitalized}. Avec quoi ? | {actionCapitalized}. What do I use?"
+    prompt: "بِماذا {action}؟ | Avec quoi est-ce que {action} ? | What do I use when {action}?"
     answer: ":{icon}: {name}"
     distractors: 1
     hint: "{clue}"
-    explanation: "{name}: هَكَذا {action}. | Avec {name}, {action}. | With {name}, {action}."
+    explanation: "{name}: هَذا ما أَسْتَعْمِلُهُ حينَ {action}. | Avec {name}, {action}. | With {name}, {action}."
     hideOptionText: true
   - table: counts
     difficulty: "{difficulty1}"

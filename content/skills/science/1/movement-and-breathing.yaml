@@ -26,10 +26,10 @@ tables:
     columns: [objectIcon, action, icon, limb, actionCapitalized]
     rows:
       - - soccer-ball
-        - "أَرْكُلُ الْكُرَةَ | je shoote dans le ballon | I kick the ball"
+        - "أَرْكُلُ الْكُرَةَ | je tire dans le ballon | I kick the ball"
         - leg
         - "بِالرِّجْلِ | avec la jambe | with my leg"
-        - "أَرْكُلُ الْكُرَةَ | Je shoote dans le ballon | I kick the ball"
+        - "أَرْكُلُ الْكُرَةَ | Je tire dans le ballon | I kick the ball"
       - - basketball
         - "أَرْمي الْكُرَةَ | je lance la balle | I throw the ball"
         - flexed-biceps
@@ -47,10 +47,10 @@ tables:
         - "أَحْمِلُ السَّلَّةَ | Je porte le panier | I carry the basket"
       - [running-shoe, "أَحْجُلُ | je saute à cloche-pied | I hop", leg, "بِالرِّجْلِ | avec la jambe | with my leg", "أَحْجُلُ | Je saute à cloche-pied | I hop"]
       - - ping-pong
-        - "أُحَرِّكُ الْمِضْرَبَ | je bouge la raquette | I swing the bat"
+        - "أَرْفَعُ الْمِضْرَبَ | je lève la raquette | I lift the bat"
         - flexed-biceps
         - "بِالذِّراعِ | avec le bras | with my arm"
-        - "أُحَرِّكُ الْمِضْرَبَ | Je bouge la raquette | I swing the bat"
+        - "أَرْفَعُ الْمِضْرَبَ | Je lève la raquette | I lift the bat"
   efforts:
     columns: [icon, action, restIcon, rest, actionCapitalized, restCapitalized]
     rows:
@@ -67,10 +67,10 @@ tables:
         - "عِنْدَما أَسْبَحُ | Quand je nage | When I swim"
         - "عِنْدَما أَنامُ | Quand je dors | When I sleep"
       - - soccer-ball
-        - "عِنْدَما أَلْعَبُ الْكُرَةَ | quand je joue au ballon | when I play football"
+        - "عِنْدَما أَلْعَبُ بِالْكُرَةِ | quand je joue au ballon | when I play football"
         - crayon
         - "عِنْدَما أُلَوِّنُ | quand je colorie | when I colour"
-        - "عِنْدَما أَلْعَبُ الْكُرَةَ | Quand je joue au ballon | When I play football"
+        - "عِنْدَما أَلْعَبُ بِالْكُرَةِ | Quand je joue au ballon | When I play football"
         - "عِنْدَما أُلَوِّنُ | Quand je colorie | When I colour"
       - - person-climbing
         - "عِنْدَما أَتَسَلَّقُ | quand je grimpe | when I climb"

@@ -11,7 +11,7 @@ tables:
       - - bread
         - "الْخُبْزُ | le pain | bread"
         - "الْحُبوبُ وَمُشْتَقّاتُها | céréales et dérivés | cereals and grains"
-        - "الطّاقَةُ | donner de l’énergie | giving energy"
+        - "الطّاقَةُ | donner de l’énergie | it gives energy"
         - "نَصْنَعُهُ مِنْ دَقيقِ الْقَمْحِ. | On le fait avec de la farine de blé. | It is made from wheat flour."
         - "فيهِ نَشا يُعْطي الْقُوَّةَ لِلْحَرَكَةِ. | Son amidon donne des forces pour bouger. | Its starch gives strength to move."
         - "الْخُبْزُ | Le pain | Bread"
@@ -19,7 +19,7 @@ tables:
       - - tangerine
         - "الْبُرْتُقالُ | l’orange | an orange"
         - "الْخُضَرُ وَالْفَواكِهُ | fruits et légumes | fruit and vegetables"
-        - "الْوِقايَةُ | protéger la santé | protecting health"
+        - "الْوِقايَةُ | protéger la santé | it protects our health"
         - "نَقْطِفُهُ مِنَ الشَّجَرَةِ. | On la cueille sur un arbre. | We pick it from a tree."
         - "فيهِ فيتاميناتٌ كَثيرَةٌ. | Elle est riche en vitamines. | It is rich in vitamins."
         - "الْبُرْتُقالُ | L’orange | An orange"
@@ -27,7 +27,7 @@ tables:
       - - poultry-leg
         - "الدَّجاجُ | le poulet | chicken"
         - "اللُّحومُ وَالسَّمَكُ وَالْبَيْضُ | viandes, poissons, œufs | meat, fish and eggs"
-        - "الْبِناءُ | construire le corps | building the body"
+        - "الْبِناءُ | construire le corps | it builds the body"
         - "نَشْتَريهِ مِنَ الْجَزّارِ. | On l’achète chez le boucher. | We buy it from the butcher."
         - "فيهِ بْروتيناتٌ تَحْتاجُها الْعَضَلاتُ. | Ses protéines servent aux muscles. | Muscles need its protein."
         - "الدَّجاجُ | Le poulet | Chicken"
@@ -35,7 +35,7 @@ tables:
       - - cheese-wedge
         - "الْجُبْنُ | le fromage | cheese"
         - "الْحَليبُ وَمُشْتَقّاتُهُ | produits laitiers | dairy foods"
-        - "الْبِناءُ | construire le corps | building the body"
+        - "الْبِناءُ | construire le corps | it builds the body"
         - "أَصْلُهُ سائِلٌ أَبْيَضُ. | Il vient d’un liquide blanc. | It starts as a white liquid."
         - "فيهِ كَالْسْيومٌ لِلْعِظامِ. | Son calcium sert aux os. | Bones need its calcium."
         - "الْجُبْنُ | Le fromage | Cheese"
@@ -43,7 +43,7 @@ tables:
       - - cooked-rice
         - "الْأَرُزُّ | le riz | rice"
         - "الْحُبوبُ وَمُشْتَقّاتُها | céréales et dérivés | cereals and grains"
-        - "الطّاقَةُ | donner de l’énergie | giving energy"
+        - "الطّاقَةُ | donner de l’énergie | it gives energy"
         - "يَنْمو في سَنابِلَ كَالْقَمْحِ. | Il pousse comme le blé. | It grows like wheat."
         - "فيهِ نَشا يَسْتَهْلِكُهُ الْجِسْمُ عِنْدَ الْجُهْدِ. | Le corps utilise son amidon pendant l’effort. | The body uses its starch during exercise."
         - "الْأَرُزُّ | Le riz | Rice"
@@ -51,7 +51,7 @@ tables:
       - - carrot
         - "الْجَزَرُ | la carotte | a carrot"
         - "الْخُضَرُ وَالْفَواكِهُ | fruits et légumes | fruit and vegetables"
-        - "الْوِقايَةُ | protéger la santé | protecting health"
+        - "الْوِقايَةُ | protéger la santé | it protects our health"
         - "هُوَ جِذْرٌ نَأْكُلُهُ. | C’est une racine que l’on mange. | It is a root that we eat."
         - "فيهِ فيتاميناتٌ وَأَلْيافٌ. | Elle apporte vitamines et fibres. | It has vitamins and fibre."
         - "الْجَزَرُ | La carotte | A carrot"
@@ -59,7 +59,7 @@ tables:
       - - fish
         - "السَّرْدينُ | la sardine | a sardine"
         - "اللُّحومُ وَالسَّمَكُ وَالْبَيْضُ | viandes, poissons, œufs | meat, fish and eggs"
-        - "الْبِناءُ | construire le corps | building the body"
+        - "الْبِناءُ | construire le corps | it builds the body"
         - "نَصْطادُهُ مِنَ الْبَحْرِ. | On la pêche en mer. | We catch it at sea."
         - "فيهِ بْروتيناتٌ تُساعِدُ عَلى النُّمُوِّ. | Ses protéines aident à grandir. | Its protein helps us grow."
         - "السَّرْدينُ | La sardine | A sardine"
@@ -67,7 +67,7 @@ tables:
       - - tomato
         - "الطَّماطِمُ | la tomate | a tomato"
         - "الْخُضَرُ وَالْفَواكِهُ | fruits et légumes | fruit and vegetables"
-        - "الْوِقايَةُ | protéger la santé | protecting health"
+        - "الْوِقايَةُ | protéger la santé | it protects our health"
         - "نَضَعُها في السَّلَطَةِ. | On la met dans la salade. | We put it in salad."
         - "فيها فيتاميناتٌ وَماءٌ. | Elle apporte des vitamines et de l’eau. | It has vitamins and water."
         - "الطَّماطِمُ | La tomate | A tomato"
@@ -158,7 +158,7 @@ tables:
         - "الدَّجاجُ | du poulet | chicken"
         - "عِنْدَهُ الطّاقَةُ وَالْبِناءُ. | Il a déjà un aliment énergétique et un bâtisseur. | He has an energy food and a building food."
         - "تَنْقُصُهُ أَغْذِيَةُ الْوِقايَةِ. | Il lui manque un aliment protecteur. | He has no protective food."
-      - - "ماذا أَقْرَأُ عَلى عُلْبَةِ الْحَليبِ لِأَعْرِفَ أَنَّهُ صالِحٌ؟ | Que lire sur le lait pour savoir s’il est encore bon ? | What do I read on milk to know it is still safe?"
+      - - "ماذا أَقْرَأُ عَلى عُلْبَةِ الْحَليبِ لِأَعْرِفَ أَنَّهُ صالِحٌ؟ | Que lire sur la brique de lait pour savoir s’il est encore bon ? | What do I read on a milk carton to know it is still safe?"
         - "تاريخَ الصَّلاحِيَّةِ | la date limite | the use-by date"
         - "ثَمَنَ الْعُلْبَةِ | le prix de vente | the shop price"
         - "اسْمَ الشَّرِكَةِ | le nom de la marque | the brand name"
@@ -170,7 +170,7 @@ tables:
         - "قُرْبَ النّافِذَةِ | près de la fenêtre | by the window"
         - "تَتَكاثَرُ الْجَراثيمُ في الدِّفْءِ. | Les microbes aiment la chaleur. | Germs like warmth."
         - "الْبُرودَةُ تُبْطِئُ تَكاثُرَ الْجَراثيمِ. | Le froid ralentit les microbes. | Cold slows germs down."
-      - - "لَمْ تُفْطِرْ لينا صَباحاً. لِماذا تَتْعَبُ في الْقِسْمِ؟ | Lina n’a pas déjeuné ce matin. Pourquoi est-elle fatiguée ? | Lina skipped breakfast. Why is she tired in class?"
+      - - "لَمْ تُفْطِرْ لينا صَباحاً. لِماذا تَتْعَبُ في الْقِسْمِ؟ | Lina n’a pas pris de petit déjeuner. Pourquoi est-elle fatiguée ? | Lina skipped breakfast. Why is she tired in class?"
         - "تَنْقُصُها الطّاقَةُ | elle manque d’énergie | she lacks energy"
         - "يَنْقُصُها الْهَواءُ | elle manque d’air | she lacks air"
         - "مَعِدَتُها مُمْتَلِئَةٌ | son estomac est plein | her stomach is full"
@@ -193,7 +193,7 @@ items:
     picture: "{icon}"
   - table: foods
     difficulty: "{difficulty1}"
-    prompt: "{name}: ما دَوْرُ هَذا الْغِذاءِ أَساساً؟ | À quoi sert surtout {name} ? | What is {name} mainly for?"
+    prompt: "{name}: ما دَوْرُ هَذا الْغِذاءِ أَساساً؟ | À quoi sert surtout {name} ? | What does {name} mainly do for us?"
     answer: "{role}"
     distractors: 2
     hint: "هُوَ مِنْ مَجْموعَةِ «{group}». | Pense à son groupe : {group}. | Think of its group: {group}."

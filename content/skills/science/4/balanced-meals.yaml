@@ -44,10 +44,10 @@ tables:
         - "تُعْطي الطّاقَةَ، وَمِنْها النَّشا | Ils donnent de l’énergie, comme l’amidon | It gives energy, as starch does"
         - "الْمَعْكَرونَةِ | Un plat de pâtes | Pasta"
       - - poultry-leg
-        - "صَدْرِ الدَّجاجِ | le blanc de poulet | chicken breast"
+        - "لَحْمِ الدَّجاجِ | le poulet | chicken"
         - "الْبْروتيناتُ | des protéines | protein"
         - "تَبْني الْعَضَلاتِ | Elles construisent les muscles | It builds muscle"
-        - "صَدْرِ الدَّجاجِ | Le blanc de poulet | Chicken breast"
+        - "لَحْمِ الدَّجاجِ | Le poulet | Chicken"
   meals:
     columns: [icon1, icon2, meal, missing, addition, wrong1, wrong2, clue, difficulty1]
     rows:
@@ -116,7 +116,7 @@ tables:
       - - "لِتَعْويضِ اللَّحْمِ | pour remplacer la viande | to replace meat"
         - "الْعَدَسُ | les lentilles | lentils"
         - "الْخَسُّ | la laitue | lettuce"
-        - "الْبَطاطِسُ | les frites | chips"
+        - "الْبَطاطِسُ الْمَقْلِيَّةُ | les frites | chips"
         - "أَبْحَثُ عَنِ الْقَطاني. | Cherche un légume sec. | Look for a pulse."
         - "الْقَطاني غَنِيَّةٌ بِالْبْروتيناتِ وَالْحَديدِ. | Les légumes secs apportent protéines et fer. | Pulses give protein and iron."
         - 3
@@ -147,7 +147,7 @@ tables:
         - "كُلُّ الْأَغْذِيَةِ مُتَشابِهَةٌ | ils sont tous pareils | all foods are the same"
         - "لِنَسْتَغْنِيَ عَنِ الْماءِ | pour se passer d’eau | so we can do without water"
         - "هَلْ في الْخُبْزِ ما في الْبُرْتُقالِ؟ | Le pain et l’orange apportent-ils la même chose ? | Do bread and oranges give the same things?"
-        - "الْأَغْذِيَةُ يُكَمِّلُ بَعْضُها بَعْضاً. | Les aliments se complètent. | Different foods complete each other."
+        - "الْأَغْذِيَةُ يُكَمِّلُ بَعْضُها بَعْضاً. | Les aliments se complètent. | Different foods complement each other."
       - - "أَيُّ لُمْجَةٍ أَفْضَلُ لِلِاسْتِراحَةِ؟ | Quel goûter est le meilleur pour la santé ? | Which snack is healthiest?"
         - "مَوْزَةٌ وَحَليبٌ | banane et lait | banana and milk"
         - "رَقائِقُ مُمَلَّحَةٌ وَعَصيرٌ | chips et sirop | crisps and squash"

@@ -14,7 +14,7 @@ import { appendFormula, offerChoices } from '../forms/prompts'
 import { chooseClock, formatTime, readClock } from '../forms/time'
 
 const ACTIVITIES = [
-  { picture: 'soccer-ball', text: phrase('أَلْعَبُ الْكُرَةَ | je joue au ballon | I play football') },
+  { picture: 'soccer-ball', text: phrase('أَلْعَبُ بِالْكُرَةِ | je joue au ballon | I play football') },
   { picture: 'artist-palette', text: phrase('أَرْسُمُ | je peins | I paint') },
   { picture: 'person-swimming', text: phrase('أَسْبَحُ | je nage | I swim') },
   { picture: 'bicycle', text: phrase('أَرْكَبُ الدَّرّاجَةَ | je fais du vélo | I ride my bike') },
@@ -67,7 +67,7 @@ export default defineSkill({
       return offerChoices(
         {
           prompt:
-            'إِلى أَيِّ عَدَدٍ يُشيرُ الْعَقْرَبُ الصَّغيرُ؟ | Quel nombre montre la petite aiguille ? | Which number does the short hand point to?',
+            'إِلى أَيِّ عَدَدٍ يُشيرُ الْعَقْرَبُ الصَّغيرُ؟ | Sur quel nombre est la petite aiguille ? | Which number does the short hand point to?',
           picture: { type: 'clock', hour },
           number: hour,
           hint: 'الْعَقْرَبُ الصَّغيرُ لَوْنُهُ أَحْمَرُ. | La petite aiguille est la rouge. | The short hand is the red one.',
@@ -82,7 +82,7 @@ export default defineSkill({
       const position = random.integer(2, 7)
       const [day, days] = [WEEKDAYS[position - 1], listDays(WEEKDAYS.slice(0, position))]
       return {
-        prompt: `الِاثْنَيْنِ هُوَ الْيَوْمُ رَقْمُ 1. ما رَقْمُ يَوْمِ ${day}ِ؟ | Lundi est le jour 1. Quel est le numéro de ${day} ? | Monday is day 1. What number is ${day}?`,
+        prompt: `يَوْمُ الِاثْنَيْنِ هُوَ الْيَوْمُ رَقْمُ 1. ما رَقْمُ يَوْمِ ${day}ِ؟ | Lundi est le jour 1. Quel est le numéro de ${day} ? | Monday is day 1. What number is ${day}?`,
         picture: createRange(7, 1),
         number: position,
         hint: 'أَقولُ الْأَيّامَ، وَأَلْمِسُ بِطاقَةً لِكُلِّ يَوْمٍ. | Récite les jours en touchant une carte pour chacun. | Say the days, touching one card for each.',
@@ -94,7 +94,7 @@ export default defineSkill({
       const [answer, ...distractors] = difficulty === 5 ? activities : activities.toReversed()
       const side = phrase(difficulty === 5 ? 'قَبْلَ | avant | before' : 'بَعْدَ | après | after')
       return {
-        prompt: `${story} ماذا أَفْعَلُ في الْيَوْمِ الَّذي *${side}* ${days[1]}ِ؟ | ${story} Qu’est-ce que je fais le jour *${side}* ${days[1]} ? | ${story} What do I do on the day *${side}* ${days[1]}?`,
+        prompt: `${story} ماذا أَفْعَلُ في الْيَوْمِ الَّذي يَأْتي *${side}* ${days[1]}ِ؟ | ${story} Qu’est-ce que je fais le jour qui vient juste *${side}* le ${days[1]} ? | ${story} What do I do on the day *${side}* ${days[1]}?`,
         answer,
         distractors,
         hideOptionText: true,
@@ -128,7 +128,7 @@ export default defineSkill({
     later: defineForm([4, 5], (random, difficulty) => {
       const [hour, duration] = [random.integer(1, 9), difficulty === 4 ? 1 : random.integer(2, 3)]
       return {
-        prompt: `كَمْ سَتَكونُ السّاعَةُ بَعْدَ ${count(duration, HOUR, 'genitive')}؟ | Quelle heure sera-t-il dans ${count(duration, HOUR)} ? | What o’clock will it be in ${count(duration, HOUR)}?`,
+        prompt: `كَمْ سَتَكونُ السّاعَةُ بَعْدَ ${count(duration, HOUR, 'genitive')}؟ | Quelle heure sera-t-il dans ${count(duration, HOUR)} ? | What time will it be in ${count(duration, HOUR)}?`,
         picture: { type: 'clock', hour },
         number: hour + duration,
         hint: 'في كُلِّ ساعَةٍ يَتَقَدَّمُ الْعَقْرَبُ الصَّغيرُ إِلى الْعَدَدِ الْمُوالي. | À chaque heure, la petite aiguille avance jusqu’au nombre suivant. | Every hour, the short hand moves on to the next number.',

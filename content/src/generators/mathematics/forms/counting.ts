@@ -246,7 +246,7 @@ export function findMostInPictureData(
     .join()
   return {
     prompt:
-      'هذا ما اشْتَرَيْناهُ مِنَ السّوقِ. ماذا اشْتَرَيْنا أَكْثَرَ؟ | Voici nos achats au souk. De quoi avons-nous le plus ? | This is what we bought at the souk. What do we have most of?',
+      'هذا ما اشْتَرَيْناهُ مِنَ السّوقِ. ما الشَّيْءُ الَّذي اشْتَرَيْنا مِنْهُ أَكْثَرَ؟ | Voici nos achats au souk. De quoi avons-nous le plus ? | This is what we bought at the souk. What do we have most of?',
     picture,
     answer,
     distractors,
