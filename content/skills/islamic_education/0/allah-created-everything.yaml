@@ -10,11 +10,11 @@ tables:
       - ["يُضيءُ النَّهارَ | qui éclaire le jour | that lights up the day", "الشَّمْسُ | le soleil | the sun", sun, "الْقَمَرُ | la lune | the moon", crescent-moon, "النَّجْمُ | l’étoile | the star", star, "أَشْعُرُ بِدِفْئِهِ في الصَّيْفِ. | Tu sens sa chaleur en été. | You feel its heat in summer."]
       - ["يَطيرُ وَيُغَرِّدُ | qui vole et qui chante | that flies and sings", "الْعُصْفورُ | l’oiseau | the bird", bird, "السَّمَكَةُ | le poisson | the fish", fish, "الْقِطَّةُ | le chat | the cat", cat, "لَهُ ريشٌ وَمِنْقارٌ. | Il a des plumes et un bec. | It has feathers and a beak."]
       - ["يَعيشُ في الْماءِ | qui vit dans l’eau | that lives in water", "السَّمَكَةُ | le poisson | the fish", fish, "الدَّجاجَةُ | la poule | the hen", chicken, "الْخَروفُ | le mouton | the sheep", ewe, "لَهُ زَعانِفُ. | Il a des nageoires. | It has fins."]
-      - ["يُنيرُ اللَّيْلَ | qui brille la nuit | that shines at night", "الْقَمَرُ | la lune | the moon", crescent-moon, "الشَّمْسُ | le soleil | the sun", sun, "الْمَطَرُ | la pluie | the rain", cloud-with-rain, "أَراهُ مَعَ النُّجومِ. | Tu la vois avec les étoiles. | You see it with the stars."]
-      - ["يَسْقي الزَّرْعَ | qui arrose les champs | that waters the fields", "الْمَطَرُ | la pluie | the rain", cloud-with-rain, "الشَّمْسُ | le soleil | the sun", sun, "النَّجْمُ | l’étoile | the star", star, "يَنْزِلُ مِنَ السَّحابِ. | Elle tombe des nuages. | It falls from the clouds."]
-      - ["رائِحَتُهُ طَيِّبَةٌ | qui sent très bon | that smells lovely", "الْوَرْدَةُ | la rose | the rose", rose, "الْجَبَلُ | la montagne | the mountain", mountain, "النَّمْلَةُ | la fourmi | the ant", ant, "يَنْبُتُ في الْحَديقَةِ. | Elle pousse au jardin. | It grows in the garden."]
+      - ["يُنيرُ اللَّيْلَ | qui brille la nuit | that shines at night", "الْقَمَرُ | la lune | the moon", crescent-moon, "الشَّمْسُ | le soleil | the sun", sun, "الْمَطَرُ | la pluie | the rain", cloud-with-rain, "أَراهُ مَعَ النُّجومِ. | On voit cela avec les étoiles. | You see it with the stars."]
+      - ["يَسْقي الزَّرْعَ | qui arrose les champs | that waters the fields", "الْمَطَرُ | la pluie | the rain", cloud-with-rain, "الشَّمْسُ | le soleil | the sun", sun, "النَّجْمُ | l’étoile | the star", star, "يَنْزِلُ مِنَ السَّحابِ. | Cela tombe des nuages. | It falls from the clouds."]
+      - ["رائِحَتُهُ طَيِّبَةٌ | qui sent très bon | that smells lovely", "الْوَرْدَةُ | la rose | the rose", rose, "الْجَبَلُ | la montagne | the mountain", mountain, "النَّمْلَةُ | la fourmi | the ant", ant, "يَنْبُتُ في الْحَديقَةِ. | Cela pousse au jardin. | It grows in the garden."]
       - ["يَمْشي في الصَّحْراءِ | qui marche dans le désert | that walks in the desert", "الْجَمَلُ | le dromadaire | the camel", camel, "السَّمَكَةُ | le poisson | the fish", fish, "الْبَقَرَةُ | la vache | the cow", cow, "لَهُ سَنامٌ. | Il a une bosse. | It has a hump."]
-      - ["عالِياً، وَكُلُّهُ صُخورٌ | de très haut et tout en roche | that is high and rocky", "الْجَبَلُ | la montagne | the mountain", mountain, "الْبَحْرُ | la mer | the sea", water-wave, "النَّخْلَةُ | le palmier | the palm tree", palm-tree, "نَصْعَدُ إِلى قِمَّتِهِ. | On grimpe jusqu’à son sommet. | People climb to its top."]
+      - ["عالِياً، وَكُلُّهُ صُخورٌ | de très haut et de rocheux | that is high and rocky", "الْجَبَلُ | la montagne | the mountain", mountain, "الْبَحْرُ | la mer | the sea", water-wave, "النَّخْلَةُ | le palmier | the palm tree", palm-tree, "نَصْعَدُ إِلى قِمَّتِهِ. | On grimpe jusqu’à son sommet. | People climb to its top."]
   gifts:
     columns: [meaning, answer, answerIcon, wrong1, wrong1Icon, wrong2, wrong2Icon, clue]
     rows:
@@ -90,7 +90,7 @@ items:
     explanation: "الْجِبالُ خَلَقَها اللهُ. | C’est Allah qui a créé les montagnes. | Allah created the mountains."
   - table: gifts
     difficulty: 3
-    prompt: "أَيُّ مَخْلوقٍ جَعَلَهُ اللهُ يُعْطينا {meaning}؟ | Qu’est-ce qu’Allah a créé pour nous donner {meaning} ? | What did Allah create to give us {meaning}?"
+    prompt: "ماذا خَلَقَ اللهُ لِيُعْطِيَنا {meaning}؟ | Qu’est-ce qu’Allah a créé pour nous donner {meaning} ? | What did Allah create to give us {meaning}?"
     answer: ":{answerIcon}: {answer}"
     distractors: [":{wrong1Icon}: {wrong1}", ":{wrong2Icon}: {wrong2}"]
     hideOptionText: true
@@ -121,7 +121,7 @@ items:
     hint: "أَيْنَ كانَ قَبْلَ أَنْ يَخْرُجَ؟ | Où était-il avant de sortir ? | Where was it before it came out?"
     explanation: "يَخْرُجُ مِنَ الْبَيْضَةِ، ثُمَّ يَكْبُرُ بِقُدْرَةِ اللهِ. | Il sort de l’œuf, puis Allah le fait grandir. | It hatches from the egg, then Allah makes it grow."
   - difficulty: 4
-    prompt: "أُرَتِّبُ ما خَلَقَ اللهُ مِنَ الْقَصيرِ إِلى الْعالي. | Range ces créations d’Allah de la plus basse à la plus haute. | Order these creations of Allah from lowest to highest."
+    prompt: "أُرَتِّبُ ما خَلَقَ اللهُ مِنَ الْأَقْصَرِ إِلى الْأَعْلى. | Range ces créations d’Allah de la plus basse à la plus haute. | Order these creations of Allah from lowest to highest."
     sequence: [":rose: الْوَرْدَةُ | la rose | the rose", ":palm-tree: النَّخْلَةُ | le palmier | the palm tree", ":mountain: الْجَبَلُ | la montagne | the mountain"]
     hideOptionText: true
     hint: "أَبْدَأُ بِما أَحْمِلُهُ في يَدي. | Commence par ce qui tient dans ta main. | Start with what you can hold in your hand."

@@ -17,7 +17,7 @@ tables:
       - ["شَرِبَتْ بَعْدَ الْعَطَشِ | elle n’a plus soif | she is no longer thirsty", "الْماءُ | l’eau | water", droplet, "الْخُبْزُ | le pain | the bread", bread, "الْقَميصُ | le tee-shirt | the T-shirt", t-shirt, "أَبْحَثُ عَمّا نَشْرَبُهُ. | Cherche ce qui se boit. | Look for something to drink."]
       - ["أَكَلَتْ فاكِهَةً | elle a mangé un fruit | she has eaten a fruit", "التُّفّاحَةُ | la pomme | the apple", red-apple, "الْبَيْضَةُ | l’œuf | the egg", egg, "السَّمَكَةُ | le poisson | the fish", fish, "أَبْحَثُ عَمّا يَنْبُتُ في الشَّجَرِ. | Cherche ce qui pousse sur un arbre. | Look for what grows on a tree."]
       - ["نامَتْ نَوْماً مُريحاً | elle a bien dormi | she has slept well", "السَّريرُ | le lit | the bed", bed, "الدَّرّاجَةُ | le vélo | the bicycle", bicycle, "الْمِحْفَظَةُ | le cartable | the school bag", backpack, "أَبْحَثُ عَنِ الْوِسادَةِ. | Cherche l’oreiller. | Look for the pillow."]
-      - ["تَسْكُنُ مَعَ أُسْرَتِها | elle a un toit pour sa famille | her family has somewhere to live", "الْبَيْتُ | la maison | the house", house, "الْمَلْعَبُ | le stade | the stadium", stadium, "الْقِطارُ | le train | the train", train, "أَيْنَ نَعودُ كُلَّ مَساءٍ؟ | Où rentre-t-on le soir ? | Where do we go back to each evening?"]
+      - ["تَسْكُنُ مَعَ أُسْرَتِها | elle a un toit pour sa famille | her family has somewhere to live", "الْبَيْتُ | la maison | the house", house, "الْمَلْعَبُ | le stade | the stadium", stadium, "الْقِطارُ | le train | the train", train, "إِلى أَيْنَ نَعودُ كُلَّ مَساءٍ؟ | Où rentre-t-on le soir ? | Where do we go back to each evening?"]
   routines:
     columns: [text, answer, answerIcon, wrong1, wrong1Icon, wrong2, wrong2Icon, clue]
     rows:
@@ -37,7 +37,7 @@ items:
     explanation: "بَدَأَ عُمَرُ بِاسْمِ اللهِ، وَفي يَدِهِ {answer}. | Omar prend {answer} et commence par le nom d’Allah. | Omar picks up {answer} and begins with Allah’s name."
   - table: thanks
     difficulty: 1
-    prompt: "قالَتْ هِنْدُ «الْحَمْدُ لِلَّهِ» لِأَنَّها {meaning}. ما النِّعْمَةُ؟ | Hind dit « alhamdoulillah », car {meaning}. Pour quoi remercie-t-elle ? | Hind says “alhamdulillah” because {meaning}. What is she thankful for?"
+    prompt: "قالَتْ هِنْدُ «الْحَمْدُ لِلَّهِ» لِأَنَّها {meaning}. ما النِّعْمَةُ؟ | Hind dit « alhamdoulillah », car {meaning}. De quoi remercie-t-elle Allah ? | Hind says “alhamdulillah” because {meaning}. What is she thankful for?"
     answer: ":{answerIcon}: {answer}"
     distractors: [":{wrong1Icon}: {wrong1}", ":{wrong2Icon}: {wrong2}"]
     hideOptionText: true

@@ -40,7 +40,7 @@ items:
     answer: ":hair-pick: الْمُشْطُ | le peigne | the comb"
     distractors: [":toothbrush: فُرْشاةُ الْأَسْنانِ | la brosse à dents | the toothbrush", ":spoon: الْمِلْعَقَةُ | la cuillère | the spoon"]
     hideOptionText: true
-    hint: "لَهُ أَسْنانٌ طَويلَةٌ. | Il a de longues dents. | It has long teeth."
+    hint: "يَفُكُّ الشَّعْرَ الْمُتَشابِكَ. | Il démêle les cheveux. | It gets the tangles out."
     explanation: "الْمُسْلِمُ يَعْتَني بِشَعْرِهِ. | Le musulman prend soin de ses cheveux. | Muslims take care of their hair."
   - difficulty: 1
     prompt: "أَيْنَ أَرْمي قِشْرَةَ الْمَوْزِ؟ | Où jettes-tu la peau de banane ? | Where do you throw a banana skin?"
@@ -58,7 +58,7 @@ items:
     explanation: "نَكْنِسُ لِيَبْقى بَيْتُنا نَظيفاً. | On balaie pour garder la maison propre. | We sweep to keep our home clean."
   - difficulty: 1
     prompt: "بِماذا أَمْسَحُ أَنْفي؟ | Avec quoi t’essuies-tu le nez ? | What do you wipe your nose with?"
-    answer: ":roll-of-paper: الْمِنْديلُ | le mouchoir en papier | the tissue"
+    answer: ":roll-of-paper: الْمِنْديلُ الْوَرَقِيُّ | le papier | the tissue paper"
     distractors: [":t-shirt: الْقَميصُ | le tee-shirt | the T-shirt", ":raised-hand: الْيَدُ | la main | the hand"]
     hideOptionText: true
     hint: "أَرْميهِ بَعْدَ اسْتِعْمالِهِ. | On le jette après. | You throw it away afterwards."
@@ -122,7 +122,7 @@ items:
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true
-    hint: "ماذا سَيَحْدُثُ لِقَميصي؟ | Pense à ton pull. | Think about your clothes."
+    hint: "ماذا سَيَحْدُثُ لِقَميصي؟ | Pense à tes habits. | Think about your clothes."
     explanation: "أَسْتَعْمِلُ مِنْديلاً لِيَبْقى ثَوْبي نَظيفاً. | On prend une serviette pour garder ses habits propres. | We use a napkin to keep our clothes clean."
   - table: bodyParts
     difficulty: 3

@@ -21,7 +21,7 @@ tables:
 items:
   - table: places
     difficulty: 1
-    prompt: "سَلَّمَ أَمينٌ عَلى {meaning}. أَيْنَ هُوَ؟ | Amine dit le salam pour saluer {meaning}. Où est-il ? | Amine gives the salam to {meaning}. Where is he?"
+    prompt: "سَلَّمَ أَمينٌ عَلى {meaning}. أَيْنَ هُوَ؟ | Amine salue {meaning}. Où est-il ? | Amine gives the salam to {meaning}. Where is he?"
     answer: ":{answerIcon}: {answer}"
     distractors: [":{wrong1Icon}: {wrong1}", ":{wrong2Icon}: {wrong2}"]
     hideOptionText: true
@@ -121,7 +121,7 @@ items:
     hint: "السَّلامُ كَلِمَةٌ طَيِّبَةٌ. | Le salam est une parole gentille. | The salam is a kind word."
     explanation: "السَّلامُ يُفْرِحُ الْقَلْبَ. | Le salam rend heureux. | The salam makes people happy."
   - difficulty: 3
-    prompt: "قُرْبَ مَنْ أَخْفِضُ صَوْتي بِالسَّلامِ حَتّى لا أُوقِظَهُ؟ | Près de qui dis-tu le salam tout bas, pour ne pas le réveiller ? | Near whom do you say the salam softly, so as not to wake them?"
+    prompt: "قُرْبَ مَنْ أَخْفِضُ صَوْتي بِالسَّلامِ حَتّى لا أوقِظَهُ؟ | Près de qui dis-tu le salam tout bas, pour ne pas le réveiller ? | Near whom do you say the salam softly, so as not to wake them?"
     answer: ":sleeping-face: يَنامُ | il dort | sleeping"
     distractors: [":smiling-face-with-smiling-eyes: وَجْهٌ مُبْتَسِمٌ | un visage souriant | a smiling face", ":angry-face: وَجْهٌ غاضِبٌ | un visage fâché | an angry face"]
     hideOptionText: true
@@ -129,7 +129,7 @@ items:
     explanation: "أَخْفِضُ صَوْتي قُرْبَ النّائِمِ. | On baisse la voix près de celui qui dort. | We lower our voice near someone asleep."
   - table: greetings
     difficulty: 4
-    prompt: "{text}. كَمْ شَخْصاً سَمِعَ السَّلامَ؟ | {text}. Combien de personnes reçoivent le salam ? | {text}. How many people are greeted?"
+    prompt: "{text}. كَمْ شَخْصاً تَلَقّى السَّلامَ؟ | {text}. Combien de personnes reçoivent le salam ? | {text}. How many people are greeted?"
     number: "{count}"
     hint: "أَرْفَعُ إِصْبَعاً لِكُلِّ شَخْصٍ أَسْمَعُ اسْمَهُ. | Lève un doigt pour chaque personne saluée. | Raise a finger for each person greeted."
     explanation: "عَدَدُهُمْ {count}. نُسَلِّمُ عَلى الْجَميعِ وَلا نَنْسى أَحَداً. | Il y en a {count}. On salue tout le monde, sans oublier personne. | There are {count}. We greet everyone and leave nobody out."

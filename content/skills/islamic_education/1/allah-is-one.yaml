@@ -41,7 +41,7 @@ items:
     hint: "أَتَذَكَّرُ: لا إِلَهَ إِلّا اللهُ. | Pense à « la ilaha illa Allah ». | Think of “la ilaha illa Allah”."
     explanation: "اللهُ واحِدٌ لا شَريكَ لَهُ. | Allah est unique, sans associé. | Allah is one and has no partner."
   - difficulty: 2
-    prompt: "هَلْ يَعْبُدُ الْمُسْلِمُ الشَّمْسَ؟ | Le musulman adore-t-il le soleil comme un dieu ? | Do Muslims worship the sun?"
+    prompt: "هَلْ يَعْبُدُ الْمُسْلِمُ الشَّمْسَ؟ | Le musulman prie-t-il le soleil ? | Do Muslims worship the sun?"
     picture: sun
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
@@ -131,7 +131,7 @@ items:
     hint: "مَنْ خَلَقَ هَذا الْجَمالَ؟ | Qui a créé cette beauté ? | Who created this beauty?"
     explanation: "نُسَبِّحُ اللهَ حينَ نَرى جَمالَ خَلْقِهِ. | On glorifie Allah devant la beauté de Sa création. | We glorify Allah when we see the beauty He created."
   - difficulty: 5
-    prompt: "قالَ أَنَسٌ: في الظَّلامِ لا يَراني أَحَدٌ أَبَداً. هَلْ كَلامُهُ صَحيحٌ؟ | Anas dit : « Dans le noir, absolument personne ne me voit. » A-t-il raison ? | Anas says, “In the dark, nobody at all can see me.” Is he right?"
+    prompt: "قالَ أَنَسٌ: اللهُ يَرانا في النَّهارِ فَقَطْ. هَلْ كَلامُهُ صَحيحٌ؟ | Anas dit : « Allah nous voit seulement le jour. » A-t-il raison ? | Anas says, “Allah sees us only in the daytime.” Is he right?"
     picture: night-with-stars
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
@@ -154,12 +154,12 @@ items:
     hint: "هَلْ لِلَّهِ شَريكٌ؟ | Allah a-t-Il un associé ? | Does Allah have a partner?"
     explanation: "اللهُ وَحْدَهُ خَلَقَ السَّماءَ وَالْأَرْضَ. | Allah seul a créé le ciel et la terre. | Allah alone created the sky and the earth."
   - difficulty: 5
-    prompt: "قالَتْ نورُ: اللهُ لا يُشْبِهُ أَيَّ مَخْلوقٍ. هَلْ كَلامُها صَحيحٌ؟ | Nour dit : « Allah ne ressemble à aucune créature. » A-t-elle raison ? | Nour says, “Allah is not like any creature.” Is she right?"
+    prompt: "قالَتْ نورُ: اللهُ أَعْظَمُ مِنْ كُلِّ الْمَخْلوقاتِ. هَلْ كَلامُها صَحيحٌ؟ | Nour dit : « Allah est plus grand que toutes les créatures. » A-t-elle raison ? | Nour says, “Allah is greater than all creatures.” Is she right?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
     hint: "هَلِ الْخالِقُ مِثْلُ الْمَخْلوقِ؟ | Le Créateur est-Il comme ce qu’Il a créé ? | Is the Creator like what He created?"
-    explanation: "اللهُ لا يُشْبِهُهُ شَيْءٌ. | Rien ne ressemble à Allah. | Nothing is like Allah."
+    explanation: "اللهُ أَعْظَمُ مِنْ كُلِّ شَيْءٍ، وَلا يُشْبِهُهُ شَيْءٌ. | Allah est plus grand que tout, et rien ne Lui ressemble. | Allah is greater than everything, and nothing is like Him."
   - difficulty: 5
     prompt: "ضَرَبَ عَلِيٌّ أَخاهُ بِيَدِهِ. هَلْ شَكَرَ نِعْمَةَ الْيَدِ؟ | Ali frappe son frère. Utilise-t-il bien la main qu’Allah lui a donnée ? | Ali hits his brother. Is he making good use of the hand Allah gave him?"
     answer: ":cross-mark: لا | non | no"

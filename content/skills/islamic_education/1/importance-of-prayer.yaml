@@ -26,14 +26,14 @@ items:
     hint: "هُوَ صَوْتُ رَجُلٍ مِنَ الصَّوْمَعَةِ. | C’est une voix qui vient du minaret. | It is a voice from the minaret."
     explanation: "الْمُؤَذِّنُ يُنادي لِكُلِّ صَلاةٍ. | Le muezzin appelle à chaque prière. | The muezzin calls to each prayer."
   - difficulty: 1
-    prompt: "ماذا أَحْتاجُ لِأَسْتَعِدَّ لِلصَّلاةِ؟ | Que faut-il pour se préparer à prier ? | What do we need to get ready to pray?"
+    prompt: "إِلى ماذا أَحْتاجُ لِأَسْتَعِدَّ لِلصَّلاةِ؟ | Que faut-il pour se préparer à prier ? | What do we need to get ready to pray?"
     answer: ":droplet: الْماءُ | l’eau | water"
     distractors: [":soccer-ball: الْكُرَةُ | le ballon | the ball", ":bread: الْخُبْزُ | le pain | the bread"]
     hideOptionText: true
     hint: "بِهِ أَتَوَضَّأُ. | Elle sert aux ablutions. | It is used for wudu."
     explanation: "أَتَوَضَّأُ بِالْماءِ قَبْلَ الصَّلاةِ. | On fait ses ablutions avec de l’eau. | We make wudu with water first."
   - difficulty: 1
-    prompt: "هَلْ نُصَلّي لِلَّهِ وَحْدَهُ؟ | Prie-t-on Allah seul ? | Do we pray to Allah alone?"
+    prompt: "هَلْ نُصَلّي لِلَّهِ وَحْدَهُ؟ | Est-ce seulement Allah que l’on prie ? | Do we pray to Allah alone?"
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
@@ -110,7 +110,6 @@ items:
     prompt: "مَتى نُصَلّي الصُّبْحَ؟ | Quand prie-t-on le sobh ? | When do we pray Subh?"
     answer: ":sunrise: الْفَجْرُ | l’aube | dawn"
     distractors: [":sunset: الْغُروبُ | le coucher du soleil | sunset", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday"]
-    hideOptionText: true
     hint: "هِيَ أَوَّلُ صَلاةٍ بَعْدَ النَّوْمِ. | C’est la première prière après le sommeil. | It is the first prayer after sleep."
     explanation: "نُصَلّي الصُّبْحَ في الْفَجْرِ قَبْلَ الشُّروقِ. | Le sobh se prie à l’aube, avant le lever du soleil. | Subh is prayed at dawn, before sunrise."
   - difficulty: 3
@@ -123,7 +122,7 @@ items:
   - difficulty: 3
     prompt: "ماذا أَرى في السَّماءِ وَقْتَ الظُّهْرِ؟ | Que voit-on dans le ciel à l’heure du dohr ? | What do we see in the sky at Dhuhr time?"
     answer: ":sun: الشَّمْسُ | le soleil | the sun"
-    distractors: [":star: النَّجْمُ | l’étoile | the star", ":sunset: الْغُروبُ | le coucher du soleil | sunset"]
+    distractors: [":star: النَّجْمُ | l’étoile | the star", ":night-with-stars: الظَّلامُ | la nuit noire | darkness"]
     hideOptionText: true
     hint: "الظُّهْرُ في وَسَطِ النَّهارِ. | Le dohr est au milieu de la journée. | Dhuhr is in the middle of the day."
     explanation: "وَقْتَ الظُّهْرِ تَكونُ الشَّمْسُ عالِيَةً. | Au dohr, le soleil est haut. | At Dhuhr the sun is high."
@@ -131,7 +130,6 @@ items:
     prompt: "مَتى يَبْدَأُ وَقْتُ صَلاةِ الْمَغْرِبِ؟ | Quand commence l’heure du maghrib ? | When does Maghrib time begin?"
     answer: ":sunset: الْغُروبُ | le coucher du soleil | sunset"
     distractors: [":sunrise: الْفَجْرُ | l’aube | dawn", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday"]
-    hideOptionText: true
     hint: "في هَذا الْوَقْتِ نُفْطِرُ في رَمَضانَ. | C’est l’heure du ftour pendant le ramadan. | It is when we break the fast in Ramadan."
     explanation: "نُصَلّي الْمَغْرِبَ بَعْدَ أَنْ تَغيبَ الشَّمْسُ. | Le maghrib se prie quand le soleil a disparu. | Maghrib is prayed once the sun has gone down."
   - difficulty: 3
@@ -178,7 +176,7 @@ items:
     hint: "أَيُّهُما أَهَمُّ؟ | Qu’est-ce qui compte le plus ? | Which matters more?"
     explanation: "اللهُ يُحِبُّ الصَّلاةَ في وَقْتِها. | Allah aime la prière faite à l’heure. | Allah loves prayer made on time."
   - difficulty: 5
-    prompt: "تُكَلِّمُ ريمُ أُخْتَها وَهِيَ تُصَلّي. هَلْ أَحْسَنَتْ؟ | Rim bavarde avec sa sœur en pleine prière. Fait-elle bien ? | Rim chats to her sister in the middle of praying. Is she doing the right thing?"
+    prompt: "تُصَلّي ريمُ وَتُكَلِّمُ أُخْتَها في أَثْناءِ الصَّلاةِ. هَلْ أَحْسَنَتْ؟ | Rim bavarde avec sa sœur en pleine prière. Fait-elle bien ? | Rim chats to her sister in the middle of praying. Is she doing the right thing?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true
@@ -189,7 +187,7 @@ items:
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
-    hint: "ماذا يَحْتاجُ الْمُصَلّي؟ | De quoi a-t-on besoin pour prier ? | What does someone praying need?"
+    hint: "إِلى ماذا يَحْتاجُ الْمُصَلّي؟ | De quoi a-t-on besoin pour prier ? | What does someone praying need?"
     explanation: "الْهُدوءُ يُساعِدُ عَلى الْخُشوعِ. | Le calme aide à se concentrer. | Quiet helps people focus on prayer."
   - difficulty: 5
     prompt: "يُسْرِعُ سَعْدٌ جِدّاً في صَلاتِهِ لِيَعودَ إِلى اللَّعِبِ. هَلْ أَحْسَنَ؟ | Saad prie à toute vitesse pour retourner jouer. Fait-il bien ? | Saad rushes his prayer to get back to playing. Is he doing the right thing?"
@@ -207,7 +205,7 @@ items:
     hint: "اللهُ رَحيمٌ بِالْمَريضِ. | Allah est bon avec les malades. | Allah is kind to those who are ill."
     explanation: "يُصَلّي كُلُّ واحِدٍ كَما يَسْتَطيعُ. | Chacun prie comme il le peut. | Everyone prays as they are able."
   - difficulty: 5
-    prompt: "قالَ أَنَسٌ: لا صَلاةَ في أَيّامِ الْعُطْلَةِ. هَلْ كَلامُهُ صَحيحٌ؟ | Anas dit : « On ne prie pas pendant les vacances. » A-t-il raison ? | Anas says, “There is no prayer in the holidays.” Is he right?"
+    prompt: "قالَ أَنَسٌ: نُصَلّي في أَيّامِ الدِّراسَةِ فَقَطْ. هَلْ كَلامُهُ صَحيحٌ؟ | Anas dit : « On prie seulement les jours d’école. » A-t-il raison ? | Anas says, “We pray only on school days.” Is he right?"
     picture: beach-with-umbrella
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]

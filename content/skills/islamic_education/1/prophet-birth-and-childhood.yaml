@@ -100,16 +100,16 @@ items:
     distractors: [":water-wave: الْبَحْرُ | la mer | the sea", ":snow-capped-mountain: جِبالُ الثَّلْجِ | les montagnes enneigées | the snowy mountains"]
     hideOptionText: true
     hint: "هُناكَ رِمالٌ وَخِيامٌ. | Il y a du sable et des tentes. | It has sand and tents."
-    explanation: "عاشَ في بادِيَةِ بَني سَعْدٍ. | Il a vécu dans le désert des Banou Saad. | He lived in the desert of the Banu Sad."
+    explanation: "عاشَ في بادِيَةِ بَني سَعْدٍ. | Il a vécu dans le désert des Banou Saad. | He lived in the desert of the Banu Sa’d."
   - difficulty: 2
     prompt: "بِماذا غَذَّتْ حَليمَةُ النَّبِيَّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ وَهُوَ رَضيعٌ؟ | De quoi Halima nourrissait-elle le Prophète (paix et salut sur lui) bébé ? | What did Halima feed the Prophet (peace be upon him) as a baby?"
     answer: ":glass-of-milk: الْحَليبُ | du lait | milk"
-    distractors: [":bread: الْخُبْزُ | du pain | bread", ":fish: السَّمَكَةُ | du poisson | fish"]
+    distractors: [":bread: الْخُبْزُ | du pain | bread", ":fish: السَّمَكُ | du poisson | fish"]
     hideOptionText: true
     hint: "الرَّضيعُ لَيْسَتْ لَهُ أَسْنانٌ. | Un bébé n’a pas de dents. | A baby has no teeth."
     explanation: "حَليمَةُ هِيَ مُرْضِعَتُهُ. | Halima était sa nourrice. | Halima was his wet nurse."
   - difficulty: 2
-    prompt: "بِماذا كانَ أَهْلُ مَكَّةَ يُسافِرونَ في الصَّحْراءِ؟ | Comment les Mecquois traversaient-ils le désert ? | How did the people of Mecca cross the desert?"
+    prompt: "ماذا كانَ أَهْلُ مَكَّةَ يَرْكَبونَ في الصَّحْراءِ؟ | Sur quoi les Mecquois traversaient-ils le désert ? | What did the people of Mecca ride across the desert?"
     answer: ":camel: الْجَمَلُ | le dromadaire | the camel"
     distractors: [":train: الْقِطارُ | le train | the train", ":sailboat: الْقارِبُ | le bateau | the boat"]
     hideOptionText: true
@@ -120,7 +120,7 @@ items:
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
     hideOptionText: true
-    hint: "وُلِدَ في الْيَوْمِ الَّذي بَعْدَ الْأَحَدِ. | C’était le lendemain d’un dimanche. | It was the day after Sunday."
+    hint: "كانَ يَصومُ يَوْمَ مَوْلِدِهِ مِنْ كُلِّ أُسْبوعٍ. | Chaque semaine, il jeûnait le jour de sa naissance. | Each week, he fasted on the day he was born."
     explanation: "وُلِدَ يَوْمَ الِاثْنَيْنِ في عامِ الْفيلِ. | Il est né un lundi, l’année de l’Éléphant. | He was born on a Monday in the Year of the Elephant."
   - difficulty: 3
     prompt: "هَلْ نَحْتَفِلُ بِالْمَوْلِدِ النَّبَوِيِّ في رَمَضانَ؟ | Fête-t-on le Mawlid pendant le ramadan ? | Do we mark the Mawlid in Ramadan?"

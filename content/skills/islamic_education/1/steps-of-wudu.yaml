@@ -86,7 +86,7 @@ items:
     hint: "أَقِفُ لِلصَّلاةِ عَلى طَهارَةٍ. | Pour prier, il faut être purifié. | We must be pure to pray."
     explanation: "الْوُضوءُ أَوَّلاً، ثُمَّ الصَّلاةُ. | D’abord les ablutions, puis la prière. | Wudu comes first, then prayer."
   - difficulty: 2
-    prompt: "هَلْ أَبْدَأُ بِالرِّجْلِ الْيُسْرى؟ | Commence-t-on par le pied gauche ? | Do we start with the left foot?"
+    prompt: "في الْوُضوءِ، هَلْ أَغْسِلُ الرِّجْلَ الْيُسْرى قَبْلَ الْيُمْنى؟ | Dans les ablutions, lave-t-on le pied gauche avant le droit ? | In wudu, do we wash the left foot before the right?"
     picture: foot
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
@@ -115,7 +115,7 @@ items:
     hint: "الْوُضوءُ نَظافَةٌ. | Les ablutions rendent propre. | Wudu makes us clean."
     explanation: "ماءُ الْوُضوءِ نَظيفٌ طَهورٌ. | L’eau doit être propre et pure. | The water must be clean and pure."
   - difficulty: 2
-    prompt: "هَلْ أَمْسَحُ أُذُنَيَّ في الْوُضوءِ؟ | Passe-t-on les doigts mouillés sur les oreilles ? | Do we wipe our ears in wudu?"
+    prompt: "هَلْ أَمْسَحُ أُذُنَيَّ في الْوُضوءِ؟ | Dans les ablutions, passe-t-on les doigts mouillés sur les oreilles ? | Do we wipe our ears in wudu?"
     picture: ear
     answer: ":check-mark-button: نَعَمْ | oui | yes"
     distractors: [":cross-mark: لا | non | no"]
@@ -129,14 +129,14 @@ items:
     distractors: [":{wrong1Icon}: {wrong1}", ":{wrong2Icon}: {wrong2}"]
     hideOptionText: true
     hint: "{clue}"
-    explanation: "بَعْدَ {meaning}: {answer}. | Après {meaning}, c’est {answer}. | After {meaning} comes {answer}."
+    explanation: "بَعْدَ {meaning}: {answer}. | Après {meaning}, c’est {answer}. | After {meaning}, the next part is {answer}."
   - difficulty: 4
     prompt: "كَمْ مَرَّةً يُسْتَحَبُّ أَنْ أَغْسِلَ وَجْهي؟ | Combien de fois est-il recommandé de laver le visage ? | How many times is it best to wash the face?"
     number: 3
     hint: "مِثْلَ عَدَدِ مَرّاتِ غَسْلِ الْكَفَّيْنِ. | Autant de fois que les mains. | As many times as the hands."
     explanation: "أَغْسِلُ وَجْهي ثَلاثَ مَرّاتٍ. | On lave le visage trois fois. | We wash the face three times."
   - difficulty: 4
-    prompt: "كَمْ مَرَّةً أَمْسَحُ أُذُنَيَّ؟ | Combien de fois passe-t-on sur les oreilles ? | How many times do we wipe the ears?"
+    prompt: "كَمْ مَرَّةً أَمْسَحُ أُذُنَيَّ في الْوُضوءِ؟ | Dans les ablutions, combien de fois essuie-t-on les oreilles ? | How many times do we wipe the ears in wudu?"
     answer: "1"
     distractors: ["3", "5"]
     hint: "الْمَسْحُ لا يَتَكَرَّرُ مِثْلَ الْغَسْلِ. | Ce geste ne se répète pas. | This step is not repeated."
@@ -169,7 +169,7 @@ items:
     hint: "{clue}"
     explanation: "أَوَّلاً {answer}، ثُمَّ {wrong1}، ثُمَّ {wrong2}. | D’abord {answer}, puis {wrong1}, puis {wrong2}. | First {answer}, then {wrong1}, then {wrong2}."
   - difficulty: 5
-    prompt: "تَوَضَّأَ سَعْدٌ وَلَمْ يَغْسِلْ وَجْهَهُ. هَلْ وُضوؤُهُ تامٌّ؟ | Saad n’a pas lavé son visage. Ses ablutions sont-elles complètes ? | Saad did not wash his face. Is his wudu complete?"
+    prompt: "تَوَضَّأَ سَعْدٌ وَلَمْ يَغْسِلْ وَجْهَهُ. هَلْ وُضوؤُهُ تامٌّ؟ | Saad fait ses ablutions sans laver son visage. Sont-elles complètes ? | Saad did not wash his face. Is his wudu complete?"
     answer: ":cross-mark: لا | non | no"
     distractors: [":check-mark-button: نَعَمْ | oui | yes"]
     hideOptionText: true

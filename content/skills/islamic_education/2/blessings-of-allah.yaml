@@ -6,16 +6,16 @@ example: "الْماءُ نِعْمَةٌ: أَقولُ «الْحَمْدُ ل�
 picture: [cloud-with-rain, sheaf-of-rice]
 tables:
   blessings:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2]
     rows:
-      - ["بِها نَرْوي عَطَشَنا وَنَسْقي الزَّرْعَ | un bienfait qui désaltère et arrose les champs | a blessing that quenches thirst and feeds the fields", "نِعْمَةُ الْماءِ | L’eau | Water", "أُفَكِّرُ في الْمَطَرِ. | Pense à la pluie. | Think of the rain."]
-      - ["بِها نَتَنَفَّسُ في كُلِّ لَحْظَةٍ | un bienfait qu’on respire à chaque instant | a blessing we breathe every moment", "نِعْمَةُ الْهَواءِ | L’air | Air", "أُفَكِّرُ في الرّيحِ. | Pense au vent. | Think of the wind."]
-      - ["بِها تَدْفَأُ الْأَرْضُ وَتُضيءُ | un bienfait qui éclaire et réchauffe la terre | a blessing that lights and warms the earth", "نِعْمَةُ الشَّمْسِ | Le soleil | The sun", "أُفَكِّرُ في الشُّروقِ. | Pense au lever du jour. | Think of daybreak."]
-      - ["بِها نَفْهَمُ وَنَحُلُّ الْمَسائِلَ | un bienfait pour comprendre et réfléchir | a blessing for understanding and thinking", "نِعْمَةُ الْعَقْلِ | L’intelligence | The mind", "أَحْتاجُ إِلَيْها في الْحِسابِ. | Tu t’en sers en calcul. | You use it in maths."]
-      - ["بِها يَرْتاحُ الْجِسْمُ بَعْدَ التَّعَبِ | un bienfait qui repose le corps fatigué | a blessing that rests a tired body", "نِعْمَةُ النَّوْمِ | Le sommeil | Sleep", "أُفَكِّرُ في السَّريرِ. | Pense à ton lit. | Think of your bed."]
-      - ["بِها نَجِدُ مَنْ يُحِبُّنا وَيُرَبّينا | un bienfait qui nous entoure d’amour | a blessing that surrounds us with love", "نِعْمَةُ الْأُسْرَةِ | La famille | Family", "مَنْ يَعيشُ مَعي في الْبَيْتِ؟ | Qui vit avec toi ? | Who lives with you?"]
-      - ["بِها نُمَيِّزُ الْأَلْوانَ وَالْأَشْكالَ | un bienfait pour distinguer les couleurs | a blessing for telling colours apart", "نِعْمَةُ الْبَصَرِ | La vue | Sight", "أُفَكِّرُ في الْعَيْنَيْنِ. | Pense à tes yeux. | Think of your eyes."]
-      - ["بِها نُمَيِّزُ الْأَصْواتَ | un bienfait pour percevoir les sons | a blessing for picking up sounds", "نِعْمَةُ السَّمْعِ | L’ouïe | Hearing", "أُفَكِّرُ في الْأُذُنَيْنِ. | Pense à tes oreilles. | Think of your ears."]
+      - ["بِها نَرْوي عَطَشَنا وَنَسْقي الزَّرْعَ | un bienfait qui calme la soif et arrose les champs | a blessing that quenches thirst and helps crops grow", "نِعْمَةُ الْماءِ | L’eau | Water", "أُفَكِّرُ في الْمَطَرِ. | Pense à la pluie. | Think of the rain.", "نِعْمَةُ الْهَواءِ | L’air | Air", "نِعْمَةُ الشَّمْسِ | Le soleil | The sun"]
+      - ["بِها نَتَنَفَّسُ في كُلِّ لَحْظَةٍ | un bienfait qu’on respire à chaque instant | a blessing we breathe every moment", "نِعْمَةُ الْهَواءِ | L’air | Air", "أُفَكِّرُ في الرّيحِ. | Pense au vent. | Think of the wind.", "نِعْمَةُ الْماءِ | L’eau | Water", "نِعْمَةُ الشَّمْسِ | Le soleil | The sun"]
+      - ["بِها تَدْفَأُ الْأَرْضُ وَتُضاءُ | un bienfait qui éclaire et réchauffe la terre | a blessing that lights and warms the earth", "نِعْمَةُ الشَّمْسِ | Le soleil | The sun", "أُفَكِّرُ في الشُّروقِ. | Pense au lever du jour. | Think of daybreak.", "نِعْمَةُ الْماءِ | L’eau | Water", "نِعْمَةُ الْهَواءِ | L’air | Air"]
+      - ["بِها نَفْهَمُ وَنَحُلُّ الْمَسائِلَ | un bienfait pour comprendre et réfléchir | a blessing for understanding and thinking", "نِعْمَةُ الْعَقْلِ | L’intelligence | The mind", "أَحْتاجُ إِلَيْها في الْحِسابِ. | Tu t’en sers en calcul. | You use it in maths.", "نِعْمَةُ النَّوْمِ | Le sommeil | Sleep", "نِعْمَةُ الْبَصَرِ | La vue | Sight"]
+      - ["بِها يَرْتاحُ الْجِسْمُ بَعْدَ التَّعَبِ | un bienfait qui repose le corps fatigué | a blessing that rests a tired body", "نِعْمَةُ النَّوْمِ | Le sommeil | Sleep", "أُفَكِّرُ في السَّريرِ. | Pense à ton lit. | Think of your bed.", "نِعْمَةُ الْعَقْلِ | L’intelligence | The mind", "نِعْمَةُ السَّمْعِ | L’ouïe | Hearing"]
+      - ["بِها نَجِدُ مَنْ يُحِبُّنا وَيُرَبّينا | un bienfait qui nous entoure d’amour | a blessing that surrounds us with love", "نِعْمَةُ الْأُسْرَةِ | La famille | Family", "مَنْ يَعيشُ مَعي في الْبَيْتِ؟ | Qui vit avec toi ? | Who lives with you?", "نِعْمَةُ النَّوْمِ | Le sommeil | Sleep", "نِعْمَةُ الْهَواءِ | L’air | Air"]
+      - ["بِها نُمَيِّزُ الْأَلْوانَ وَالْأَشْكالَ | un bienfait pour distinguer les couleurs | a blessing for telling colours apart", "نِعْمَةُ الْبَصَرِ | La vue | Sight", "أُفَكِّرُ في الْعَيْنَيْنِ. | Pense à tes yeux. | Think of your eyes.", "نِعْمَةُ السَّمْعِ | L’ouïe | Hearing", "نِعْمَةُ النَّوْمِ | Le sommeil | Sleep"]
+      - ["بِها نُمَيِّزُ الْأَصْواتَ | un bienfait pour percevoir les sons | a blessing for picking up sounds", "نِعْمَةُ السَّمْعِ | L’ouïe | Hearing", "أُفَكِّرُ في الْأُذُنَيْنِ. | Pense à tes oreilles. | Think of your ears.", "نِعْمَةُ الْبَصَرِ | La vue | Sight", "نِعْمَةُ النَّوْمِ | Le sommeil | Sleep"]
   gratitude:
     columns: [meaning, answer, wrong1, wrong2, clue, fact]
     rows:
@@ -32,7 +32,7 @@ items:
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
@@ -84,13 +84,13 @@ items:
   - difficulty: 4
     prompt: "أُرَتِّبُ كَيْفَ تَصِلُ إِلَيْنا نِعْمَةُ الْخُبْزِ. | Range les étapes : comment Allah nous donne-t-Il le pain ? | Order the steps by which Allah gives us bread."
     sequence: ["يَنْزِلُ الْمَطَرُ | La pluie tombe | Rain falls", "يَنْبُتُ الْقَمْحُ | Le blé pousse | Wheat grows", "نَطْحَنُ الْحَبَّ | On moud le grain | We grind the grain", "نَخْبِزُ الْعَجينَ | On cuit la pâte | We bake the dough"]
-    hint: "ماذا يَحْتاجُ الزَّرْعُ أَوَّلاً؟ | De quoi le champ a-t-il besoin d’abord ? | What does the field need first?"
+    hint: "إِلى ماذا يَحْتاجُ الزَّرْعُ أَوَّلاً؟ | De quoi le champ a-t-il besoin d’abord ? | What does the field need first?"
     explanation: "في رَغيفٍ واحِدٍ نِعَمٌ كَثيرَةٌ. | Un seul pain réunit beaucoup de bienfaits. | One loaf holds many blessings."
   - difficulty: 4
     prompt: "أُرَتِّبُ كَيْفَ تَصِلُ إِلَيْنا نِعْمَةُ الْعَسَلِ. | Range les étapes : comment Allah nous donne-t-Il le miel ? | Order the steps by which Allah gives us honey."
     sequence: ["تَتَفَتَّحُ الْأَزْهارُ | Les fleurs s’ouvrent | Flowers open", "يَجْمَعُ النَّحْلُ الرَّحيقَ | Les abeilles butinent | Bees gather nectar", "نَأْخُذُ الْعَسَلَ | On récolte le miel | We collect the honey"]
     hint: "مِنْ أَيْنَ يَأْتي الرَّحيقُ؟ | D’où vient le nectar ? | Where does nectar come from?"
-    explanation: "سَخَّرَ اللهُ لَنا الزَّهْرَ وَالنَّحْلَ. | Allah a mis les fleurs et les abeilles à notre service. | Allah made flowers and bees serve us."
+    explanation: "سَخَّرَ اللهُ لَنا الزَّهْرَ وَالنَّحْلَ. | Allah a mis les fleurs et les abeilles à notre service. | Allah gave us flowers and bees."
   - difficulty: 4
     prompt: "أُرَتِّبُ كَيْفَ تَصِلُ إِلَيْنا نِعْمَةُ اللِّباسِ. | Range les étapes : comment Allah nous donne-t-Il des habits ? | Order the steps by which Allah gives us clothes."
     sequence: ["يَنْمو صوفُ الْخَروفِ | La laine du mouton pousse | The sheep’s wool grows", "نَجُزُّ الصّوفَ | On tond la laine | We shear the wool", "نَغْزِلُ الْخُيوطَ | On fait du fil | We spin thread", "نَنْسِجُ الْجِلْبابَ | On tisse la djellaba | We weave the djellaba"]

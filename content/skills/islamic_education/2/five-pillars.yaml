@@ -112,7 +112,7 @@ items:
   - difficulty: 5
     prompt: "لا يَمْلِكُ جارُنا مالاً لِلسَّفَرِ. أَيُّ رُكْنٍ لا يَجِبُ عَلَيْهِ الْآنَ؟ | Notre voisin n’a pas d’argent pour voyager. De quel pilier est-il dispensé ? | Our neighbour has no money to travel. Which pillar is he excused from?"
     answer: "الْحَجُّ | Le pèlerinage | The pilgrimage"
-    distractors: ["الصَّلاةُ | La prière quotidienne | The daily prayer", "الصَّوْمُ | Le jeûne | Fasting"]
+    distractors: ["الصَّلاةُ | La prière | Prayer", "الصَّوْمُ | Le jeûne | Fasting"]
     hint: "أَيُّ رُكْنٍ مَكانُهُ بَعيدٌ؟ | Quel pilier s’accomplit loin d’ici ? | Which pillar is performed far away?"
     explanation: "الْحَجُّ عَلى مَنِ اسْتَطاعَ فَقَطْ. | Le pèlerinage est pour celui qui en a les moyens. | The pilgrimage is only for those who are able."
   - difficulty: 5

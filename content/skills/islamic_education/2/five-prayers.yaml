@@ -18,7 +18,7 @@ tables:
     rows:
       - ["أَنْحَني وَأَضَعُ يَدَيَّ عَلى رُكْبَتَيَّ | je me penche, les mains sur les genoux | I bend with my hands on my knees", "الرُّكوعُ | L’inclinaison | Bowing", "يَكونُ ظَهْري مُسْتَوِياً. | Le dos est bien plat. | Your back is flat."]
       - ["أَضَعُ جَبْهَتي وَأَنْفي عَلى الْأَرْضِ | je pose le front et le nez au sol | I put my forehead and nose on the ground", "السُّجودُ | La prosternation | Prostration", "يَتَكَرَّرُ مَرَّتَيْنِ في الرَّكْعَةِ. | Il y en a deux par rak’a. | It happens twice in each rak’a."]
-      - ["أَقِفُ وَأَقْرَأُ الْفاتِحَةَ | je récite la Fatiha, sur mes deux pieds | I stay upright and recite Al-Fatiha", "الْقِيامُ | La station debout | Standing", "بِهِ تَبْدَأُ الرَّكْعَةُ. | La rak’a commence ainsi. | The rak’a begins this way."]
+      - ["أَقِفُ وَأَقْرَأُ الْفاتِحَةَ | je me tiens droit et je récite la Fatiha | I stay upright and recite Al-Fatiha", "الْقِيامُ | La station debout | Standing", "بِهِ تَبْدَأُ الرَّكْعَةُ. | La rak’a commence ainsi. | The rak’a begins this way."]
 items:
   - table: prayers
     difficulty: 1
@@ -29,7 +29,7 @@ items:
     explanation: "*{term}*: يَبْدَأُ وَقْتُها {meaning}. | On prie {term} {meaning}. | We pray {term} {meaning}."
   - table: postures
     difficulty: 1
-    prompt: "ما اسْمُ هَذِهِ الْحَرَكَةِ؟\n{meaning} | Comment s’appelle cette position ?\n{meaning} | What is this position called?\n{meaning}"
+    prompt: "ما اسْمُ هَذِهِ الْهَيْئَةِ في الصَّلاةِ؟\n{meaning} | Comment s’appelle cette position ?\n{meaning} | What is this position called?\n{meaning}"
     answer: "{term}"
     distractors: 2
     hint: "{clue}"
@@ -41,7 +41,7 @@ items:
     hint: "أَذْكُرُ الصَّلَواتِ مِنْ أَوَّلِ النَّهارِ. | Récite les prières depuis le matin. | List the prayers from the morning."
     explanation: "الظُّهْرُ ثانِيَةٌ، وَالْعَصْرُ ثالِثَةٌ. | Le dohr est la deuxième prière, l’asr la troisième. | Dhuhr is second and Asr is third."
   - difficulty: 2
-    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nلِكُلِّ الصَّلَواتِ عَدَدُ الرَّكَعاتِ نَفْسُهُ. | Vrai ou faux ?\nToutes les prières ont le même nombre de rak’as. | True or false?\nAll the prayers have the same number of rak’as."
+    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nعَدَدُ الرَّكَعاتِ واحِدٌ في كُلِّ الصَّلَواتِ. | Vrai ou faux ?\nToutes les prières ont le même nombre de rak’as. | True or false?\nAll the prayers have the same number of rak’as."
     answer: "خَطَأٌ | Faux | False"
     distractors: ["صَحيحٌ | Vrai | True"]
     hint: "أُقارِنُ الصُّبْحَ بِالظُّهْرِ. | Compare le sobh et le dohr. | Compare Subh and Dhuhr."
@@ -128,13 +128,13 @@ items:
     hint: "أَقْرَؤُها في كُلِّ رَكْعَةٍ. | On la récite à chaque rak’a. | It is recited in every rak’a."
     explanation: "الْعَصْرُ أَرْبَعُ رَكَعاتٍ، فَأَقْرَؤُها أَرْبَعَ مَرّاتٍ. | L’asr a quatre rak’as : on la récite quatre fois. | Asr has four rak’as, so it is recited four times."
   - difficulty: 5
-    prompt: "صَلَّتْ هِنْدُ فَريضَةً مِنْ أَرْبَعِ رَكَعاتٍ في وَقْتِها لَيْلاً. ما هِيَ؟ | De nuit, Hind fait à l’heure une prière de quatre rak’as. Laquelle ? | At night, Hind prays a four-rak’a prayer on time. Which one?"
+    prompt: "صَلَّتْ هِنْدُ فَريضَةً مِنْ أَرْبَعِ رَكَعاتٍ في وَقْتِها لَيْلاً. ما هِيَ؟ | La nuit venue, c’est l’heure d’une prière de quatre rak’as. Hind la fait. Laquelle ? | At night, Hind prays a four-rak’a prayer on time. Which one?"
     answer: "الْعِشاءُ | L’icha | Isha"
     distractors: ["الْمَغْرِبُ | Le maghrib | Maghrib", "الْعَصْرُ | L’asr | Asr"]
     hint: "أَنْظُرُ إِلى الْعَدَدِ وَالْوَقْتِ مَعاً. | Regarde à la fois le nombre et l’heure. | Use both the number and the time."
     explanation: "الْعِشاءُ هِيَ الرُّباعِيَّةُ الْوَحيدَةُ في اللَّيْلِ. | L’icha est la seule prière de nuit à quatre rak’as. | Isha is the only night prayer with four rak’as."
   - difficulty: 5
-    prompt: "أَيُّ صَلاةٍ قَبْلَها أَرْبَعُ رَكَعاتٍ مَفْروضَةٍ، وَبَعْدَها ثَلاثٌ؟ | Quelle prière vient après une prière de quatre rak’as et avant une de trois ? | Which prayer comes after one of four rak’as and before one of three?"
+    prompt: "أَيُّ صَلاةٍ تَأْتي بَعْدَ فَريضَةٍ مِنْ أَرْبَعِ رَكَعاتٍ، وَقَبْلَ فَريضَةٍ مِنْ ثَلاثٍ؟ | Quelle prière vient après une prière de quatre rak’as et avant une de trois ? | Which prayer comes after one of four rak’as and before one of three?"
     answer: "الْعَصْرُ | L’asr | Asr"
     distractors: ["الظُّهْرُ | Le dohr | Dhuhr", "الْعِشاءُ | L’icha | Isha"]
     hint: "ما الصَّلاةُ الَّتي تَسْبِقُ الْمَغْرِبَ؟ | Quelle prière précède le maghrib ? | Which prayer is just before Maghrib?"

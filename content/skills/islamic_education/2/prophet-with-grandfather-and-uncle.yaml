@@ -6,19 +6,19 @@ example: "كانَ عَبْدُ الْمُطَّلِبِ يُجْلِسُ حَف
 picture: desert
 tables:
   family:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["والِدُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | le père du Prophète (paix et salut sur lui) | the father of the Prophet (peace be upon him)", "عَبْدُ اللهِ | Abdallah | Abdullah", "ماتَ قَبْلَ مَوْلِدِ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ. | Il est mort avant sa naissance. | He died before the birth."]
-      - ["جَدُّ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | le grand-père du Prophète (paix et salut sur lui) | the grandfather of the Prophet (peace be upon him)", "عَبْدُ الْمُطَّلِبِ | Abd al-Mouttalib | Abd al-Muttalib", "كانَ شَيْخَ قُرَيْشٍ، وَكَفَلَهُ سَنَتَيْنِ. | Ce vieux chef de Qouraych l’a gardé deux ans. | This old chief of Quraysh cared for him for two years."]
-      - ["عَمُّ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | l’oncle du Prophète (paix et salut sur lui) | the uncle of the Prophet (peace be upon him)", "أَبو طالِبٍ | Abou Talib | Abu Talib", "أَخَذَهُ مَعَهُ في رِحْلَةِ تِجارَةٍ. | Il l’a emmené en voyage de commerce. | He took him on a trading trip."]
-      - ["والِدَةُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | la mère du Prophète (paix et salut sur lui) | the mother of the Prophet (peace be upon him)", "آمِنَةُ | Amina | Amina", "ماتَتْ وَهُوَ في السّادِسَةِ. | Il l’a perdue à six ans. | He lost her at six."]
-      - ["مُرْضِعَةُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ في الْبادِيَةِ | la nourrice du Prophète (paix et salut sur lui) au désert | the desert nurse of the Prophet (peace be upon him)", "حَليمَةُ | Halima | Halima", "هِيَ مِنْ بَني سَعْدٍ. | Elle était des Banou Saad. | She was from the Banu Sad."]
+      - ["والِدُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | le père du Prophète (paix et salut sur lui) | the father of the Prophet (peace be upon him)", "عَبْدُ اللهِ | Abdallah | Abdullah", "ماتَ قَبْلَ مَوْلِدِ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ. | Il est mort avant la naissance de l’enfant. | He died before the child was born.", "عَبْدُ الْمُطَّلِبِ | Abd al-Mouttalib | Abd al-Muttalib", "أَبو طالِبٍ | Abou Talib | Abu Talib", "جَدُّ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | le grand-père du Prophète (paix et salut sur lui) | the grandfather of the Prophet (peace be upon him)", "عَمُّ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | l’oncle du Prophète (paix et salut sur lui) | the uncle of the Prophet (peace be upon him)"]
+      - ["جَدُّ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | le grand-père du Prophète (paix et salut sur lui) | the grandfather of the Prophet (peace be upon him)", "عَبْدُ الْمُطَّلِبِ | Abd al-Mouttalib | Abd al-Muttalib", "كانَ شَيْخَ قُرَيْشٍ، وَكَفَلَهُ سَنَتَيْنِ. | Ce vieux chef de Qouraych l’a gardé deux ans. | This old chief of Quraysh cared for him for two years.", "عَبْدُ اللهِ | Abdallah | Abdullah", "أَبو طالِبٍ | Abou Talib | Abu Talib", "والِدُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | le père du Prophète (paix et salut sur lui) | the father of the Prophet (peace be upon him)", "عَمُّ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | l’oncle du Prophète (paix et salut sur lui) | the uncle of the Prophet (peace be upon him)"]
+      - ["عَمُّ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | l’oncle du Prophète (paix et salut sur lui) | the uncle of the Prophet (peace be upon him)", "أَبو طالِبٍ | Abou Talib | Abu Talib", "أَخَذَهُ مَعَهُ في رِحْلَةِ تِجارَةٍ. | Il l’a emmené en voyage de commerce. | He took him on a trading trip.", "عَبْدُ اللهِ | Abdallah | Abdullah", "عَبْدُ الْمُطَّلِبِ | Abd al-Mouttalib | Abd al-Muttalib", "والِدُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | le père du Prophète (paix et salut sur lui) | the father of the Prophet (peace be upon him)", "جَدُّ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | le grand-père du Prophète (paix et salut sur lui) | the grandfather of the Prophet (peace be upon him)"]
+      - ["والِدَةُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | la mère du Prophète (paix et salut sur lui) | the mother of the Prophet (peace be upon him)", "آمِنَةُ | Amina | Amina", "ماتَتْ وَهُوَ في السّادِسَةِ. | Il l’a perdue à six ans. | He lost her at six.", "حَليمَةُ | Halima | Halima", "صَفِيَّةُ | Safiya | Safiyya", "مُرْضِعَةُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ في الْبادِيَةِ | la nourrice du Prophète (paix et salut sur lui) au désert | the woman who nursed the Prophet (peace be upon him) in the desert", "عَمَّةُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | la tante du Prophète (paix et salut sur lui) | the aunt of the Prophet (peace be upon him)"]
+      - ["مُرْضِعَةُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ في الْبادِيَةِ | la nourrice du Prophète (paix et salut sur lui) au désert | the woman who nursed the Prophet (peace be upon him) in the desert", "حَليمَةُ | Halima | Halima", "هِيَ مِنْ بَني سَعْدٍ. | Elle était des Banou Saad. | She was from the Banu Sa’d.", "آمِنَةُ | Amina | Amina", "صَفِيَّةُ | Safiya | Safiyya", "والِدَةُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | la mère du Prophète (paix et salut sur lui) | the mother of the Prophet (peace be upon him)", "عَمَّةُ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | la tante du Prophète (paix et salut sur lui) | the aunt of the Prophet (peace be upon him)"]
 items:
   - table: family
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 1
@@ -30,7 +30,7 @@ items:
   - difficulty: 1
     prompt: "ما اسْمُ قَبيلَةِ النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ؟ | Quelle était la tribu du Prophète (paix et salut sur lui) ? | What was the tribe of the Prophet (peace be upon him)?"
     answer: "قُرَيْشٌ | Qouraych | Quraysh"
-    distractors: ["بَنو سَعْدٍ | Banou Saad | Banu Sad", "الْأَوْسُ | Aws | Aws"]
+    distractors: ["بَنو سَعْدٍ | Banou Saad | Banu Sa’d", "الْأَوْسُ | Aws | Aws"]
     hint: "سُمِّيَتْ بِها سورَةٌ قَصيرَةٌ. | Une courte sourate porte son nom. | A short surah is named after it."
     explanation: "قُرَيْشٌ هِيَ قَبيلَةُ مَكَّةَ. | Qouraych était la tribu de La Mecque. | Quraysh was the tribe of Mecca."
   - difficulty: 1
@@ -80,7 +80,7 @@ items:
     difficulty: 3
     prompt: "ما الْوَصْفُ الْمُناسِبُ؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4

@@ -6,22 +6,22 @@ example: "أَسْمَعُ الْأَذانَ فَأُرَدِّدُهُ وَأ�
 picture: [mosque, loudspeaker]
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["نِداءٌ يُعْلِمُ بِدُخولِ الْوَقْتِ | l’appel qui annonce l’heure de la prière | the call announcing that the prayer time has come", "الْأَذانُ | L’adhan | The adhan", "يَسْمَعُهُ الْحَيُّ كُلُّهُ. | Tout le quartier l’entend. | The whole neighbourhood hears it."]
-      - ["نِداءٌ لِلْوُقوفِ في الصُّفوفِ | l’appel à se lever et à former les rangs | the call to stand and form the rows", "الْإِقامَةُ | L’iqama | The iqama", "تَسْبِقُ الصَّلاةَ مُباشَرَةً. | Elle précède tout juste la prière. | It comes right before the prayer."]
-      - ["مَنْ يُنادي النّاسَ إِلى الصَّلاةِ | celui qui appelle à la prière | the person who calls to prayer", "الْمُؤَذِّنُ | Le muezzin | The muezzin", "يُخْتارُ لِقُوَّةِ صَوْتِهِ. | On le choisit pour sa voix. | He is chosen for his voice."]
-      - ["مَنْ يَتَقَدَّمُ الْمُصَلّينَ وَيَقودُهُمْ | celui qui dirige la prière | the person who leads the prayer", "الْإِمامُ | L’imam | The imam", "نَرْكَعُ بَعْدَ رُكوعِهِ. | On s’incline après lui. | We bow after he bows."]
-      - ["بُرْجٌ عالٍ في الْمَسْجِدِ | la haute tour de la mosquée | the tall tower of a mosque", "الصَّوْمَعَةُ | Le minaret | The minaret", "أُفَكِّرُ في الْكُتُبِيَّةِ بِمُرّاكُشَ. | Pense à la Koutoubia. | Think of the Koutoubia."]
-      - ["تَجْويفٌ في الْجِدارِ يُبَيِّنُ الْقِبْلَةَ | la niche qui indique la qibla | the niche that shows the qibla", "الْمِحْرابُ | Le mihrab | The mihrab", "هُوَ أَمامَ الصَّفِّ الْأَوَّلِ. | Il est devant le premier rang. | It is in front of the first row."]
-      - ["قَوْلُ «اللهُ أَكْبَرُ» | la parole « Allahou akbar » | the words “Allahu akbar”", "التَّكْبيرُ | Le takbir | The takbir", "بِهِ يَبْدَأُ النِّداءُ. | L’appel commence ainsi. | The call begins with it."]
-      - ["الْفَوْزُ وَالنَّجاحُ | la réussite et le bonheur | success and happiness", "الْفَلاحُ | Le falah | Falah", "يَدْعو إِلَيْهِ النِّداءُ بَعْدَ «حَيَّ عَلى الصَّلاةِ». | L’appel y invite après « hayya ala ssalat ». | The call invites to it after “hayya ala ssalat”."]
+      - ["نِداءٌ يُعْلِمُ بِدُخولِ الْوَقْتِ | l’appel qui annonce l’heure de la prière | the call announcing that the prayer time has come", "الْأَذانُ | L’adhan | The adhan", "يَسْمَعُهُ الْحَيُّ كُلُّهُ. | Tout le quartier l’entend. | The whole neighbourhood hears it.", "الْإِقامَةُ | L’iqama | The iqama", "الْخُطْبَةُ | La khotba | The khutba", "نِداءٌ لِلْوُقوفِ في الصُّفوفِ | l’appel à se lever et à former les rangs | the call to stand and form the rows", "مَوْعِظَةٌ قَبْلَ صَلاةِ الْجُمُعَةِ | le sermon qui précède la prière du vendredi | the sermon given before the Friday prayer"]
+      - ["نِداءٌ لِلْوُقوفِ في الصُّفوفِ | l’appel à se lever et à former les rangs | the call to stand and form the rows", "الْإِقامَةُ | L’iqama | The iqama", "تَسْبِقُ الصَّلاةَ مُباشَرَةً. | Elle précède tout juste la prière. | It comes right before the prayer.", "الْأَذانُ | L’adhan | The adhan", "الْخُطْبَةُ | La khotba | The khutba", "نِداءٌ يُعْلِمُ بِدُخولِ الْوَقْتِ | l’appel qui annonce l’heure de la prière | the call announcing that the prayer time has come", "مَوْعِظَةٌ قَبْلَ صَلاةِ الْجُمُعَةِ | le sermon qui précède la prière du vendredi | the sermon given before the Friday prayer"]
+      - ["مَنْ يُنادي النّاسَ إِلى الصَّلاةِ | celui qui appelle à la prière | the person who calls to prayer", "الْمُؤَذِّنُ | Le muezzin | The muezzin", "يُخْتارُ لِقُوَّةِ صَوْتِهِ. | On le choisit pour sa voix. | He is chosen for his voice.", "الْإِمامُ | L’imam | The imam", "الْمَأْمومُ | Le fidèle | The worshipper", "مَنْ يَتَقَدَّمُ الْمُصَلّينَ وَيَقودُهُمْ | celui qui dirige la prière | the person who leads the prayer", "مَنْ يُصَلّي في الصَّفِّ الْأَخيرِ | celui qui prie au dernier rang | the person who prays in the last row"]
+      - ["مَنْ يَتَقَدَّمُ الْمُصَلّينَ وَيَقودُهُمْ | celui qui dirige la prière | the person who leads the prayer", "الْإِمامُ | L’imam | The imam", "نَرْكَعُ بَعْدَ رُكوعِهِ. | On s’incline après lui. | We bow after he bows.", "الْمُؤَذِّنُ | Le muezzin | The muezzin", "الْمَأْمومُ | Le fidèle | The worshipper", "مَنْ يُنادي النّاسَ إِلى الصَّلاةِ | celui qui appelle à la prière | the person who calls to prayer", "مَنْ يُصَلّي في الصَّفِّ الْأَخيرِ | celui qui prie au dernier rang | the person who prays in the last row"]
+      - ["بُرْجٌ عالٍ في الْمَسْجِدِ | la haute tour de la mosquée | the tall tower of a mosque", "الصَّوْمَعَةُ | Le minaret | The minaret", "أُفَكِّرُ في الْكُتُبِيَّةِ بِمُرّاكُشَ. | Pense à la Koutoubia. | Think of the Koutoubia.", "الْمِحْرابُ | Le mihrab | The mihrab", "الْمِنْبَرُ | Le minbar | The minbar", "تَجْويفٌ في الْجِدارِ يُبَيِّنُ الْقِبْلَةَ | la niche qui indique la qibla | the niche that shows the qibla", "دَرَجٌ يَصْعَدُهُ الْخَطيبُ | la chaire d’où l’on fait le sermon | the steps from which the sermon is given"]
+      - ["تَجْويفٌ في الْجِدارِ يُبَيِّنُ الْقِبْلَةَ | la niche qui indique la qibla | the niche that shows the qibla", "الْمِحْرابُ | Le mihrab | The mihrab", "هُوَ أَمامَ الصَّفِّ الْأَوَّلِ. | Il est devant le premier rang. | It is in front of the first row.", "الصَّوْمَعَةُ | Le minaret | The minaret", "الْمِنْبَرُ | Le minbar | The minbar", "بُرْجٌ عالٍ في الْمَسْجِدِ | la haute tour de la mosquée | the tall tower of a mosque", "قَوْلُ «اللهُ أَكْبَرُ» | la parole « Allahou akbar » | the words “Allahu akbar”"]
+      - ["قَوْلُ «اللهُ أَكْبَرُ» | la parole « Allahou akbar » | the words “Allahu akbar”", "التَّكْبيرُ | Le takbir | The takbir", "بِهِ يَبْدَأُ النِّداءُ. | L’appel commence ainsi. | The call begins with it.", "التَّسْبيحُ | Le tasbih | The tasbih", "التَّحْميدُ | Le tahmid | The tahmid", "الْفَوْزُ وَالنَّجاحُ | la réussite et le bonheur | success and happiness", "تَجْويفٌ في الْجِدارِ يُبَيِّنُ الْقِبْلَةَ | la niche qui indique la qibla | the niche that shows the qibla"]
+      - ["الْفَوْزُ وَالنَّجاحُ | la réussite et le bonheur | success and happiness", "الْفَلاحُ | Le falah | Falah", "يَدْعو إِلَيْهِ النِّداءُ بَعْدَ «حَيَّ عَلى الصَّلاةِ». | L’appel y invite après « hayya ala ssalat ». | The call invites to it after “hayya ala ssalat”.", "الْخُشوعُ | Le khouchou | Khushu", "الدُّعاءُ | Le doua | Dua", "قَوْلُ «اللهُ أَكْبَرُ» | la parole « Allahou akbar » | the words “Allahu akbar”", "تَجْويفٌ في الْجِدارِ يُبَيِّنُ الْقِبْلَةَ | la niche qui indique la qibla | the niche that shows the qibla"]
 items:
   - table: terms
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
@@ -65,11 +65,11 @@ items:
     difficulty: 3
     prompt: "ما الْوَصْفُ الْمُناسِبُ؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
-    prompt: "بِكَمْ تَكْبيرَةً يَبْدَأُ الْأَذانُ في الْمَذْهَبِ الْمالِكِيِّ؟ | Par combien de takbirs l’adhan s’ouvre-t-il dans le rite malikite ? | How many takbirs open the adhan in the Maliki school?"
+    prompt: "بِكَمْ تَكْبيرَةٍ يَبْدَأُ الْأَذانُ في الْمَذْهَبِ الْمالِكِيِّ؟ | Par combien de takbirs l’adhan s’ouvre-t-il dans le rite malikite ? | How many takbirs open the adhan in the Maliki school?"
     number: 2
     hint: "أَتَذَكَّرُ أَذانَ مَسْجِدِ الْحَيِّ. | Pense à l’adhan de ton quartier. | Think of the adhan in your neighbourhood."
     explanation: "يَبْدَأُ بِتَكْبيرَتَيْنِ: اللهُ أَكْبَرُ، اللهُ أَكْبَرُ. | Il s’ouvre par deux « Allahou akbar ». | It opens with “Allahu akbar” twice."
@@ -138,7 +138,7 @@ items:
     explanation: "مِنْ آدابِ الْأَذانِ الْإِنْصاتُ وَالتَّرْديدُ. | On écoute l’adhan et on le répète. | We listen to the adhan and repeat it."
   - difficulty: 5
     prompt: "ماذا يُسْتَحَبُّ بَعْدَ نِهايَةِ الْأَذانِ؟ | Qu’est-il recommandé de faire juste après l’adhan ? | What is recommended right after the adhan?"
-    answer: "الدُّعاءُ | Invoquer Allah | Making a supplication"
+    answer: "الدُّعاءُ بِصَوْتٍ هادِئٍ | Invoquer Allah | Making a supplication"
     distractors: ["إِعادَتُهُ بِصَوْتٍ عالٍ | Le refaire à voix haute | Calling it again aloud", "الْجَرْيُ إِلى الْمَسْجِدِ | Courir à la mosquée | Running to the mosque"]
     hint: "هُوَ ذِكْرٌ هادِئٌ بِاللِّسانِ. | Ce sont des paroles dites calmement. | It is something said quietly."
     explanation: "نُصَلّي عَلى النَّبِيِّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ وَنَدْعو، ثُمَّ نَمْشي بِسَكينَةٍ. | On bénit le Prophète (paix et salut sur lui), on invoque, puis on marche calmement. | We bless the Prophet (peace be upon him), supplicate, then walk calmly."

@@ -6,16 +6,16 @@ example: "يَخْرُجُ الطّائِرُ جائِعاً وَيَعودُ ش
 picture: milky-way
 tables:
   names:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["الَّذي أَوْجَدَ كُلَّ شَيْءٍ مِنَ الْعَدَمِ | Celui qui a tout créé à partir de rien | the One who created everything from nothing", "الْخالِقُ | Al-Khaliq | Al-Khaliq", "أُفَكِّرُ في كَلِمَةِ «مَخْلوقاتٌ». | « Khalq » veut dire création. | “Khalq” means creation."]
-      - ["الَّذي يُعْطي كُلَّ حَيٍّ قوتَهُ | Celui qui nourrit tous les êtres | the One who provides for all living things", "الرَّزّاقُ | Ar-Razzaq | Ar-Razzaq", "الطَّعامُ وَالْمالُ مِنَ الْأَرْزاقِ. | « Rizq » désigne ce qui fait vivre. | “Rizq” is what we live on."]
-      - ["الَّذي أَحاطَ عِلْمُهُ بِالسِّرِّ وَالْعَلَنِ | Celui qui sait tout, même les secrets | the One who knows everything, even secrets", "الْعَليمُ | Al-Alim | Al-Alim", "الِاسْمُ مَأْخوذٌ مِنَ الْفِعْلِ «عَلِمَ». | « Ilm » veut dire savoir. | “Ilm” means knowledge."]
-      - ["الَّذي يُدْرِكُ كُلَّ الْأَصْواتِ | Celui qui entend toutes les voix | the One who hears every voice", "السَّميعُ | As-Sami | As-Sami", "أَتَذَكَّرُ ما أَقولُهُ حينَ أَرْفَعُ مِنَ الرُّكوعِ. | « Sam » désigne l’ouïe. | “Sam” means hearing."]
-      - ["الَّذي يَرى كُلَّ شَيْءٍ | Celui qui voit toute chose | the One who sees all things", "الْبَصيرُ | Al-Basir | Al-Basir", "أُفَكِّرُ في كَلِمَةِ «بَصَرٌ». | « Basar » désigne la vue. | “Basar” means sight."]
-      - ["الَّذي يَسْتُرُ الذُّنوبَ وَيَمْحوها | Celui qui pardonne les fautes | the One who forgives sins", "الْغَفورُ | Al-Ghafour | Al-Ghafur", "أُفَكِّرُ في مَنْ يَقولُ: أَسْتَغْفِرُ اللهَ. | Pense à « astaghfiroullah ». | Think of “astaghfirullah”."]
-      - ["الَّذي يُزيلُ الْمَرَضَ | Celui qui guérit les malades | the One who heals the sick", "الشّافي | Ach-Chafi | Ash-Shafi", "ماذا نَتَمَنّى لِمَنْ في الْمُسْتَشْفى؟ | « Chifa » veut dire guérison. | “Shifa” means healing."]
-      - ["الَّذي يَحْمي خَلْقَهُ وَيَصونُهُمْ | Celui qui protège Ses créatures | the One who protects His creatures", "الْحَفيظُ | Al-Hafidh | Al-Hafiz", "نَقولُ لِلْمُسافِرِ: في حِفْظِ اللهِ. | « Hifdh » veut dire protection. | “Hifz” means protection."]
+      - ["الَّذي أَوْجَدَ كُلَّ شَيْءٍ مِنَ الْعَدَمِ | Celui qui a tout créé à partir de rien | the One who created everything from nothing", "الْخالِقُ | Al-Khaliq | Al-Khaliq", "أُفَكِّرُ في كَلِمَةِ «مَخْلوقاتٌ». | « Khalq » veut dire création. | “Khalq” means creation.", "الرَّزّاقُ | Ar-Razzaq | Ar-Razzaq", "الْغَفورُ | Al-Ghafour | Al-Ghafur", "الَّذي يُعْطي كُلَّ حَيٍّ قوتَهُ | Celui qui nourrit tous les êtres | the One who provides for all living things", "الَّذي يَسْتُرُ الذُّنوبَ وَيَمْحوها | Celui qui pardonne les fautes | the One who forgives sins"]
+      - ["الَّذي يُعْطي كُلَّ حَيٍّ قوتَهُ | Celui qui nourrit tous les êtres | the One who provides for all living things", "الرَّزّاقُ | Ar-Razzaq | Ar-Razzaq", "الطَّعامُ وَالْمالُ مِنَ الْأَرْزاقِ. | « Rizq » désigne ce qui fait vivre. | “Rizq” is what we live on.", "الْخالِقُ | Al-Khaliq | Al-Khaliq", "الْغَفورُ | Al-Ghafour | Al-Ghafur", "الَّذي أَوْجَدَ كُلَّ شَيْءٍ مِنَ الْعَدَمِ | Celui qui a tout créé à partir de rien | the One who created everything from nothing", "الَّذي يَسْتُرُ الذُّنوبَ وَيَمْحوها | Celui qui pardonne les fautes | the One who forgives sins"]
+      - ["الَّذي لا يَخْفى عَلَيْهِ ما في الْقُلوبِ | Celui qui sait tout, même les secrets | the One who knows everything, even secrets", "الْعَليمُ | Al-Alim | Al-Alim", "ضِدُّ هَذِهِ الصِّفَةِ الْجَهْلُ. | « Ilm » veut dire savoir. | “Ilm” means knowledge.", "الرَّزّاقُ | Ar-Razzaq | Ar-Razzaq", "الشّافي | Ach-Chafi | Ash-Shafi", "الَّذي يُعْطي كُلَّ حَيٍّ قوتَهُ | Celui qui nourrit tous les êtres | the One who provides for all living things", "الَّذي يُزيلُ الْمَرَضَ | Celui qui guérit les malades | the One who heals the sick"]
+      - ["الَّذي يُدْرِكُ كُلَّ الْأَصْواتِ | Celui qui entend toutes les voix | the One who hears every voice", "السَّميعُ | As-Sami | As-Sami", "أَتَذَكَّرُ ما أَقولُهُ حينَ أَرْفَعُ مِنَ الرُّكوعِ. | « Sam » désigne l’ouïe. | “Sam” means hearing.", "الْبَصيرُ | Al-Basir | Al-Basir", "الرَّزّاقُ | Ar-Razzaq | Ar-Razzaq", "الَّذي يَرى كُلَّ شَيْءٍ | Celui qui voit toute chose | the One who sees all things", "الَّذي يُعْطي كُلَّ حَيٍّ قوتَهُ | Celui qui nourrit tous les êtres | the One who provides for all living things"]
+      - ["الَّذي يَرى كُلَّ شَيْءٍ | Celui qui voit toute chose | the One who sees all things", "الْبَصيرُ | Al-Basir | Al-Basir", "أُفَكِّرُ في كَلِمَةِ «بَصَرٌ». | « Basar » désigne la vue. | “Basar” means sight.", "السَّميعُ | As-Sami | As-Sami", "الشّافي | Ach-Chafi | Ash-Shafi", "الَّذي يُدْرِكُ كُلَّ الْأَصْواتِ | Celui qui entend toutes les voix | the One who hears every voice", "الَّذي يُزيلُ الْمَرَضَ | Celui qui guérit les malades | the One who heals the sick"]
+      - ["الَّذي يَسْتُرُ الذُّنوبَ وَيَمْحوها | Celui qui pardonne les fautes | the One who forgives sins", "الْغَفورُ | Al-Ghafour | Al-Ghafur", "أُفَكِّرُ في مَنْ يَقولُ: أَسْتَغْفِرُ اللهَ. | Pense à « astaghfiroullah ». | Think of “astaghfirullah”.", "الرَّزّاقُ | Ar-Razzaq | Ar-Razzaq", "الْخالِقُ | Al-Khaliq | Al-Khaliq", "الَّذي يُعْطي كُلَّ حَيٍّ قوتَهُ | Celui qui nourrit tous les êtres | the One who provides for all living things", "الَّذي أَوْجَدَ كُلَّ شَيْءٍ مِنَ الْعَدَمِ | Celui qui a tout créé à partir de rien | the One who created everything from nothing"]
+      - ["الَّذي يُزيلُ الْمَرَضَ | Celui qui guérit les malades | the One who heals the sick", "الشّافي | Ach-Chafi | Ash-Shafi", "ماذا نَتَمَنّى لِمَنْ في الْمُسْتَشْفى؟ | « Chifa » veut dire guérison. | “Shifa” means healing.", "السَّميعُ | As-Sami | As-Sami", "الْخالِقُ | Al-Khaliq | Al-Khaliq", "الَّذي يُدْرِكُ كُلَّ الْأَصْواتِ | Celui qui entend toutes les voix | the One who hears every voice", "الَّذي أَوْجَدَ كُلَّ شَيْءٍ مِنَ الْعَدَمِ | Celui qui a tout créé à partir de rien | the One who created everything from nothing"]
+      - ["الَّذي يَحْمي خَلْقَهُ وَيَصونُهُمْ | Celui qui protège Ses créatures | the One who protects His creatures", "الْحَفيظُ | Al-Hafidh | Al-Hafiz", "نَقولُ لِلْمُسافِرِ: في حِفْظِ اللهِ. | « Hifdh » veut dire protection. | “Hifz” means protection.", "السَّميعُ | As-Sami | As-Sami", "الْعَليمُ | Al-Alim | Al-Alim", "الَّذي يُدْرِكُ كُلَّ الْأَصْواتِ | Celui qui entend toutes les voix | the One who hears every voice", "الَّذي لا يَخْفى عَلَيْهِ ما في الْقُلوبِ | Celui qui sait tout, même les secrets | the One who knows everything, even secrets"]
   signs:
     columns: [text, sentence, clue, sentenceKey, fact]
     rows:
@@ -27,9 +27,9 @@ tables:
 items:
   - table: names
     difficulty: 1
-    prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
+    prompt: "أَخْتارُ اسْمَ اللهِ الْمُناسِبَ:\n{meaning} | Choisis le nom d’Allah qui correspond :\n{meaning} | Choose the name of Allah that matches:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
@@ -65,7 +65,7 @@ items:
     hint: "أَسْمَعُ الْكِبارَ يَقولونَ: يا رَحيمُ. | On entend souvent « ya Rahim ». | People often say “ya Rahim”."
     explanation: "نَقولُ مَثَلاً: يا رَزّاقُ ارْزُقْنا. | On dit par exemple : « Ya Razzaq, nourris-nous. » | We say, for example, “Ya Razzaq, provide for us.”"
   - difficulty: 2
-    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nلِلَّهِ ثَلاثَةُ أَسْماءٍ فَقَطْ. | Vrai ou faux ?\nAllah n’a que trois noms. | True or false?\nAllah has only three names."
+    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nلِلَّهِ ثَلاثَةُ أَسْماءٍ فَقَطْ. | Vrai ou faux ?\nAllah a seulement trois noms. | True or false?\nAllah has only three names."
     answer: "خَطَأٌ | Faux | False"
     distractors: ["صَحيحٌ | Vrai | True"]
     hint: "أَعُدُّ الْأَسْماءَ الَّتي أَعْرِفُها. | Compte ceux que tu connais. | Count the ones you know."
@@ -75,7 +75,7 @@ items:
     difficulty: 3
     prompt: "ما الْوَصْفُ الْمُناسِبُ؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - table: signs
@@ -92,7 +92,7 @@ items:
     explanation: "نَعْمَلُ وَنَتَوَكَّلُ عَلى اللهِ مَعاً. | On travaille et on fait confiance à Allah. | We work and trust in Allah together."
   - difficulty: 5
     prompt: "خَرَجَ الْمُعَلِّمُ وَقْتَ الِاخْتِبارِ. ماذا يَفْعَلُ مَنْ يُؤْمِنُ بِالْعَليمِ؟ | Le maître sort pendant le contrôle. Que fait celui qui croit en Al-Alim ? | The teacher steps out during a test. What does a believer in Al-Alim do?"
-    answer: "يُكْمِلُ وَحْدَهُ | Il continue seul | Carries on alone"
+    answer: "يُكْمِلُ مُعْتَمِداً عَلى نَفْسِهِ | Il continue sans tricher | Carries on without cheating"
     distractors: ["يَفْتَحُ دَفْتَرَهُ بِسُرْعَةٍ | Il ouvre vite son cahier | Quickly opens a notebook", "يَسْأَلُ جارَهُ هَمْساً | Il interroge son voisin tout bas | Whispers to a neighbour"]
     hint: "هَلْ يَغيبُ شَيْءٌ عَنِ اللهِ؟ | Quelque chose échappe-t-il à Allah ? | Does anything escape Allah?"
     explanation: "اللهُ يَعْلَمُ عَمَلي وَلَوْ غابَ النّاسُ. | Allah sait ce qu’on fait, même sans témoin. | Allah knows what we do, even with nobody there."

@@ -6,22 +6,22 @@ example: "وَضَعَ الْحَجَرَ الْأَسْوَدَ في ثَوْب
 picture: balance-scale
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["قَوْلُ الْحَقيقَةِ كَما هِيَ | dire les choses comme elles sont | saying things as they really are", "الصِّدْقُ | La sincérité | Truthfulness", "هُوَ خُلُقُ مَنْ لا يَخْتَلِقُ الْأَخْبارَ. | Pense au surnom As-Sadiq. | Think of the title As-Sadiq."]
-      - ["حِفْظُ أَشْياءِ النّاسِ وَرَدُّها | garder et rendre les biens confiés | keeping and returning what is left with you", "الْأَمانَةُ | L’honnêteté | Trustworthiness", "هِيَ خُلُقُ مَنْ نَثِقُ بِهِ عَلى مالِنا. | Pense au surnom Al-Amin. | Think of the title Al-Amin."]
-      - ["إِخْفاءُ عَيْبِ السِّلْعَةِ | cacher le défaut d’une marchandise | hiding a fault in goods for sale", "الْغِشُّ | La fraude | Cheating", "هُوَ عَمَلُ التّاجِرِ السَّيِّئِ. | C’est le fait d’un mauvais marchand. | A bad trader does this."]
-      - ["إِنْهاءُ الْخِصامِ بَيْنَ النّاسِ | mettre fin à une dispute | bringing a quarrel to an end", "الصُّلْحُ | La réconciliation | Reconciliation", "بَعْدَهُ يَتَصافَحُ الطَّرَفانِ. | Après, on se serre la main. | Afterwards, people shake hands."]
-      - ["الْبَيْعُ وَالشِّراءُ لِكَسْبِ الرِّزْقِ | acheter et vendre pour gagner sa vie | buying and selling for a living", "التِّجارَةُ | Le commerce | Trade", "هِيَ عَمَلُ أَهْلِ السّوقِ. | C’est le travail du marché. | It is the work of the market."]
-      - ["حُسْنُ التَّفْكيرِ وَاخْتِيارُ أَفْضَلِ رَأْيٍ | bien réfléchir et choisir le meilleur avis | thinking well and choosing the best course", "الْحِكْمَةُ | La sagesse | Wisdom", "هِيَ صِفَةُ الْعاقِلِ. | C’est la qualité d’un esprit réfléchi. | It is the quality of a thoughtful mind."]
-      - ["جَماعَةٌ تُسافِرُ بِالْجِمالِ | un groupe qui voyage à dos de chameau | a group travelling together with camels", "الْقافِلَةُ | La caravane | A caravan", "تَعْبُرُ الصَّحْراءَ. | Elle traverse le désert. | It crosses the desert."]
-      - ["شَخْصٌ نَتَّبِعُ أَخْلاقَهُ | une personne dont on imite la conduite | a person whose conduct we follow", "الْقُدْوَةُ | Le modèle | A role model", "هَكَذا هُوَ النَّبِيُّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ لَنا. | C’est ce qu’est le Prophète (paix et salut sur lui) pour nous. | The Prophet (peace be upon him) is this for us."]
+      - ["قَوْلُ الْحَقيقَةِ كَما هِيَ | dire les choses comme elles sont | saying things as they really are", "الصِّدْقُ | La sincérité | Truthfulness", "هُوَ خُلُقُ مَنْ لا يَخْتَلِقُ الْأَخْبارَ. | Pense au surnom As-Sadiq. | Think of the title As-Sadiq.", "الصَّبْرُ | La patience | Patience", "الْكَرَمُ | La générosité | Generosity", "إِنْهاءُ الْخِصامِ بَيْنَ النّاسِ | mettre fin à une dispute | bringing a quarrel to an end", "حُسْنُ التَّفْكيرِ وَاخْتِيارُ أَفْضَلِ رَأْيٍ | bien réfléchir et choisir le meilleur avis | thinking well and choosing the best course"]
+      - ["حِفْظُ أَشْياءِ النّاسِ وَرَدُّها | garder et rendre les biens confiés | keeping and returning what is left with you", "الْأَمانَةُ | L’honnêteté | Trustworthiness", "هِيَ خُلُقُ مَنْ نَثِقُ بِهِ عَلى مالِنا. | Pense au surnom Al-Amin. | Think of the title Al-Amin.", "الْحِكْمَةُ | La sagesse | Wisdom", "الْكَرَمُ | La générosité | Generosity", "إِنْهاءُ الْخِصامِ بَيْنَ النّاسِ | mettre fin à une dispute | bringing a quarrel to an end", "حُسْنُ التَّفْكيرِ وَاخْتِيارُ أَفْضَلِ رَأْيٍ | bien réfléchir et choisir le meilleur avis | thinking well and choosing the best course"]
+      - ["إِخْفاءُ عَيْبِ السِّلْعَةِ | cacher le défaut d’une marchandise | hiding a fault in goods for sale", "الْغِشُّ | La fraude | Cheating", "هُوَ عَمَلُ التّاجِرِ السَّيِّئِ. | C’est le fait d’un mauvais marchand. | A bad trader does this.", "الْبُخْلُ | L’avarice | Stinginess", "التَّبْذيرُ | Le gaspillage | Waste", "حِفْظُ أَشْياءِ النّاسِ وَرَدُّها | garder et rendre les biens confiés | keeping and returning what is left with you", "الْبَيْعُ وَالشِّراءُ لِكَسْبِ الرِّزْقِ | acheter et vendre pour gagner sa vie | buying and selling for a living"]
+      - ["إِنْهاءُ الْخِصامِ بَيْنَ النّاسِ | mettre fin à une dispute | bringing a quarrel to an end", "الصُّلْحُ | La réconciliation | Reconciliation", "بَعْدَهُ يَتَصافَحُ الطَّرَفانِ. | Après, on se serre la main. | Afterwards, people shake hands.", "الْوَعْدُ | La promesse | A promise", "الضِّيافَةُ | L’hospitalité | Hospitality", "قَوْلُ الْحَقيقَةِ كَما هِيَ | dire les choses comme elles sont | saying things as they really are", "حِفْظُ أَشْياءِ النّاسِ وَرَدُّها | garder et rendre les biens confiés | keeping and returning what is left with you"]
+      - ["الْبَيْعُ وَالشِّراءُ لِكَسْبِ الرِّزْقِ | acheter et vendre pour gagner sa vie | buying and selling for a living", "التِّجارَةُ | Le commerce | Trade", "هِيَ عَمَلُ أَهْلِ السّوقِ. | C’est le travail du marché. | It is the work of the market.", "الزِّراعَةُ | L’agriculture | Farming", "الرَّعْيُ | L’élevage | Herding", "حِفْظُ أَشْياءِ النّاسِ وَرَدُّها | garder et rendre les biens confiés | keeping and returning what is left with you", "إِنْهاءُ الْخِصامِ بَيْنَ النّاسِ | mettre fin à une dispute | bringing a quarrel to an end"]
+      - ["حُسْنُ التَّفْكيرِ وَاخْتِيارُ أَفْضَلِ رَأْيٍ | bien réfléchir et choisir le meilleur avis | thinking well and choosing the best course", "الْحِكْمَةُ | La sagesse | Wisdom", "هِيَ صِفَةُ الْعاقِلِ. | C’est la qualité d’un esprit réfléchi. | It is the quality of a thoughtful mind.", "الْكَرَمُ | La générosité | Generosity", "الشَّجاعَةُ | Le courage | Courage", "حِفْظُ أَشْياءِ النّاسِ وَرَدُّها | garder et rendre les biens confiés | keeping and returning what is left with you", "الْبَيْعُ وَالشِّراءُ لِكَسْبِ الرِّزْقِ | acheter et vendre pour gagner sa vie | buying and selling for a living"]
+      - ["جَماعَةٌ تُسافِرُ بِالْجِمالِ | un groupe qui voyage à dos de chameau | a group travelling together with camels", "الْقافِلَةُ | La caravane | A caravan", "تَعْبُرُ الصَّحْراءَ. | Elle traverse le désert. | It crosses the desert.", "الْقَبيلَةُ | La tribu | A tribe", "الْأُسْرَةُ | La famille | A family", "جَماعَةٌ مِنْ جَدٍّ واحِدٍ | un groupe issu d’un même ancêtre | a group descended from one ancestor", "جَماعَةٌ تُصَلّي خَلْفَ إِمامٍ | un groupe qui prie derrière un imam | a group praying behind an imam"]
+      - ["شَخْصٌ نَتَّبِعُ أَخْلاقَهُ | une personne dont on imite la conduite | a person whose conduct we follow", "الْقُدْوَةُ | Le modèle | A role model", "هَكَذا هُوَ النَّبِيُّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ لَنا. | C’est ce qu’est le Prophète (paix et salut sur lui) pour nous. | The Prophet (peace be upon him) is this for us.", "الضَّيْفُ | L’invité | A guest", "الْجارُ | Le voisin | A neighbour", "جَماعَةٌ تُسافِرُ بِالْجِمالِ | un groupe qui voyage à dos de chameau | a group travelling together with camels", "حُسْنُ التَّفْكيرِ وَاخْتِيارُ أَفْضَلِ رَأْيٍ | bien réfléchir et choisir le meilleur avis | thinking well and choosing the best course"]
 items:
   - table: terms
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
@@ -55,7 +55,7 @@ items:
     hint: "هَلْ يُطابِقُ فِعْلي قَوْلي؟ | Les actes suivent-ils les paroles ? | Do the actions match the words?"
     explanation: "الصّادِقُ يَفْعَلُ ما وَعَدَ بِهِ. | Une personne sincère fait ce qu’elle a promis. | A truthful person does what they promised."
   - difficulty: 2
-    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nالْأَمانَةُ واجِبَةٌ مَعَ الْأَصْدِقاءِ فَقَطْ. | Vrai ou faux ?\nOn ne doit être honnête qu’avec ses amis. | True or false?\nWe need only be trustworthy with friends."
+    prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nالْأَمانَةُ واجِبَةٌ مَعَ الْأَصْدِقاءِ فَقَطْ. | Vrai ou faux ?\nIl suffit d’être honnête avec ses amis. | True or false?\nWe need only be trustworthy with friends."
     answer: "خَطَأٌ | Faux | False"
     distractors: ["صَحيحٌ | Vrai | True"]
     hint: "لِمَنْ رَدَّ النَّبِيُّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ الْوَدائِعَ عِنْدَ الْهِجْرَةِ؟ | À qui le Prophète (paix et salut sur lui) a-t-il fait rendre les dépôts en quittant La Mecque ? | To whom did the Prophet (peace be upon him) return deposits when he left Mecca?"
@@ -65,7 +65,7 @@ items:
     difficulty: 3
     prompt: "ما الْوَصْفُ الْمُناسِبُ؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
@@ -89,7 +89,7 @@ items:
     prompt: "مَنْ رافَقَ النَّبِيَّ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ في تِجارَةِ خَديجَةَ رَضِيَ اللهُ عَنْها؟ | Qui a accompagné le Prophète (paix et salut sur lui) dans son voyage pour Khadija (qu’Allah l’agrée) ? | Who went with the Prophet (peace be upon him) on his trip for Khadija (may Allah be pleased with her)?"
     answer: "مَيْسَرَةُ | Maysara | Maysara"
     distractors: ["عَبْدُ الْمُطَّلِبِ | Abd al-Mouttalib | Abd al-Muttalib", "أَبْرَهَةُ | Abraha | Abraha"]
-    hint: "هُوَ غُلامُها. | C’était son serviteur à elle. | He was her servant."
+    hint: "هُوَ غُلامُها. | Il était au service de cette commerçante. | He was her servant."
     explanation: "حَكى لَها مَيْسَرَةُ ما رَأى مِنْ صِدْقِهِ. | Maysara lui a raconté combien il était honnête. | Maysara told her of his honesty."
   - difficulty: 4
     prompt: "ماذا كانَتْ قُرَيْشٌ تَبْني حينَ اخْتَلَفَتْ في الْحَجَرِ الْأَسْوَدِ؟ | Que reconstruisait Qouraych lors de la dispute de la Pierre noire ? | What were Quraysh rebuilding when they quarrelled over the Black Stone?"

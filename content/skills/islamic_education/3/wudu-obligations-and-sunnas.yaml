@@ -6,16 +6,16 @@ example: "مَنْ تَرَكَ مَسْحَ الرَّأْسِ لَمْ يَص�
 picture: droplet
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["قَصْدُ الْوُضوءِ بِالْقَلْبِ | décider dans son cœur de se purifier | deciding in your heart to purify yourself", "النِّيَّةُ | L’intention | Intention", "لا يَراها أَحَدٌ. | Personne ne peut la voir. | Nobody can see it."]
-      - ["إِمْرارُ الْيَدِ عَلى الْعُضْوِ مَعَ الْماءِ | passer la main sur le membre avec l’eau | passing the hand over the limb with the water", "الدَّلْكُ | Le frottement | Rubbing", "لا يَكْفي صَبُّ الْماءِ وَحْدَهُ. | Verser l’eau ne suffit pas. | Pouring water is not enough."]
-      - ["الْوُضوءُ دونَ تَوَقُّفٍ طَويلٍ | enchaîner les gestes sans longue pause | doing the steps with no long pause", "الْمُوالاةُ | La continuité | Continuity", "لا أَنْتَظِرُ حَتّى تَجِفَّ أَعْضائي. | On n’attend pas que la peau sèche. | You do not wait for your skin to dry."]
-      - ["تَحْريكُ الْماءِ في الْفَمِ وَطَرْحُهُ | se rincer la bouche | rinsing the mouth", "الْمَضْمَضَةُ | La madmada | Madmada", "تُزيلُ بَقايا الطَّعامِ. | Elle enlève les restes du repas. | It clears bits of food."]
-      - ["جَذْبُ الْماءِ إِلى داخِلِ الْأَنْفِ | aspirer de l’eau par le nez | drawing water into the nose", "الِاسْتِنْشاقُ | L’istinchaq | Istinshaq", "يَكونُ مَعَ الشَّهيقِ. | Il se fait en inspirant. | It is done breathing in."]
-      - ["دَفْعُ الْماءِ إِلى خارِجِ الْأَنْفِ | rejeter l’eau du nez | blowing water out of the nose", "الِاسْتِنْثارُ | L’istinthar | Istinthar", "يَكونُ مَعَ الزَّفيرِ. | Il se fait en expirant. | It is done breathing out."]
-      - ["الْبَدْءُ بِالْوَجْهِ فَالْيَدَيْنِ فَالرَّأْسِ فَالرِّجْلَيْنِ | le visage, puis les bras, puis la tête, puis les pieds | face, then arms, then head, then feet", "التَّرْتيبُ | L’ordre | Order", "لِكُلِّ عُضْوٍ دَوْرُهُ. | Chaque membre a son tour. | Each part has its turn."]
-      - ["سائِلٌ باقٍ عَلى أَصْلِ لَوْنِهِ وَطَعْمِهِ وَرائِحَتِهِ | un liquide dont ni la couleur, ni le goût, ni l’odeur n’ont changé | a liquid unchanged in colour, taste and smell", "الْماءُ الطَّهورُ | L’eau pure | Pure water", "أُفَكِّرُ في الْمَطَرِ وَالْبِئْرِ. | Pense à la pluie et au puits. | Think of rain and wells."]
+      - ["قَصْدُ الْوُضوءِ بِالْقَلْبِ | décider dans son cœur de se purifier | deciding in your heart to purify yourself", "النِّيَّةُ | L’intention | Intention", "لا يَراها أَحَدٌ. | Personne ne peut la voir. | Nobody can see it.", "الدَّلْكُ | Le frottement | Rubbing", "الْمُوالاةُ | La continuité | Continuity", "إِمْرارُ الْيَدِ عَلى الْعُضْوِ مَعَ الْماءِ | passer la main sur le membre avec l’eau | passing the hand over the limb with the water", "الْوُضوءُ دونَ تَوَقُّفٍ طَويلٍ | enchaîner les gestes sans longue pause | doing the steps with no long pause"]
+      - ["إِمْرارُ الْيَدِ عَلى الْعُضْوِ مَعَ الْماءِ | passer la main sur le membre avec l’eau | passing the hand over the limb with the water", "الدَّلْكُ | Le frottement | Rubbing", "لا يَكْفي صَبُّ الْماءِ وَحْدَهُ. | Verser l’eau ne suffit pas. | Pouring water is not enough.", "الْمُوالاةُ | La continuité | Continuity", "النِّيَّةُ | L’intention | Intention", "الْوُضوءُ دونَ تَوَقُّفٍ طَويلٍ | enchaîner les gestes sans longue pause | doing the steps with no long pause", "قَصْدُ الْوُضوءِ بِالْقَلْبِ | décider dans son cœur de se purifier | deciding in your heart to purify yourself"]
+      - ["الْوُضوءُ دونَ تَوَقُّفٍ طَويلٍ | enchaîner les gestes sans longue pause | doing the steps with no long pause", "الْمُوالاةُ | La continuité | Continuity", "لا أَنْتَظِرُ حَتّى تَجِفَّ أَعْضائي. | On n’attend pas que la peau sèche. | You do not wait for your skin to dry.", "التَّرْتيبُ | L’ordre | Order", "الدَّلْكُ | Le frottement | Rubbing", "قَصْدُ الْوُضوءِ بِالْقَلْبِ | décider dans son cœur de se purifier | deciding in your heart to purify yourself", "إِمْرارُ الْيَدِ عَلى الْعُضْوِ مَعَ الْماءِ | passer la main sur le membre avec l’eau | passing the hand over the limb with the water"]
+      - ["تَحْريكُ الْماءِ في الْفَمِ وَطَرْحُهُ | se rincer la bouche | rinsing the mouth", "الْمَضْمَضَةُ | La madmada | Madmada", "تُزيلُ بَقايا الطَّعامِ. | Elle enlève les restes du repas. | It clears bits of food.", "الِاسْتِنْشاقُ | L’istinchaq | Istinshaq", "الِاسْتِنْثارُ | L’istinthar | Istinthar", "جَذْبُ الْماءِ إِلى داخِلِ الْأَنْفِ | aspirer de l’eau par le nez | drawing water into the nose", "دَفْعُ الْماءِ إِلى خارِجِ الْأَنْفِ | rejeter l’eau du nez | blowing water out of the nose"]
+      - ["جَذْبُ الْماءِ إِلى داخِلِ الْأَنْفِ | aspirer de l’eau par le nez | drawing water into the nose", "الِاسْتِنْشاقُ | L’istinchaq | Istinshaq", "يَكونُ مَعَ الشَّهيقِ. | Il se fait en inspirant. | It is done breathing in.", "الِاسْتِنْثارُ | L’istinthar | Istinthar", "الْمَضْمَضَةُ | La madmada | Madmada", "دَفْعُ الْماءِ إِلى خارِجِ الْأَنْفِ | rejeter l’eau du nez | blowing water out of the nose", "تَحْريكُ الْماءِ في الْفَمِ وَطَرْحُهُ | se rincer la bouche | rinsing the mouth"]
+      - ["دَفْعُ الْماءِ إِلى خارِجِ الْأَنْفِ | rejeter l’eau du nez | blowing water out of the nose", "الِاسْتِنْثارُ | L’istinthar | Istinthar", "يَكونُ مَعَ الزَّفيرِ. | Il se fait en expirant. | It is done breathing out.", "الِاسْتِنْشاقُ | L’istinchaq | Istinshaq", "الْمَضْمَضَةُ | La madmada | Madmada", "جَذْبُ الْماءِ إِلى داخِلِ الْأَنْفِ | aspirer de l’eau par le nez | drawing water into the nose", "تَحْريكُ الْماءِ في الْفَمِ وَطَرْحُهُ | se rincer la bouche | rinsing the mouth"]
+      - ["الْبَدْءُ بِالْوَجْهِ فَالْيَدَيْنِ فَالرَّأْسِ فَالرِّجْلَيْنِ | le visage, puis les bras, puis la tête, puis les pieds | face, then arms, then head, then feet", "التَّرْتيبُ | L’ordre | Order", "لِكُلِّ عُضْوٍ دَوْرُهُ. | Chaque membre a son tour. | Each part has its turn.", "الدَّلْكُ | Le frottement | Rubbing", "النِّيَّةُ | L’intention | Intention", "إِمْرارُ الْيَدِ عَلى الْعُضْوِ مَعَ الْماءِ | passer la main sur le membre avec l’eau | passing the hand over the limb with the water", "قَصْدُ الْوُضوءِ بِالْقَلْبِ | décider dans son cœur de se purifier | deciding in your heart to purify yourself"]
+      - ["سائِلٌ باقٍ عَلى أَصْلِ لَوْنِهِ وَطَعْمِهِ وَرائِحَتِهِ | un liquide dont ni la couleur, ni le goût, ni l’odeur n’ont changé | a liquid unchanged in colour, taste and smell", "الْماءُ الطَّهورُ | L’eau pure | Pure water", "أُفَكِّرُ في الْمَطَرِ وَالْبِئْرِ. | Pense à la pluie et au puits. | Think of rain and wells.", "الْماءُ النَّجِسُ | L’eau souillée | Impure water", "ماءُ الْوَرْدِ | L’eau de rose | Rose water", "إِمْرارُ الْيَدِ عَلى الْعُضْوِ مَعَ الْماءِ | passer la main sur le membre avec l’eau | passing the hand over the limb with the water", "قَصْدُ الْوُضوءِ بِالْقَلْبِ | décider dans son cœur de se purifier | deciding in your heart to purify yourself"]
   rulings:
     columns: [text, answer, wrong1, clue, fact]
     rows:
@@ -23,7 +23,7 @@ tables:
       - ["الْمَضْمَضَةُ | Se rincer la bouche | Rinsing the mouth", "سُنَّةٌ | Sounna | Sunna", "فَريضَةٌ | Obligation | Obligation", "هَلْ هِيَ مِنَ السَّبْعِ؟ | Est-ce dans la liste des sept ? | Is it in the list of seven?", "تُكَمِّلُ الْوُضوءَ، وَيَصِحُّ دونَها | cela complète les ablutions, qui restent valables sinon | it completes wudu, which is still valid without it"]
       - ["الدَّلْكُ | Frotter les membres | Rubbing the limbs", "فَريضَةٌ | Obligation | Obligation", "سُنَّةٌ | Sounna | Sunna", "هَلْ يَكْفي صَبُّ الْماءِ؟ | Suffit-il de verser l’eau ? | Is pouring water enough?", "هُوَ مِنَ الْفَرائِضِ السَّبْعِ | c’est l’un des sept actes exigés | it is one of the seven required acts"]
       - ["مَسْحُ الْأُذُنَيْنِ | Essuyer les oreilles | Wiping the ears", "سُنَّةٌ | Sounna | Sunna", "فَريضَةٌ | Obligation | Obligation", "الْمَسْحُ الْواجِبُ لِعُضْوٍ واحِدٍ. | Un seul essuyage est exigé. | Only one wiping is required.", "الْواجِبُ هُوَ مَسْحُ الرَّأْسِ | seul l’essuyage de la tête est exigé | only wiping the head is required"]
-      - ["مَسْحُ الرَّأْسِ | Essuyer la tête | Wiping the head", "فَريضَةٌ | Obligation | Obligation", "سُنَّةٌ | Sounna | Sunna", "ذَكَرَهُ الْقُرْآنُ مَعَ الْوَجْهِ. | Le Coran le cite avec le visage. | The Quran names it with the face.", "يَجِبُ مَسْحُهُ كُلِّهِ | il faut passer sur toute la tête | the whole head must be wiped"]
+      - ["مَسْحُ الرَّأْسِ | Essuyer la tête | Wiping the head", "فَريضَةٌ | Obligation | Obligation", "سُنَّةٌ | Sounna | Sunna", "ذَكَرَهُ الْقُرْآنُ مَعَ الْوَجْهِ. | Le Coran le cite avec le visage. | The Quran names it with the face.", "يَجِبُ مَسْحُ الرَّأْسِ كُلِّهِ | il faut passer sur toute la tête | the whole head must be wiped"]
       - ["تَرْتيبُ الْفَرائِضِ | Respecter l’ordre des membres | Keeping the order of the limbs", "سُنَّةٌ | Sounna | Sunna", "فَريضَةٌ | Obligation | Obligation", "أُفَرِّقُ بَيْنَهُ وَبَيْنَ الْمُوالاةِ. | Ne confonds pas avec la continuité. | Do not confuse it with continuity.", "لَيْسَ مِنَ الْفَرائِضِ السَّبْعِ | ce n’est pas l’une des sept obligations | it is not one of the seven obligations"]
   cases:
     columns: [text, answer, wrong1, wrong2, clue, fact]
@@ -37,7 +37,7 @@ items:
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - table: rulings
@@ -52,7 +52,7 @@ items:
     difficulty: 3
     prompt: "ما الْوَصْفُ الْمُناسِبُ؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
@@ -88,7 +88,7 @@ items:
     hint: "{clue}"
     explanation: "{fact}"
   - difficulty: 5
-    prompt: "أَتى أَمينٌ بِالْفَرائِضِ كُلِّها وَنَسِيَ الِاسْتِنْشاقَ. ما حُكْمُ وُضوئِهِ؟ | Amine fait tout, sauf le rinçage du nez, qu’il oublie. Que valent ses ablutions ? | Amine does everything but forgets to rinse his nose. Is his wudu valid?"
+    prompt: "أَتى أَمينٌ بِالْفَرائِضِ كُلِّها وَنَسِيَ الِاسْتِنْشاقَ. ما حُكْمُ وُضوئِهِ؟ | Amine fait tout, sauf le rinçage du nez, qu’il oublie. Ses ablutions sont-elles valables ? | Amine does everything but forgets to rinse his nose. Is his wudu valid?"
     answer: "صَحيحٌ، وَفاتَتْهُ سُنَّةٌ | Valables : il manque une sounna | Valid: he missed a sunna"
     distractors: ["باطِلٌ، وَفاتَتْهُ فَريضَةٌ | Nulles : il manque une obligation | Invalid: he missed an obligation", "باطِلٌ، وَفاتَتْهُ سُنَّةٌ | Nulles : il manque une sounna | Invalid: he missed a sunna"]
     hint: "هَلِ الِاسْتِنْشاقُ مِنَ السَّبْعِ؟ | Le nez est-il dans les sept ? | Is the nose among the seven?"
@@ -107,7 +107,7 @@ items:
     explanation: "ماءُ الْبَحْرِ طَهورٌ، وَمُلوحَتُهُ طَبيعِيَّةٌ. | L’eau de mer est pure : son sel est naturel. | Sea water is pure: its salt is natural."
   - difficulty: 5
     prompt: "عَلى يَدِ يوسُفَ صِباغَةٌ تَمْنَعُ الْماءَ. ماذا يَفْعَلُ لِيَتَوَضَّأَ؟ | Youssef a sur la main une peinture imperméable. Que fait-il pour ses ablutions ? | Youssef has waterproof paint on his hand. What does he do to make wudu?"
-    answer: "يُزيلُها | Il l’enlève | He removes it"
+    answer: "يُزيلُها قَبْلَ أَنْ يَغْسِلَ | Il l’enlève avant de laver | He removes it before washing"
     distractors: ["يَتْرُكُها وَيَغْسِلُ فَوْقَها | Il lave par-dessus | He washes over it", "يَغْسِلُ الْيَدَ الْأُخْرى مَرَّتَيْنِ | Il lave deux fois l’autre main | He washes the other hand twice"]
     hint: "هَلْ سَيَصِلُ الْماءُ إِلى الْجِلْدِ؟ | L’eau touchera-t-elle la peau ? | Will the water reach his skin?"
     explanation: "يَجِبُ أَنْ يَصِلَ الْماءُ إِلى الْبَشَرَةِ. | L’eau doit atteindre la peau. | Water must reach the skin."

@@ -6,16 +6,16 @@ example: "نَسِيَ عُمَرُ السّورَةَ، فَسَجَدَ لِل
 picture: mosque
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["الْقِراءَةُ بِصَوْتٍ مَسْموعٍ | réciter à voix haute | reciting aloud", "الْجَهْرُ | Le jahr | Jahr", "يَكونُ في صَلاةِ الصُّبْحِ. | On le fait au sobh. | It is done in Subh."]
-      - ["الْقِراءَةُ دونَ إِسْماعِ الْغَيْرِ | réciter sans se faire entendre | reciting without being heard", "السِّرُّ | Le sirr | Sirr", "يَكونُ في الظُّهْرِ وَالْعَصْرِ. | On le fait au dohr et à l’asr. | It is done in Dhuhr and Asr."]
-      - ["قِراءَةُ التَّحِيّاتِ في الْجُلوسِ | les salutations récitées en position assise | the greetings recited while sitting", "التَّشَهُّدُ | Le tachahhoud | The tashahhud", "فيهِ الشَّهادَتانِ. | Il contient la chahada. | It contains the shahada."]
-      - ["ما يَقولُهُ الْإِمامُ عِنْدَ الرَّفْعِ مِنَ الرُّكوعِ | ce que dit l’imam en se redressant de l’inclinaison | what the imam says on rising from bowing", "التَّسْميعُ | Le tasmi | The tasmi", "أَوَّلُهُ: سَمِعَ اللهُ. | Il commence par « sami’a Allah ». | It begins “sami’a Allah”."]
-      - ["ضَحِكٌ بِصَوْتٍ يُفْسِدُ الصَّلاةَ | une hilarité bruyante qui annule la prière | noisy amusement that invalidates the prayer", "الْقَهْقَهَةُ | L’éclat de rire | Laughing aloud", "هِيَ أَكْثَرُ مِنَ التَّبَسُّمِ. | C’est plus qu’un sourire. | It is more than a smile."]
-      - ["سَجْدَتانِ لِإِصْلاحِ نَقْصٍ أَوْ زِيادَةٍ | un geste fait deux fois pour réparer une erreur | an act done twice to make up for a slip", "سُجودُ السَّهْوِ | La prosternation de l’oubli | The prostration of forgetfulness", "يَحْتاجُ إِلَيْهِ مَنْ نَسِيَ. | Elle sert à celui qui a été distrait. | It helps someone who was distracted."]
-      - ["حُضورُ الْقَلْبِ وَسُكونُ الْجِسْمِ | un cœur attentif et un corps calme | an attentive heart and a still body", "الْخُشوعُ | Le recueillement | Humble focus", "ضِدُّهُ الشُّرودُ. | C’est le contraire de la distraction. | It is the opposite of daydreaming."]
-      - ["الْقَوْلُ الَّذي نَدْخُلُ بِهِ في الصَّلاةِ | la parole qui fait entrer en prière | the words that start the prayer", "تَكْبيرَةُ الْإِحْرامِ | Le takbir d’ouverture | The opening takbir", "نَرْفَعُ مَعَها الْيَدَيْنِ. | On lève les mains en le disant. | We raise our hands with it."]
+      - ["الْقِراءَةُ بِصَوْتٍ مَسْموعٍ | réciter à voix haute | reciting aloud", "الْجَهْرُ | Le jahr | Jahr", "يَكونُ في صَلاةِ الصُّبْحِ. | On le fait au sobh. | It is done in Subh.", "السِّرُّ | Le sirr | Sirr", "التَّسْميعُ | Le tasmi | The tasmi", "الْقِراءَةُ دونَ إِسْماعِ الْغَيْرِ | réciter sans se faire entendre | reciting without being heard", "ما يَقولُهُ الْإِمامُ عِنْدَ الرَّفْعِ مِنَ الرُّكوعِ | ce que dit l’imam en se redressant de l’inclinaison | what the imam says on rising from bowing"]
+      - ["الْقِراءَةُ دونَ إِسْماعِ الْغَيْرِ | réciter sans se faire entendre | reciting without being heard", "السِّرُّ | Le sirr | Sirr", "يَكونُ في الظُّهْرِ وَالْعَصْرِ. | On le fait au dohr et à l’asr. | It is done in Dhuhr and Asr.", "الْجَهْرُ | Le jahr | Jahr", "التَّسْميعُ | Le tasmi | The tasmi", "الْقِراءَةُ بِصَوْتٍ مَسْموعٍ | réciter à voix haute | reciting aloud", "ما يَقولُهُ الْإِمامُ عِنْدَ الرَّفْعِ مِنَ الرُّكوعِ | ce que dit l’imam en se redressant de l’inclinaison | what the imam says on rising from bowing"]
+      - ["قِراءَةُ التَّحِيّاتِ في الْجُلوسِ | les salutations récitées en position assise | the greetings recited while sitting", "التَّشَهُّدُ | Le tachahhoud | The tashahhud", "فيهِ الشَّهادَتانِ. | Il contient la chahada. | It contains the shahada.", "التَّسْميعُ | Le tasmi | The tasmi", "الْقُنوتُ | Le qounout | The qunut", "ما يَقولُهُ الْإِمامُ عِنْدَ الرَّفْعِ مِنَ الرُّكوعِ | ce que dit l’imam en se redressant de l’inclinaison | what the imam says on rising from bowing", "الْقَوْلُ الَّذي نَدْخُلُ بِهِ في الصَّلاةِ | la parole qui fait entrer en prière | the words that start the prayer"]
+      - ["ما يَقولُهُ الْإِمامُ عِنْدَ الرَّفْعِ مِنَ الرُّكوعِ | ce que dit l’imam en se redressant de l’inclinaison | what the imam says on rising from bowing", "التَّسْميعُ | Le tasmi | The tasmi", "أَوَّلُهُ: سَمِعَ اللهُ. | Il commence par « sami’a Allah ». | It begins “sami’a Allah”.", "التَّشَهُّدُ | Le tachahhoud | The tashahhud", "التَّأْمينُ | Le ta’min | The ta’min", "قِراءَةُ التَّحِيّاتِ في الْجُلوسِ | les salutations récitées en position assise | the greetings recited while sitting", "الْقَوْلُ الَّذي نَدْخُلُ بِهِ في الصَّلاةِ | la parole qui fait entrer en prière | the words that start the prayer"]
+      - ["ضَحِكٌ بِصَوْتٍ يُفْسِدُ الصَّلاةَ | rire tout haut, ce qui annule la prière | a burst of laughter that invalidates the prayer", "الْقَهْقَهَةُ | L’éclat de rire | Laughing aloud", "هِيَ أَكْثَرُ مِنَ التَّبَسُّمِ. | C’est plus qu’un sourire. | It is more than a smile.", "التَّبَسُّمُ | Le sourire | Smiling", "التَّثاؤُبُ | Le bâillement | Yawning", "اِبْتِسامَةٌ خَفيفَةٌ بِلا صَوْتٍ | un léger sourire sans aucun bruit | a slight smile that makes no sound", "فَتْحُ الْفَمِ بِسَبَبِ النُّعاسِ | l’ouverture de la bouche quand on a sommeil | opening the mouth wide when sleepy"]
+      - ["سَجْدَتانِ لِإِصْلاحِ نَقْصٍ أَوْ زِيادَةٍ | un geste fait deux fois pour réparer une erreur | an act done twice to make up for a slip", "سُجودُ السَّهْوِ | La prosternation de l’oubli | The prostration of forgetfulness", "يَحْتاجُ إِلَيْهِ مَنْ نَسِيَ. | Elle sert à celui qui a été distrait. | It helps someone who was distracted.", "سُجودُ التِّلاوَةِ | La prosternation de récitation | The prostration of recitation", "سُجودُ الشُّكْرِ | La prosternation de gratitude | The prostration of thanks", "حُضورُ الْقَلْبِ وَسُكونُ الْجِسْمِ | un cœur attentif et un corps calme | an attentive heart and a still body", "الْقَوْلُ الَّذي نَدْخُلُ بِهِ في الصَّلاةِ | la parole qui fait entrer en prière | the words that start the prayer"]
+      - ["حُضورُ الْقَلْبِ وَسُكونُ الْجِسْمِ | un cœur attentif et un corps calme | an attentive heart and a still body", "الْخُشوعُ | Le recueillement | Humble focus", "ضِدُّهُ الشُّرودُ. | C’est le contraire de la distraction. | It is the opposite of daydreaming.", "السَّهْوُ | L’oubli | Forgetfulness", "الْعَجَلَةُ | La précipitation | Haste", "سَجْدَتانِ لِإِصْلاحِ نَقْصٍ أَوْ زِيادَةٍ | un geste fait deux fois pour réparer une erreur | an act done twice to make up for a slip", "الْقَوْلُ الَّذي نَدْخُلُ بِهِ في الصَّلاةِ | la parole qui fait entrer en prière | the words that start the prayer"]
+      - ["الْقَوْلُ الَّذي نَدْخُلُ بِهِ في الصَّلاةِ | la parole qui fait entrer en prière | the words that start the prayer", "تَكْبيرَةُ الْإِحْرامِ | Le takbir d’ouverture | The opening takbir", "نَرْفَعُ مَعَها الْيَدَيْنِ. | On lève les mains en le disant. | We raise our hands with it.", "التَّسْميعُ | Le tasmi | The tasmi", "التَّشَهُّدُ | Le tachahhoud | The tashahhud", "قِراءَةُ التَّحِيّاتِ في الْجُلوسِ | les salutations récitées en position assise | the greetings recited while sitting", "ما يَقولُهُ الْإِمامُ عِنْدَ الرَّفْعِ مِنَ الرُّكوعِ | ce que dit l’imam en se redressant de l’inclinaison | what the imam says on rising from bowing"]
   effects:
     columns: [text, answer, wrong1, clue, fact]
     rows:
@@ -30,7 +30,7 @@ items:
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - table: effects
@@ -45,11 +45,11 @@ items:
     difficulty: 3
     prompt: "ما الْوَصْفُ الْمُناسِبُ؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
-    prompt: "في كَمْ رَكْعَةً مِنَ الظُّهْرِ تُسَنُّ السّورَةُ بَعْدَ الْفاتِحَةِ؟ | Dans combien de rak’as du dohr ajoute-t-on une sourate à la Fatiha ? | In how many rak’as of Dhuhr is a surah added to Al-Fatiha?"
+    prompt: "في كَمْ رَكْعَةٍ مِنَ الظُّهْرِ تُسَنُّ السّورَةُ بَعْدَ الْفاتِحَةِ؟ | Dans combien de rak’as du dohr ajoute-t-on une sourate à la Fatiha ? | In how many rak’as of Dhuhr is a surah added to Al-Fatiha?"
     number: 2
     hint: "تُقْرَأُ قَبْلَ الْجُلوسِ الْأَوَّلِ فَقَطْ. | Seulement avant le premier tachahhoud. | Only before the first tashahhud."
     explanation: "تُقْرَأُ في الرَّكْعَتَيْنِ الْأولَيَيْنِ. | On l’ajoute dans les deux premières. | It is added in the first two."
@@ -64,7 +64,7 @@ items:
     hint: "أَبْدَأُ وُقوفاً وَأَنْتَهي جُلوساً. | On commence debout et on finit assis. | We start standing and end sitting."
     explanation: "أَقْرَأُ، فَأَرْكَعُ، فَأَرْفَعُ، وَبَعْدَ السُّجودِ أَتَشَهَّدُ. | On récite, on s’incline, on se redresse, et le tachahhoud suit les prosternations. | We recite, bow and rise, and the tashahhud follows the prostrations."
   - difficulty: 4
-    prompt: "أَلْمِسُ السُّنَّةَ بَيْنَ فَرائِضِ الصَّلاةِ. | Touche la sounna parmi ces obligations de la prière. | Tap the sunna among these obligations of prayer."
+    prompt: "أَلْمِسُ ما هُوَ سُنَّةٌ في الصَّلاةِ. | Touche ce qui est une sounna de la prière. | Tap the one that is a sunna of prayer."
     sentence: "النِّيَّةُ، الرُّكوعُ، <الْجَهْرُ>، السُّجودُ | intention, inclinaison, <jahr>, prosternation | intention, bowing, <jahr>, prostration"
     hint: "أَبْحَثُ عَمّا لا يَكونُ في كُلِّ صَلاةٍ. | Cherche ce qui n’est pas dans toutes les prières. | Look for what is not in every prayer."
     explanation: "الْجَهْرُ في مَحَلِّهِ سُنَّةٌ. | Réciter à voix haute, à sa place, est une sounna. | Reciting aloud in its place is a sunna."
@@ -92,8 +92,8 @@ items:
     hint: "هِيَ الَّتي تُقْرَأُ فيها السّورَةُ. | Ce sont celles où l’on ajoute une sourate. | They are the ones with an added surah."
     explanation: "يُجْهَرُ في الْأولَيَيْنِ، وَيُسَرُّ في الْأَخيرَتَيْنِ. | Voix haute dans les deux premières, basse ensuite. | Aloud in the first two, then silently."
   - difficulty: 5
-    prompt: "أَيُّ هَذِهِ لا يَكْفي سُجودُ السَّهْوِ وَحْدَهُ لِتَعْويضِهِ؟ | Quel oubli la prosternation de l’oubli ne répare-t-elle pas à elle seule ? | Which omission cannot be made up by the prostration of forgetfulness alone?"
-    answer: "الرُّكوعُ | L’inclinaison | Bowing"
+    prompt: "أَيُّ هَذِهِ لا يَكْفي سُجودُ السَّهْوِ وَحْدَهُ لِتَعْويضِهِ؟ | Que ne peut-on pas remplacer par la prosternation de l’oubli ? | Which omission cannot be made up by the prostration of forgetfulness alone?"
+    answer: "الرُّكوعُ في الرَّكْعَةِ الْأولى | L’inclinaison d’une rak’a | The bowing in a rak’a"
     distractors: ["السّورَةُ بَعْدَ الْفاتِحَةِ | La sourate après la Fatiha | The surah after Al-Fatiha", "التَّشَهُّدُ الْأَوَّلُ | Le premier tachahhoud | The first tashahhud"]
     hint: "أَبْحَثُ عَنِ الْفَرْضِ. | Cherche l’obligation. | Look for the obligation."
     explanation: "الرُّكوعُ رُكْنٌ لا بُدَّ مِنَ الْإِتْيانِ بِهِ. | L’inclinaison est un pilier : il faut l’accomplir. | Bowing is a pillar and must be performed."
@@ -112,7 +112,7 @@ items:
     explanation: "الْكَلامُ عَمْداً يُبْطِلُها وَلَوْ كانَ قَليلاً. | Parler exprès l’annule, même un peu. | Even a little deliberate speech invalidates it."
   - difficulty: 5
     prompt: "أَيُّ تَكْبيرَةٍ هِيَ فَرْضٌ؟ | Quel takbir est obligatoire ? | Which takbir is obligatory?"
-    answer: "الْأولى | Le tout premier | The very first"
+    answer: "الَّتي لِلِافْتِتاحِ | Celui de l’ouverture | The one for opening"
     distractors: ["الَّتي لِلرُّكوعِ | Celui de l’inclinaison | The one for bowing", "الَّتي لِلسُّجودِ | Celui de la prosternation | The one for prostrating"]
     hint: "دونَها لا تَبْدَأُ الصَّلاةُ. | Sans lui, la prière ne commence pas. | Without it the prayer never starts."
     explanation: "تَكْبيرَةُ الْإِحْرامِ فَرْضٌ، وَباقي التَّكْبيرِ سُنَّةٌ. | Le takbir d’ouverture est obligatoire, les autres sont des sounnas. | The opening takbir is required and the rest are sunnas."

@@ -11,7 +11,7 @@ tables:
       - ["مُحَمَّدٍ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | Mohammed (paix et salut sur lui) | Muhammad (peace be upon him)", "الْقُرْآنُ | le Coran | the Quran", "التَّوْراةُ | la Torah | the Torah", "الْإِنْجيلُ | l’Évangile | the Gospel", "هُوَ الَّذي نَقْرَأُ مِنْهُ في الصَّلاةِ. | On en récite dans la prière. | We recite from it in prayer."]
       - ["موسى عَلَيْهِ السَّلامُ | Moussa (paix sur lui) | Musa (peace be upon him)", "التَّوْراةُ | la Torah | the Torah", "الْإِنْجيلُ | l’Évangile | the Gospel", "الزَّبورُ | les Psaumes | the Psalms", "كُتِبَ في الْأَلْواحِ لِبَني إِسْرائيلَ. | Ce Livre fut écrit sur des tables. | This book was written on tablets."]
       - ["عيسى عَلَيْهِ السَّلامُ | Issa (paix sur lui) | Isa (peace be upon him)", "الْإِنْجيلُ | l’Évangile | the Gospel", "التَّوْراةُ | la Torah | the Torah", "الزَّبورُ | les Psaumes | the Psalms", "هُوَ الَّذي سَبَقَ الْكِتابَ الْخاتِمَ. | C’est l’avant-dernier Livre. | It is the last book but one."]
-      - ["داوُدَ عَلَيْهِ السَّلامُ | Daoud (paix sur lui) | Dawud (peace be upon him)", "الزَّبورُ | les Psaumes | the Psalms", "الْإِنْجيلُ | l’Évangile | the Gospel", "الصُّحُفُ | les Feuillets | the Scrolls", "فيهِ تَسابيحُ كانَ يُرَتِّلُها بِصَوْتٍ جَميلٍ. | Il en chantait les louanges d’une belle voix. | He sang its praises in a beautiful voice."]
+      - ["داوُدَ عَلَيْهِ السَّلامُ | Daoud (paix sur lui) | Dawud (peace be upon him)", "الزَّبورُ | les Psaumes | the Psalms", "الْإِنْجيلُ | l’Évangile | the Gospel", "الصُّحُفُ | les Feuillets | the Scrolls", "فيهِ تَسابيحُ كانَ يُرَتِّلُها بِصَوْتٍ جَميلٍ. | Il en psalmodiait les louanges d’une belle voix. | He recited its hymns in a beautiful voice."]
       - ["إِبْراهيمَ عَلَيْهِ السَّلامُ | Ibrahim (paix sur lui) | Ibrahim (peace be upon him)", "الصُّحُفُ | les Feuillets | the Scrolls", "الزَّبورُ | les Psaumes | the Psalms", "التَّوْراةُ | la Torah | the Torah", "ذُكِرَ ذَلِكَ في آخِرِ سورَةِ الْأَعْلى. | La fin de la sourate Al-A’la en parle. | The end of surah Al-A’la mentions this."]
   prophets:
     columns: [meaning, term, clue]
@@ -32,7 +32,7 @@ items:
   - difficulty: 1
     prompt: "مَنْ هُوَ خاتَمُ الْأَنْبِياءِ؟ | Qui est le dernier des prophètes ? | Who is the last of the prophets?"
     answer: "مُحَمَّدٌ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | Mohammed (paix et salut sur lui) | Muhammad (peace be upon him)"
-    distractors: ["عيسى عَلَيْهِ السَّلامُ | Issa (paix sur lui) | Isa (peace be upon him)", "إِبْراهيمُ عَلَيْهِ السَّلامُ | Ibrahim (paix sur lui) | Ibrahim (peace be upon him)"]
+    distractors: ["عيسى صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | Issa (paix et salut sur lui) | Isa (peace be upon him)", "إِبْراهيمُ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ | Ibrahim (paix et salut sur lui) | Ibrahim (peace be upon him)"]
     hint: "عَلَيْهِ نَزَلَ الْقُرْآنُ. | Il a reçu le Coran. | He received the Quran."
     explanation: "لا نَبِيَّ بَعْدَ مُحَمَّدٍ صَلَّى اللهُ عَلَيْهِ وَسَلَّمَ. | Il n’y a pas de prophète après Mohammed (paix et salut sur lui). | There is no prophet after Muhammad (peace be upon him)."
   - difficulty: 1
@@ -107,7 +107,7 @@ items:
     hint: "لا أَخْلِطُ بَيْنَ السُّوَرِ وَالْأَحْزابِ. | Ne confonds pas sourates et hizbs. | Do not confuse surahs with hizbs."
     explanation: "فيهِ 114 سورَةً، في سِتّينَ حِزْباً. | Il a 114 sourates, réparties en soixante hizbs. | It has 114 surahs, in sixty hizbs."
   - difficulty: 4
-    prompt: "أَلْمِسُ الصِّفَةَ الَّتي لا تَليقُ بِالرُّسُلِ. | Touche ce qui est impossible chez un messager. | Tap what a messenger could never show."
+    prompt: "أَلْمِسُ الصِّفَةَ الَّتي لا تَليقُ بِالرُّسُلِ. | Touche le défaut qu’un messager ne peut pas avoir. | Tap the fault that a messenger could never have."
     sentence: "الصِّدْقُ، الْأَمانَةُ، <الْخِيانَةُ>، الصَّبْرُ | sincérité, honnêteté, <trahison>, patience | truthfulness, honesty, <betrayal>, patience"
     hint: "الرَّسولُ قُدْوَةٌ في الْأَخْلاقِ. | Un messager est un modèle. | A messenger is a role model."
     explanation: "الرُّسُلُ أُمَناءُ لا يَخونونَ. | Les messagers sont toujours loyaux. | Messengers are always faithful."

@@ -10,8 +10,8 @@ tables:
     rows:
       - ["حَجَرٌ طاهِرٌ | une pierre propre | a clean stone", "نَعَمْ | Oui | Yes", "لا | Non | No", "هَلْ هُوَ مِنْ أَجْزاءِ الْأَرْضِ؟ | Fait-elle partie du sol ? | Is it part of the ground?", "الْحَجَرُ مِنَ الصَّعيدِ. | La pierre fait partie du sol naturel. | Stone is part of the natural ground.", rock]
       - ["رَمْلٌ طاهِرٌ | du sable propre | clean sand", "نَعَمْ | Oui | Yes", "لا | Non | No", "ماذا يَجِدُ الْمُسافِرُ في الصَّحْراءِ؟ | Que trouve le voyageur au désert ? | What does a desert traveller find?", "الرَّمْلُ مِنْ وَجْهِ الْأَرْضِ. | Le sable est à la surface de la terre. | Sand is part of the earth’s surface.", desert]
-      - ["ثَوْبٌ نَظيفٌ | un tissu propre | a clean cloth", "لا | Non | No", "نَعَمْ | Oui | Yes", "النَّظافَةُ وَحْدَها لا تَكْفي. | Être propre ne suffit pas. | Being clean is not enough.", "الثَّوْبُ لَيْسَ مِنْ أَجْزاءِ الْأَرْضِ. | Le tissu ne fait pas partie du sol. | Cloth is not part of the ground.", t-shirt]
-      - ["دَقيقُ الْقَمْحِ | de la farine | flour", "لا | Non | No", "نَعَمْ | Oui | Yes", "هَلْ هُوَ تُرابٌ أَمْ طَعامٌ؟ | Est-ce de la terre ou un aliment ? | Is it earth or food?", "الدَّقيقُ طَعامٌ، وَلَيْسَ صَعيداً. | La farine est un aliment, pas de la terre. | Flour is food, not earth.", bread]
+      - ["ثَوْبٌ نَظيفٌ | un vêtement propre | a clean shirt", "لا | Non | No", "نَعَمْ | Oui | Yes", "النَّظافَةُ وَحْدَها لا تَكْفي. | Être propre ne suffit pas. | Being clean is not enough.", "الثَّوْبُ لَيْسَ مِنْ أَجْزاءِ الْأَرْضِ. | Le tissu ne fait pas partie du sol. | Cloth is not part of the ground.", t-shirt]
+      - ["خُبْزٌ يابِسٌ | du pain sec | dry bread", "لا | Non | No", "نَعَمْ | Oui | Yes", "هَلْ هُوَ تُرابٌ أَمْ طَعامٌ؟ | Est-ce de la terre ou un aliment ? | Is it earth or food?", "الْخُبْزُ طَعامٌ، وَلَيْسَ صَعيداً. | Le pain est un aliment, pas de la terre. | Bread is food, not earth.", bread]
   excuses:
     columns: [text, answer, wrong1, clue, fact]
     rows:
@@ -30,7 +30,7 @@ items:
     hint: "{clue}"
     explanation: "{fact}"
   - difficulty: 1
-    prompt: "عَنْ ماذا يَنوبُ التَّيَمُّمُ؟ | Que remplace le tayammoum ? | What does tayammum replace?"
+    prompt: "عَمَّ يَنوبُ التَّيَمُّمُ؟ | Le tayammoum sert à remplacer quoi ? | What does tayammum replace?"
     answer: "الْوُضوءِ | Les ablutions | Wudu"
     distractors: ["الصَّلاةِ | La prière | Prayer", "الصَّوْمِ | Le jeûne | Fasting"]
     hint: "هُوَ طَهارَةٌ. | C’est une purification. | It is a purification."
@@ -50,7 +50,7 @@ items:
   - difficulty: 1
     prompt: "مَتى نَتَيَمَّمُ؟ | Quand fait-on le tayammoum ? | When do we do tayammum?"
     answer: "حينَ لا نَجِدُ الْماءَ | Quand il n’y a pas d’eau | When there is no water"
-    distractors: ["حينَ نَشْعُرُ بِالْكَسَلِ | Quand on a la paresse | When we feel lazy", "حينَ نُريدُ الْإِسْراعَ لِلَّعِبِ | Quand on a hâte de jouer | When we are eager to play"]
+    distractors: ["حينَ نَشْعُرُ بِالْكَسَلِ | Quand on est paresseux | When we feel lazy", "حينَ نُريدُ الْإِسْراعَ لِلَّعِبِ | Quand on a hâte de jouer | When we are eager to play"]
     hint: "لا بُدَّ مِنْ عُذْرٍ حَقيقِيٍّ. | Il faut un vrai empêchement. | There must be a real obstacle."
     explanation: "فَقْدُ الْماءِ يُبيحُ التَّيَمُّمَ. | Le manque d’eau permet le tayammoum. | Lack of water permits tayammum."
   - difficulty: 2
@@ -64,7 +64,7 @@ items:
     answer: "صَحيحٌ | Vrai | True"
     distractors: ["خَطَأٌ | Faux | False"]
     hint: "هُوَ عِبادَةٌ مِثْلُ الْوُضوءِ. | C’est une adoration, comme les ablutions. | It is worship, like wudu."
-    explanation: "أَنْوي بِهِ اسْتِباحَةَ الصَّلاةِ. | On a l’intention de pouvoir prier. | We intend it in order to pray."
+    explanation: "أَنْوي بِهِ اسْتِباحَةَ الصَّلاةِ. | On le fait avec l’intention de prier. | We intend it in order to pray."
   - difficulty: 2
     prompt: "صَحيحٌ أَمْ خَطَأٌ؟\nيَجِبُ أَنْ أُغَطِّيَ وَجْهي بِالتُّرابِ. | Vrai ou faux ?\nIl faut se couvrir le visage de terre. | True or false?\nThe face must be covered with earth."
     answer: "خَطَأٌ | Faux | False"
@@ -136,7 +136,7 @@ items:
   - difficulty: 5
     prompt: "تَيَمَّمَ سَعْدٌ لِلْمَغْرِبِ قَبْلَ الْغُروبِ بِساعَةٍ. ما خَطَؤُهُ؟ | Saad fait le tayammoum du maghrib une heure avant le coucher du soleil. Où est l’erreur ? | Saad does tayammum for Maghrib an hour before sunset. What is wrong?"
     answer: "لَمْ يَدْخُلِ الْوَقْتُ | L’heure n’est pas venue | The time has not come"
-    distractors: ["لا تَيَمُّمَ لِلْمَغْرِبِ | Il n’y en a pas pour le maghrib | There is none for Maghrib", "لا تَيَمُّمَ في النَّهارِ | On ne le fait pas de jour | It cannot be done by day"]
+    distractors: ["لا تَيَمُّمَ لِلْمَغْرِبِ | Il est interdit pour le maghrib | It is not allowed for Maghrib", "لا تَيَمُّمَ في النَّهارِ | On ne le fait pas de jour | It cannot be done by day"]
     hint: "مَتى تَبْدَأُ صَلاةُ الْمَغْرِبِ؟ | Quand commence le maghrib ? | When does Maghrib begin?"
     explanation: "يَكونُ التَّيَمُّمُ بَعْدَ دُخولِ الْوَقْتِ، مُتَّصِلاً بِالصَّلاةِ. | Le tayammoum se fait à l’heure, juste avant de prier. | Tayammum is done once the time comes, just before praying."
   - difficulty: 5
@@ -155,7 +155,7 @@ items:
     prompt: "تَلْبَسُ هِنْدُ خاتَماً وَتُريدُ التَّيَمُّمَ. ماذا تَفْعَلُ؟ | Hind porte une bague et veut faire le tayammoum. Que fait-elle ? | Hind is wearing a ring and needs to do tayammum. What does she do?"
     picture: ring
     answer: "تَنْزِعُهُ | Elle l’enlève | She takes it off"
-    distractors: ["تَمْسَحُ فَوْقَهُ | Elle essuie par-dessus | She wipes over it", "تَتْرُكُ تِلْكَ الْيَدَ | Elle laisse cette main | She skips that hand"]
+    distractors: ["تَمْسَحُ فَوْقَهُ | Elle essuie par-dessus | She wipes over it", "تَتْرُكُ تِلْكَ الْيَدَ | Elle n’essuie pas cette main | She skips that hand"]
     hint: "هَلْ يَصِلُ الْمَسْحُ إِلى ما تَحْتَهُ؟ | La peau dessous sera-t-elle essuyée ? | Will the skin under it be wiped?"
     explanation: "يُنْزَعُ الْخاتَمُ لِيَعُمَّ الْمَسْحُ الْيَدَ. | On enlève la bague pour essuyer toute la main. | The ring comes off so that the whole hand is wiped."
   - difficulty: 5

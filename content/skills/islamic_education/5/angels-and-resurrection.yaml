@@ -6,16 +6,16 @@ example: "تيبس الأرض ثم تخضر بالمطر: الذي أحياها 
 picture: seedling
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["إحياء الناس بعد موتهم | le retour des morts à la vie | the raising of the dead to life", "البعث | La résurrection | The resurrection", "يشبه خروج النبات من الأرض. | On la compare à la plante qui sort de terre. | It is likened to plants rising from the soil."]
-      - ["جمع الخلق في مكان واحد | la réunion de tous en un même lieu | the bringing of everyone to one place", "الحشر | Le rassemblement | The gathering", "لا يتخلف عنه أحد. | Personne n’y manquera. | Nobody will be missing from it."]
-      - ["سؤال كل إنسان عن عمله | l’examen des actes de chacun | the questioning of each person about their deeds", "الحساب | Le jugement | The reckoning", "فيه تُعرض الصحف. | Les registres y sont ouverts. | The records are opened at it."]
-      - ["ما تُقدَّر به الحسنات والسيئات | ce qui pèse les bonnes et les mauvaises actions | what weighs good and bad deeds", "الميزان | La balance | The scales", "يثقل بحسن الخلق. | Le bon caractère la rend lourde. | Good character makes them heavy."]
-      - ["كل ما لا تدركه حواسنا | tout ce qui échappe à nos sens | everything beyond our senses", "الغيب | L’invisible | The unseen", "نعرفه بالوحي وحده. | On ne le connaît que par la révélation. | We know it only by revelation."]
-      - ["عباد مكرمون خُلقوا من نور | des serviteurs d’Allah créés de lumière | servants of Allah created from light", "الملائكة | Les anges | The angels", "منهم جبريل عليه السلام. | Jibril (paix sur lui) en fait partie. | Jibril (peace be upon him) is one of them."]
-      - ["دار النعيم الدائم | la demeure du bonheur éternel | the home of lasting bliss", "الجنة | Le paradis | Paradise", "هي جزاء المؤمن الصالح. | C’est la récompense des croyants vertueux. | It is the reward of righteous believers."]
-      - ["الندم على الذنب وتركه | regretter une faute et l’abandonner | regretting a sin and giving it up", "التوبة | Le repentir | Repentance", "بها تُمحى السيئات. | Il efface les fautes. | It wipes out bad deeds."]
+      - ["إحياء الناس بعد موتهم | le retour des morts à la vie | the raising of the dead to life", "البعث | La résurrection | The resurrection", "يشبه خروج النبات من الأرض. | On la compare à la plante qui sort de terre. | It is likened to plants rising from the soil.", "الحساب | Le jugement | The reckoning", "الميزان | La balance | The scales", "جمع الخلق في مكان واحد | la réunion de tous en un même lieu | the bringing of everyone to one place", "سؤال كل إنسان عن عمله | l’examen des actes de chacun | the questioning of each person about their deeds"]
+      - ["جمع الخلق في مكان واحد | la réunion de tous en un même lieu | the bringing of everyone to one place", "الحشر | Le rassemblement | The gathering", "لا يتخلف عنه أحد. | Personne n’y manquera. | Nobody will be missing from it.", "الحساب | Le jugement | The reckoning", "الميزان | La balance | The scales", "إحياء الناس بعد موتهم | le retour des morts à la vie | the raising of the dead to life", "سؤال كل إنسان عن عمله | l’examen des actes de chacun | the questioning of each person about their deeds"]
+      - ["سؤال كل إنسان عن عمله | l’examen des actes de chacun | the questioning of each person about their deeds", "الحساب | Le jugement | The reckoning", "فيه تُعرض الصحف. | Les registres y sont ouverts. | The records are opened at it.", "الحشر | Le rassemblement | The gathering", "البعث | La résurrection | The resurrection", "إحياء الناس بعد موتهم | le retour des morts à la vie | the raising of the dead to life", "جمع الخلق في مكان واحد | la réunion de tous en un même lieu | the bringing of everyone to one place"]
+      - ["ما تُقدَّر به الحسنات والسيئات | ce qui pèse les bonnes et les mauvaises actions | what weighs good and bad deeds", "الميزان | La balance | The scales", "يثقل بحسن الخلق. | Le bon caractère la rend lourde. | Good character makes them heavy.", "الصراط | Le pont | The bridge", "الحوض | Le bassin | The basin", "جمع الخلق في مكان واحد | la réunion de tous en un même lieu | the bringing of everyone to one place", "إحياء الناس بعد موتهم | le retour des morts à la vie | the raising of the dead to life"]
+      - ["كل ما لا تدركه حواسنا | tout ce qui échappe à nos sens | everything beyond our senses", "الغيب | L’invisible | The unseen", "نعرفه بالوحي وحده. | On ne le connaît que par la révélation. | We know it only by revelation.", "الدنيا | L’ici-bas | This world", "الفطرة | La nature innée | Inborn nature", "كل ما نراه بأعيننا | tout ce que nos yeux peuvent voir | everything our eyes can see", "كل ما يصنعه الإنسان | tout ce que l’homme fabrique | everything that people make"]
+      - ["عباد مكرمون خُلقوا من نور | des serviteurs d’Allah créés de lumière | servants of Allah created from light", "الملائكة | Les anges | The angels", "منهم جبريل عليه السلام. | Jibril (paix sur lui) en fait partie. | Jibril (peace be upon him) is one of them.", "الجن | Les djinns | The jinn", "الأنبياء | Les prophètes | The prophets", "كل ما لا تدركه حواسنا | tout ce qui échappe à nos sens | everything beyond our senses", "دار النعيم الدائم | la demeure du bonheur éternel | the home of lasting bliss"]
+      - ["دار النعيم الدائم | la demeure du bonheur éternel | the home of lasting bliss", "الجنة | Le paradis | Paradise", "هي جزاء المؤمن الصالح. | C’est la récompense des croyants vertueux. | It is the reward of righteous believers.", "الدنيا | L’ici-bas | This world", "المحشر | Le lieu du rassemblement | The place of gathering", "كل ما لا تدركه حواسنا | tout ce qui échappe à nos sens | everything beyond our senses", "عباد مكرمون خُلقوا من نور | des serviteurs d’Allah créés de lumière | servants of Allah created from light"]
+      - ["الندم على الذنب وتركه | regretter une faute et l’abandonner | regretting a sin and giving it up", "التوبة | Le repentir | Repentance", "بها تُمحى السيئات. | Il efface les fautes. | It wipes out bad deeds.", "الشكر | La gratitude | Gratitude", "التوكل | La confiance | Trust", "إحياء الناس بعد موتهم | le retour des morts à la vie | the raising of the dead to life", "سؤال كل إنسان عن عمله | l’examen des actes de chacun | the questioning of each person about their deeds"]
   angels:
     columns: [meaning, answer, wrong1, wrong2, clue]
     rows:
@@ -27,7 +27,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
@@ -64,14 +64,14 @@ items:
     prompt: "صحيح أم خطأ؟\nالإيمان باليوم الآخر ركن من أركان الإيمان. | Vrai ou faux ?\nCroire au Jour dernier est un pilier de la foi. | True or false?\nBelief in the Last Day is a pillar of faith."
     answer: "صحيح | Vrai | True"
     distractors: ["خطأ | Faux | False"]
-    hint: "أعد الأركان الستة. | Récite les six piliers. | List the six pillars."
+    hint: "أعُدّ الأركان الستة. | Récite les six piliers. | List the six pillars."
     explanation: "هو الركن الخامس، بعد الإيمان بالرسل. | C’est le cinquième, après la foi aux messagers. | It is the fifth, after belief in the messengers."
   - table: terms
     rows: [1, 5]
     difficulty: 3
     prompt: "ما الوصف المناسب؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - table: angels
@@ -99,12 +99,12 @@ items:
     explanation: "من يحيي الأرض بعد جفافها يحيي الموتى. | Celui qui fait revivre la terre fait revivre les morts. | The One who revives the land revives the dead."
   - difficulty: 5
     prompt: "سأل سائل: كيف يعود الإنسان حيا؟ ما الجواب الذي يعلمنا إياه القرآن؟ | « Comment revivre après la mort ? » Quelle réponse le Coran enseigne-t-il ? | “How can the dead live again?” Which answer does the Quran teach?"
-    answer: "من خلقه أولا قادر على إعادته | Qui l’a créé peut le recréer | Who made him can remake him"
+    answer: "من خلقه أولا قادر على إعادته | Celui qui a créé l’homme peut le recréer | The One who made people can remake them"
     distractors: ["سيعيد الإنسان نفسه بعلمه | L’homme se recréera par sa science | People will remake themselves by science", "الملائكة تعيده بقدرتها وحدها | Les anges le feront par leur seul pouvoir | Angels will do it by their own power"]
     hint: "أفكر في بداية الإنسان. | Pense au commencement de l’homme. | Think of how people began."
     explanation: "الخلق الأول دليل على القدرة على البعث. | La première création prouve que la seconde est possible. | The first creation shows that the second is possible."
   - difficulty: 5
-    prompt: "وجدت محفظة ولا يراني أحد. كيف يظهر إيماني بالملائكة الكاتبين؟ | Tu trouves un portefeuille, sans témoin. Que fait celui qui croit aux anges scribes ? | You find a wallet with nobody around. What does a believer in the recording angels do?"
+    prompt: "وجدتُ محفظة نقود ولا يراني أحد. كيف يظهر إيماني بالملائكة الكاتبين؟ | Tu trouves un portefeuille, sans témoin. Que fait celui qui croit aux anges scribes ? | You find a wallet with nobody around. What does a believer in the recording angels do?"
     picture: purse
     answer: "أبحث عن صاحبها | Il cherche le propriétaire | Looks for the owner"
     distractors: ["آخذ قليلا وأرد الباقي | Il prend un peu et rend le reste | Takes a little and returns the rest", "أردها إن كانت هناك كاميرا | Il le rend s’il y a une caméra | Returns it if there is a camera"]
@@ -123,13 +123,13 @@ items:
     hint: "الدنيا مزرعة الآخرة. | Cette vie est le champ de l’autre. | This life is the field for the next."
     explanation: "الاستعداد يكون بالعمل الصالح كل يوم. | On s’y prépare par de bonnes actions quotidiennes. | We prepare through good deeds every day."
   - difficulty: 5
-    prompt: "من أين نعرف صفات الملائكة؟ | D’où connaît-on les anges ? | How do we know about angels?"
+    prompt: "من أين نعرف صفات الملائكة؟ | D’où vient ce que l’on sait des anges ? | How do we know about angels?"
     answer: "من القرآن والسنة | Du Coran et de la Sounna | From the Quran and Sunna"
     distractors: ["من الرسوم والأفلام | Des dessins et des films | From drawings and films", "من التجارب في المختبر | Des expériences de laboratoire | From laboratory experiments"]
     hint: "هم من عالم الغيب. | Ils relèvent de l’invisible. | They belong to the unseen."
     explanation: "الغيب لا يُعرف إلا بالوحي. | Seule la révélation fait connaître l’invisible. | The unseen is known only by revelation."
   - difficulty: 5
-    prompt: "نوى تلميذ أن يتصدق، ثم ضاع درهمه. ماذا يُكتب له؟ | Un élève voulait donner son dirham, mais il le perd. Qu’est-il inscrit pour lui ? | A pupil meant to give away his dirham but lost it. What is recorded for him?"
+    prompt: "نوى تلميذ أن يتصدق، ثم ضاع درهمه. ماذا يُكتب له؟ | Un élève voulait donner son dirham, mais il le perd. Qu’est-ce qui est inscrit pour lui ? | A pupil meant to give away his dirham but lost it. What is recorded for him?"
     answer: "حسنة | Une bonne action | A good deed"
     distractors: ["سيئة | Une faute | A sin", "لا شيء | Rien du tout | Nothing at all"]
     hint: "ما قيمة النية الصادقة؟ | Que vaut une intention sincère ? | What is a sincere intention worth?"

@@ -6,13 +6,13 @@ example: "أسلم علي رضي الله عنه وهو في نحو العاشر
 picture: kaaba
 tables:
   people:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["أول من آمن من النساء | la première femme musulmane | the first woman to believe", "خديجة رضي الله عنها | Khadija (qu’Allah l’agrée) | Khadija (may Allah be pleased with her)", "هي زوجة النبي صلى الله عليه وسلم. | C’est l’épouse du Prophète (paix et salut sur lui). | She was the wife of the Prophet (peace be upon him)."]
-      - ["أول من أسلم من الصبيان | le premier enfant musulman | the first child to believe", "علي رضي الله عنه | Ali (qu’Allah l’agrée) | Ali (may Allah be pleased with him)", "هو ابن أبي طالب. | C’est le fils d’Abou Talib. | He was the son of Abu Talib."]
-      - ["أول من أسلم من الرجال الأحرار | le premier homme libre musulman | the first free man to believe", "أبو بكر رضي الله عنه | Abou Bakr (qu’Allah l’agrée) | Abu Bakr (may Allah be pleased with him)", "لقبه الصديق. | On l’appelle As-Siddiq. | He is called As-Siddiq."]
-      - ["أول من أسلم من الموالي | le premier affranchi musulman | the first freed slave to believe", "زيد رضي الله عنه | Zayd (qu’Allah l’agrée) | Zayd (may Allah be pleased with him)", "هو ابن حارثة. | C’est le fils de Haritha. | He was the son of Haritha."]
-      - ["صاحب الدار التي اجتمع فيها المسلمون سرا | l’hôte des réunions secrètes | the host of the secret meetings", "الأرقم رضي الله عنه | Al-Arqam (qu’Allah l’agrée) | Al-Arqam (may Allah be pleased with him)", "كانت داره قرب الصفا. | Sa maison était près de Safa. | His house was near Safa."]
+      - ["أول من آمن من النساء | la première femme musulmane | the first woman to believe", "خديجة رضي الله عنها | Khadija (qu’Allah l’agrée) | Khadija (may Allah be pleased with her)", "هي زوجة النبي صلى الله عليه وسلم. | C’est l’épouse du Prophète (paix et salut sur lui). | She was the wife of the Prophet (peace be upon him).", "أول شهيدة في الإسلام | la première martyre de l’islam | the first woman martyr in Islam", "مرضعة النبي صلى الله عليه وسلم | la nourrice du Prophète (paix et salut sur lui) | the nurse of the Prophet (peace be upon him)"]
+      - ["أول من أسلم من الصبيان | le premier enfant musulman | the first child to believe", "علي رضي الله عنه | Ali (qu’Allah l’agrée) | Ali (may Allah be pleased with him)", "هو ابن أبي طالب. | C’est le fils d’Abou Talib. | He was the son of Abu Talib.", "أول من أسلم من الرجال الأحرار | le premier homme libre musulman | the first free man to believe", "أول من أسلم من الموالي | le premier affranchi musulman | the first freed slave to believe"]
+      - ["أول من أسلم من الرجال الأحرار | le premier homme libre musulman | the first free man to believe", "أبو بكر رضي الله عنه | Abou Bakr (qu’Allah l’agrée) | Abu Bakr (may Allah be pleased with him)", "لقبه الصديق. | On l’appelle As-Siddiq. | He is called As-Siddiq.", "أول من أسلم من الصبيان | le premier enfant musulman | the first child to believe", "أول من أسلم من الموالي | le premier affranchi musulman | the first freed slave to believe"]
+      - ["أول من أسلم من الموالي | le premier affranchi musulman | the first freed slave to believe", "زيد رضي الله عنه | Zayd (qu’Allah l’agrée) | Zayd (may Allah be pleased with him)", "هو ابن حارثة. | C’est le fils de Haritha. | He was the son of Haritha.", "أول من أسلم من الصبيان | le premier enfant musulman | the first child to believe", "أول من أسلم من الرجال الأحرار | le premier homme libre musulman | the first free man to believe"]
+      - ["صاحب الدار التي اجتمع فيها المسلمون سرا | l’hôte des réunions secrètes | the host of the secret meetings", "الأرقم رضي الله عنه | Al-Arqam (qu’Allah l’agrée) | Al-Arqam (may Allah be pleased with him)", "كانت داره قرب الصفا. | Sa maison était près de Safa. | His house was near Safa.", "أول من أسلم من الصبيان | le premier enfant musulman | the first child to believe", "أول من أسلم من الرجال الأحرار | le premier homme libre musulman | the first free man to believe"]
 items:
   - table: people
     rows: [1, 1]
@@ -88,7 +88,7 @@ items:
     difficulty: 3
     prompt: "ما الوصف المناسب؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
@@ -98,7 +98,7 @@ items:
     explanation: "بعد ثلاث سنوات أمره الله بالجهر. | Après trois ans, Allah lui a ordonné de parler en public. | After three years, Allah told him to preach openly."
   - difficulty: 4
     prompt: "أرتب مراحل الدعوة. | Range les étapes de l’appel. | Order the stages of the call."
-    sequence: ["نزول الوحي | La première révélation | The first revelation", "إسلام أهل البيت | Sa maisonnée croit | His household believes", "الاجتماع في دار الأرقم | Les réunions secrètes | The secret meetings", "الهجرة إلى المدينة | L’hégire à Médine | The Hijra to Medina"]
+    sequence: ["نزول الوحي | La première révélation | The first revelation", "إسلام أهل البيت | Sa famille embrasse l’islam | His household believes", "الاجتماع في دار الأرقم | Les réunions secrètes | The secret meetings", "الهجرة إلى المدينة | L’hégire à Médine | The Hijra to Medina"]
     hint: "تتسع الدائرة من البيت إلى الخارج. | Le cercle s’élargit à partir de la maison. | The circle widens from the home outwards."
     explanation: "بدأت الدعوة في البيت، ثم بين الأصحاب، وجاءت الهجرة بعد سنوات. | L’appel va de la maison aux amis, et l’hégire vient des années après. | The call spread from home to friends, and the Hijra came years later."
   - difficulty: 4
@@ -110,7 +110,7 @@ items:
   - difficulty: 4
     prompt: "ما لقب زوجات النبي صلى الله عليه وسلم، ومنهن خديجة رضي الله عنها؟ | Quel titre portent Khadija (qu’Allah l’agrée) et les autres épouses du Prophète (paix et salut sur lui) ? | What title is given to Khadija (may Allah be pleased with her) and the other wives of the Prophet (peace be upon him)?"
     answer: "أمهات المؤمنين | Mères des croyants | Mothers of the Believers"
-    distractors: ["نساء الأنصار | Femmes des Ansar | Women of the Ansar", "سيدات القوافل | Dames des caravanes | Ladies of the Caravans"]
+    distractors: ["نساء الأنصار | Femmes des Ansar | Women of the Ansar", "بنات المهاجرين | Filles des émigrés | Daughters of the Emigrants"]
     hint: "اللقب يدل على الاحترام والحنان. | Il exprime le respect et la tendresse. | It expresses respect and tenderness."
     explanation: "سماهن القرآن أمهات للمؤمنين تكريما لهن. | Le Coran les honore de ce nom. | The Quran honours them with this name."
   - difficulty: 4

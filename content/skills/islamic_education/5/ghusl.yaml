@@ -6,16 +6,16 @@ example: "أنوي، وأغسل كفيّ وأزيل الأذى، وأتوضأ، 
 picture: shower
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["الطهارة الكبرى بالماء | la grande purification à l’eau | the major purification with water", "الغسل | Le ghousl | Ghusl", "يكون يوم الجمعة مثلا. | On le fait par exemple le vendredi. | It is done on Friday, for example."]
-      - ["قصد العبادة بالقلب | vouloir dans son cœur accomplir l’adoration | meaning in your heart to worship", "النية | L’intention | Intention", "لا تُرى بالعين. | Elle ne se voit pas. | It cannot be seen."]
-      - ["إمرار اليد على الجلد | passer la main sur la peau | passing the hand over the skin", "الدلك | Le frottement | Rubbing", "لا يكفي الوقوف تحت الماء. | Rester sous l’eau ne suffit pas. | Standing under water is not enough."]
-      - ["إيصال الماء إلى أصول الشعر | faire pénétrer l’eau jusqu’aux racines des cheveux | getting water to the roots of the hair", "التخليل | Le takhlil | Takhlil", "يكون بالأصابع في الرأس. | Les doigts travaillent sur la tête. | The fingers work on the head."]
-      - ["المتابعة دون فاصل طويل | enchaîner sans longue pause | carrying on with no long pause", "الموالاة | La continuité | Continuity", "لا أنتظر حتى يجف جسمي. | On n’attend pas de sécher. | You do not wait to dry."]
-      - ["تقديم الجانب الأيمن | laver le côté gauche en second | leaving the left side until second", "التيامن | La priorité à la droite | Right side first", "هو مستحب في اللباس أيضا. | On fait de même pour s’habiller. | We do the same when dressing."]
-      - ["استعمال الماء فوق الحاجة | utiliser plus d’eau que nécessaire | using more water than needed", "الإسراف | Le gaspillage | Waste", "ضده الاقتصاد. | C’est le contraire de l’économie. | It is the opposite of saving."]
-      - ["موضع من الجسد لم يصله الماء | un endroit du corps resté sec | a spot on the body left dry", "اللُّمعة | La lom’a | A lum’a", "يجب غسلها عند تذكرها. | Il faut la laver dès qu’on y pense. | It must be washed once noticed."]
+      - ["الطهارة الكبرى بالماء | la grande purification à l’eau | the major purification with water", "الغسل | Le ghousl | Ghusl", "يكون يوم الجمعة مثلا. | On le fait par exemple le vendredi. | It is done on Friday, for example.", "الوضوء | Le woudou | Wudu", "التيمم | Le tayammoum | Tayammum", "الطهارة الصغرى بالماء | la petite purification à l’eau | the minor purification with water", "الطهارة بالصعيد الطاهر | la purification avec de la terre | purification with clean earth"]
+      - ["قصد العبادة بالقلب | vouloir dans son cœur accomplir l’adoration | meaning in your heart to worship", "النية | L’intention | Intention", "لا تُرى بالعين. | Elle ne se voit pas. | It cannot be seen.", "الدلك | Le frottement | Rubbing", "الموالاة | La continuité | Continuity", "إمرار اليد على الجلد | passer la main sur la peau | passing the hand over the skin", "المتابعة دون فاصل طويل | enchaîner sans longue pause | carrying on with no long pause"]
+      - ["إمرار اليد على الجلد | passer la main sur la peau | passing the hand over the skin", "الدلك | Le frottement | Rubbing", "لا يكفي الوقوف تحت الماء. | Rester sous l’eau ne suffit pas. | Standing under water is not enough.", "الموالاة | La continuité | Continuity", "النية | L’intention | Intention", "المتابعة دون فاصل طويل | enchaîner sans longue pause | carrying on with no long pause", "قصد العبادة بالقلب | vouloir dans son cœur accomplir l’adoration | meaning in your heart to worship"]
+      - ["إيصال الماء إلى أصول الشعر | faire pénétrer l’eau jusqu’aux racines des cheveux | getting water to the roots of the hair", "التخليل | Le takhlil | Takhlil", "يكون بالأصابع في الرأس. | Les doigts travaillent sur la tête. | The fingers work on the head.", "المضمضة | La madmada | Madmada", "الاستنثار | L’istinthar | Istinthar", "المتابعة دون فاصل طويل | enchaîner sans longue pause | carrying on with no long pause", "استعمال الماء فوق الحاجة | utiliser plus d’eau que nécessaire | using more water than needed"]
+      - ["المتابعة دون فاصل طويل | enchaîner sans longue pause | carrying on with no long pause", "الموالاة | La continuité | Continuity", "لا أنتظر حتى يجف جسمي. | On n’attend pas de sécher. | You do not wait to dry.", "الدلك | Le frottement | Rubbing", "التيامن | Le tayamoun | Tayamun", "إمرار اليد على الجلد | passer la main sur la peau | passing the hand over the skin", "تقديم الجانب الأيمن | commencer par le côté droit | starting with the right side"]
+      - ["تقديم الجانب الأيمن | commencer par le côté droit | starting with the right side", "التيامن | Le tayamoun | Tayamun", "هو مستحب في اللباس أيضا. | On fait de même pour s’habiller. | We do the same when dressing.", "الموالاة | La continuité | Continuity", "الدلك | Le frottement | Rubbing", "المتابعة دون فاصل طويل | enchaîner sans longue pause | carrying on with no long pause", "إمرار اليد على الجلد | passer la main sur la peau | passing the hand over the skin"]
+      - ["استعمال الماء فوق الحاجة | utiliser plus d’eau que nécessaire | using more water than needed", "الإسراف | Le gaspillage | Waste", "ضده الاقتصاد. | C’est le contraire de l’économie. | It is the opposite of saving.", "الاقتصاد | L’économie | Thrift", "الإتقان | Le soin | Thoroughness", "المتابعة دون فاصل طويل | enchaîner sans longue pause | carrying on with no long pause", "إمرار اليد على الجلد | passer la main sur la peau | passing the hand over the skin"]
+      - ["موضع من الجسد لم يصله الماء | un endroit du corps resté sec | a spot on the body left dry", "اللُّمعة | La lom’a | A lum’a", "يجب غسلها عند تذكرها. | Il faut la laver dès qu’on y pense. | It must be washed once noticed.", "الجبيرة | La jabira | A jabira", "النجاسة | La najassa | A najasa", "المتابعة دون فاصل طويل | enchaîner sans longue pause | carrying on with no long pause", "إمرار اليد على الجلد | passer la main sur la peau | passing the hand over the skin"]
   cases:
     columns: [text, answer, wrong1, wrong2, clue, fact]
     rows:
@@ -28,7 +28,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
@@ -44,7 +44,7 @@ items:
     hint: "هو يوم اجتماع وزينة. | C’est un jour de fête et de rencontre. | It is a day of gathering and dressing up."
     explanation: "نغتسل ونلبس أحسن الثياب. | On se lave et on met ses plus beaux habits. | We bathe and wear our best clothes."
   - difficulty: 2
-    prompt: "صحيح أم خطأ؟\nلا يصح الغسل إلا بالصابون. | Vrai ou faux ?\nLe ghousl n’est valable qu’avec du savon. | True or false?\nGhusl is valid only with soap."
+    prompt: "صحيح أم خطأ؟\nالصابون شرط لصحة الغسل. | Vrai ou faux ?\nLe savon est obligatoire pour le ghousl. | True or false?\nSoap is required for ghusl."
     answer: "خطأ | Faux | False"
     distractors: ["صحيح | Vrai | True"]
     hint: "أراجع الفرائض الخمس. | Revois les cinq obligations. | Go over the five obligations."
@@ -53,7 +53,7 @@ items:
     prompt: "صحيح أم خطأ؟\nمن يضره الماء يتيمم بدل الغسل الواجب. | Vrai ou faux ?\nSi l’eau est dangereuse pour lui, le malade remplace le ghousl obligatoire par le tayammoum. | True or false?\nSomeone whom water would harm does tayammum instead of a required ghusl."
     answer: "صحيح | Vrai | True"
     distractors: ["خطأ | Faux | False"]
-    hint: "الدين يسر. | La religion est facilité. | The religion is ease."
+    hint: "الدين يسر. | La religion est facilité. | Religion is meant to be easy."
     explanation: "التيمم ينوب عن الوضوء والغسل. | Le tayammoum remplace les ablutions et le ghousl. | Tayammum replaces both wudu and ghusl."
   - difficulty: 2
     prompt: "صحيح أم خطأ؟\nيكفي في الغسل مسح الرأس. | Vrai ou faux ?\nDans le ghousl, il suffit d’essuyer la tête. | True or false?\nIn ghusl it is enough to wipe the head."
@@ -72,7 +72,7 @@ items:
     difficulty: 3
     prompt: "ما الوصف المناسب؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
@@ -82,16 +82,16 @@ items:
     explanation: "النية، والتعميم، والدلك، والتخليل، والموالاة. | L’intention, tout le corps, le frottement, les cheveux et la continuité. | Intention, the whole body, rubbing, the hair and continuity."
   - difficulty: 4
     prompt: "أرتب صفة الغسل الكامل. | Range les étapes du ghousl complet. | Order the steps of a full ghusl."
-    sequence: ["غسل الكفين وإزالة الأذى | Laver mains et souillures | Wash hands and any dirt", "الوضوء | Faire les ablutions | Make wudu", "غسل الرأس | Laver la tête | Wash the head", "الجانب الأيمن | Le côté droit | The right side", "الجانب الأيسر | Le côté gauche | The left side"]
+    sequence: ["غسل الكفين وإزالة الأذى | Laver les mains et ôter les souillures | Wash hands and any dirt", "الوضوء | Faire les ablutions | Make wudu", "غسل الرأس | Laver la tête | Wash the head", "الجانب الأيمن | Le côté droit | The right side", "الجانب الأيسر | Le côté gauche | The left side"]
     hint: "الأعلى قبل الأسفل، والأيمن قبل الأيسر. | Le haut avant le bas, la droite avant la gauche. | Top before bottom, right before left."
     explanation: "أتنظف وأتوضأ، ثم أعمم الماء بدءا بالرأس. | On se nettoie, on fait les ablutions, puis on lave tout en partant de la tête. | We clean, make wudu, then wash everything from the head down."
   - difficulty: 4
-    prompt: "ألمس سنة الغسل بين فرائضه. | Touche la sounna parmi ces obligations du ghousl. | Tap the sunna among these obligations of ghusl."
+    prompt: "ألمس ما هو سنة في الغسل عند المالكية. | Touche ce qui est une sounna du ghousl (rite malikite). | Tap the one that is a sunna of ghusl (Maliki school)."
     sentence: "النية، الدلك، <المضمضة>، الموالاة | intention, frottement, <madmada>, continuité | intention, rubbing, <madmada>, continuity"
     hint: "هي سنة في الوضوء أيضا. | C’est aussi une sounna des ablutions. | It is a sunna in wudu too."
     explanation: "المضمضة سنة في الغسل عند المالكية. | Se rincer la bouche est une sounna dans le rite malikite. | Rinsing the mouth is a sunna in the Maliki school."
   - difficulty: 4
-    prompt: "كم مرة يُستحب صب الماء على الرأس في الغسل؟ | Combien de fois est-il recommandé de verser l’eau sur la tête ? | How many times is it recommended to pour water over the head?"
+    prompt: "كم مرة يُستحب صب الماء على الرأس في الغسل؟ | Combien de fois est-il recommandé de verser l’eau sur la tête dans le ghousl ? | How many times is it recommended to pour water over the head in ghusl?"
     number: 3
     hint: "مثل غسل الوجه في الوضوء. | Comme pour le visage dans les ablutions. | As for the face in wudu."
     explanation: "يُغسل الرأس بثلاث غرفات. | On verse l’eau trois fois sur la tête. | Water is poured over the head three times."

@@ -6,36 +6,36 @@ example: "أصلي العشاء، ثم ركعتي الشفع وأسلم، ثم �
 picture: crescent-moon
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2]
     rows:
-      - ["ركعة واحدة تُختم بها صلاة الليل | une rak’a unique qui clôt les prières de la nuit | a single rak’a that ends the night’s prayers", "الوتر | Le witr | Witr", "اسمه يعني العدد الفردي. | Son nom veut dire « impair ». | Its name means “odd”."]
-      - ["ركعتان بعد العشاء قبل الركعة الأخيرة | deux rak’as après l’icha, avant la toute dernière | two rak’as after Isha, before the very last one", "الشفع | Le chaf | Shaf", "اسمه يعني العدد الزوجي. | Son nom veut dire « pair ». | Its name means “even”."]
-      - ["ركعتان خفيفتان قبل أول فريضة | deux rak’as légères avant la première prière obligatoire | two light rak’as before the first obligatory prayer", "رغيبة الفجر | Le fajr | Fajr", "ليست واجبة، لكن أجرها عظيم. | Facultatif, il a un grand mérite. | It is optional but richly rewarded."]
-      - ["الفريضة الأولى في اليوم | la première prière obligatoire du jour | the first obligatory prayer of the day", "الصبح | Le sobh | Subh", "هي من الصلوات الخمس. | C’est l’une des cinq prières. | It is one of the five prayers."]
-      - ["ركعتان بتكبيرات زائدة بعد الشروق | deux rak’as aux nombreux takbirs, après le lever du soleil | two rak’as with extra takbirs, after sunrise", "صلاة العيد | La prière de l’Aïd | The Eid prayer", "تُقام مرتين في السنة. | Elle a lieu deux fois par an. | It is held twice a year."]
-      - ["فضاء مكشوف يجتمع فيه المصلون | un terrain en plein air pour prier ensemble | an open-air ground for praying together", "المصلى | Le moussalla | The musalla", "هو أوسع من المسجد. | Il est plus vaste que la mosquée. | It is larger than a mosque."]
-      - ["موعظة يلقيها الإمام | le sermon de l’imam | the imam’s sermon", "الخطبة | La khotba | The khutba", "ننصت إليها جالسين. | On l’écoute assis. | We sit and listen to it."]
-      - ["صدقة واجبة في نهاية رمضان | l’aumône obligatoire de fin de ramadan | the required charity at the end of Ramadan", "زكاة الفطر | La zakat al-fitr | Zakat al-Fitr", "بها يفرح الفقير أيضا. | Elle permet aux pauvres de faire la fête. | It lets the poor celebrate too."]
+      - ["ركعة واحدة تُختم بها صلاة الليل | une rak’a unique qui clôt les prières de la nuit | a single rak’a that ends the night’s prayers", "الوتر | Le witr | Witr", "اسمه يعني العدد الفردي. | Son nom veut dire « impair ». | Its name means “odd”.", "الشفع | Le chaf | Shaf", "رغيبة الفجر | Le fajr | Fajr"]
+      - ["ركعتان بعد العشاء قبل الركعة الأخيرة | deux rak’as après l’icha, avant la toute dernière | two rak’as after Isha, before the very last one", "الشفع | Le chaf | Shaf", "اسمه يعني العدد الزوجي. | Son nom veut dire « pair ». | Its name means “even”.", "رغيبة الفجر | Le fajr | Fajr", "الصبح | Le sobh | Subh"]
+      - ["ركعتان خفيفتان قبل أول فريضة | deux rak’as légères avant la première prière obligatoire | two light rak’as before the first obligatory prayer", "رغيبة الفجر | Le fajr | Fajr", "ليست واجبة، لكن أجرها عظيم. | Facultatif, il a un grand mérite. | It is optional but richly rewarded.", "الشفع | Le chaf | Shaf", "الصبح | Le sobh | Subh"]
+      - ["الفريضة الأولى في اليوم | la première prière obligatoire du jour | the first obligatory prayer of the day", "الصبح | Le sobh | Subh", "هي من الصلوات الخمس. | C’est l’une des cinq prières. | It is one of the five prayers.", "رغيبة الفجر | Le fajr | Fajr", "الوتر | Le witr | Witr"]
+      - ["ركعتان بتكبيرات زائدة بعد الشروق | deux rak’as aux nombreux takbirs, après le lever du soleil | two rak’as with extra takbirs, after sunrise", "صلاة العيد | La prière de l’Aïd | The Eid prayer", "تُقام مرتين في السنة. | Elle a lieu deux fois par an. | It is held twice a year.", "صلاة الجمعة | La prière du vendredi | The Friday prayer", "صلاة التراويح | La prière des tarawih | The Tarawih prayer"]
+      - ["فضاء مكشوف يجتمع فيه المصلون | un terrain en plein air pour prier ensemble | an open-air ground for praying together", "المصلى | Le moussalla | The musalla", "هو أوسع من المسجد. | Il est plus vaste que la mosquée. | It is larger than a mosque.", "المحراب | Le mihrab | The mihrab", "المنبر | Le minbar | The minbar"]
+      - ["موعظة يلقيها الإمام | le sermon de l’imam | the imam’s sermon", "الخطبة | La khotba | The khutba", "ننصت إليها جالسين. | On l’écoute assis. | We sit and listen to it.", "الإقامة | L’iqama | The iqama", "التشهد | Le tachahhoud | The tashahhud"]
+      - ["صدقة واجبة في نهاية رمضان | l’aumône obligatoire de fin de ramadan | the required charity at the end of Ramadan", "زكاة الفطر | La zakat al-fitr | Zakat al-Fitr", "بها يفرح الفقير أيضا. | Elle permet aux pauvres de faire la fête. | It lets the poor celebrate too.", "زكاة الزرع | La zakat des récoltes | Zakat on crops", "أضحية العيد | Le sacrifice de l’Aïd | The Eid sacrifice"]
 items:
   - table: terms
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
     prompt: "صحيح أم خطأ؟\nالوتر من الصلوات الخمس المفروضة. | Vrai ou faux ?\nLe witr est l’une des cinq prières obligatoires. | True or false?\nWitr is one of the five obligatory prayers."
     answer: "خطأ | Faux | False"
     distractors: ["صحيح | Vrai | True"]
-    hint: "أعد الصلوات الخمس. | Récite les cinq prières. | List the five prayers."
+    hint: "أعُدّ الصلوات الخمس. | Récite les cinq prières. | List the five prayers."
     explanation: "الوتر سنة مؤكدة. | Le witr est une sounna appuyée. | Witr is an emphasised sunna."
   - difficulty: 2
-    prompt: "صحيح أم خطأ؟\nصلاة العيد بلا أذان ولا إقامة. | Vrai ou faux ?\nLa prière de l’Aïd n’a ni adhan ni iqama. | True or false?\nThe Eid prayer has no adhan or iqama."
-    answer: "صحيح | Vrai | True"
-    distractors: ["خطأ | Faux | False"]
+    prompt: "صحيح أم خطأ؟\nتبدأ صلاة العيد بأذان وإقامة. | Vrai ou faux ?\nLa prière de l’Aïd commence par l’adhan et l’iqama. | True or false?\nThe Eid prayer begins with an adhan and an iqama."
+    answer: "خطأ | Faux | False"
+    distractors: ["صحيح | Vrai | True"]
     hint: "لأي الصلوات يُؤذن؟ | Pour quelles prières appelle-t-on ? | Which prayers have a call?"
-    explanation: "الأذان والإقامة للفرائض. | Ces appels sont pour les prières obligatoires. | Those calls are for the obligatory prayers."
+    explanation: "الأذان والإقامة للفرائض، وصلاة العيد سنة. | Ces appels sont pour les prières obligatoires, et celle de l’Aïd est une sounna. | Those calls are for the obligatory prayers, and the Eid prayer is a sunna."
   - difficulty: 2
     prompt: "صحيح أم خطأ؟\nركعتا الرغيبة تغنيان عن فريضة الصبح. | Vrai ou faux ?\nLes deux rak’as facultatives de l’aube remplacent le sobh. | True or false?\nThe two optional dawn rak’as replace Subh."
     answer: "خطأ | Faux | False"
@@ -49,9 +49,9 @@ items:
     hint: "هي مثل الجمعة في ذلك. | C’est comme le vendredi. | It is like Friday in this."
     explanation: "القراءة جهرية في الركعتين. | Il récite à voix haute dans les deux rak’as. | He recites aloud in both rak’as."
   - difficulty: 2
-    prompt: "صحيح أم خطأ؟\nخطبة العيد قبل الصلاة. | Vrai ou faux ?\nLe sermon de l’Aïd précède la prière. | True or false?\nThe Eid sermon comes before the prayer."
-    answer: "خطأ | Faux | False"
-    distractors: ["صحيح | Vrai | True"]
+    prompt: "صحيح أم خطأ؟\nخطبة العيد بعد الصلاة. | Vrai ou faux ?\nLe sermon de l’Aïd suit la prière. | True or false?\nThe Eid sermon comes after the prayer."
+    answer: "صحيح | Vrai | True"
+    distractors: ["خطأ | Faux | False"]
     hint: "العيد يخالف الجمعة في هذا. | L’Aïd diffère ici du vendredi. | Eid differs from Friday here."
     explanation: "نصلي أولا، ثم يخطب الإمام. | On prie d’abord, puis l’imam prêche. | We pray first, then the imam preaches."
   - difficulty: 2
@@ -98,13 +98,13 @@ items:
     answer: "بعد العشاء وقبل النوم | Après l’icha, avant de dormir | After Isha, before sleeping"
     distractors: ["بين العصر والمغرب | Entre l’asr et le maghrib | Between Asr and Maghrib", "بعد شروق الشمس | Après le lever du soleil | After the sun has risen"]
     hint: "متى يبدأ وقت الوتر؟ | Quand commence l’heure du witr ? | When does the time for Witr begin?"
-    explanation: "من خاف النوم أوتر أول الليل. | Qui craint de dormir le prie en début de nuit. | Someone who may oversleep prays it early in the night."
+    explanation: "من خاف النوم أوتر أول الليل. | Celui qui craint de ne pas se réveiller le prie en début de nuit. | Someone who may oversleep prays it early in the night."
   - difficulty: 5
-    prompt: "دخلت المسجد وقد أقيمت صلاة الصبح، ولم أصل الرغيبة. ماذا أفعل؟ | Le sobh commence quand tu entres à la mosquée, sans avoir prié le fajr. Que fais-tu ? | Subh is starting as you enter the mosque, and you have not prayed Fajr. What do you do?"
+    prompt: "دخلت المسجد وقد أقيمت صلاة الصبح، ولم أُصلِّ الرغيبة. ماذا أفعل؟ | Le sobh commence quand tu entres à la mosquée, sans avoir prié le fajr. Que fais-tu ? | Subh is starting as you enter the mosque, and you have not prayed Fajr. What do you do?"
     answer: "أصلي مع الإمام | Je prie avec l’imam | I join the imam"
     distractors: ["أصلي الرغيبة في الصف | Je prie le fajr dans le rang | I pray Fajr in the row", "أنتظر حتى ينتهوا | J’attends qu’ils finissent | I wait until they finish"]
     hint: "أيهما يُقدَّم: الفرض أم النفل؟ | Qu’est-ce qui passe d’abord : l’obligatoire ou le facultatif ? | Which comes first: the obligatory or the optional?"
-    explanation: "الفريضة أولى، وتُقضى الرغيبة بعد ارتفاع الشمس. | Le sobh passe d’abord. Le fajr se rattrape une fois le soleil levé. | Subh comes first. Fajr can be made up once the sun is up."
+    explanation: "الفريضة أَوْلى، وتُقضى الرغيبة بعد ارتفاع الشمس. | Le sobh passe d’abord. Le fajr se rattrape une fois le soleil levé. | Subh comes first. Fajr can be made up once the sun is up."
   - difficulty: 5
     prompt: "فيم تشترك صلاة العيد وصلاة الجمعة؟ | Qu’ont en commun les prières de l’Aïd et du vendredi ? | What do the Eid and Friday prayers share?"
     answer: "ركعتان وخطبة | Deux rak’as et un sermon | Two rak’as and a sermon"
@@ -137,7 +137,7 @@ items:
     explanation: "لم يكن النبي صلى الله عليه وسلم يترك الوتر في حضر ولا سفر. | Le Prophète (paix et salut sur lui) priait le witr même en voyage. | The Prophet (peace be upon him) prayed Witr even when travelling."
   - difficulty: 5
     prompt: "ماذا يفعل المصلي بين الشفع والوتر عند المالكية؟ | Que fait-on entre le chaf et le witr dans le rite malikite ? | What is done between Shaf and Witr in the Maliki school?"
-    answer: "يسلم | On dit le salam final | The closing salam is said"
+    answer: "يسلّم من الشفع | On dit le salam final | The closing salam is said"
     distractors: ["يقيم الصلاة | On fait l’iqama | The iqama is called", "يسجد للسهو | On se prosterne pour l’oubli | A prostration of forgetfulness is made"]
     hint: "هما صلاتان منفصلتان. | Ce sont deux prières distinctes. | They are two separate prayers."
     explanation: "يفصل بينهما بسلام، ثم يكبر للوتر. | On termine le chaf, puis on commence le witr. | Shaf is ended, then Witr is begun."

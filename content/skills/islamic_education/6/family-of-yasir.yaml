@@ -6,13 +6,13 @@ example: "كان النبي صلى الله عليه وسلم يمر بآل يا
 picture: desert
 tables:
   people:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["أول شهيدة في الإسلام | la première martyre de l’islam | the first woman martyr in Islam", "سمية رضي الله عنها | Soumaya (qu’Allah l’agrée) | Sumayya (may Allah be pleased with her)", "هي أم الأسرة الصابرة. | C’est la mère de cette famille. | She was the mother of the family."]
-      - ["الأب الذي قدم من اليمن | le père de famille venu du Yémen | the father who came from Yemen", "ياسر رضي الله عنه | Yassir (qu’Allah l’agrée) | Yasir (may Allah be pleased with him)", "إليه تُنسب الأسرة. | La famille porte son nom. | The family bears his name."]
-      - ["الابن الذي فقد والديه تحت الأذى ثم هاجر | le fils qui a perdu ses parents sous la persécution | the son who lost both parents to persecution", "عمار رضي الله عنه | Ammar (qu’Allah l’agrée) | Ammar (may Allah be pleased with him)", "هو أصغر الثلاثة. | C’est le plus jeune des trois. | He was the youngest of the three."]
-      - ["المعذَّب الذي صار أول مؤذن | le persécuté devenu premier muezzin | the victim who became the first muezzin", "بلال رضي الله عنه | Bilal (qu’Allah l’agrée) | Bilal (may Allah be pleased with him)", "أصله من الحبشة. | Il était d’origine abyssine. | He was of Abyssinian origin."]
-      - ["التاجر الذي حرر بماله عبيدا معذبين | le marchand qui a racheté et libéré des esclaves | the merchant who bought and freed tortured slaves", "أبو بكر رضي الله عنه | Abou Bakr (qu’Allah l’agrée) | Abu Bakr (may Allah be pleased with him)", "لقبه الصديق. | On l’appelle As-Siddiq. | He is called As-Siddiq."]
+      - ["أول شهيدة في الإسلام | la première martyre de l’islam | the first woman martyr in Islam", "سمية رضي الله عنها | Soumaya (qu’Allah l’agrée) | Sumayya (may Allah be pleased with her)", "هي أم الأسرة الصابرة. | C’est la mère de cette famille. | She was the mother of the family.", "أول زوجة للنبي صلى الله عليه وسلم | la première épouse du Prophète (paix et salut sur lui) | the first wife of the Prophet (peace be upon him)", "حاملة الطعام إلى غار ثور | celle qui portait à manger à la grotte de Thawr | the woman who took food to the cave of Thawr"]
+      - ["زوج أول شهيدة، وقد قدم من اليمن | l’époux de la première martyre, venu du Yémen | the first martyr’s husband, who came from Yemen", "ياسر رضي الله عنه | Yassir (qu’Allah l’agrée) | Yasir (may Allah be pleased with him)", "إليه تُنسب الأسرة. | La famille porte son nom. | The family bears his name.", "المعذَّب الذي صار أول مؤذن | le persécuté devenu premier muezzin | the victim who became the first muezzin", "التاجر الذي حرر بماله عبيدا معذبين | le marchand qui a racheté et libéré des esclaves | the merchant who bought and freed tortured slaves"]
+      - ["الابن الذي فقد والديه تحت الأذى ثم هاجر | le fils qui a perdu ses parents sous la persécution | the son who lost both parents to persecution", "عمار رضي الله عنه | Ammar (qu’Allah l’agrée) | Ammar (may Allah be pleased with him)", "هو أصغر الثلاثة. | C’est le plus jeune des trois. | He was the youngest of the three.", "المعذَّب الذي صار أول مؤذن | le persécuté devenu premier muezzin | the victim who became the first muezzin", "التاجر الذي حرر بماله عبيدا معذبين | le marchand qui a racheté et libéré des esclaves | the merchant who bought and freed tortured slaves"]
+      - ["المعذَّب الذي صار أول مؤذن | le persécuté devenu premier muezzin | the victim who became the first muezzin", "بلال رضي الله عنه | Bilal (qu’Allah l’agrée) | Bilal (may Allah be pleased with him)", "أصله من الحبشة. | Il était d’origine abyssine. | He was of Abyssinian origin.", "زوج أول شهيدة، وقد قدم من اليمن | l’époux de la première martyre, venu du Yémen | the first martyr’s husband, who came from Yemen", "التاجر الذي حرر بماله عبيدا معذبين | le marchand qui a racheté et libéré des esclaves | the merchant who bought and freed tortured slaves"]
+      - ["التاجر الذي حرر بماله عبيدا معذبين | le marchand qui a racheté et libéré des esclaves | the merchant who bought and freed tortured slaves", "أبو بكر رضي الله عنه | Abou Bakr (qu’Allah l’agrée) | Abu Bakr (may Allah be pleased with him)", "لقبه الصديق. | On l’appelle As-Siddiq. | He is called As-Siddiq.", "زوج أول شهيدة، وقد قدم من اليمن | l’époux de la première martyre, venu du Yémen | the first martyr’s husband, who came from Yemen", "المعذَّب الذي صار أول مؤذن | le persécuté devenu premier muezzin | the victim who became the first muezzin"]
 items:
   - table: people
     rows: [1, 1]
@@ -88,13 +88,13 @@ items:
     difficulty: 3
     prompt: "ما الوصف المناسب؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
     prompt: "أرتب أحداث قصة آل ياسر. | Range l’histoire de la famille de Yassir. | Order the story of the family of Yasir."
     sequence: ["قدوم الأب إلى مكة | Le père arrive à La Mecque | The father comes to Mecca", "إسلام الأسرة | La famille embrasse l’islam | The family accepts Islam", "أذى قريش لهم | Qouraych la persécute | Quraysh persecute them", "هجرة الابن إلى المدينة | Le fils émigre à Médine | The son moves to Medina"]
-    hint: "ما سبب غضب قريش؟ | Pourquoi Qouraych se fâche-t-il ? | What angered Quraysh?"
+    hint: "ما سبب غضب قريش؟ | Qu’est-ce qui a fâché Qouraych ? | What angered Quraysh?"
     explanation: "استقروا بمكة، وأسلموا فأوذوا، ثم هاجر عمار رضي الله عنه. | Installés à La Mecque, ils croient et souffrent, puis Ammar (qu’Allah l’agrée) émigre. | They settled in Mecca, believed and suffered, then Ammar (may Allah be pleased with him) emigrated."
   - difficulty: 4
     prompt: "أرتب مراحل الدعوة. | Range les étapes de l’appel. | Order the stages of the call."
@@ -120,13 +120,13 @@ items:
   - difficulty: 5
     prompt: "لماذا اشتد الأذى على آل ياسر أكثر من غيرهم؟ | Pourquoi la famille de Yassir a-t-elle souffert plus que d’autres ? | Why did the family of Yasir suffer more than others?"
     answer: "لم تكن لهم عشيرة تحميهم | Aucun clan ne la protégeait | No clan protected them"
-    distractors: ["كانوا ينافسون قريشا في التجارة | Elle concurrençait les marchands | They rivalled Quraysh in trade", "بدؤوا قريشا بالقتال | Elle avait attaqué Qouraych | They had attacked Quraysh first"]
+    distractors: ["كانوا ينافسون قريشا في التجارة | Elle concurrençait les marchands | They rivalled Quraysh in trade", "هاجموا قريشا أولا | Elle avait attaqué Qouraych | They had attacked Quraysh first"]
     hint: "من كان يحمي الفرد في مكة؟ | Qui défendait une personne à La Mecque ? | Who defended a person in Mecca?"
     explanation: "استقوى الظالمون على من لا سند له. | Les oppresseurs s’en prenaient aux gens sans appui. | The oppressors picked on those without backing."
   - difficulty: 5
     prompt: "لماذا عارض زعماء قريش الدعوة؟ | Pourquoi les chefs de Qouraych s’opposaient-ils à l’appel ? | Why did the chiefs of Quraysh oppose the call?"
     answer: "خافوا على نفوذهم وأصنامهم | Ils tenaient à leur pouvoir et à leurs idoles | They feared for their power and idols"
-    distractors: ["لم يفهموا لغة القرآن | Ils ne comprenaient pas la langue du Coran | They did not know the Quran’s language", "لم يسمعوا بصاحبها من قبل | Ils ne connaissaient pas celui qui appelait | They had never heard of the caller"]
+    distractors: ["لم يفهموا لغة القرآن | Ils ne comprenaient pas la langue du Coran | They did not understand the Quran’s language", "لم يسمعوا بصاحبها من قبل | Ils ne connaissaient pas le messager | They had never heard of the messenger"]
     hint: "الإسلام يسوي بين السيد والعبد. | L’islam rend égaux maître et esclave. | Islam makes master and slave equal."
     explanation: "تمسكوا بمصالحهم وبدين آبائهم. | Ils défendaient leurs intérêts et leurs coutumes. | They clung to their interests and customs."
   - difficulty: 5

@@ -6,16 +6,16 @@ example: "مرضت خالتي يومين في رمضان فأفطرت، ثم ص�
 picture: crescent-moon
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["وجبة آخر الليل | le repas de la fin de la nuit | the meal at the end of the night", "السحور | Le shour | Suhur", "نستيقظ من أجله. | On se réveille pour le prendre. | We wake up for it."]
-      - ["الأكل عند غروب الشمس | le repas du coucher du soleil | the meal at sunset", "الإفطار | Le ftour | Iftar", "نبدؤه بالتمر. | On le commence par des dattes. | We start it with dates."]
-      - ["صوم يوم بدل يوم فائت | rattraper un jour manqué | making up a missed day", "القضاء | Le qada | Qada", "يكون بعد رمضان. | Il se fait après le ramadan. | It is done after Ramadan."]
-      - ["ما يلزم من تعمد الفطر بلا عذر | l’expiation d’une rupture volontaire sans excuse | the expiation for breaking the fast on purpose without excuse", "الكفارة | La kaffara | Kaffara", "من أنواعها إطعام ستين مسكينا. | Nourrir soixante pauvres en est une forme. | Feeding sixty poor people is one form."]
-      - ["إذن بالفطر لصاحب العذر | la permission de ne pas jeûner pour une raison valable | permission not to fast for a valid reason", "الرخصة | La dispense | A concession", "يستفيد منها المريض. | Le malade en bénéficie. | The sick benefit from it."]
-      - ["عزم القلب على الصوم | la décision du cœur de jeûner | the heart’s resolve to fast", "النية | L’intention | Intention", "لا يشترط النطق بها. | Inutile de la prononcer. | It need not be spoken."]
-      - ["ما تثبت برؤيته بداية الشهر | ce qu’on observe pour commencer le mois | what is sighted to start the month", "الهلال | Le croissant | The crescent", "نراقبه في السماء. | On le guette dans le ciel. | We watch for it in the sky."]
-      - ["السن التي يبدأ فيها التكليف | l’âge où commencent les obligations | the age at which duties begin", "البلوغ | La puberté | Puberty", "به تنتهي الطفولة. | Elle marque la fin de l’enfance. | It marks the end of childhood."]
+      - ["وجبة آخر الليل | le repas de la fin de la nuit | the meal at the end of the night", "السحور | Le shour | Suhur", "نستيقظ من أجله. | On se réveille pour le prendre. | We wake up for it.", "الإفطار | Le ftour | Iftar", "الغداء | Le déjeuner | Lunch", "الأكل عند غروب الشمس | le repas du coucher du soleil | the meal at sunset", "وجبة وسط النهار | le repas du milieu de la journée | the meal in the middle of the day"]
+      - ["الأكل عند غروب الشمس | le repas du coucher du soleil | the meal at sunset", "الإفطار | Le ftour | Iftar", "نبدؤه بالتمر. | On le commence par des dattes. | We start it with dates.", "السحور | Le shour | Suhur", "الغداء | Le déjeuner | Lunch", "وجبة آخر الليل | le repas de la fin de la nuit | the meal at the end of the night", "وجبة وسط النهار | le repas du milieu de la journée | the meal in the middle of the day"]
+      - ["صوم يوم بدل يوم فائت | rattraper un jour manqué | making up a missed day", "القضاء | Le qada | Qada", "يكون بعد رمضان. | Il se fait après le ramadan. | It is done after Ramadan.", "الكفارة | La kaffara | Kaffara", "الفدية | La fidya | Fidya", "إذن بالفطر لصاحب العذر | la permission de ne pas jeûner pour une raison valable | permission not to fast for a valid reason", "عزم القلب على الصوم | la décision du cœur de jeûner | the heart’s resolve to fast"]
+      - ["ما يلزم من تعمد الفطر بلا عذر | l’expiation d’une rupture volontaire sans excuse | the expiation for breaking the fast on purpose without excuse", "الكفارة | La kaffara | Kaffara", "من أنواعها إطعام ستين مسكينا. | Nourrir soixante pauvres en est une forme. | Feeding sixty poor people is one form.", "الزكاة | La zakat | Zakat", "الأضحية | L’oudhiya | Udhiya", "إذن بالفطر لصاحب العذر | la permission de ne pas jeûner pour une raison valable | permission not to fast for a valid reason", "عزم القلب على الصوم | la décision du cœur de jeûner | the heart’s resolve to fast"]
+      - ["إذن بالفطر لصاحب العذر | la permission de ne pas jeûner pour une raison valable | permission not to fast for a valid reason", "الرخصة | La dispense | A concession", "يستفيد منها المريض. | Le malade en bénéficie. | The sick benefit from it.", "الفريضة | L’obligation | An obligation", "النافلة | L’acte facultatif | An optional act", "صوم يوم بدل يوم فائت | rattraper un jour manqué | making up a missed day", "ما يلزم من تعمد الفطر بلا عذر | l’expiation d’une rupture volontaire sans excuse | the expiation for breaking the fast on purpose without excuse"]
+      - ["عزم القلب على الصوم | la décision du cœur de jeûner | the heart’s resolve to fast", "النية | L’intention | Intention", "لا يشترط النطق بها. | Inutile de la prononcer. | It need not be spoken.", "الإمساك | L’abstinence | Abstaining", "الدعاء | L’invocation | Supplication", "صوم يوم بدل يوم فائت | rattraper un jour manqué | making up a missed day", "إذن بالفطر لصاحب العذر | la permission de ne pas jeûner pour une raison valable | permission not to fast for a valid reason"]
+      - ["ما تثبت برؤيته بداية الشهر | ce qu’on observe pour commencer le mois | what is sighted to start the month", "الهلال | Le croissant | The crescent", "نراقبه في السماء. | On le guette dans le ciel. | We watch for it in the sky.", "البدر | La pleine lune | The full moon", "الشفق | Le crépuscule | Twilight", "صوم يوم بدل يوم فائت | rattraper un jour manqué | making up a missed day", "إذن بالفطر لصاحب العذر | la permission de ne pas jeûner pour une raison valable | permission not to fast for a valid reason"]
+      - ["المرحلة التي يبدأ فيها التكليف | l’âge où commencent les obligations | the age at which duties begin", "البلوغ | La puberté | Puberty", "به تنتهي الطفولة. | Elle marque la fin de l’enfance. | It marks the end of childhood.", "الفطام | Le sevrage | Weaning", "الشيخوخة | La vieillesse | Old age", "صوم يوم بدل يوم فائت | rattraper un jour manqué | making up a missed day", "إذن بالفطر لصاحب العذر | la permission de ne pas jeûner pour une raison valable | permission not to fast for a valid reason"]
   effects:
     columns: [text, answer, wrong1, clue, fact]
     rows:
@@ -30,7 +30,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - table: effects
@@ -45,7 +45,7 @@ items:
     difficulty: 3
     prompt: "ما الوصف المناسب؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
@@ -88,12 +88,12 @@ items:
   - difficulty: 5
     prompt: "من لا يجب عليه صوم رمضان؟ | Qui n’est pas obligé de jeûner le ramadan ? | Who is not required to fast in Ramadan?"
     answer: "طفل في الثامنة | Un enfant de huit ans | An eight-year-old child"
-    distractors: ["شاب سليم مقيم | Un jeune adulte en bonne santé | A healthy young adult at home", "تاجر كثير الانشغال | Un commerçant très occupé | A very busy shopkeeper"]
+    distractors: ["شاب سليم مقيم | Un jeune adulte sain, chez lui | A healthy young adult at home", "تاجر كثير الانشغال | Un commerçant très occupé | A very busy shopkeeper"]
     hint: "أراجع شروط الوجوب. | Revois les conditions. | Go over the conditions."
     explanation: "لا يجب الصوم قبل البلوغ. | Le jeûne n’est pas obligatoire avant la puberté. | Fasting is not required before puberty."
   - difficulty: 5
     prompt: "أي تصرف يوافق السنة؟ | Quelle conduite suit la sounna ? | Which practice follows the sunna?"
-    answer: "تعجيل الفطر وتأخير السحور | Hâter le ftour, retarder le shour | Early iftar, late suhur"
+    answer: "تعجيل الفطر وتأخير السحور | Hâter le ftour, retarder le shour | Prompt iftar, late suhur"
     distractors: ["تأخير الفطر وتعجيل السحور | Retarder le ftour, hâter le shour | Late iftar, early suhur", "ترك السحور وتأخير الفطر | Sauter le shour, retarder le ftour | No suhur, late iftar"]
     hint: "السنة تخفف على الصائم. | La sounna allège le jeûne. | The sunna makes fasting easier."
     explanation: "لا نطيل الجوع فوق الوقت المطلوب. | On n’allonge pas le jeûne au-delà du temps prescrit. | We do not stretch the fast beyond its set time."
@@ -105,7 +105,7 @@ items:
     explanation: "الصوم تدريب على ضبط النفس. | Le jeûne apprend la maîtrise de soi. | Fasting trains self-control."
   - difficulty: 5
     prompt: "حذر الطبيب مريضا من خطر الصوم على حياته. ما الحكم؟ | Le médecin avertit un malade que jeûner met sa vie en danger. Que doit-il faire ? | A doctor warns a patient that fasting puts his life at risk. What must he do?"
-    answer: "يجب أن يفطر | Ne pas jeûner | Not fast"
+    answer: "يجب أن يفطر | Renoncer à jeûner | Stop fasting"
     distractors: ["يصوم ويصبر | Jeûner et endurer | Fast and endure", "يصوم عنه ابنه | Faire jeûner son fils à sa place | Have his son fast for him"]
     hint: "حفظ النفس من مقاصد الدين. | La religion protège la vie. | The religion protects life."
     explanation: "إذا خيف الهلاك وجب الفطر. | En cas de danger, ne pas jeûner est un devoir. | When life is at risk, not fasting is a duty."

@@ -17,13 +17,13 @@ tables:
       - ["حج البيت | Faire le pèlerinage | Making the pilgrimage", "ركن من أركان الإسلام | Un pilier de l’islam | A pillar of islam", "ركن من أركان الإيمان | Un pilier de l’iman | A pillar of iman", "فيه سفر وطواف. | Il faut voyager et marcher. | It involves travel and walking.", "الحج عمل ظاهر بالبدن والمال. | Le pèlerinage engage le corps et les biens. | The pilgrimage involves body and wealth."]
       - ["التصديق باليوم الآخر | Croire au Jour dernier | Believing in the Last Day", "ركن من أركان الإيمان | Un pilier de l’iman | A pillar of iman", "ركن من أركان الإسلام | Un pilier de l’islam | A pillar of islam", "لم يره أحد بعد. | Personne ne l’a encore vu. | Nobody has seen it yet.", "هو تصديق بغيب أخبر به الوحي. | C’est croire à ce qu’annonce la révélation. | It is belief in what revelation foretells."]
   terms:
-    columns: [term, meaning, clue]
+    columns: [term, meaning, clue, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["الإخلاص | La sincérité | Sincerity", "العمل لوجه الله وحده | agir pour Allah seul | acting for Allah alone", "صاحبه لا ينتظر شكرا. | On n’attend aucun merci. | No thanks are expected."]
-      - ["الرياء | L’ostentation | Showing off", "العمل طلبا لمدح الناس | agir pour être admiré | acting to be admired", "يختفي حين يغيب المشاهدون. | Elle cesse quand le public s’en va. | It stops when the audience leaves."]
-      - ["المراقبة | La mouraqaba | Muraqaba", "استحضار أن الله يراني | garder à l’esprit qu’Allah nous voit | keeping in mind that Allah sees us", "منها اسم الله الرقيب. | Pense au nom Ar-Raqib, Celui qui observe. | Think of the name Ar-Raqib, the Watchful."]
-      - ["الإتقان | L’itqan | Itqan", "إنجاز العمل بأحسن جودة | faire un travail de grande qualité | doing work to a high standard", "هو صفة الصانع الماهر. | C’est la marque du bon artisan. | It is the mark of a skilled craftsman."]
-      - ["التوكل | Le tawakkoul | Tawakkul", "الاعتماد على الله بعد بذل الجهد | s’en remettre à Allah après l’effort | relying on Allah after making an effort", "الفلاح يزرع ثم ينتظر المطر. | Le paysan sème, puis attend la pluie. | A farmer sows, then waits for rain."]
+      - ["الإخلاص | La sincérité | Sincerity", "العمل لوجه الله وحده | agir pour Allah seul | acting for Allah alone", "صاحبه لا ينتظر شكرا. | On n’attend aucun merci. | No thanks are expected.", "العمل طلبا لمدح الناس | agir pour être admiré | acting to be admired", "الاعتماد على الله بعد بذل الجهد | s’en remettre à Allah après l’effort | relying on Allah after making an effort"]
+      - ["الرياء | L’ostentation | Showing off", "العمل طلبا لمدح الناس | agir pour être admiré | acting to be admired", "يختفي حين يغيب المشاهدون. | Elle cesse quand le public s’en va. | It stops when the audience leaves.", "العمل لوجه الله وحده | agir pour Allah seul | acting for Allah alone", "إنجاز العمل بأحسن جودة | faire un travail de grande qualité | doing work to a high standard"]
+      - ["المراقبة | La mouraqaba | Muraqaba", "استحضار أن الله يراني | garder à l’esprit qu’Allah nous voit | keeping in mind that Allah sees us", "صاحبها يستحيي من المعصية ولو كان وحده. | Pense au nom Ar-Raqib, Celui qui observe. | Think of the name Ar-Raqib, the Watchful.", "العمل طلبا لمدح الناس | agir pour être admiré | acting to be admired", "الاعتماد على الله بعد بذل الجهد | s’en remettre à Allah après l’effort | relying on Allah after making an effort"]
+      - ["الإتقان | L’itqan | Itqan", "إنجاز العمل بأحسن جودة | faire un travail de grande qualité | doing work to a high standard", "هو صفة الصانع الماهر. | C’est la marque du bon artisan. | It is the mark of a skilled craftsman.", "العمل طلبا لمدح الناس | agir pour être admiré | acting to be admired", "الاعتماد على الله بعد بذل الجهد | s’en remettre à Allah après l’effort | relying on Allah after making an effort"]
+      - ["التوكل | Le tawakkoul | Tawakkul", "الاعتماد على الله بعد بذل الجهد | s’en remettre à Allah après l’effort | relying on Allah after making an effort", "الفلاح يزرع ثم ينتظر المطر. | Le paysan sème, puis attend la pluie. | A farmer sows, then waits for rain.", "العمل طلبا لمدح الناس | agir pour être admiré | acting to be admired", "إنجاز العمل بأحسن جودة | faire un travail de grande qualité | doing work to a high standard"]
 items:
   - table: pillars
     difficulty: 1
@@ -72,7 +72,7 @@ items:
     difficulty: 3
     prompt: "ما الوصف المناسب؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
@@ -97,11 +97,11 @@ items:
     explanation: "الزكاة من أركان الإسلام. | La zakat est un pilier de l’islam. | Zakat is a pillar of islam."
   - difficulty: 4
     prompt: "ألمس ما يفسد الإحسان. | Touche ce qui ruine l’ihsan. | Tap what ruins ihsan."
-    sentence: "الإخلاص، <الرياء>، الإتقان، الصبر | sincérité, <ostentation>, soin, patience | sincerity, <vanity>, care, patience"
-    hint: "صاحبه يفكر في نظر الناس. | On y pense au regard des gens. | It cares about people’s eyes."
+    sentence: "الإخلاص، <الرياء>، الإتقان، الصبر | sincérité, <ostentation>, soin, patience | sincerity, <ostentation>, care, patience"
+    hint: "صاحبه يفكر في نظر الناس. | On y pense au regard des gens. | It is about being seen by people."
     explanation: "المحسن يعمل لله لا للمدح. | L’ihsan vise Allah, non les compliments. | Ihsan aims at Allah, not at praise."
   - difficulty: 5
-    prompt: "أي تلميذ بلغ معنى الإحسان؟ | Quel élève pratique l’ihsan ? | Which pupil practises ihsan?"
+    prompt: "أي تلميذ يتصف بالإحسان؟ | Quel élève pratique l’ihsan ? | Which pupil practises ihsan?"
     answer: "يتقن واجبا لن يُصحَّح | Il soigne un devoir non noté | Takes care over unmarked work"
     distractors: ["يجتهد حين يقترب الأستاذ | Il travaille quand le maître approche | Works when the teacher comes near", "ينهي واجبه بأي طريقة | Il finit son devoir n’importe comment | Finishes the work any old way"]
     hint: "من يعمل جيدا دون رقيب من الناس؟ | Qui fait bien sans être surveillé ? | Who does well unwatched?"

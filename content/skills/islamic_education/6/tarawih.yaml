@@ -6,22 +6,22 @@ example: "أصلي العشاء مع أسرتي في المسجد، ثم الت�
 picture: [mosque, crescent-moon]
 tables:
   terms:
-    columns: [meaning, term, clue]
+    columns: [meaning, term, clue, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
-      - ["من يقود الصلاة ويتلو جهرا | celui qui dirige et récite à voix haute | the one who leads and recites aloud", "الإمام | L’imam | The imam", "يقف في المحراب. | Il se tient au mihrab. | He stands at the mihrab."]
-      - ["من يقتدي بغيره في الصلاة | celui qui suit quelqu’un dans la prière | the one who follows another in prayer", "المأموم | Le ma’moum | The ma’mum", "يقف في الصف. | Il se tient dans le rang. | He stands in the row."]
-      - ["استراحة قصيرة بين الركعات | une courte pause entre les rak’as | a short rest between rak’as", "الترويحة | La tarwiha | A tarwiha", "منها جاء اسم هذه الصلاة. | Cette prière en tire son nom. | This prayer is named after it."]
-      - ["إتمام تلاوة القرآن كله | la récitation complète du Coran | a complete recitation of the Quran", "الختم | La khatma | A khatma", "ينتهي بسورة الناس. | Elle finit par la sourate An-Nas. | It ends with surah An-Nas."]
-      - ["قسم من ستين من المصحف | un soixantième du Coran | one sixtieth of the Quran", "الحزب | Le hizb | A hizb", "ينقسم إلى أرباع وأثمان. | Il se divise en quarts et en huitièmes. | It is split into quarters and eighths."]
-      - ["وقت مبارك يفضل ألف شهر | un moment béni qui vaut plus que mille mois | a blessed time worth more than a thousand months", "ليلة القدر | La nuit d’Al-Qadr | The night of Al-Qadr", "نتحراها في آخر رمضان. | On la recherche à la fin du ramadan. | We seek it late in Ramadan."]
-      - ["ملازمة المسجد أياما للعبادة | une retraite de plusieurs jours à la mosquée | staying in the mosque for days to worship", "الاعتكاف | L’i’tikaf | I’tikaf", "صاحبه لا يبيت في داره. | On ne dort pas chez soi. | One does not sleep at home."]
-      - ["التفكير في معاني الآيات | réfléchir au sens des versets | thinking about what the verses mean", "التدبر | Le tadabbour | Tadabbur", "هو أكثر من السماع. | C’est plus qu’entendre. | It is more than hearing."]
+      - ["من يقود الصلاة ويتلو جهرا | celui qui dirige et récite à voix haute | the one who leads and recites aloud", "الإمام | L’imam | The imam", "يقف في المحراب. | Il se tient au mihrab. | He stands at the mihrab.", "المأموم | Le ma’moum | The ma’mum", "المؤذن | Le muezzin | The muezzin", "من يقتدي بغيره في الصلاة | celui qui suit quelqu’un dans la prière | the one who follows another in prayer", "من ينادي إلى الصلاة | celui qui lance l’appel à la prière | the one who gives the call to prayer"]
+      - ["من يقتدي بغيره في الصلاة | celui qui suit quelqu’un dans la prière | the one who follows another in prayer", "المأموم | Le ma’moum | The ma’mum", "يقف في الصف. | Il se tient dans le rang. | He stands in the row.", "الإمام | L’imam | The imam", "المؤذن | Le muezzin | The muezzin", "من يقود الصلاة ويتلو جهرا | celui qui dirige et récite à voix haute | the one who leads and recites aloud", "من ينادي إلى الصلاة | celui qui lance l’appel à la prière | the one who gives the call to prayer"]
+      - ["استراحة قصيرة بين الركعات | une courte pause entre les rak’as | a short rest between rak’as", "الترويحة | La tarwiha | A tarwiha", "منها جاء اسم هذه الصلاة. | Cette prière en tire son nom. | This prayer is named after it.", "التسليمة | La taslima | A taslima", "التكبيرة | La takbira | A takbira", "دعاء قصير بعد الركوع | une courte invocation après l’inclinaison | a short supplication after bowing", "تحية تُختم بها الركعات | le salut qui termine les rak’as | the greeting that ends the rak’as"]
+      - ["إتمام تلاوة القرآن كله | la récitation complète du Coran | a complete recitation of the Quran", "الختم | La khatma | A khatma", "ينتهي بسورة الناس. | Elle finit par la sourate An-Nas. | It ends with surah An-Nas.", "التجويد | Le tajwid | Tajwid", "التدبر | Le tadabbour | Tadabbur", "التفكير في معاني الآيات | réfléchir au sens des versets | thinking about what the verses mean", "قسم من ستين من المصحف | un soixantième du Coran | one sixtieth of the Quran"]
+      - ["قسم من ستين من المصحف | un soixantième du Coran | one sixtieth of the Quran", "الحزب | Le hizb | A hizb", "ينقسم إلى أرباع وأثمان. | Il se divise en quarts et en huitièmes. | It is split into quarters and eighths.", "الجزء | Le jouz | A juz", "السورة | La sourate | A surah", "قسم من ثلاثين من المصحف | un trentième du Coran | one thirtieth of the Quran", "قسم من عشرة من المصحف | un dixième du Coran | one tenth of the Quran"]
+      - ["وقت مبارك يفضل ألف شهر | un moment béni qui vaut plus que mille mois | a blessed time worth more than a thousand months", "ليلة القدر | La nuit d’Al-Qadr | The night of Al-Qadr", "نتحراها في آخر رمضان. | On la recherche à la fin du ramadan. | We seek it late in Ramadan.", "ليلة العيد | La nuit de l’Aïd | The night of Eid", "ليلة الإسراء | La nuit de l’Isra | The night of the Isra", "ملازمة المسجد أياما للعبادة | une retraite de plusieurs jours à la mosquée | staying in the mosque for days to worship", "التفكير في معاني الآيات | réfléchir au sens des versets | thinking about what the verses mean"]
+      - ["ملازمة المسجد أياما للعبادة | une retraite de plusieurs jours à la mosquée | staying in the mosque for days to worship", "الاعتكاف | L’i’tikaf | I’tikaf", "صاحبه لا يبيت في داره. | On ne dort pas chez soi. | One does not sleep at home.", "الإمساك | L’imsak | Imsak", "الطواف | Le tawaf | Tawaf", "وقت مبارك يفضل ألف شهر | un moment béni qui vaut plus que mille mois | a blessed time worth more than a thousand months", "التفكير في معاني الآيات | réfléchir au sens des versets | thinking about what the verses mean"]
+      - ["التفكير في معاني الآيات | réfléchir au sens des versets | thinking about what the verses mean", "التدبر | Le tadabbour | Tadabbur", "هو أكثر من السماع. | C’est plus qu’entendre. | It is more than hearing.", "التجويد | Le tajwid | Tajwid", "الختم | La khatma | A khatma", "إتمام تلاوة القرآن كله | la récitation complète du Coran | a complete recitation of the Quran", "ملازمة المسجد أياما للعبادة | une retraite de plusieurs jours à la mosquée | staying in the mosque for days to worship"]
 items:
   - table: terms
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{meaning} | Choisis ce qui correspond à cette description :\n{meaning} | Choose what matches this description:\n{meaning}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 2
@@ -65,7 +65,7 @@ items:
     difficulty: 3
     prompt: "ما الوصف المناسب؟\n*{term}* | Quelle description convient ?\n*{term}* | Which description fits?\n*{term}*"
     answer: "{meaning}"
-    distractors: 2
+    distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 4
@@ -93,7 +93,7 @@ items:
     answer: "عمر رضي الله عنه | Omar (qu’Allah l’agrée) | Umar (may Allah be pleased with him)"
     distractors: ["أبو بكر رضي الله عنه | Abou Bakr (qu’Allah l’agrée) | Abu Bakr (may Allah be pleased with him)", "عثمان رضي الله عنه | Othman (qu’Allah l’agrée) | Uthman (may Allah be pleased with him)"]
     hint: "لقبه الفاروق. | On l’appelle Al-Farouq. | He is called Al-Faruq."
-    explanation: "جمعهم عمر رضي الله عنه على أبي بن كعب رضي الله عنه. | Omar (qu’Allah l’agrée) les a réunis derrière Oubay ibn Kaab (qu’Allah l’agrée). | Umar (may Allah be pleased with him) united them behind Ubayy ibn Ka’b (may Allah be pleased with him)."
+    explanation: "جمعهم عمر رضي الله عنه على أُبَيّ بن كعب رضي الله عنه. | Omar (qu’Allah l’agrée) les a réunis derrière Oubay ibn Kaab (qu’Allah l’agrée). | Umar (may Allah be pleased with him) united them behind Ubayy ibn Ka’b (may Allah be pleased with him)."
   - difficulty: 5
     prompt: "لماذا لم يواظب النبي صلى الله عليه وسلم على التراويح جماعة؟ | Pourquoi le Prophète (paix et salut sur lui) n’a-t-il pas continué les tarawih en groupe ? | Why did the Prophet (peace be upon him) not keep leading Tarawih?"
     answer: "خشي أن تُفرض على أمته | Il craignait qu’elles deviennent obligatoires | He feared it would become a duty"
