@@ -14,7 +14,7 @@ tables:
       - ["بابْ", "1", "2", "3", "بابْ", "مَقْطَعٌ واحِدٌ", door]
       - ["أَرْ، نَبْ", "2", "1", "3", "أَرْنَبْ", "مَقْطَعانِ", rabbit]
       - ["طَ، ما، طِمْ", "3", "2", "1", "طَماطِمْ", "ثَلاثَةُ مَقاطِعَ", tomato]
-      - ["حَلْ، وَى", "2", "1", "3", "حَلْوى", "مَقْطَعانِ", candy]
+      - ["حَلْ، وى", "2", "1", "3", "حَلْوى", "مَقْطَعانِ", candy]
   blending:
     columns: [variant, icon, word, clue]
     rows:
@@ -71,7 +71,7 @@ items:
     explanation: "أَجْمَعُ {variant}، فَأَقولُ: *{word}*."
   - table: lengths
     difficulty: 3
-    prompt: "أَسْمَعُ الْأَسْماءَ. أَيُّها {question}؟"
+    prompt: "أَسْمَعُ الْأَسْماءَ. أَيُّ اسْمٍ {question} في النُّطْقِ؟"
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
     hideOptionText: true

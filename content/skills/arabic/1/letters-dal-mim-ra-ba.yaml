@@ -38,10 +38,10 @@ tables:
   firstSyllables:
     columns: [word, answer, wrong1, wrong2, case, icon]
     rows:
-      - ["ديكٌ", "دي", "دا", "دِ", "الدّالِ", rooster]
+      - ["ديكٌ", "دي", "دا", "دو", "الدّالِ", rooster]
       - ["مِفْتاحٌ", "مِ", "مَ", "مُ", "الْميمِ", key]
-      - ["ريشَةٌ", "ري", "را", "رِ", "الرّاءِ", feather]
-      - ["بومَةٌ", "بو", "با", "بُ", "الْباءِ", owl]
+      - ["ريشَةٌ", "ري", "را", "رو", "الرّاءِ", feather]
+      - ["بومَةٌ", "بو", "با", "بي", "الْباءِ", owl]
   marks:
     columns: [case, category, answer, wrong1, wrong2, clue]
     rows:
@@ -100,7 +100,7 @@ items:
     explanation: "في {category} *{word}* حَرْفُ {case}."
   - table: firstSyllables
     difficulty: 3
-    prompt: "بِماذا تَبْدَأُ كَلِمَةُ [[الصّورَةِ::{word}]]؟"
+    prompt: "بِماذا [[يَبْدَأُ اسْمُ الصّورَةِ::تَبْدَأُ كَلِمَةُ {word}]]؟"
     picture: "{icon}"
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -109,7 +109,7 @@ items:
     explanation: "أَوَّلُ ما أَنْطِقُهُ في *{word}* هُوَ *{answer}*."
   - table: middleForms
     difficulty: 4
-    prompt: "ما الْحَرْفُ النّاقِصُ في كَلِمَةِ [[الصّورَةِ::{word}]]؟"
+    prompt: "ما الْحَرْفُ النّاقِصُ في [[اسْمِ الصّورَةِ::كَلِمَةِ {word}]]؟"
     picture: ["{icon}", "{gap}"]
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -126,7 +126,7 @@ items:
     explanation: "أَعْرِفُ حَرْفَ {case} مَعَ {category} مِنْ {clue}."
   - table: building
     difficulty: 5
-    prompt: "أُرَتِّبُ لِأَكْتُبَ كَلِمَةَ [[الصّورَةِ::{word}]]."
+    prompt: "أُرَتِّبُ لِأَكْتُبَ [[اسْمَ الصّورَةِ::كَلِمَةَ {word}]]."
     picture: "{icon}"
     sequence: "{variant}"
     muteOptions: true

@@ -39,7 +39,7 @@ tables:
     rows:
       - ["ذِئْبٌ", "ذِ", "ذَ", "ذُ", "الذّالِ", wolf]
       - ["زَيْتونٌ", "زَ", "زُ", "زِ", "الزّايِ", olive]
-      - ["طائِرَةٌ", "طا", "طو", "طَ", "الطّاءِ", airplane]
+      - ["طائِرَةٌ", "طا", "طو", "طي", "الطّاءِ", airplane]
       - ["ضِرْسٌ", "ضِ", "ضَ", "ضُ", "الضّادِ", tooth]
   marks:
     columns: [case, category, answer, wrong1, wrong2, clue]
@@ -54,7 +54,7 @@ tables:
       - ["مَطَرٌ", "مَ / طَ / رٌ", "الْميمِ", cloud-with-rain]
       - ["ضِرْسٌ", "ضِ / رْ / سٌ", "الضّادِ", tooth]
       - ["مِزْمارٌ", "مِزْ / ما / رٌ", "الْميمِ", flute]
-      - ["بُذورٌ", "بُ / ذو / رٌ", "الْباءِ", seedling]
+      - ["ذُرَةٌ", "ذُ / رَ / ةٌ", "الذّالِ", ear-of-corn]
   sentences:
     columns: [case, sentence, sentenceKey, letter]
     rows:
@@ -99,7 +99,7 @@ items:
     explanation: "في {category} *{word}* حَرْفُ {case}."
   - table: firstSyllables
     difficulty: 3
-    prompt: "بِماذا تَبْدَأُ كَلِمَةُ [[الصّورَةِ::{word}]]؟"
+    prompt: "بِماذا [[يَبْدَأُ اسْمُ الصّورَةِ::تَبْدَأُ كَلِمَةُ {word}]]؟"
     picture: "{icon}"
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -108,7 +108,7 @@ items:
     explanation: "أَوَّلُ ما أَنْطِقُهُ في *{word}* هُوَ *{answer}*."
   - table: middleForms
     difficulty: 4
-    prompt: "ما الْحَرْفُ النّاقِصُ في كَلِمَةِ [[الصّورَةِ::{word}]]؟"
+    prompt: "ما الْحَرْفُ النّاقِصُ في [[اسْمِ الصّورَةِ::كَلِمَةِ {word}]]؟"
     picture: ["{icon}", "{gap}"]
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -125,7 +125,7 @@ items:
     explanation: "أَعْرِفُ حَرْفَ {case} مَعَ {category} مِنْ {clue}."
   - table: building
     difficulty: 5
-    prompt: "أُرَتِّبُ لِأَكْتُبَ كَلِمَةَ [[الصّورَةِ::{word}]]."
+    prompt: "أُرَتِّبُ لِأَكْتُبَ [[اسْمَ الصّورَةِ::كَلِمَةَ {word}]]."
     picture: "{icon}"
     sequence: "{variant}"
     muteOptions: true

@@ -37,8 +37,8 @@ tables:
   firstSyllables:
     columns: [word, answer, wrong1, wrong2, case, icon]
     rows:
-      - ["حوتٌ", "حو", "حا", "حُ", "الْحاءِ", whale]
-      - ["هاتِفٌ", "ها", "هو", "هَ", "الْهاءِ", telephone]
+      - ["حوتٌ", "حو", "حا", "حي", "الْحاءِ", whale]
+      - ["هاتِفٌ", "ها", "هو", "هي", "الْهاءِ", telephone]
       - ["أُذُنٌ", "أُ", "أَ", "إِ", "الْهَمْزَةِ", ear]
       - ["جُبْنٌ", "جُ", "جَ", "جِ", "الْجيمِ", cheese-wedge]
   marks:
@@ -99,7 +99,7 @@ items:
     explanation: "في {category} *{word}* حَرْفُ {case}."
   - table: firstSyllables
     difficulty: 3
-    prompt: "بِماذا تَبْدَأُ كَلِمَةُ [[الصّورَةِ::{word}]]؟"
+    prompt: "بِماذا [[يَبْدَأُ اسْمُ الصّورَةِ::تَبْدَأُ كَلِمَةُ {word}]]؟"
     picture: "{icon}"
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -108,7 +108,7 @@ items:
     explanation: "أَوَّلُ ما أَنْطِقُهُ في *{word}* هُوَ *{answer}*."
   - table: middleForms
     difficulty: 4
-    prompt: "ما الْحَرْفُ النّاقِصُ في كَلِمَةِ [[الصّورَةِ::{word}]]؟"
+    prompt: "ما الْحَرْفُ النّاقِصُ في [[اسْمِ الصّورَةِ::كَلِمَةِ {word}]]؟"
     picture: ["{icon}", "{gap}"]
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -125,7 +125,7 @@ items:
     explanation: "أَعْرِفُ حَرْفَ {case} مَعَ {category} مِنْ {clue}."
   - table: building
     difficulty: 5
-    prompt: "أُرَتِّبُ لِأَكْتُبَ كَلِمَةَ [[الصّورَةِ::{word}]]."
+    prompt: "أُرَتِّبُ لِأَكْتُبَ [[اسْمَ الصّورَةِ::كَلِمَةَ {word}]]."
     picture: "{icon}"
     sequence: "{variant}"
     muteOptions: true

@@ -37,10 +37,10 @@ tables:
   firstSyllables:
     columns: [word, answer, wrong1, wrong2, case, icon]
     rows:
-      - ["خاتَمٌ", "خا", "خو", "خَ", "الْخاءِ", ring]
+      - ["خاتَمٌ", "خا", "خو", "خي", "الْخاءِ", ring]
       - ["غَزالٌ", "غَ", "غُ", "غِ", "الْغَيْنِ", deer]
       - ["كِتابٌ", "كِ", "كَ", "كُ", "الْكافِ", open-book]
-      - ["ثومٌ", "ثو", "ثا", "ثُ", "الثّاءِ", garlic]
+      - ["ثومٌ", "ثو", "ثا", "ثي", "الثّاءِ", garlic]
   marks:
     columns: [case, category, answer, wrong1, wrong2, clue]
     rows:
@@ -99,7 +99,7 @@ items:
     explanation: "في {category} *{word}* حَرْفُ {case}."
   - table: firstSyllables
     difficulty: 3
-    prompt: "بِماذا تَبْدَأُ كَلِمَةُ [[الصّورَةِ::{word}]]؟"
+    prompt: "بِماذا [[يَبْدَأُ اسْمُ الصّورَةِ::تَبْدَأُ كَلِمَةُ {word}]]؟"
     picture: "{icon}"
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -108,7 +108,7 @@ items:
     explanation: "أَوَّلُ ما أَنْطِقُهُ في *{word}* هُوَ *{answer}*."
   - table: middleForms
     difficulty: 4
-    prompt: "ما الْحَرْفُ النّاقِصُ في كَلِمَةِ [[الصّورَةِ::{word}]]؟"
+    prompt: "ما الْحَرْفُ النّاقِصُ في [[اسْمِ الصّورَةِ::كَلِمَةِ {word}]]؟"
     picture: ["{icon}", "{gap}"]
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -125,7 +125,7 @@ items:
     explanation: "أَعْرِفُ حَرْفَ {case} مَعَ {category} مِنْ {clue}."
   - table: building
     difficulty: 5
-    prompt: "أُرَتِّبُ لِأَكْتُبَ كَلِمَةَ [[الصّورَةِ::{word}]]."
+    prompt: "أُرَتِّبُ لِأَكْتُبَ [[اسْمَ الصّورَةِ::كَلِمَةَ {word}]]."
     picture: "{icon}"
     sequence: "{variant}"
     muteOptions: true

@@ -37,9 +37,9 @@ tables:
   firstSyllables:
     columns: [word, answer, wrong1, wrong2, case, icon]
     rows:
-      - ["نارٌ", "نا", "نو", "نَ", "النّونِ", fire]
+      - ["نارٌ", "نا", "نو", "ني", "النّونِ", fire]
       - ["عُصْفورٌ", "عُ", "عَ", "عِ", "الْعَيْنِ", bird]
-      - ["تاجٌ", "تا", "تو", "تَ", "التّاءِ", crown]
+      - ["تاجٌ", "تا", "تو", "تي", "التّاءِ", crown]
       - ["ظَبْيٌ", "ظَ", "ظُ", "ظِ", "الظّاءِ", deer]
   marks:
     columns: [case, category, answer, wrong1, wrong2, clue]
@@ -52,7 +52,7 @@ tables:
     columns: [word, variant, case, icon]
     rows:
       - ["عِنَبٌ", "عِ / نَ / بٌ", "الْعَيْنِ", grapes]
-      - ["عِظامٌ", "عِ / ظا / مٌ", "الْعَيْنِ", bone]
+      - ["عَظْمٌ", "عَ / ظْ / مٌ", "الْعَيْنِ", bone]
       - ["نَباتٌ", "نَ / با / تٌ", "النّونِ", seedling]
       - ["عَسَلٌ", "عَ / سَ / لٌ", "الْعَيْنِ", honey-pot]
   sentences:
@@ -99,7 +99,7 @@ items:
     explanation: "في {category} *{word}* حَرْفُ {case}."
   - table: firstSyllables
     difficulty: 3
-    prompt: "بِماذا تَبْدَأُ كَلِمَةُ [[الصّورَةِ::{word}]]؟"
+    prompt: "بِماذا [[يَبْدَأُ اسْمُ الصّورَةِ::تَبْدَأُ كَلِمَةُ {word}]]؟"
     picture: "{icon}"
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -108,7 +108,7 @@ items:
     explanation: "أَوَّلُ ما أَنْطِقُهُ في *{word}* هُوَ *{answer}*."
   - table: middleForms
     difficulty: 4
-    prompt: "ما الْحَرْفُ النّاقِصُ في كَلِمَةِ [[الصّورَةِ::{word}]]؟"
+    prompt: "ما الْحَرْفُ النّاقِصُ في [[اسْمِ الصّورَةِ::كَلِمَةِ {word}]]؟"
     picture: ["{icon}", "{gap}"]
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -125,7 +125,7 @@ items:
     explanation: "أَعْرِفُ حَرْفَ {case} مَعَ {category} مِنْ {clue}."
   - table: building
     difficulty: 5
-    prompt: "أُرَتِّبُ لِأَكْتُبَ كَلِمَةَ [[الصّورَةِ::{word}]]."
+    prompt: "أُرَتِّبُ لِأَكْتُبَ [[اسْمَ الصّورَةِ::كَلِمَةَ {word}]]."
     picture: "{icon}"
     sequence: "{variant}"
     muteOptions: true

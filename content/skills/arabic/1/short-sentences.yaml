@@ -60,7 +60,7 @@ items:
     distractors: ["{wrong1}", "{wrong2}"]
     muteOptions: true
     hint: "الْكَلِماتُ مُتَشابِهَةٌ، فَأَنْتَبِهُ إِلى {letter}."
-    explanation: "اسْمُ الصّورَةِ هُوَ *{word}*."
+    explanation: "اِسْمُ الصّورَةِ هُوَ *{word}*."
   - table: meanings
     difficulty: 2
     prompt: "أَقْرَأُ الْجُمْلَةَ وَأَخْتارُ صورَتَها."

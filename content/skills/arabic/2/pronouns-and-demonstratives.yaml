@@ -90,4 +90,4 @@ items:
     answer: "{sentenceKey}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "أُجَرِّبُ كُلَّ كَلِمَةٍ بَعْدَ *{category}*، وَأَنْتَبِهُ لِأَوَّلِها وَآخِرِها."
-    explanation: "الَّتي تُناسِبُ «{category}» هِيَ *{sentenceKey}*: {sentencePlain}"
+    explanation: "الْكَلِمَةُ الَّتي تُناسِبُ «{category}» هِيَ *{sentenceKey}*: {sentencePlain}"

@@ -47,7 +47,7 @@ tables:
 items:
   - table: words
     difficulty: 1
-    prompt: "كَيْفَ هِيَ اللّامُ الْأولى في *{term}*؟"
+    prompt: "ما نَوْعُ لامِ «ال» في *{term}*؟"
     picture: "{icon}"
     answer: "{category}"
     distractors: ["{opposite}"]

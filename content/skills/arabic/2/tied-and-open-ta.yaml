@@ -46,7 +46,7 @@ tables:
 items:
   - table: words
     difficulty: 1
-    prompt: "كَيْفَ هِيَ التّاءُ في آخِرِ *{word}*؟"
+    prompt: "ما نَوْعُ التّاءِ في آخِرِ *{word}*؟"
     picture: "{icon}"
     answer: "{category}"
     distractors: ["{opposite}"]

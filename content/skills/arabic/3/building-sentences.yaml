@@ -65,7 +65,7 @@ items:
     explanation: "«{word} {answer}» جُمْلَةٌ تامَّةٌ. أَمّا «{word} {wrong1}» فَأَنْتَظِرُ بَعْدَها بَقِيَّةَ الْكَلامِ."
   - table: doers
     difficulty: 2
-    prompt: "أُكْمِلُ الْجُمْلَةَ: {sentenceGap}"
+    prompt: "أُكْمِلُ بِأَنْسَبِ كَلِمَةٍ: {sentenceGap}"
     answer: "{sentenceKey}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "أَسْأَلُ: {clue}"
@@ -85,15 +85,15 @@ items:
     explanation: "الْجُمْلَةُ التّامَّةُ هِيَ: {sentencePlain}"
   - table: transformations
     difficulty: 5
-    prompt: "أُغَيِّرُ بِدايَةَ الْجُمْلَةِ: {text}\n{word} ___."
+    prompt: "أُغَيِّرُ تَرْتيبَ الْجُمْلَةِ: {text}\n{word} ___."
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "حينَ أَبْدَأُ بِكَلِمَةِ *{word}* تَتَغَيَّرُ الْكَلِمَةُ بَعْدَها لِتَدُلَّ عَلى {clue}."
     explanation: "أَتَحَدَّثُ عَنْ {clue}، فَأَقولُ: {word} *{answer}*."
   - table: inversions
     difficulty: 5
-    prompt: "أَبْدَأُ بِما حَدَثَ: {text}\n___ {word}."
+    prompt: "أَبْدَأُ الْجُمْلَةَ بِالْعَمَلِ: {text}\n___ {word}."
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
-    hint: "في أَوَّلِ الْجُمْلَةِ أَنْطِقُ كَلِمَةَ *{wrong1}* كَأَنَّها لِشَخْصٍ واحِدٍ."
+    hint: "كَيْفَ أَقولُ *{wrong1}* عَنْ شَخْصٍ واحِدٍ؟ هَكَذا تَبْقى في أَوَّلِ الْجُمْلَةِ."
     explanation: "في أَوَّلِ الْجُمْلَةِ تَبْقى الْكَلِمَةُ كَما هِيَ مَعَ الْواحِدِ: *{answer}* {word}."

@@ -70,7 +70,7 @@ items:
     difficulty: 4
     prompt: "ألمس الفعل {category}."
     sentence: "{sentence}"
-    hint: "أرد كل فعل إلى الماضي مع «هو»، ثم أعد حروفه."
+    hint: "أرُدّ كل فعل إلى الماضي مع «هو»، ثم أعُدّ حروفه."
     explanation: "الفعل {category} هو *{sentenceKey}*: {root}."
   - table: patterns
     difficulty: 5

@@ -79,7 +79,7 @@ items:
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "أستبعد الجمع، وغير المضاف، والمضاف إلى ياء المتكلم، و«فم» بالميم."
-    explanation: "تحققت الشروط في «{answer}». أما في الجملتين الأخريين فإن {fact}."
+    explanation: "تحققت الشروط في «{answer}». ولم تتحقق في الجملتين الأخريين: {fact}."
   - table: advancedGaps
     difficulty: 5
     prompt: "أحدد موقع الكلمة الناقصة، ثم أختار صيغتها:\n{sentenceGap}"
