@@ -36,7 +36,7 @@ tables:
     rows:
       - ["Touch the animal that can *fly*.", "bird", "the bird", "donkey", "the donkey", "turtle", "the turtle", "It has wings.", "The *bird* can fly."]
       - ["Touch the very *big* animal.", "elephant", "the elephant", "cat", "the cat", "mouse", "the mouse", "It has a long nose.", "The *elephant* is very big."]
-      - ["It is not a cat. It is not a dog. What is it?", "horse", "the horse", "cat", "the cat", "dog", "the dog", "It does not say “meow” or “woof”.", "The *horse* is left."]
+      - ["It is not a cat. It is not a dog. What is it?", "horse", "the horse", "cat", "the cat", "dog", "the dog", "It does not say “meow” or “woof”.", "It is the *horse*."]
       - ["It is green and it can jump. What is it?", "frog", "the frog", "rabbit", "the rabbit", "snake", "the snake", "It lives near water.", "The *frog* is green and it jumps."]
 items:
   - table: words

@@ -36,7 +36,7 @@ tables:
     rows:
       - ["Touch the *red* fruit.", "strawberry", "the strawberry", "banana", "the banana", "pear", "the pear", "Look for the colour of a tomato.", "The strawberry is *red*."]
       - ["Touch the *blue* book.", "blue-book", "the blue book", "green-book", "the green book", "orange-book", "the orange book", "Look for the colour of the sea.", "This book is *blue*, like the sea."]
-      - ["It is *not red*. It is *not blue*. Touch it.", "green-heart", "the green heart", "red-heart", "the red heart", "blue-heart", "the blue heart", "Take away the colours of a tomato and the sea.", "The *green* heart is left."]
+      - ["It is *not red*. It is *not blue*. Touch it.", "green-heart", "the green heart", "red-heart", "the red heart", "blue-heart", "the blue heart", "Take away the colours of a tomato and the sea.", "It is the *green* heart."]
       - ["Touch the *yellow* animal.", "baby-chick", "the chick", "frog", "the frog", "black-cat", "the cat", "Look for the colour of a lemon.", "The chick is *yellow*."]
 items:
   - table: words
@@ -52,13 +52,13 @@ items:
   - table: words
     rows: [1, 5]
     difficulty: 2
-    prompt: "“{usage}”\nTouch the picture."
+    prompt: "“{usage}”\nTouch the colour."
     answer: ":{icon}: {name}"
     distractors: 2
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
-    explanation: "The sentence is about *{name}*."
+    explanation: "The colour is *{name}*."
     explanationPicture: "{icon}"
   - table: words
     rows: [3, 8]

@@ -32,7 +32,7 @@ tables:
       - ["“Hello! I am a girl.” Who is it?", "girl", "a girl", "boy", "a boy", "man", "a man", "Look for a child like Sara.", "Sara is a *girl*."]
       - ["“Hello! I am a boy.” Who is it?", "boy", "a boy", "girl", "a girl", "woman", "a woman", "Look for a child like Adam.", "Adam is a *boy*."]
       - ["“Milk, please.” What does Lina want?", "glass-of-milk", "milk", "bread", "bread", "red-apple", "an apple", "It is a white drink.", "Lina wants *milk*. She says *please*."]
-      - ["“Do you want an apple?” “Yes!” Touch the answer.", "thumbs-up", "yes", "thumbs-down", "no", "shushing-face", "be quiet", "The child wants the apple.", "A thumb up means *yes*."]
+      - ["“Do you want an apple?” “Yes!” Touch the answer.", "thumbs-up", "yes", "thumbs-down", "no", "shushing-face", "be quiet", "The child wants the apple.", "A thumbs-up means *yes*."]
       - ["“Good evening!” When is it?", "night-with-stars", "evening", "sun", "midday", "sunrise", "morning", "The sun is down.", "We say *good evening* at the end of the day."]
 items:
   - table: words

@@ -92,7 +92,7 @@ items:
     explanation: "We say {first}, {second}, *{answer}*."
   - table: series
     difficulty: 5
-    prompt: "Put the letters in alphabet order."
+    prompt: "Put the letters in alphabetical order."
     sequence: "{parts}"
     hint: "Sing the alphabet and listen for these letters."
     explanation: "The order is {parts}."

@@ -12,7 +12,7 @@ tables:
       - ["door", "the door", "We open it to come in.", "Close the door, please.", "I knock on it."]
       - ["backpack", "the bag", "My school things go in it.", "My bag is heavy.", "I carry it on my back."]
       - ["open-book", "the book", "It has many pages.", "Open your book.", "I read it."]
-      - ["pencil", "the pencil", "It is made of wood and has a point.", "I have a pencil.", "I sharpen it to draw."]
+      - ["pencil", "the pencil", "It is made of wood and has a point.", "I have a pencil.", "I sharpen it and I draw with it."]
       - ["straight-ruler", "the ruler", "It is long and flat.", "Where is my ruler?", "I measure with it."]
       - ["scissors", "the scissors", "They go snip, snip!", "Take the scissors.", "I cut paper with them."]
       - ["chair", "the chair", "It has four legs.", "This is your chair.", "I sit on it."]

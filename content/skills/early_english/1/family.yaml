@@ -6,16 +6,16 @@ example: "This is my *mother*. I call her Mum."
 picture: "house-with-garden"
 tables:
   words:
-    columns: [icon, name, clue, usage, question]
+    columns: [icon, name, clue, usage, question, wrongOption1, wrongOption2]
     rows:
-      - ["woman", "the mother", "We call her Mum.", "This is my mother.", "She is my dad’s wife."]
-      - ["man", "the father", "We call him Dad.", "My father is tall.", "He is my mum’s husband."]
-      - ["boy", "the brother", "He is a boy.", "My brother likes football.", "We have the same mum and dad. He goes to school."]
-      - ["girl", "the sister", "She is a girl.", "My sister is seven.", "We have the same mum and dad. She goes to school."]
-      - ["old-man", "the grandfather", "We call him Grandpa.", "I love my grandfather.", "He is my dad’s dad."]
-      - ["old-woman", "the grandmother", "We call her Grandma.", "My grandmother is kind.", "She is my mum’s mum."]
-      - ["baby", "the baby", "This one drinks from a bottle.", "The baby is sleeping.", "This child is very small and cannot walk."]
-      - ["house", "the house", "It has a door and a roof.", "This is my house.", "My family lives in it."]
+      - ["woman", "the mother", "We call her Mum.", "This is my mother.", "She is my dad’s wife.", ":man: the father", ":boy: the brother"]
+      - ["man", "the father", "We call him Dad.", "My father is tall.", "He is my mum’s husband.", ":woman: the mother", ":girl: the sister"]
+      - ["boy", "the brother", "He is a boy.", "My brother likes football.", "We have the same mum and dad. He goes to school.", ":girl: the sister", ":woman: the mother"]
+      - ["girl", "the sister", "She is a girl.", "My sister is seven.", "We have the same mum and dad. She goes to school.", ":boy: the brother", ":man: the father"]
+      - ["old-man", "the grandfather", "We call him Grandpa.", "I love my grandfather.", "He is my dad’s dad.", ":old-woman: the grandmother", ":boy: the brother"]
+      - ["old-woman", "the grandmother", "We call her Grandma.", "My grandmother is kind.", "She is my mum’s mum.", ":old-man: the grandfather", ":girl: the sister"]
+      - ["baby", "the baby", "This one drinks from a bottle.", "The baby is sleeping.", "This child is very small and cannot walk.", ":man: the father", ":old-woman: the grandmother"]
+      - ["house", "the house", "It has a door and a roof.", "This is my house.", "My family lives in it.", ":school: the school", ":stadium: the stadium"]
   triples:
     columns: [clue, first, firstIcon, second, secondIcon, third, thirdIcon]
     rows:
@@ -43,7 +43,7 @@ items:
     difficulty: 1
     prompt: "Touch *{name}*."
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: ["{wrongOption1}", "{wrongOption2}"]
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
@@ -54,7 +54,7 @@ items:
     difficulty: 2
     prompt: "“{usage}”\nTouch the picture."
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: ["{wrongOption1}", "{wrongOption2}"]
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
@@ -65,7 +65,7 @@ items:
     difficulty: 4
     prompt: "Guess! {question}"
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: ["{wrongOption1}", "{wrongOption2}"]
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"

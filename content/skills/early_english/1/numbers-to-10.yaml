@@ -47,8 +47,8 @@ tables:
   stories:
     columns: [question, answer, clue, fact]
     rows:
-      - ["What number comes after eight?", "9", "Show eight fingers, then one more.", "*Nine* comes after eight."]
-      - ["What number comes before seven?", "6", "Count up and stop just before seven.", "*Six* comes before seven."]
+      - ["What number comes just after eight?", "9", "Show eight fingers, then one more.", "*Nine* comes after eight."]
+      - ["What number comes just before seven?", "6", "Count up and stop just before seven.", "*Six* comes before seven."]
       - ["I have ten pens and three books. How many pens?", "10", "Listen to the word before “pens”.", "I have *ten* pens."]
       - ["Ali has six hens and eight goats. How many goats?", "8", "Listen to the word before “goats”.", "Ali has *eight* goats."]
       - ["Five, six, …, eight. What number is missing?", "7", "Count up from five.", "We count five, six, *seven*, eight."]

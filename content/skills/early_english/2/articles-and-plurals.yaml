@@ -26,11 +26,11 @@ tables:
   sentences:
     columns: [markedSentence, word]
     rows:
-      - ["I have a pen and two <books>.", "books"]
+      - ["The bus is full of <boys>.", "boys"]
       - ["The <cats> are on the bus.", "cats"]
-      - ["This girl has three <dolls>.", "dolls"]
+      - ["This girl has new <dolls>.", "dolls"]
       - ["The <birds> sit on the grass.", "birds"]
-      - ["My dress has five <buttons>.", "buttons"]
+      - ["My dress has red <buttons>.", "buttons"]
   ordered:
     columns: [clue, sentence, sequence]
     rows:
@@ -72,7 +72,7 @@ items:
     difficulty: 3
     prompt: "Touch the word for more than one thing."
     sentence: "{markedSentence}"
-    hint: "Some words end in s but name one thing. Find the word that counts many."
+    hint: "Some words end in s but name one thing. Find the word that names many things."
     explanation: "*{word}* has an added s, so there is more than one."
   - table: ordered
     difficulty: 4

@@ -6,16 +6,16 @@ example: "I wear *socks* on my *feet*."
 picture: "t-shirt"
 tables:
   words:
-    columns: [icon, name, clue]
+    columns: [icon, name, clue, wrongOption1, wrongOption2]
     rows:
-      - ["raised-hand", "hand", "It has fingers."]
-      - ["foot", "foot", "It has toes."]
-      - ["nose", "nose", "It is in the middle of your face."]
-      - ["ear", "ear", "You hear with it."]
-      - ["t-shirt", "T-shirt", "It has short sleeves."]
-      - ["dress", "dress", "A girl can wear it to a party."]
-      - ["socks", "socks", "They go inside your shoes."]
-      - ["coat", "coat", "You wear it when it is cold."]
+      - ["raised-hand", "hand", "It has fingers.", ":foot: foot", ":ear: ear"]
+      - ["foot", "foot", "It has toes.", ":raised-hand: hand", ":nose: nose"]
+      - ["nose", "nose", "It is in the middle of your face.", ":ear: ear", ":raised-hand: hand"]
+      - ["ear", "ear", "You hear with it.", ":nose: nose", ":foot: foot"]
+      - ["t-shirt", "T-shirt", "It has short sleeves.", ":dress: dress", ":coat: coat"]
+      - ["dress", "dress", "A girl can wear it to a party.", ":t-shirt: T-shirt", ":socks: socks"]
+      - ["socks", "socks", "They go inside your shoes.", ":coat: coat", ":t-shirt: T-shirt"]
+      - ["coat", "coat", "You wear it when it is cold.", ":dress: dress", ":socks: socks"]
   spelling:
     columns: [icon, name, parts, clue]
     rows:
@@ -37,7 +37,7 @@ tables:
     rows:
       - ["something to wear", "It keeps you warm.", "My <coat> is on the bed.", "coat"]
       - ["a body part", "They have fingers.", "Wash your <hands> with soap.", "hands"]
-      - ["something to wear", "Look after the colour.", "Sara has a red <skirt>.", "skirt"]
+      - ["something to wear", "Read the word after the colour.", "Sara has a red <skirt>.", "skirt"]
       - ["a body part", "It is on the face.", "The baby has a small <nose>.", "nose"]
       - ["something to wear", "They go on the feet.", "Ali has new <shoes> for school.", "shoes"]
       - ["a body part", "You see with them.", "Close your <eyes> and sleep.", "eyes"]
@@ -57,7 +57,7 @@ items:
     difficulty: 1
     prompt: "Touch the *{name}*."
     answer: ":{icon}: {name}"
-    distractors: 2
+    distractors: ["{wrongOption1}", "{wrongOption2}"]
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"

@@ -14,7 +14,7 @@ tables:
       - ["bus", "bus", "b…s", "u", "o", "e", "b / u / s", "Many people ride in it."]
       - ["pen", "pen", "p…n", "e", "i", "a", "p / e / n", "You write with it."]
       - ["fox", "fox", "f…x", "o", "i", "a", "f / o / x", "This wild animal is orange."]
-      - ["keycap-6", "six", "s…x", "i", "e", "o", "s / i / x", "It comes after five."]
+      - ["keycap-6", "six", "s…x", "i", "u", "o", "s / i / x", "It comes after five."]
   rhymes:
     columns: [word, answer, distractor, otherDistractor, category]
     rows:
@@ -36,8 +36,8 @@ tables:
     columns: [category, name, markedSentence, word]
     rows:
       - ["a", "hat", "The <cat> is on the bed.", "cat"]
-      - ["u", "sun", "Ten men sit in the <bus>.", "bus"]
-      - ["i", "six", "The dog is <big>.", "big"]
+      - ["u", "sun", "Ten men get on his <bus>.", "bus"]
+      - ["i", "six", "A <big> dog can run.", "big"]
 items:
   - table: words
     difficulty: 1

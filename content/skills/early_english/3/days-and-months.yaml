@@ -53,7 +53,7 @@ tables:
 items:
   - table: days
     difficulty: 1
-    prompt: "Which day comes after *{category}*?"
+    prompt: "Which day comes just after *{category}*?"
     answer: "{answer}"
     distractors: ["{distractor}", "{otherDistractor}"]
     hint: "Say the days: {base}, {category}…"
@@ -70,7 +70,7 @@ items:
     explanation: "A year has *twelve* months."
   - table: months
     difficulty: 2
-    prompt: "Which month comes after *{category}*?"
+    prompt: "Which month comes just after *{category}*?"
     answer: "{answer}"
     distractors: ["{distractor}", "{otherDistractor}"]
     hint: "Say the months: {base}, {category}…"

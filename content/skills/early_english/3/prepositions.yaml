@@ -13,7 +13,7 @@ tables:
       - ["drawing/early_english/ball-in-box", "in", "the box", "on", "under", "The box is open and holds the ball."]
       - ["drawing/early_english/ball-next-to-box", "next to", "the box", "in", "on", "The ball is at the side."]
       - ["drawing/early_english/ball-on-box", "on", "the box", "in", "under", "The box is closed and holds the ball up."]
-      - ["drawing/early_english/ball-between-boxes", "between", "the boxes", "under", "on", "There is a box at each side."]
+      - ["drawing/early_english/ball-between-boxes", "between", "the boxes", "under", "on", "There is a box on each side."]
       - ["drawing/early_english/ball-behind-box", "behind", "the box", "in front of", "on", "The box hides part of the ball."]
       - ["drawing/early_english/ball-in-front-of-box", "in front of", "the box", "behind", "under", "The ball hides part of the box."]
   sentences:
@@ -30,7 +30,7 @@ tables:
       - ["on", "behind", "The water is all around them.", "Fish swim ___ the sea.", "Fish swim *in* the sea.", "in"]
       - ["in", "between", "It touches the wall and we can see it.", "The picture is ___ the wall.", "The picture is *on* the wall.", "on"]
       - ["on", "between", "The umbrella is above me.", "It is raining. I stand ___ my umbrella.", "It is raining. I stand *under* my umbrella.", "under"]
-      - ["under", "in", "A is at one side and C is at the other.", "B is ___ A and C.", "B is *between* A and C.", "between"]
+      - ["under", "in", "A is on one side and C is on the other.", "B is ___ A and C.", "B is *between* A and C.", "between"]
       - ["under", "in", "It sits at the top.", "My hat is ___ my head.", "My hat is *on* my head.", "on"]
   ordered:
     columns: [clue, sentence, sequence]
@@ -44,9 +44,9 @@ tables:
   rows:
     columns: [question, icon, otherIcon, thirdIcon, answer, distractor, otherDistractor, clue, fact]
     rows:
-      - ["What is between the cat and the dog?", "cat", "rabbit", "dog", "the rabbit", "the cat", "the dog", "Look in the middle.", "The rabbit has the cat at one side and the dog at the other."]
+      - ["Which animal is between the other two?", "cat", "rabbit", "dog", "the rabbit", "the cat", "the dog", "Look in the middle.", "The rabbit has the cat on one side and the dog on the other."]
       - ["What is next to the house?", "house", "deciduous-tree", "automobile", "the tree", "the car", "the bus", "Look at the side of the house.", "The tree is right at the side of the house."]
-      - ["Where is the apple?", "banana", "red-apple", "pear", "between the banana and the pear", "under the banana and the pear", "behind the banana and the pear", "What is at each side of it?", "The apple is in the middle."]
+      - ["Where is the apple?", "banana", "red-apple", "pear", "between the banana and the pear", "under the banana and the pear", "behind the banana and the pear", "What is on each side of it?", "The apple is in the middle."]
   stories:
     columns: [passage, question, answer, distractor, otherDistractor, clue, fact]
     rows:
@@ -54,7 +54,7 @@ tables:
       - ["Rim is in front of Sami.", "Where is Sami?", "behind Rim", "next to Rim", "in front of Rim", "Imagine them in a line.", "Rim is in front, so Sami is *behind* her."]
       - ["The book is on the notebook.", "Where is the notebook?", "under the book", "on the book", "in the book", "Which one is at the top?", "The book is on top, so the notebook is *under* it."]
       - ["The pen is in the bag. The bag is on the chair.", "What is in the bag?", "the pen", "the chair", "the book", "Find the word “in”.", "The *pen* is in the bag."]
-      - ["Aya sits between Ali and Omar.", "Who is in the middle?", "Aya", "Ali", "Omar", "Who has a friend at each side?", "*Between* means in the middle of two."]
+      - ["Aya sits between Ali and Omar.", "Who is in the middle?", "Aya", "Ali", "Omar", "Who has a friend on each side?", "*Between* means in the middle of two."]
 items:
   - table: positions
     difficulty: 1

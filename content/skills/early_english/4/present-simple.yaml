@@ -8,7 +8,7 @@ tables:
     columns: [distractor, name, icon, gap, solution, word]
     rows:
       - ["plays", "I", "soccer-ball", "I ___ football every day.", "I *play* football every day.", "play"]
-      - ["read", "she", "open-book", "She ___ every night.", "She *reads* every night.", "reads"]
+      - ["write", "she", "writing-hand", "She ___ in her diary every night.", "She *writes* in her diary every night.", "writes"]
       - ["walks", "we", "person-walking", "We ___ to school.", "We *walk* to school.", "walk"]
       - ["drink", "he", "glass-of-milk", "He ___ milk in the morning.", "He *drinks* milk in the morning.", "drinks"]
       - ["lives", "they", "house", "They ___ in Tangier.", "They *live* in Tangier.", "live"]

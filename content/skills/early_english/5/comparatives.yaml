@@ -14,7 +14,7 @@ tables:
       - ["heavier", "feather", "rock", "Think about lifting them.", "A feather is ___ than a rock.", "A feather is *lighter* than a rock.", "lighter"]
       - ["slower", "airplane", "bus", "Which one arrives first?", "A plane is ___ than a bus.", "A plane is *faster* than a bus.", "faster"]
       - ["older", "baby", "old-man", "Think about their age.", "A baby is ___ than a grandfather.", "A baby is *younger* than a grandfather.", "younger"]
-      - ["saltier", "honey-pot", "lemon", "Think about their taste.", "Honey is ___ than a lemon.", "Honey is *sweeter* than a lemon.", "sweeter"]
+      - ["sourer", "honey-pot", "lemon", "Think about their taste.", "Honey is ___ than a lemon.", "Honey is *sweeter* than a lemon.", "sweeter"]
   marked:
     columns: [base, markedSentence, word]
     rows:
@@ -26,9 +26,9 @@ tables:
   spelling:
     columns: [base, answer, distractor, otherDistractor, clue, fact]
     rows:
-      - ["hot", "hotter", "hoter", "more hot", "It has one short vowel and one final consonant.", "Double the t and add -er."]
+      - ["hot", "hotter", "hoter", "hottier", "It has one short vowel and one final consonant.", "Double the t and add -er."]
       - ["happy", "happier", "happyer", "happyier", "It ends in a consonant and y.", "Change y to i and add -er."]
-      - ["nice", "nicer", "niceer", "more nice", "It already ends in e.", "Just add r."]
+      - ["nice", "nicer", "niceer", "nicier", "It already ends in e.", "Just add r."]
       - ["beautiful", "more beautiful", "beautifuler", "beautifuller", "It is a long adjective.", "Put more before a long adjective."]
       - ["easy", "easier", "easyer", "more easier", "It ends in a consonant and y.", "Change y to i and add -er."]
   ordered:

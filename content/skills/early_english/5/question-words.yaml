@@ -36,7 +36,7 @@ tables:
     rows:
       - ["After the question word comes “does”.", "Where does your aunt work?", "Where / does / your / aunt / work?"]
       - ["Start with the two words that ask about age.", "How old is your brother?", "How / old / is / your / brother?"]
-      - ["Start with the two words that ask about the clock.", "What time do you sleep?", "What / time / do / you / sleep?"]
+      - ["Start with the two words that ask about the clock.", "What time do you get up?", "What / time / do / you / get / up?"]
       - ["After the question word comes “are”.", "Why are they laughing?", "Why / are / they / laughing?"]
       - ["Put the things after “how many”.", "How many books have you got?", "How / many / books / have / you / got?"]
       - ["After the question word comes “does”.", "When does the train leave?", "When / does / the / train / leave?"]

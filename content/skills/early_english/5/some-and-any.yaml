@@ -26,7 +26,7 @@ tables:
   articles:
     columns: [distractor, otherDistractor, clue, gap, solution, word]
     rows:
-      - ["a", "any", "It is one fruit, and it starts with a vowel sound.", "I would like ___ orange.", "I would like *an* orange.", "an"]
+      - ["a", "many", "It is one fruit, and it starts with a vowel sound.", "I would like ___ orange.", "I would like *an* orange.", "an"]
       - ["a", "any", "We cannot count honey. The sentence is positive.", "There is ___ honey in the jar.", "There is *some* honey in the jar.", "some"]
       - ["an", "any", "It is one thing, and it starts with a consonant sound.", "Sami has got ___ sandwich.", "Sami has got *a* sandwich.", "a"]
       - ["a", "any", "“Figs” is plural. The sentence is positive.", "There are ___ figs on the plate.", "There are *some* figs on the plate.", "some"]
