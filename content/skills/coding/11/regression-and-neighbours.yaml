@@ -1,7 +1,7 @@
 order: 5
 title: "الانحدار وأقرب الجيران | Régression et plus proches voisins | Regression and nearest neighbours"
 remedial: "coding-10-training-and-test-data"
-picture: { type: "graph", x: [0, 6], y: [0, 10], steps: [1, 1], curves: [[[0, 2], [6, 11]]], points: { A: [0, 2], B: [4, 8] } }
+picture: { type: "graph", x: [0, 6], y: [0, 10], steps: [1, 1], points: { A: [2, 5], B: [4, 8], o: [0, 2], e: [5.33, 10] }, segments: ["oA", "AB", "Be"] }
 explanation: "يتنبأ الانحدار الخطي بعدد بواسطة مستقيم $y = ax + b$، نختاره ليكون معدل مربعات الأخطاء أصغر ما يمكن. تصنف خوارزمية الجيران مثالا جديدا حسب أغلبية أقرب $k$ أمثلة إليه. | La régression linéaire prédit un nombre avec une droite $y = ax + b$, choisie pour rendre minimale la moyenne des carrés des erreurs. L’algorithme des $k$ plus proches voisins classe un nouvel exemple selon la majorité de ses $k$ voisins. | Linear regression predicts a number with a line $y = ax + b$, chosen to minimise the mean of the squared errors. The $k$-nearest-neighbours algorithm classifies a new example by the majority of its $k$ closest examples."
 example: "مع $y = 2x + 5$ و$x = 3$ نتنبأ بالقيمة 11. إذا كانت القيمة الحقيقية 14، فمربع الخطأ $3² = 9$. | Avec $y = 2x + 5$ et $x = 3$, on prédit 11. Si la vraie valeur est 14, le carré de l’erreur vaut $3² = 9$. | With $y = 2x + 5$ and $x = 3$, the prediction is 11. If the true value is 14, the squared error is $3² = 9$."
 items:
@@ -85,9 +85,24 @@ items:
   - table:
       columns: [level, drawing, a, b, x, result]
       rows:
-        - [3, { type: "graph", x: [0, 6], y: [0, 10], steps: [1, 1], curves: [[[0, 2], [6, 11]]], points: { A: [0, 2], B: [4, 8] } }, 1.5, 2, 6, 11]
-        - [4, { type: "graph", x: [0, 6], y: [0, 10], steps: [1, 1], curves: [[[0, 3], [6, 6]]], points: { A: [0, 3], B: [4, 5] } }, 0.5, 3, 10, 8]
-        - [4, { type: "graph", x: [0, 6], y: [0, 10], steps: [1, 1], curves: [[[0, 1], [6, 13]]], points: { A: [0, 1], B: [4, 9] } }, 2, 1, 7, 15]
+        - - 3
+          - { type: "graph", x: [0, 6], y: [0, 10], steps: [1, 1], points: { A: [2, 5], B: [4, 8], o: [0, 2], e: [5.33, 10] }, segments: ["oA", "AB", "Be"] }
+          - 1.5
+          - 2
+          - 6
+          - 11
+        - - 4
+          - { type: "graph", x: [0, 6], y: [0, 10], steps: [1, 1], points: { A: [2, 4], B: [4, 5], o: [0, 3], e: [6, 6] }, segments: ["oA", "AB", "Be"] }
+          - 0.5
+          - 3
+          - 10
+          - 8
+        - - 4
+          - { type: "graph", x: [0, 6], y: [0, 10], steps: [1, 1], points: { A: [2, 5], B: [4, 9], o: [0, 1], e: [4.5, 10] }, segments: ["oA", "AB", "Be"] }
+          - 2
+          - 1
+          - 7
+          - 15
     difficulty: "{level}"
     prompt: "يمر مستقيم الانحدار من A وB. ما تنبؤه عند $x = {x}$؟ | La droite de régression passe par A et B. Que prédit-elle pour $x = {x}$ ? | The regression line goes through A and B. What does it predict at $x = {x}$?"
     picture: "{drawing}"

@@ -89,7 +89,7 @@ items:
           - "$O(n²)$"
           - "عدد مستويات التقسيم لوغاريتمي، ودمج كل مستوى خطي. | Il y a un nombre logarithmique de niveaux, chacun de coût linéaire. | There is a logarithmic number of levels, each with linear cost."
     difficulty: "{level}"
-    prompt: "في لائحة طولها $n$، ما تعقيد {task} في أسوأ الحالات؟ | Sur une liste de taille $n$, quel ordre décrit le mieux le pire cas pour {task} ? | On a list of size $n$, which order best describes the worst case of {task}?"
+    prompt: "في لائحة طولها $n$، ما أدق رتبة لتعقيد {task} في أسوأ الحالات؟ | Sur une liste de taille $n$, quel ordre décrit le mieux le pire cas pour {task} ? | On a list of size $n$, which order best describes the worst case of {task}?"
     answer: "{right}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "كم مرة نفحص كل عنصر؟ وهل نفحصها كلها؟ | Examine-t-on tous les éléments, et combien de fois ? | Is every element examined, and how many times?"
@@ -131,7 +131,7 @@ items:
     hint: "أعوض $n$ بالتعبير ${factor}n$ في ${cost}$. | Remplace $n$ par ${factor}n$ dans ${cost}$. | Replace $n$ with ${factor}n$ in ${cost}$."
     explanation: "${seconds} × {growth} = {result}$"
   - difficulty: 4
-    prompt: "ما التعقيد الزمني بدلالة `n`؟ | Quelle est la complexité en temps, en fonction de `n` ? | What is the time complexity in terms of `n`?"
+    prompt: "ما أدق رتبة للتعقيد الزمني بدلالة `n`؟ | Quel ordre décrit le mieux la complexité en temps, en fonction de `n` ? | Which order best describes the time complexity in terms of `n`?"
     code: |-
       total = 0
       for i in range(n):
@@ -142,7 +142,7 @@ items:
     hint: "هل يتعلق طول الحلقة الداخلية بالمتغير `n`؟ | La boucle intérieure dépend-elle de `n` ? | Does the inner loop depend on `n`?"
     explanation: "عدد الدورات $10n$، والمعامل الثابت لا يغير الرتبة. | Il y a $10n$ tours, et un facteur constant ne change pas l’ordre. | There are $10n$ passes, and a constant factor does not change the order."
   - difficulty: 4
-    prompt: "ما التعقيد الزمني بدلالة `n`؟ | Quelle est la complexité en temps, en fonction de `n` ? | What is the time complexity in terms of `n`?"
+    prompt: "ما أدق رتبة للتعقيد الزمني بدلالة `n`؟ | Quel ordre décrit le mieux la complexité en temps, en fonction de `n` ? | Which order best describes the time complexity in terms of `n`?"
     code: |-
       total = 0
       for i in range(n):
@@ -153,14 +153,14 @@ items:
     hint: "أجمع عدد الدورات الداخلية لكل `i`. | Additionne les tours intérieurs pour chaque `i`. | Add up the inner passes for each `i`."
     explanation: "المجموع $n(n - 1)/2$، وحده المهيمن تربيعي. | La somme vaut $n(n - 1)/2$, dont le terme dominant est quadratique. | The total is $n(n - 1)/2$, whose dominant term is quadratic."
   - difficulty: 4
-    prompt: "هذا عدد عمليات خوارزمية. أي تعقيد يوافقه؟ | Voici le nombre d’opérations d’un algorithme. Quelle complexité lui correspond ? | These are an algorithm’s operation counts. Which complexity fits?"
+    prompt: "هذا عدد عمليات خوارزمية. أي تعقيد يصفه بدقة أكبر؟ | Voici le nombre d’opérations d’un algorithme. Quelle complexité le décrit le mieux ? | These are an algorithm’s operation counts. Which complexity fits best?"
     picture: { type: "table", rows: [["n", "العمليات | Opérations | Operations"], [1000, 10], [2000, 11], [4000, 12], [8000, 13]] }
     answer: "$O(log n)$"
     distractors: ["$O(n)$", "$O(1)$"]
     hint: "ماذا يحدث كلما تضاعف $n$؟ | Que se passe-t-il chaque fois que $n$ double ? | What happens each time $n$ doubles?"
     explanation: "مضاعفة الحجم تضيف عملية واحدة فقط: نمو لوغاريتمي. | Doubler la taille n’ajoute qu’une opération : la croissance est logarithmique. | Doubling the size adds just one operation: growth is logarithmic."
   - difficulty: 5
-    prompt: "ما التعقيد الزمني بدلالة `n`؟ | Quelle est la complexité en temps, en fonction de `n` ? | What is the time complexity in terms of `n`?"
+    prompt: "ما أدق رتبة للتعقيد الزمني بدلالة `n`؟ | Quel ordre décrit le mieux la complexité en temps, en fonction de `n` ? | Which order best describes the time complexity in terms of `n`?"
     code: |-
       for i in range(n):
           k = 1

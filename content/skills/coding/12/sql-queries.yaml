@@ -51,8 +51,8 @@ items:
         - [2, "city = 'Fes' AND mark >= 10", "Amine, Rim", 2]
         - [2, "city = 'Safi' OR mark > 15", "Hind, Rim, Yassir", 3]
         - [2, "NOT city = 'Oujda'", "Amine, Hind, Omar, Rim, Yassir", 5]
-        - [3, "mark BETWEEN 11 AND 14", "Amine, Salma, Yassir", 3]
-        - [3, "name LIKE '%m%'", "Amine, Omar, Salma, Rim", 4]
+        - [3, "mark BETWEEN 10 AND 15", "Amine, Salma, Yassir", 3]
+        - [3, "city IN ('Fes', 'Oujda')", "Amine, Omar, Salma, Rim", 4]
     difficulty: "{level}"
     prompt: "هذا جدول `students`. كم سطرا يعيد الاستعلام؟ | Voici la table `students`. Combien de lignes renvoie la requête ? | This is the table `students`. How many rows does the query return?"
     code: |-

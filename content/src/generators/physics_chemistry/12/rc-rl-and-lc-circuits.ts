@@ -155,7 +155,7 @@ export default defineSkill({
           y: [-8, 8],
           steps: [period / 4, 2],
           curves: [
-            sampleCurve((time) => 6 * Math.cos((2 * Math.PI * time) / period), 0, period * 2.5),
+            sampleCurve((time) => 6 * Math.cos((2 * Math.PI * time) / period), 0, 2 * period),
           ],
         },
         hint: 'أقرأ الدور الخاص، ثم أربع تعبيره. | Lis la période propre, puis élève son expression au carré. | Read the natural period, then square its formula.',

@@ -10,7 +10,7 @@ function drawSine(period: number, xLabel: string): GeneratedItem['picture'] {
     x: [0, end],
     y: [-6, 6],
     steps: [period / 4, 2],
-    curves: [sampleCurve((x) => 4 * Math.sin((2 * Math.PI * x) / period), 0, end)],
+    curves: [sampleCurve((x) => 4 * Math.sin((2 * Math.PI * x) / period), 0, 2 * period)],
   }
 }
 

@@ -20,9 +20,12 @@ function drawFocusedRays(cellCount: number): GeneratedItem['picture'] {
       f: [10, 3],
       g: [3, 6],
       h: [3, 0],
+      i: [2.7, 5.6],
+      j: [3.3, 5.6],
+      k: [2.7, 0.4],
+      l: [3.3, 0.4],
     },
-    vectors: ['Og', 'Oh'],
-    segments: ['ab', 'cd', "bF'", "dF'"],
+    segments: ['gh', 'gi', 'gj', 'hk', 'hl', 'ab', 'cd', "bF'", "dF'"],
     dashed: ['ef'],
   }
 }
