@@ -16,7 +16,7 @@ import type { RuntimeCore } from './runtimeCore'
 const PARALLEL_DOWNLOAD_COUNT = 3
 
 /** Returns what a child needs offline, most urgent first: assignments, the grade, then remedial skills. */
-export function listOfflineActivities(
+function listOfflineActivities(
   catalog: CatalogIndex,
   { profile, assignments, progress }: Pick<ChildData, 'profile' | 'assignments' | 'progress'>,
 ): ActivitySummary[] {
@@ -51,6 +51,8 @@ export function createBackgroundDownloads(
   catalogFiles: CatalogFiles,
 ): () => Promise<void> {
   const { catalogStore, childDataStore, sessionStore } = core
+  /** For each version of an activity, the list of recordings that it is complete for. */
+  const checkedRecordings = new Map<string, unknown>()
   let lastRun = Promise.resolve()
 
   const updateState = (changes: Partial<DownloadState>): void =>
@@ -80,15 +82,19 @@ export function createBackgroundDownloads(
   }
 
   async function downloadRecordings(activities: ActivitySummary[]): Promise<void> {
-    const recordings = catalogStore.getState().recordings?.recordings ?? []
+    const { recordings: { recordings = [] } = {}, downloadedHashes } = catalogStore.getState()
     if (recordings.length === 0) return
-    for (const activity of activities) {
+    for (const activity of activities.filter(({ id }) => id in downloadedHashes)) {
+      // Home synchronizes every 30 seconds, and parsing every file each time would block the thread.
+      const version = `${activity.id}.${downloadedHashes[activity.id]}`
+      if (checkedRecordings.get(version) === recordings) continue
       const { items = [] } = await catalogFiles.readActivity<Partial<ExerciseFile>>(activity)
       const itemIds = new Set(items.map(({ id }) => id))
-      for (const { targetId, url } of recordings) {
-        if (itemIds.has(targetId) || targetId.startsWith(`${activity.id}/`))
-          await catalogFiles.downloadMedia(url)
-      }
+      const urls = recordings
+        .filter(({ targetId }) => itemIds.has(targetId) || targetId.startsWith(`${activity.id}/`))
+        .map(({ url }) => url)
+      for (const url of urls) await catalogFiles.downloadMedia(url)
+      checkedRecordings.set(version, recordings)
     }
   }
 

@@ -65,7 +65,7 @@ export function createCatalogFiles(
     try {
       return JSON.parse((await files.readText(path)) ?? 'null')
     } catch {
-      await files.remove(path)
+      await files.remove(path).catch(() => undefined)
       return null
     }
   }
@@ -133,7 +133,8 @@ export function createCatalogFiles(
   return {
     async load() {
       const [fileNames] = await Promise.all([
-        files.list(ACTIVITY_DIRECTORY),
+        // Files that cannot be listed are downloaded again.
+        files.list(ACTIVITY_DIRECTORY).catch(() => []),
         ...RESOURCE_NAMES.map(loadResource),
       ])
       const matches = fileNames

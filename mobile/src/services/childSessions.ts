@@ -30,6 +30,7 @@ export interface ChildSessions {
   signInWithCode(code: string): Promise<CodeSignInResult>
   /** Stores a session and gives the app to that child. */
   start(session: Schemas['ChildSession'], options?: { isRemembered?: boolean }): Promise<void>
+  /** Does nothing while a child is active. */
   switchTo(childId: string): Promise<void>
   /** Returns to the welcome screen. The token stays, so that the queue keeps draining. */
   switchOut(): Promise<void>
@@ -46,8 +47,13 @@ export function createChildSessions(core: RuntimeCore, publicApi: ApiClient): Ch
   const excludeId = (ids: string[], childId: string): string[] => ids.filter((id) => id !== childId)
   const isActive = (childId: string): boolean =>
     selectActiveChildId(sessionStore.getState()) === childId
-  const switchTo = (childId: string): Promise<void> =>
-    updateSessions({ active: { type: 'child', childId }, lastTouchAt: Date.now() })
+
+  async function switchTo(childId: string): Promise<void> {
+    // A slow sign-in can finish after another child has started to play, and would get their work.
+    if (sessionStore.getState().active.type === 'child') return
+    await updateSessions({ active: { type: 'child', childId }, lastTouchAt: Date.now() })
+  }
+
   const switchOut = (): Promise<void> => updateSessions({ active: { type: 'none' } })
 
   /** Keeps the child's queue and other data for their next sign-in. */

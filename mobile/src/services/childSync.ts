@@ -36,6 +36,8 @@ export function createChildSync(core: RuntimeCore, childSessions: ChildSessions)
   const runningSyncs = new Map<string, Promise<void>>()
   const failureCounts = new Map<string, number>()
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>()
+  /** Halved after each timeout, since a slow connection may never carry a full batch in time. */
+  let batchSize: number = LIMITS.attemptsPerBatch
   let isStopped = false
 
   const getQueue = (childId: string): QueuedAttempt[] =>
@@ -49,12 +51,15 @@ export function createChildSync(core: RuntimeCore, childSessions: ChildSessions)
 
   async function uploadAttempts(childId: string, api: ApiClient): Promise<void> {
     while (getQueue(childId).length > 0) {
-      const attempts = getQueue(childId).slice(0, LIMITS.attemptsPerBatch).map(toRequestAttempt)
+      const attempts = getQueue(childId).slice(0, batchSize).map(toRequestAttempt)
       // The uncorrected clock, so that the server can shift the attempts that it stamped.
       const sentAt = formatLocalTimestamp(new Date())
       const { results, progress } = await getBody(
         api.POST('/attempts/batch', { body: { sentAt, attempts } }),
-      )
+      ).catch((error: unknown) => {
+        if (hasErrorCode(error, 'timeout')) batchSize = Math.ceil(attempts.length / 2)
+        throw error
+      })
       await applyServerState(
         childId,
         { progress },
@@ -111,6 +116,7 @@ export function createChildSync(core: RuntimeCore, childSessions: ChildSessions)
         await applyServerState(childId, await getBody(api.GET('/me/child')))
       } while (hasPendingWork(childId))
       failureCounts.delete(childId)
+      batchSize = LIMITS.attemptsPerBatch
       setSyncStatus(childId, 'idle')
     } catch (error) {
       setSyncStatus(childId, 'failed')

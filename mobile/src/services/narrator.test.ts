@@ -18,6 +18,14 @@ async function setUpRecording(): Promise<{
   return { narrator, services }
 }
 
+test('a robotic iOS voice is not selected', () => {
+  const voices = ['com.apple.eloquence.en-GB.Rocko', 'com.apple.voice.compact.en-GB.Daniel'].map(
+    (identifier) => ({ identifier, language: 'en-GB' }),
+  )
+
+  expect(selectVoice(voices, 'en')).toBe('com.apple.voice.compact.en-GB.Daniel')
+})
+
 test.each([
   ['finished', []],
   ['failed', ['Question']],

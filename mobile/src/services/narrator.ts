@@ -10,6 +10,9 @@ const BASE_TIMEOUT_MS = 4_000
 const TIMEOUT_PER_CHARACTER_MS = 200
 const PREFERRED_LOCALES: Record<Language, RegExp> = { ar: /^ar/i, fr: /^fr.FR/i, en: /^en.GB/i }
 
+/** A network voice would send the text off the device. iOS also lists robotic and novelty voices. */
+const EXCLUDED_VOICE_IDENTIFIER = /-network$|^com\.apple\.(eloquence|speech\.synthesis)\./
+
 export interface VoiceStyle {
   pitch: number
   rate: number
@@ -42,12 +45,12 @@ export interface Narrator {
   stop(): void
 }
 
-/** A network voice would send the text off the device, and fail offline. */
+/** Returns the identifier of the best local voice for `language`. */
 export function selectVoice(voices: Voice[], language: Language): string | undefined {
   const candidates = voices.filter(
     (voice) =>
       voice.language.toLowerCase().split(/[-_]/)[0] === language &&
-      !voice.identifier.endsWith('-network'),
+      !EXCLUDED_VOICE_IDENTIFIER.test(voice.identifier),
   )
   return (
     candidates.find((voice) => PREFERRED_LOCALES[language].test(voice.language)) ?? candidates[0]

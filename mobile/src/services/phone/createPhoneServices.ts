@@ -19,6 +19,9 @@ const HAPTIC_EFFECTS: Record<HapticPattern, () => Promise<void>> = {
   warning: () => Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Soft),
 }
 
+/** iOS's default refuses access while the screen is locked, and copies items into backups. */
+const KEYCHAIN_OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY }
+
 export function createPhoneServices(): DeviceServices {
   // By default NetInfo probes a third-party address. The app contacts its own server only.
   NetInfo.configure({ reachabilityShouldRun: () => false })
@@ -29,7 +32,7 @@ export function createPhoneServices(): DeviceServices {
     getPreferredLanguages: () => getLocales().flatMap((locale) => locale.languageCode ?? []),
     secureStorage: {
       getItem: SecureStore.getItemAsync,
-      setItem: SecureStore.setItemAsync,
+      setItem: (key, value) => SecureStore.setItemAsync(key, value, KEYCHAIN_OPTIONS),
       removeItem: SecureStore.deleteItemAsync,
     },
     files: phoneFiles,

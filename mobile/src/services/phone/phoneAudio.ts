@@ -17,30 +17,57 @@ function createPlayer(): SoundPlayer {
     updateInterval: STATUS_INTERVAL_MS,
     keepAudioSessionActive: true,
   })
+  const listeners = new Set<(status: SoundStatus) => void>()
+  let shouldPlay = false
+
+  const notifyListeners = (status: SoundStatus): void =>
+    listeners.forEach((listener) => listener(status))
   const seek = (positionMs: number): void => void player.seekTo(positionMs / 1000, 0, 0)
+
+  const subscription = player.addListener('playbackStatusUpdate', (status) => {
+    // On foreground, expo-audio resumes what it paused on background, even after a call to `pause`.
+    if (status.playing && !shouldPlay) player.pause()
+    else notifyListeners(toSoundStatus(status))
+  })
+
+  function resume(): void {
+    shouldPlay = true
+    try {
+      player.play()
+    } catch {
+      // iOS throws when the audio session cannot be activated, as during a call.
+      notifyListeners({ state: 'failed' })
+    }
+  }
+
+  function pause(): void {
+    shouldPlay = false
+    player.pause()
+  }
 
   return {
     play(source, { isLooping = false, startMs = 0 } = {}) {
       player.replace(source)
       player.loop = isLooping
       if (startMs > 0) seek(startMs)
-      player.play()
+      resume()
     },
-    pause: () => player.pause(),
-    resume: () => player.play(),
+    pause,
+    resume,
     seek,
     setVolume(volume) {
       player.volume = volume
     },
     subscribe(listener) {
-      const subscription = player.addListener('playbackStatusUpdate', (status) =>
-        listener(toSoundStatus(status)),
-      )
-      return () => subscription.remove()
+      listeners.add(listener)
+      return () => listeners.delete(listener)
     },
     release() {
-      player.pause()
+      subscription.remove()
+      pause()
+      // `remove` only unregisters the player, and `release` frees its decoder.
       player.remove()
+      player.release()
     },
   }
 }
