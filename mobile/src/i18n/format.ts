@@ -1,10 +1,12 @@
-import type { Language, LocalizedString } from '@fanous/domain'
+import { type Language, LANGUAGES, type LocalizedString } from '@fanous/domain'
 
 /** `ar-MA` gives Western digits and Moroccan month names. */
 const LOCALES: LocalizedString = { ar: 'ar-MA-u-nu-latn', fr: 'fr-FR', en: 'en-GB' }
 
 /** Each language's name in that language. */
 export const LANGUAGE_NAMES: LocalizedString = { ar: 'العربية', fr: 'Français', en: 'English' }
+
+export const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))
 
 const GRADE_NAMES: Record<Language, string[]> = {
   ar: [

@@ -32,7 +32,6 @@ export const commonMessages = defineMessages('common', {
     en: 'As of {{date}}, {{time}}',
   },
   notUpToDate: { ar: 'تعذّر التحديث', fr: 'Mise à jour impossible', en: 'Could not refresh' },
-  today: { ar: 'اليوم', fr: 'Aujourd’hui', en: 'Today' },
   yesterday: { ar: 'أمس', fr: 'Hier', en: 'Yesterday' },
   noActivity: { ar: 'لا نشاط بعد', fr: 'Pas encore d’activité', en: 'No activity yet' },
   dayStreak: {

@@ -5,7 +5,7 @@ import { ScheherazadeNew_400Regular } from '@expo-google-fonts/scheherazade-new/
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
 import { LocaleProvider, SplashScreen } from 'expo-router'
-import { StatusBar } from 'expo-status-bar'
+import { setStatusBarStyle } from 'expo-status-bar'
 import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
 import { GestureHandlerRootView } from 'react-native-gesture-handler'
 import { KeyboardProvider } from 'react-native-keyboard-controller'
@@ -19,6 +19,8 @@ import { LanguageContext } from '@/i18n/useMessages'
 import { getDirection } from '@/lib/textDirection'
 
 void SplashScreen.preventAutoHideAsync()
+// A `StatusBar` element would override `useLightStatusBar` whenever it renders.
+setStatusBarStyle('dark')
 
 const FONTS = {
   BalooBhaijaan2_600SemiBold,
@@ -55,7 +57,6 @@ export function RootProviders({ children }: { children: ReactNode }): ReactEleme
           <LanguageContext value={language}>
             <LocaleProvider direction={direction}>
               <DirectionView direction={direction} className="flex-1 bg-background">
-                <StatusBar style="dark" />
                 {children}
                 <ToastHost />
               </DirectionView>

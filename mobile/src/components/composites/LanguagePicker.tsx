@@ -1,12 +1,10 @@
-import { type Language, LANGUAGES } from '@fanous/domain'
+import { type Language } from '@fanous/domain'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { SegmentedControl } from '@/components/foundation/SegmentedControl'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
-import { LANGUAGE_NAMES } from '@/i18n/format'
-
-const OPTIONS = LANGUAGES.map((language) => ({ value: language, label: LANGUAGE_NAMES[language] }))
+import { LANGUAGE_OPTIONS } from '@/i18n/format'
 
 export interface LanguagePickerProps {
   label: string
@@ -28,7 +26,7 @@ export function LanguagePicker({
         {...controlProps}
         testID={testID}
         accessibilityLabel={label}
-        options={OPTIONS}
+        options={LANGUAGE_OPTIONS}
       />
     </View>
   )

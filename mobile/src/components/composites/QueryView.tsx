@@ -23,13 +23,7 @@ export interface Loadable<Data> {
   dataUpdatedAt?: number
 }
 
-export function LoadFailure({
-  error,
-  onRetry,
-}: {
-  error: unknown
-  onRetry: () => unknown
-}): ReactElement {
+function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknown }): ReactElement {
   const t = useMessages(commonMessages)
   const errorMessage = useErrorMessage(error)
   const isOffline = hasErrorCode(error, 'network')
@@ -51,7 +45,7 @@ export function LoadFailure({
 }
 
 /** Says how old the data is, while offline or after a failed refresh. A tap refreshes it. */
-export function StaleDataNotice({ query }: { query: Loadable<unknown> }): ReactElement | null {
+function StaleDataNotice({ query }: { query: Loadable<unknown> }): ReactElement | null {
   const t = useMessages(commonMessages)
   const language = useInterfaceLanguage()
   const isOffline = !useIsConnected() || hasErrorCode(query.error, 'network')

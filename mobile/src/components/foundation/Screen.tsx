@@ -7,6 +7,7 @@ import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboa
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -43,7 +44,7 @@ export interface ScreenProps {
   subtitle?: string
   /** The header shows a back button unless this is a tab or a dashboard. */
   isRoot?: boolean
-  /** Replaces the default back action. */
+  /** Replaces the default action of the header's and Android's back buttons. */
   onBack?: () => void
   headerActions?: ReactNode
   /** Stays at the bottom, above the keyboard. */
@@ -74,6 +75,7 @@ export function Screen({
   const t = useMessages(commonMessages)
   const insets = useSafeAreaInsets()
   const goBack = useGoBack()
+  useHardwareBack(onBack)
   const bottomInset = footer ? 0 : insets.bottom
 
   return (

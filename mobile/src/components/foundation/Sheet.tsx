@@ -1,5 +1,5 @@
 import { colors, motion, sizes } from '@fanous/design-tokens'
-import type { ReactElement, ReactNode } from 'react'
+import { type ReactElement, type ReactNode, useState } from 'react'
 import { ScrollView, useWindowDimensions, View } from 'react-native'
 import Modal from 'react-native-modal'
 import { useReducedMotion } from 'react-native-reanimated'
@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -33,13 +34,20 @@ export function Sheet({
   footer,
   testID,
   children,
-}: SheetProps): ReactElement {
+}: SheetProps): ReactElement | null {
   const t = useMessages(commonMessages)
   const direction = useDirection()
   const insets = useSafeAreaInsets()
   const { width, height } = useWindowDimensions()
+  // The modal's own `avoidKeyboard` works on iOS only.
+  const bottomInset = Math.max(useKeyboardHeight(), insets.bottom)
   const isMotionReduced = useReducedMotion()
   const duration = isMotionReduced ? motion.reducedFade : motion.transition
+
+  // Most sheets are never opened, and cost nothing until they are.
+  const [hasOpened, setHasOpened] = useState(isVisible)
+  if (isVisible && !hasOpened) setHasOpened(true)
+  if (!hasOpened) return null
 
   return (
     <Modal
@@ -47,7 +55,6 @@ export function Sheet({
       isVisible={isVisible}
       deviceWidth={width}
       deviceHeight={height}
-      avoidKeyboard
       animationIn={isMotionReduced ? 'fadeIn' : 'slideInUp'}
       animationOut={isMotionReduced ? 'fadeOut' : 'slideOutDown'}
       animationInTiming={duration}
@@ -65,7 +72,8 @@ export function Sheet({
         testID={testID}
         direction={direction}
         className="w-full shrink self-center rounded-t-extraLarge bg-background"
-        style={{ maxWidth: sizes.columnWidth, paddingBottom: insets.bottom + 16 }}
+        style={{ maxWidth: sizes.columnWidth, paddingBottom: bottomInset + 16 }}
+        onAccessibilityEscape={onClose}
       >
         <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
           <LocalizedText role="heading" variant="heading" className="flex-1">

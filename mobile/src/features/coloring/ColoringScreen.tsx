@@ -2,8 +2,7 @@ import type { ColoringFile } from '@fanous/domain'
 import { Stack, useLocalSearchParams } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 
-import { QueryView } from '@/components/composites/QueryView'
-import { Screen } from '@/components/foundation/Screen'
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { useActivityFile } from '@/hooks/useActivityFile'
 import { useRuntime } from '@/hooks/useRuntime'
 import { useMessages } from '@/i18n/useMessages'
@@ -26,14 +25,11 @@ export function ColoringScreen(): ReactElement {
 
   if (!template.data || !drawing.data) {
     return (
-      <Screen title={t('title')}>
-        <QueryView<unknown>
-          query={template.data ? drawing : template}
-          placeholderHeights={[328, 56, 96]}
-        >
-          {() => null}
-        </QueryView>
-      </Screen>
+      <LoadingScreen
+        title={t('title')}
+        query={template.data ? drawing : template}
+        placeholderHeights={[328, 56, 96]}
+      />
     )
   }
   return (

@@ -4,7 +4,7 @@ import { View } from 'react-native'
 
 import { NewBadgeCard } from '@/components/composites/ActivitySummaryView'
 import { GuideGreeting } from '@/components/composites/guide/GuideGreeting'
-import { QueryView } from '@/components/composites/QueryView'
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { Button } from '@/components/foundation/Button'
 import { ConfirmSheet } from '@/components/foundation/ConfirmSheet'
 import { IconButton } from '@/components/foundation/IconButton'
@@ -144,11 +144,5 @@ export function DrawingScreen(): ReactElement {
   const t = useMessages(coloringMessages)
   const query = useDrawing(useLocalSearchParams<{ drawingId: string }>().drawingId)
   if (query.data) return <DrawingDetails storedDrawing={query.data} />
-  return (
-    <Screen title={t('myDrawing')}>
-      <QueryView query={query} placeholderHeights={[328]}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  )
+  return <LoadingScreen title={t('myDrawing')} query={query} placeholderHeights={[328]} />
 }

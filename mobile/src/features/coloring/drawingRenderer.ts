@@ -20,7 +20,7 @@ import {
   StrokeJoin,
 } from '@shopify/react-native-skia'
 
-export const IMAGE_SIZE = 1200
+const IMAGE_SIZE = 1200
 const PAGE_CENTER = COLORING_PAGE_SIZE / 2
 
 export interface ParsedTemplate {

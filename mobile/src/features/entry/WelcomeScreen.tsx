@@ -1,5 +1,4 @@
 import { colors } from '@fanous/design-tokens'
-import { LANGUAGES } from '@fanous/domain'
 import backpack from '@iconify-icons/fluent-emoji-flat/backpack'
 import house from '@iconify-icons/fluent-emoji-flat/house'
 import school from '@iconify-icons/fluent-emoji-flat/school'
@@ -19,13 +18,11 @@ import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useLightStatusBar } from '@/hooks/useLightStatusBar'
 import { useSessionStore, useSettingsStore } from '@/hooks/useRuntime'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
-import { LANGUAGE_NAMES } from '@/i18n/format'
+import { LANGUAGE_OPTIONS } from '@/i18n/format'
 import { useMessages } from '@/i18n/useMessages'
 
 import { RememberedChildren } from './components/RememberedChildren'
 import { entryMessages } from './messages'
-
-const LANGUAGE_OPTIONS = LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] }))
 
 export function WelcomeScreen(): ReactElement {
   const t = useMessages(entryMessages)

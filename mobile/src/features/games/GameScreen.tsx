@@ -14,9 +14,9 @@ import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
 import { ActivitySummaryView } from '@/components/composites/ActivitySummaryView'
-import { QueryView } from '@/components/composites/QueryView'
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { Button } from '@/components/foundation/Button'
-import { Screen, useGoBack } from '@/components/foundation/Screen'
+import { useGoBack } from '@/components/foundation/Screen'
 import { StatTile } from '@/components/foundation/StatTile'
 import { useChildProgress } from '@/hooks/useActiveChild'
 import { type AttemptOutcome, useRecordAttempt } from '@/hooks/useRecordAttempt'
@@ -109,13 +109,7 @@ function Game({ gameId }: { gameId: GameId }): ReactElement {
   const [result, setResult] = useState<GameResult>()
 
   if (!records || !query.data) {
-    return (
-      <Screen title={t(gameId)}>
-        <QueryView query={{ ...query, data: undefined }} placeholderHeights={[150, 48, 64, 104]}>
-          {() => null}
-        </QueryView>
-      </Screen>
-    )
+    return <LoadingScreen title={t(gameId)} query={query} placeholderHeights={[150, 48, 64, 104]} />
   }
 
   const startGame = (files: ExerciseFile[]): void => {

@@ -4,7 +4,8 @@ import { useState } from 'react'
 import { useCatalog, useChildProfile, useChildProgress } from '@/hooks/useActiveChild'
 import { useActivityFiles, useIsDownloaded } from '@/hooks/useActivityFile'
 import type { AsyncValue } from '@/hooks/useAsyncValue'
-import { useCatalogStore, useIsConnected } from '@/hooks/useRuntime'
+import { useIsServerReachable } from '@/hooks/useNextActivity'
+import { useCatalogStore } from '@/hooks/useRuntime'
 
 /** Reads the item pools of the skills that the child has reached. Offline, the stored ones are enough. */
 export function useGameFiles(): AsyncValue<ExerciseFile[]> {
@@ -13,7 +14,7 @@ export function useGameFiles(): AsyncValue<ExerciseFile[]> {
   const { grade, contentLanguage } = useChildProfile()
   const isDownloaded = useIsDownloaded()
   const isInterrupted = useCatalogStore(({ download }) => download.status === 'interrupted')
-  const canDownload = useIsConnected() && !isInterrupted
+  const canDownload = useIsServerReachable() && !isInterrupted
   // Chosen once, so that a sync or a lost connection cannot reload a game in progress.
   const [activityIds] = useState(() => {
     const activities = listGameSkills(catalog.skills, progress, grade).flatMap(

@@ -2,6 +2,7 @@ import { getAgeBand } from '@fanous/domain'
 import { Redirect, useFocusEffect } from 'expo-router'
 import { type ReactElement, useCallback } from 'react'
 import { ScrollView, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { Notice } from '@/components/foundation/Notice'
 import { ContentColumn } from '@/components/foundation/Screen'
@@ -25,6 +26,7 @@ const REFRESH_INTERVAL_MS = 30_000
 function HomeContent(): ReactElement {
   const t = useMessages(homeMessages)
   const { synchronize } = useRuntime()
+  const insets = useSafeAreaInsets()
   const nextActivity = useNextActivity()
   const isCompact = getAgeBand(useChildProfile().grade) === 'secondary'
   const [Header, NextCard] = isCompact
@@ -40,24 +42,28 @@ function HomeContent(): ReactElement {
   )
 
   return (
-    <ScrollView testID="child-home" bounces={false} className="bg-background">
-      <Header nextActivity={nextActivity} />
-      <ContentColumn className="gap-3 pb-4">
-        {nextActivity ? (
-          <NextCard nextActivity={nextActivity} />
-        ) : (
-          <Notice tone="accent" icon="cloud-arrow-down" message={t('nothingDownloaded')} />
-        )}
-        <View className="-mb-1 flex-row items-center justify-between gap-2">
-          <LocalizedText role="heading" variant="heading">
-            {t('subjects')}
-          </LocalizedText>
-          <SyncIndicator />
-        </View>
-        <SubjectGrid isCompact={isCompact} />
-        <ShortcutRow isCompact={isCompact} />
-      </ContentColumn>
-    </ScrollView>
+    <>
+      <ScrollView testID="child-home" bounces={false} className="bg-background">
+        <Header nextActivity={nextActivity} />
+        <ContentColumn className="gap-3 pb-4">
+          {nextActivity ? (
+            <NextCard nextActivity={nextActivity} />
+          ) : (
+            <Notice tone="accent" icon="cloud-arrow-down" message={t('nothingDownloaded')} />
+          )}
+          <View className="-mb-1 flex-row items-center justify-between gap-2">
+            <LocalizedText role="heading" variant="heading">
+              {t('subjects')}
+            </LocalizedText>
+            <SyncIndicator />
+          </View>
+          <SubjectGrid isCompact={isCompact} />
+          <ShortcutRow isCompact={isCompact} />
+        </ContentColumn>
+      </ScrollView>
+      {/* Keeps the status bar legible over the content that scrolls under it. */}
+      <View className="absolute w-full bg-background opacity-80" style={{ height: insets.top }} />
+    </>
   )
 }
 

@@ -14,6 +14,7 @@ import { Button } from '@/components/foundation/Button'
 import { ContentColumn } from '@/components/foundation/Screen'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useChildProfile } from '@/hooks/useActiveChild'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useHasSeenIntroduction } from '@/hooks/useHasSeenIntroduction'
 import { useLightStatusBar } from '@/hooks/useLightStatusBar'
 import { useAutomaticNarration } from '@/hooks/useNarration'
@@ -64,6 +65,7 @@ export function IntroductionScreen(): ReactElement | null {
   const spokenParts = [toGuideSpeech(isNarration ? null : name, t(name), language)]
   useAutomaticNarration(name, isEarly ? spokenParts : [])
   useLightStatusBar(scene === 'medina')
+  useHardwareBack(pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined)
 
   function finish(): void {
     setHasSeenIntroduction(true)

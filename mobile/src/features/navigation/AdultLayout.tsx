@@ -3,8 +3,7 @@ import type { ReactElement } from 'react'
 
 import { GuardianContext } from '@/hooks/useGuardian'
 import { useSessionStore } from '@/hooks/useRuntime'
-
-import { STACK_OPTIONS } from './stackOptions'
+import { STACK_OPTIONS } from '@/lib/stackOptions'
 
 export function AdultLayout(): ReactElement | null {
   const guardian = useSessionStore((sessions) =>

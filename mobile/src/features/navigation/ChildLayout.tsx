@@ -2,13 +2,12 @@ import { Stack } from 'expo-router'
 import { type ReactElement, useMemo } from 'react'
 import { View } from 'react-native'
 
-import { QueryView } from '@/components/composites/QueryView'
-import { Screen } from '@/components/foundation/Screen'
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { ChildScopeContext } from '@/hooks/useActiveChild'
 import { useCatalogStore, useChildDataStore, useRuntime, useSessionStore } from '@/hooks/useRuntime'
+import { STACK_OPTIONS } from '@/lib/stackOptions'
 import { selectActiveChildId } from '@/stores/sessionStore'
 
-import { STACK_OPTIONS } from './stackOptions'
 import { useIdleSwitchOut } from './useIdleSwitchOut'
 
 /** Opens the child's area once the catalog is on the device, which takes one download. */
@@ -27,14 +26,12 @@ export function ChildLayout(): ReactElement | null {
   if (!profile) return null
   if (!scope) {
     return (
-      <Screen title={profile.displayName} onBack={() => void childSessions.switchOut()}>
-        <QueryView
-          query={{ data: undefined, error: refreshError, refetch: synchronize }}
-          placeholderHeights={[180, 96, 128, 128]}
-        >
-          {() => null}
-        </QueryView>
-      </Screen>
+      <LoadingScreen
+        title={profile.displayName}
+        onBack={() => void childSessions.switchOut()}
+        query={{ error: refreshError, refetch: synchronize }}
+        placeholderHeights={[180, 96, 128, 128]}
+      />
     )
   }
   const observeTouch = (): boolean => {

@@ -2,9 +2,8 @@ import { Stack } from 'expo-router'
 import type { ReactElement } from 'react'
 
 import { useSessionStore } from '@/hooks/useRuntime'
+import { STACK_OPTIONS } from '@/lib/stackOptions'
 import { RootProviders } from '@/providers/RootProviders'
-
-import { STACK_OPTIONS } from './stackOptions'
 
 /** When a guard closes, its routes leave the stack and `index` redirects to the right area. */
 function RootStack(): ReactElement {

@@ -10,6 +10,7 @@ import { useState } from 'react'
 
 import type { ChildProfileValues } from '@/components/composites/ChildProfileFields'
 import { usePendingCodes } from '@/hooks/usePendingCodes'
+import { useRequestId } from '@/hooks/useRequestId'
 import { useRuntime } from '@/hooks/useRuntime'
 
 type Child = Schemas['Child']
@@ -90,16 +91,16 @@ export function useUpdateChild(
 
 /** A retry carries the same key, and so returns the code that the lost response held. */
 export function useRegenerateCode(childId: string): UseMutationResult<void, Error, void> {
-  const { adultSession, device } = useRuntime()
+  const { adultSession } = useRuntime()
   const { addCodes } = usePendingCodes()
   const queryClient = useQueryClient()
-  const [idempotencyKey, setIdempotencyKey] = useState(() => device.crypto.createUuid())
+  const [idempotencyKey, renewKey] = useRequestId()
   return useMutation({
     meta: { showsOwnError: true },
     async mutationFn() {
       const body = { childIds: [childId], idempotencyKey }
       await addCodes((await getBody(adultSession.api.POST('/access-codes', { body }))).codes)
-      setIdempotencyKey(device.crypto.createUuid())
+      renewKey()
       void queryClient.invalidateQueries({ queryKey: CHILDREN_KEY })
     },
   })

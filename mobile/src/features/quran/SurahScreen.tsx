@@ -2,8 +2,7 @@ import { getSurahActivityId, type QuranFile, SURAHS } from '@fanous/domain'
 import { Redirect, useLocalSearchParams } from 'expo-router'
 import type { ReactElement } from 'react'
 
-import { QueryView } from '@/components/composites/QueryView'
-import { Screen } from '@/components/foundation/Screen'
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { useActivityFiles } from '@/hooks/useActivityFile'
 import { useCatalogStore } from '@/hooks/useRuntime'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
@@ -34,13 +33,7 @@ export function SurahScreen(): ReactElement {
 
   const title = language === 'ar' ? t('surah', { name: surah.arabicName }) : surah.latinName
   if (!text) {
-    return (
-      <Screen title={title}>
-        <QueryView query={hafsQuery} placeholderHeights={[84, 64, 64, 64]}>
-          {() => null}
-        </QueryView>
-      </Screen>
-    )
+    return <LoadingScreen title={title} query={hafsQuery} placeholderHeights={[84, 64, 64, 64]} />
   }
   const recitation = quran?.recitations.find(
     (candidate) => candidate.reading === text.reading && candidate.surah === surahNumber,

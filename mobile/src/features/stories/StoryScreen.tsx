@@ -3,9 +3,9 @@ import { useLocalSearchParams } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 
 import { ActivitySummaryView } from '@/components/composites/ActivitySummaryView'
-import { QueryView } from '@/components/composites/QueryView'
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { Button } from '@/components/foundation/Button'
-import { Screen, useGoBack } from '@/components/foundation/Screen'
+import { useGoBack } from '@/components/foundation/Screen'
 import { useChildProfile } from '@/hooks/useActiveChild'
 import { useActivityFile } from '@/hooks/useActivityFile'
 import { type AttemptOutcome, useRecordAttempt } from '@/hooks/useRecordAttempt'
@@ -42,14 +42,12 @@ export function StoryScreen(): ReactElement {
 
   if (!story) {
     return (
-      <Screen
+      <LoadingScreen
         title={t('title')}
         footer={<StoryLanguageControl value={language} onChange={setLanguage} />}
-      >
-        <QueryView query={query} placeholderHeights={[246, 28, 28]}>
-          {() => null}
-        </QueryView>
-      </Screen>
+        query={query}
+        placeholderHeights={[246, 28, 28]}
+      />
     )
   }
 

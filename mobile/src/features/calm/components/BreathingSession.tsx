@@ -19,6 +19,7 @@ import { ContentColumn } from '@/components/foundation/Screen'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useChildProfile } from '@/hooks/useActiveChild'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useLightStatusBar } from '@/hooks/useLightStatusBar'
 import { useAutomaticNarration } from '@/hooks/useNarration'
 import { useOnBackground } from '@/hooks/useOnBackground'
@@ -70,6 +71,7 @@ export function BreathingSession({
 
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
   useLightStatusBar()
+  useHardwareBack(onClose)
   useOnBackground(() => setIsPaused(true))
   useCalmSound(sound, isPaused ? 0 : Math.min(1, (durationMs - elapsedMs) / FADE_OUT_MS))
   useAnnouncement(label)

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { ColumnGrid } from '@/components/foundation/ColumnGrid'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
+import { splitIntoChunks } from '@/lib/splitIntoChunks'
 
 /** A scrolling grid that mounts only the visible rows, since every tile decodes an image. */
 export function TileList({
@@ -14,9 +15,7 @@ export function TileList({
   header?: ReactElement
 }): ReactElement {
   const columnCount = useWindowLayout().isTablet ? 4 : 2
-  const rows = Array.from({ length: Math.ceil(tiles.length / columnCount) }, (_, index) =>
-    tiles.slice(index * columnCount, (index + 1) * columnCount),
-  )
+  const rows = splitIntoChunks(tiles, columnCount)
   return (
     <FlashList
       data={rows}

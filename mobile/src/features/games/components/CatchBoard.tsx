@@ -1,7 +1,6 @@
 import { motion } from '@fanous/design-tokens'
 import { getAgeBand, getFallDurationMs } from '@fanous/domain'
 import basket from '@iconify-icons/fluent-emoji-flat/basket'
-import { Stack } from 'expo-router'
 import { type ReactElement, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Gesture, GestureDetector } from 'react-native-gesture-handler'
@@ -106,8 +105,6 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
   const isCaught = question.options[chosenIndex ?? -1]?.isCorrect
   return (
     <ItemContent testID={`item-${item.id}`} source={question} className="flex-1">
-      {/* Dragging Atlas must not become iOS's back swipe. */}
-      <Stack.Screen options={{ gestureEnabled: false }} />
       <ContentColumn className="flex-1 gap-2 pb-3 pt-1">
         <Card radius="large" isFlush className="items-center gap-1 p-2.5">
           <View className="min-h-14 w-full flex-row items-center gap-3">

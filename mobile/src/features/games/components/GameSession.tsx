@@ -10,6 +10,7 @@ import {
   type LessonResponse,
   SPRINT_DURATION_MS,
 } from '@fanous/domain'
+import { Stack } from 'expo-router'
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react'
 import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
@@ -17,6 +18,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Guide } from '@/components/composites/guide/Guide'
 import { Button } from '@/components/foundation/Button'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useOnBackground } from '@/hooks/useOnBackground'
 import { useRuntime } from '@/hooks/useRuntime'
 import { useStopwatch } from '@/hooks/useStopwatch'
@@ -79,6 +81,7 @@ export function GameSession({
     setIsPaused(true)
   }
   useOnBackground(pauseGame)
+  useHardwareBack(isPaused ? onQuit : pauseGame)
 
   function recordAnswer(question: GameQuestion, option: GameOption): void {
     playEffect(option.isCorrect ? 'correct' : 'incorrect')
@@ -104,6 +107,8 @@ export function GameSession({
         paddingRight: insets.right,
       }}
     >
+      {/* iOS's back swipe would discard the game. */}
+      <Stack.Screen options={{ gestureEnabled: false }} />
       {/* A paused board keeps its state, and is hidden so that a pause gives no time to think. */}
       <View className="flex-1" style={isPaused && { display: 'none' }}>
         <GameHeader

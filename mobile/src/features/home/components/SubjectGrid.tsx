@@ -14,6 +14,7 @@ import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { SvgImage } from '@/components/primitives/SvgImage'
 import { useCatalog, useChildProfile, useChildProgress } from '@/hooks/useActiveChild'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
+import { formatPercent } from '@/i18n/format'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
 import { homeMessages } from '../messages'
@@ -84,10 +85,12 @@ function MasteryTile({
   tag,
   onPress,
 }: TileProps): ReactElement {
+  const language = useInterfaceLanguage()
+  const masteryText = mastery ? formatPercent(mastery, language) : undefined
   return (
     <RaisedSurface
       testID={testID}
-      accessibilityLabel={tag ? `${name}, ${tag}` : name}
+      accessibilityLabel={[name, masteryText, tag].filter(Boolean).join(', ')}
       className="min-h-16 grow flex-row items-center gap-2.5 px-2.5 py-2"
       onPress={onPress}
     >

@@ -5,7 +5,8 @@ import { View } from 'react-native'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useActiveChild } from '@/hooks/useActiveChild'
-import { useCatalogStore, useIsConnected } from '@/hooks/useRuntime'
+import { useIsServerReachable } from '@/hooks/useNextActivity'
+import { useCatalogStore } from '@/hooks/useRuntime'
 import { formatPercent } from '@/i18n/format'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
@@ -14,14 +15,13 @@ import { homeMessages } from '../messages'
 function useSyncSummary(): { icon: string; text: string } | null {
   const t = useMessages(homeMessages)
   const language = useInterfaceLanguage()
-  const isConnected = useIsConnected()
+  const isOnline = useIsServerReachable()
   const pendingCount = useActiveChild(({ queue }) => queue.length)
-  const hasFailed = useActiveChild(({ syncStatus }) => syncStatus === 'failed')
   const { status, doneCount, totalCount } = useCatalogStore(({ download }) => download)
 
   if (pendingCount > 0)
     return { icon: 'cloud-arrow-up', text: t('pending', { count: pendingCount }) }
-  if (!isConnected || hasFailed) return { icon: 'plane', text: t('offline') }
+  if (!isOnline) return { icon: 'plane', text: t('offline') }
   if (status === 'storage_full') return { icon: 'triangle-exclamation', text: t('storageFull') }
   if (status !== 'downloading') return null
   return {

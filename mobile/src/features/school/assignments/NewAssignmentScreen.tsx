@@ -5,12 +5,13 @@ import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
-import { QueryView } from '@/components/composites/QueryView'
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { Button } from '@/components/foundation/Button'
 import { Chip } from '@/components/foundation/Chip'
 import { Notice } from '@/components/foundation/Notice'
 import { Screen } from '@/components/foundation/Screen'
 import { SegmentedControl } from '@/components/foundation/SegmentedControl'
+import { useRequestId } from '@/hooks/useRequestId'
 import { useRuntime, useShowToast } from '@/hooks/useRuntime'
 import { formatDate } from '@/i18n/format'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
@@ -18,7 +19,6 @@ import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 import { SectionHeading } from '../components/SectionHeading'
 import { StudentChecklist } from '../components/StudentChecklist'
 import { useClassId, useClassSkills, useSchoolMutation } from '../queries'
-import { useRequestId } from '../useRequestId'
 import { assignmentMessages } from './messages'
 import { SkillPicker } from './SkillPicker'
 import type { NewAssignmentParameters } from './useOpenNewAssignment'
@@ -29,11 +29,7 @@ export function NewAssignmentScreen(): ReactElement {
   const t = useMessages(assignmentMessages)
   const skills = useClassSkills(useClassId())
   if (skills.data) return <AssignmentForm classSkills={skills.data} />
-  return (
-    <Screen title={t('newAssignment')}>
-      <QueryView query={skills}>{() => null}</QueryView>
-    </Screen>
-  )
+  return <LoadingScreen title={t('newAssignment')} query={skills} />
 }
 
 function AssignmentForm({ classSkills }: { classSkills: Schemas['ClassSkills'] }): ReactElement {

@@ -11,6 +11,7 @@ import { ListRow } from '@/components/foundation/ListRow'
 import { StatTile } from '@/components/foundation/StatTile'
 import { TextField } from '@/components/foundation/TextField'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { useMessages } from '@/i18n/useMessages'
 
 import { useCodeCards } from '../codes/useCodeCards'
@@ -35,6 +36,7 @@ export function StudentsTab({ report, live, onRefresh }: StudentsTabProps): Reac
   const formatMastery = useFormatMastery()
   const router = useRouter()
   const currentTime = useCurrentTime()
+  const keyboardHeight = useKeyboardHeight()
   const [query, setQuery] = useState('')
   const [order, setOrder] = useState<SortOrder>({ column: 'name', isDescending: false })
   const { students, class: summary } = report
@@ -57,41 +59,46 @@ export function StudentsTab({ report, live, onRefresh }: StudentsTabProps): Reac
       keyboardShouldPersistTaps="handled"
       keyboardDismissMode="on-drag"
       showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingBottom: 16 }}
+      contentContainerStyle={{ paddingBottom: keyboardHeight + 16 }}
       refreshing={false}
       onRefresh={onRefresh}
       ListHeaderComponent={
         <View className="gap-2.5">
-          {pendingCodeCount > 0 && (
-            <Card tone="accent" isFlush>
-              <ListRow
-                testID="pending-codes"
-                tone="accent"
-                leading="print"
-                title={t('pendingCodes', { count: pendingCodeCount })}
-                onPress={() => router.push(`/school/classes/${summary.id}/codes`)}
-              />
-            </Card>
+          {/* While typing, the summary is hidden so that the results show above the keyboard. */}
+          {keyboardHeight === 0 && (
+            <>
+              {pendingCodeCount > 0 && (
+                <Card tone="accent" isFlush>
+                  <ListRow
+                    testID="pending-codes"
+                    tone="accent"
+                    leading="print"
+                    title={t('pendingCodes', { count: pendingCodeCount })}
+                    onPress={() => router.push(`/school/classes/${summary.id}/codes`)}
+                  />
+                </Card>
+              )}
+              <View className="flex-row gap-2">
+                <StatTile
+                  testID="active-count"
+                  tone="success"
+                  value={String(activeCount)}
+                  label={t('activeNow')}
+                />
+                <StatTile
+                  tone="brand"
+                  value={formatMastery(summary.averageMastery)}
+                  label={tSchool('averageMastery')}
+                />
+                <StatTile
+                  tone="warning"
+                  value={String(summary.supportStudentCount)}
+                  label={tSchool('needSupport')}
+                />
+              </View>
+              <LiveFeed live={live} students={students} />
+            </>
           )}
-          <View className="flex-row gap-2">
-            <StatTile
-              testID="active-count"
-              tone="success"
-              value={String(activeCount)}
-              label={t('activeNow')}
-            />
-            <StatTile
-              tone="brand"
-              value={formatMastery(summary.averageMastery)}
-              label={tSchool('averageMastery')}
-            />
-            <StatTile
-              tone="warning"
-              value={String(summary.supportStudentCount)}
-              label={tSchool('needSupport')}
-            />
-          </View>
-          <LiveFeed live={live} students={students} />
           <TextField
             testID="student-search"
             label={t('search')}

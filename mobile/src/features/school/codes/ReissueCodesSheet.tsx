@@ -3,13 +3,13 @@ import { LIMITS } from '@fanous/domain'
 import type { ReactElement } from 'react'
 
 import { usePendingCodes } from '@/hooks/usePendingCodes'
+import { useRequestId } from '@/hooks/useRequestId'
 import { useMessages } from '@/i18n/useMessages'
+import { splitIntoChunks } from '@/lib/splitIntoChunks'
 
 import { ActionSheet } from '../components/ActionSheet'
-import { splitIntoChunks } from '../lists'
 import { schoolMessages } from '../messages'
 import { useSchoolMutation } from '../queries'
-import { useRequestId } from '../useRequestId'
 import { codeMessages } from './messages'
 
 export interface ReissueCodesSheetProps {

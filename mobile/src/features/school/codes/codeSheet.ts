@@ -2,9 +2,9 @@ import { colors } from '@fanous/design-tokens'
 import { formatAccessCode, type Language } from '@fanous/domain'
 
 import { createTranslate } from '@/i18n/defineMessages'
+import { splitIntoChunks } from '@/lib/splitIntoChunks'
 import { getDirection } from '@/lib/textDirection'
 
-import { splitIntoChunks } from '../lists'
 import { codeMessages } from './messages'
 
 /** Three columns of seven. The margins are padding, because iOS does not apply those of `@page`. */

@@ -5,12 +5,12 @@ import type { ReactElement } from 'react'
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
 import { Button } from '@/components/foundation/Button'
 import { Sheet, type SheetProps } from '@/components/foundation/Sheet'
+import { useRequestId } from '@/hooks/useRequestId'
 import { useMessages } from '@/i18n/useMessages'
 
 import { ClassFields } from '../components/ClassFields'
 import { type ClassValues, useClassForm } from '../forms'
 import { useSchoolMutation } from '../queries'
-import { useRequestId } from '../useRequestId'
 import { dashboardMessages } from './messages'
 
 /** Closing the sheet keeps what was typed. A new class opens once the sheet has left. */

@@ -1,9 +1,8 @@
 import { findDuplicateIndexes, isNameTooLong, normalizeName } from '@fanous/domain'
 import { useCallback, useState } from 'react'
 
+import { useRequestId } from '@/hooks/useRequestId'
 import { useRuntime } from '@/hooks/useRuntime'
-
-import { useRequestId } from '../useRequestId'
 
 export interface DraftStudent {
   /** Drawn once per row, so that a retried request creates nobody twice. */

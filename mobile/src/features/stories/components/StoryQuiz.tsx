@@ -20,6 +20,7 @@ import { IconButton } from '@/components/foundation/IconButton'
 import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { ContentColumn, ScreenFooter } from '@/components/foundation/Screen'
 import { useChildProfile } from '@/hooks/useActiveChild'
+import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useMessages } from '@/i18n/useMessages'
 
 import { storyMessages } from '../messages'
@@ -110,6 +111,7 @@ export function StoryQuiz({ story, onBack, onFinish }: StoryQuizProps): ReactEle
   const [responses, setResponses] = useState<LessonResponse[]>([])
   const { items } = story
   const item = items[responses.length]
+  useHardwareBack(onBack)
 
   function addResponse(response: LessonResponse): void {
     const allResponses = [...responses, response]
