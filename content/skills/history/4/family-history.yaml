@@ -6,16 +6,16 @@ example: "الْجَدَّةُ وَالْأُمُّ وَالْبِنْتُ ثَ�
 picture: ["old-woman", "woman", "girl"]
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["شَجَرَةُ الْعائِلَةِ | L’arbre généalogique | A family tree", "رَسْمٌ يُبَيِّنُ رَوابِطَ الْقَرابَةِ | Un schéma des liens de parenté | A diagram of how relatives are linked", "فيها فُروعٌ وَأَسْماءٌ. | On y voit des branches et des noms. | It has branches and names."]
-      - ["الْجيلُ | Une génération | A generation", "أَشْخاصٌ وُلِدوا في الْفَتْرَةِ نَفْسِها | Des personnes nées à la même époque | People born at about the same time", "مِثْلُ الْإِخْوَةِ وَأَبْناءِ الْعَمِّ. | Comme des frères et leurs cousins. | Like brothers and their cousins."]
-      - ["الْأَسْلافُ | Les ancêtres | Ancestors", "أَجْدادٌ عاشوا قَبْلَنا بِزَمَنٍ طَويلٍ | Les parents qui ont vécu bien avant nous | Relatives who lived long before us", "مِنْهُمْ جَدُّ جَدّي. | Le grand-père de ton grand-père en fait partie. | Your grandfather’s grandfather is one."]
-      - ["الذِّكْرى | Un souvenir | A memory", "حَدَثٌ مَضى وَبَقِيَ في الذِّهْنِ | Un moment passé que l’on garde en tête | A past moment kept in the mind", "مِثْلُ أَوَّلِ يَوْمٍ في الْمَدْرَسَةِ. | Comme ton premier jour d’école. | Like your first day at school."]
-      - ["عَقْدُ الِازْدِيادِ | L’acte de naissance | A birth certificate", "وَثيقَةٌ تُثْبِتُ تاريخَ الْوِلادَةِ | Un document qui prouve quand on est né | A paper proving when someone was born", "يُسَلِّمُهُ مَكْتَبُ الْحالَةِ الْمَدَنِيَّةِ. | Le bureau d’état civil le délivre. | The civil registry office issues it."]
-      - ["الْأَحْفادُ | Les petits-enfants | Grandchildren", "أَبْناءُ الِابْنِ أَوِ الْبِنْتِ | Les enfants d’un fils ou d’une fille | The children of a son or daughter", "يُنادونَ: يا جَدّي! | Ils disent « papi » et « mamie ». | They say “Grandpa” and “Grandma”."]
-      - ["أَلْبومُ الْعائِلَةِ | L’album de famille | A family album", "دَفْتَرٌ يَجْمَعُ صُوَرَ الْأَقارِبِ | Un livre de photos des proches | A book of photos of relatives", "نَقْلِبُ صَفَحاتِهِ فَنَرى وُجوهاً. | On tourne ses pages pour voir des visages. | We turn its pages to see faces."]
-      - ["مَسْقِطُ الرَّأْسِ | Le lieu de naissance | A birthplace", "الْمَكانُ الَّذي وُلِدَ فيهِ الشَّخْصُ | L’endroit où une personne est née | Where a person was born", "هُوَ مَدينَةٌ أَوْ قَرْيَةٌ. | C’est une ville ou un village. | It is a town or a village."]
+      - ["شَجَرَةُ الْعائِلَةِ | L’arbre généalogique | A family tree", "رَسْمٌ يُبَيِّنُ رَوابِطَ الْقَرابَةِ | Un schéma des liens de parenté | A diagram of how relatives are linked", "فيها فُروعٌ وَأَسْماءٌ. | On y voit des branches et des noms. | It has branches and names.", "عَقْدُ الِازْدِيادِ | L’acte de naissance | A birth certificate", "أَلْبومُ الْعائِلَةِ | L’album de famille | A family album"]
+      - ["الْجيلُ | Une génération | A generation", "أَشْخاصٌ وُلِدوا في الْفَتْرَةِ نَفْسِها | Des personnes nées à la même époque | People born at about the same time", "مِثْلُ الْإِخْوَةِ وَأَبْناءِ الْعَمِّ. | Comme des frères et leurs cousins. | Like brothers and their cousins.", "الْأَسْلافُ | Les ancêtres | Ancestors", "الْأَحْفادُ | Les petits-enfants | Grandchildren"]
+      - ["الْأَسْلافُ | Les ancêtres | Ancestors", "أَجْدادٌ عاشوا قَبْلَنا بِزَمَنٍ طَويلٍ | Les membres de la famille qui ont vécu bien avant nous | Relatives who lived long before us", "مِنْهُمْ جَدُّ جَدّي. | Le grand-père de ton grand-père en fait partie. | Your grandfather’s grandfather is one.", "الْأَحْفادُ | Les petits-enfants | Grandchildren", "أَبْناءُ الْعَمِّ | Les cousins | Cousins"]
+      - ["الذِّكْرى | Un souvenir | A memory", "حَدَثٌ مَضى وَبَقِيَ في الذِّهْنِ | Un moment passé que l’on garde en tête | A past moment kept in the mind", "مِثْلُ أَوَّلِ يَوْمٍ في الْمَدْرَسَةِ. | Comme ton premier jour d’école. | Like your first day at school.", "الْمَشْروعُ | Un projet | A plan", "الْأُمْنِيَّةُ | Un souhait | A wish"]
+      - ["عَقْدُ الِازْدِيادِ | L’acte de naissance | A birth certificate", "وَثيقَةٌ تُثْبِتُ تاريخَ الْوِلادَةِ | Un document qui prouve quand on est né | A paper proving when someone was born", "يُسَلِّمُهُ مَكْتَبُ الْحالَةِ الْمَدَنِيَّةِ. | Le bureau d’état civil le délivre. | The civil registry office issues it.", "شَجَرَةُ الْعائِلَةِ | L’arbre généalogique | A family tree", "أَلْبومُ الْعائِلَةِ | L’album de famille | A family album"]
+      - ["الْأَحْفادُ | Les petits-enfants | Grandchildren", "أَبْناءُ الِابْنِ أَوِ الْبِنْتِ | Les enfants d’un fils ou d’une fille | The children of a son or daughter", "يُنادونَ: يا جَدّي! | Ils disent « papi » et « mamie ». | They say “Grandpa” and “Grandma”.", "الْأَسْلافُ | Les ancêtres | Ancestors", "أَبْناءُ الْعَمِّ | Les cousins | Cousins"]
+      - ["أَلْبومُ الْعائِلَةِ | L’album de famille | A family album", "دَفْتَرٌ يَجْمَعُ صُوَرَ الْأَقارِبِ | Un livre de photos des proches | A book of photos of relatives", "نَقْلِبُ صَفَحاتِهِ فَنَرى وُجوهاً. | On tourne ses pages pour voir des visages. | We turn its pages to see faces.", "شَجَرَةُ الْعائِلَةِ | L’arbre généalogique | A family tree", "عَقْدُ الِازْدِيادِ | L’acte de naissance | A birth certificate"]
+      - ["مَسْقِطُ الرَّأْسِ | Le lieu de naissance | A birthplace", "الْمَكانُ الَّذي وُلِدَ فيهِ الشَّخْصُ | L’endroit où une personne est née | Where a person was born", "هُوَ مَدينَةٌ أَوْ قَرْيَةٌ. | C’est une ville ou un village. | It is a town or a village.", "عُنْوانُ السَّكَنِ | L’adresse | A home address", "مَقَرُّ الْعَمَلِ | Le lieu de travail | A workplace"]
   times:
     columns: [situation, answer, clue]
     rows:
@@ -46,7 +46,7 @@ items:
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

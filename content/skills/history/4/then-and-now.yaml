@@ -6,16 +6,16 @@ example: "كانَ النّاسُ يُضيئونَ بِالْقِنْديلِ، 
 picture: { type: flow, steps: ["candle", "light-bulb"] }
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["الرَّحى | La meule | A hand mill", "أَداةٌ لِطَحْنِ الْحُبوبِ | Un outil pour moudre le grain | A tool for grinding grain", "حَجَرانِ يَدورُ أَحَدُهُما فَوْقَ الْآخَرِ. | Une pierre tourne sur une autre. | One stone turns on another."]
-      - ["الْقِنْديلُ | La lampe à huile | An oil lamp", "أَداةٌ لِلْإِنارَةِ | Un objet pour s’éclairer | An object that gives light", "لَهُ فَتيلَةٌ تُشْعَلُ لَيْلاً. | On allume sa mèche le soir. | Its wick is lit at night."]
-      - ["الْقافِلَةُ | La caravane | A caravan", "تُجّارٌ يُسافِرونَ بِالْجِمالِ | Des marchands voyageant à dos de dromadaire | Traders travelling with camels", "كانَتْ تَعْبُرُ الصَّحْراءَ. | Elle traversait le désert. | It crossed the desert."]
-      - ["الْقِرْبَةُ | L’outre | A waterskin", "وِعاءٌ جِلْدِيٌّ لِلْماءِ | Un sac de cuir pour boire | A leather bag to drink from", "يَحْمِلُها السَّقّاءُ. | Le guerrab la porte. | The water seller carries it."]
-      - ["الْمِحْراثُ | La charrue | A plough", "أَداةٌ لِقَلْبِ التُّرْبَةِ | Un outil pour retourner la terre | A tool for turning the soil", "يَجُرُّهُ حَيَوانٌ في الْحَقْلِ. | Un animal la tire dans le champ. | An animal pulls it in the field."]
-      - ["الْمِجْمَرُ | Le brasero | A brazier", "مَوْقِدٌ لِلطَّبْخِ بِالْفَحْمِ | Un foyer pour cuire au charbon | A stove for cooking on charcoal", "يوضَعُ فَوْقَهُ الطّاجينُ. | On pose le tajine dessus. | The tagine sits on top of it."]
-      - ["الْكُتّابُ | Le msid | A Quranic school", "مَكانٌ لِحِفْظِ الْقُرْآنِ وَتَعَلُّمِ الْكِتابَةِ | Un lieu où les enfants apprennent sur des planchettes | A place where children learn on wooden boards", "يُعَلِّمُ فيهِ الْفَقيهُ. | Le fqih y enseigne. | The fqih teaches there."]
-      - ["الْبَرّاحُ | Le crieur public | A town crier", "رَجُلٌ يُعْلِنُ الْأَخْبارَ في الْأَسْواقِ | Un homme qui annonce les nouvelles | A man who announces the news", "صَوْتُهُ قَوِيٌّ. | Il a une voix forte. | He has a loud voice."]
+      - ["الرَّحى | La meule | A hand mill", "أَداةٌ لِطَحْنِ الْحُبوبِ | Un outil pour moudre le grain | A tool for grinding grain", "حَجَرانِ يَدورُ أَحَدُهُما فَوْقَ الْآخَرِ. | Une pierre tourne sur une autre. | One stone turns on another.", "الْمِحْراثُ | La charrue | A plough", "الْمِجْمَرُ | Le brasero | A brazier"]
+      - ["الْقِنْديلُ | La lampe à huile | An oil lamp", "أَداةٌ لِلْإِنارَةِ | Un objet pour s’éclairer | An object that gives light", "لَهُ فَتيلَةٌ تُشْعَلُ لَيْلاً. | On allume sa mèche le soir. | Its wick is lit at night.", "الرَّحى | La meule | A hand mill", "الْقِرْبَةُ | L’outre | A waterskin"]
+      - ["الْقافِلَةُ | La caravane | A caravan", "تُجّارٌ يُسافِرونَ بِالْجِمالِ | Des marchands voyageant à dos de dromadaire | Traders travelling with camels", "كانَتْ تَعْبُرُ الصَّحْراءَ. | Elle traversait le désert. | It crossed the desert.", "الْقَبيلَةُ | La tribu | A tribe", "الْقَصَبَةُ | La kasbah | A kasbah"]
+      - ["الْقِرْبَةُ | L’outre | A waterskin", "وِعاءٌ جِلْدِيٌّ لِلْماءِ | Un sac de cuir pour boire | A leather bag to drink from", "يَحْمِلُها السَّقّاءُ. | Le guerrab la porte. | The water seller carries it.", "الْقِنْديلُ | La lampe à huile | An oil lamp", "الْمِجْمَرُ | Le brasero | A brazier"]
+      - ["الْمِحْراثُ | La charrue | A plough", "أَداةٌ لِقَلْبِ التُّرْبَةِ | Un outil pour retourner la terre | A tool for turning the soil", "يَجُرُّهُ حَيَوانٌ في الْحَقْلِ. | Un animal la tire dans le champ. | An animal pulls it in the field.", "الرَّحى | La meule | A hand mill", "الْمِجْمَرُ | Le brasero | A brazier"]
+      - ["الْمِجْمَرُ | Le brasero | A brazier", "مَوْقِدٌ لِلطَّبْخِ بِالْفَحْمِ | Un foyer pour cuire au charbon | A stove for cooking on charcoal", "يوضَعُ فَوْقَهُ الطّاجينُ. | On pose le tajine dessus. | The tagine sits on top of it.", "الْقِنْديلُ | La lampe à huile | An oil lamp", "الرَّحى | La meule | A hand mill"]
+      - ["الْكُتّابُ | Le msid | A Quranic school", "مَكانٌ لِحِفْظِ الْقُرْآنِ وَتَعَلُّمِ الْكِتابَةِ | Un lieu où les enfants apprennent sur des planchettes | A place where children learn on wooden boards", "يُعَلِّمُ فيهِ الْفَقيهُ. | Le fqih y enseigne. | The fqih teaches there.", "الْفُنْدُقُ | Le fondouk | An inn", "الْحَمّامُ | Le hammam | A hammam"]
+      - ["الْبَرّاحُ | Le crieur public | A town crier", "رَجُلٌ يُعْلِنُ الْأَخْبارَ في الْأَسْواقِ | Un homme qui annonce les nouvelles | A man who announces the news", "صَوْتُهُ قَوِيٌّ. | Il a une voix forte. | He has a loud voice.", "السَّقّاءُ | Le porteur d’eau | A water seller", "الْخَرّازُ | Le cordonnier | A shoemaker"]
   objects:
     columns: [situation, icon, answer, clue]
     rows:
@@ -46,7 +46,7 @@ items:
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

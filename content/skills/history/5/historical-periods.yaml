@@ -6,16 +6,16 @@ example: "تقع سنة 1956 في القرن 20، لأنه يمتد من 1901 إ
 picture: "scroll"
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["المؤرخ | L’historien | A historian", "باحث يدرس ماضي الإنسان | Un chercheur qui étudie le passé humain | A researcher who studies the human past", "يقرأ الوثائق ويقارن بينها. | Il lit des documents et les compare. | This person reads and compares documents."]
-      - ["ما قبل التاريخ | La Préhistoire | Prehistory", "الزمن السابق لاختراع الكتابة | Le temps d’avant l’écriture | The time before writing", "لم يصلنا منه أي نص. | Elle ne nous a laissé aucun texte. | It left us no texts."]
-      - ["العصر القديم | L’Antiquité | Antiquity", "حقبة الفينيقيين والرومان | L’époque des Phéniciens et des Romains | The time of the Phoenicians and Romans", "ازدهرت فيه وليلي وليكسوس. | Volubilis et Lixus étaient alors prospères. | Volubilis and Lixus thrived then."]
-      - ["العصر الوسيط | Le Moyen Âge | The Middle Ages", "حقبة الأدارسة والمرابطين | L’époque des Idrissides et des Almoravides | The time of the Idrisids and Almoravids", "تأسست فيه فاس ومراكش. | Fès et Marrakech sont alors fondées. | Fez and Marrakesh were founded then."]
-      - ["المصدر | Une source | A source", "وثيقة أو أثر يخبرنا عن الماضي | Un document ou une trace du passé | A document or trace from the past", "قد يكون رسالة أو قطعة نقدية. | Ce peut être une lettre ou une monnaie. | It can be a letter or a coin."]
-      - ["الفترة المعاصرة | L’époque contemporaine | The contemporary period", "الحقبة التي نعيش فيها | La période où nous vivons | The period we live in", "ظهرت فيها الطائرة والحاسوب. | L’avion et l’ordinateur y sont apparus. | Planes and computers appeared in it."]
-      - ["الأرشيف | Les archives | An archive", "مكان حفظ الوثائق القديمة | Le lieu où l’on garde les documents anciens | A place where old documents are kept", "فيه رفوف مليئة بالملفات. | On y trouve des rayons de dossiers. | It has shelves full of files."]
-      - ["السلالة الحاكمة | Une dynastie | A dynasty", "ملوك يتعاقبون من أسرة واحدة | Une suite de souverains d’une même famille | A line of rulers from one family", "ينتقل فيها الحكم بالوراثة. | Le pouvoir s’y transmet par héritage. | Power is inherited within it."]
+      - ["المؤرخ | L’historien | A historian", "باحث يدرس ماضي الإنسان | Un chercheur qui étudie le passé humain | A researcher who studies the human past", "يقرأ الوثائق ويقارن بينها. | Il lit des documents et les compare. | This person reads and compares documents.", "الجغرافي | Le géographe | A geographer", "الصحافي | Le journaliste | A journalist"]
+      - ["ما قبل التاريخ | La Préhistoire | Prehistory", "الزمن السابق لاختراع الكتابة | Le temps d’avant l’écriture | The time before writing", "لم يصلنا منه أي نص. | Elle ne nous a laissé aucun texte. | It left us no texts.", "العصر القديم | L’Antiquité | Antiquity", "العصر الوسيط | Le Moyen Âge | The Middle Ages"]
+      - ["العصر القديم | L’Antiquité | Antiquity", "حقبة الفينيقيين والرومان | L’époque des Phéniciens et des Romains | The time of the Phoenicians and Romans", "ازدهرت فيه وليلي وليكسوس. | Volubilis et Lixus étaient alors prospères. | Volubilis and Lixus thrived then.", "ما قبل التاريخ | La Préhistoire | Prehistory", "العصر الوسيط | Le Moyen Âge | The Middle Ages"]
+      - ["العصر الوسيط | Le Moyen Âge | The Middle Ages", "حقبة الأدارسة والمرابطين | L’époque des Idrissides et des Almoravides | The time of the Idrisids and Almoravids", "تأسست فيه فاس ومراكش. | Fès et Marrakech sont alors fondées. | Fez and Marrakesh were founded then.", "العصر القديم | L’Antiquité | Antiquity", "الفترة المعاصرة | L’époque contemporaine | The contemporary period"]
+      - ["المصدر | Une source | A source", "وثيقة أو أثر يخبرنا عن الماضي | Un document ou une trace du passé | A document or trace from the past", "قد يكون رسالة أو قطعة نقدية. | Ce peut être une lettre ou une monnaie. | It can be a letter or a coin.", "الحقبة | Une période | A period", "السلالة الحاكمة | Une dynastie | A dynasty"]
+      - ["الفترة المعاصرة | L’époque contemporaine | The contemporary period", "الحقبة التي نعيش فيها | La période où nous vivons | The period we live in", "ظهرت فيها الطائرة والحاسوب. | L’avion et l’ordinateur y sont apparus. | Planes and computers appeared in it.", "العصر القديم | L’Antiquité | Antiquity", "العصر الوسيط | Le Moyen Âge | The Middle Ages"]
+      - ["الأرشيف | Les archives | An archive", "مكان حفظ الوثائق القديمة | Le lieu où l’on garde les documents anciens | A place where old documents are kept", "فيه رفوف مليئة بالملفات. | On y trouve des rayons de dossiers. | It has shelves full of files.", "المطبعة | L’imprimerie | A printing house", "الموقع الأثري | Le site archéologique | An archaeological site"]
+      - ["السلالة الحاكمة | Une dynastie | A dynasty", "ملوك يتعاقبون من أسرة واحدة | Une suite de souverains d’une même famille | A line of rulers from one family", "ينتقل فيها الحكم بالوراثة. | Le pouvoir s’y transmet par héritage. | Power is inherited within it.", "القبيلة | Une tribu | A tribe", "الحكومة | Un gouvernement | A government"]
   events:
     columns: [situation, answer, clue]
     rows:
@@ -48,7 +48,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | De qui ou de quoi s’agit-il ?\n{definition} | Who or what is this?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

@@ -6,16 +6,16 @@ example: "عثر في مغارة تافوغالت قرب بركان على أص�
 picture: ["rock", "fire", "spiral-shell"]
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["الصوان | Le silex | Flint", "حجر صلب تصنع منه أدوات حادة | Une pierre dure qui donne des outils tranchants | A hard stone used for sharp tools", "يكسر فيعطي شظايا تقطع. | Ses éclats coupent très bien. | Its flakes cut very well."]
-      - ["المغارة | La grotte | A cave", "مأوى طبيعي داخل الصخر | Un abri naturel dans la roche | A natural shelter in rock", "كانت تحمي من المطر والبرد. | Elle protégeait de la pluie et du froid. | It kept out rain and cold."]
-      - ["الترحال | Le nomadisme | Nomadic life", "التنقل الدائم بحثا عن الغذاء | Se déplacer sans cesse pour se nourrir | Moving around to find food", "كان الناس يتبعون القطعان. | On suivait les troupeaux. | People followed the herds."]
-      - ["التدجين | La domestication | Domestication", "تربية حيوانات كانت برية | Élever des animaux autrefois sauvages | Raising animals that were once wild", "هكذا صار الماعز يعيش مع الإنسان. | Ainsi, la chèvre vit près des humains. | This is how goats came to live with people."]
-      - ["النقوش الصخرية | Les gravures rupestres | Rock engravings", "رسوم محفورة على الحجر | Des dessins creusés dans la pierre | Pictures cut into stone", "نرى فيها أبقارا وفيلة. | On y voit des bœufs et des éléphants. | They show cattle and elephants."]
-      - ["الالتقاط | La cueillette | Gathering", "جمع الثمار والنباتات البرية | Ramasser des fruits et des plantes sauvages | Collecting wild fruits and plants", "لا يحتاج إلى زرع ولا سقي. | On n’a besoin ni de semer ni d’arroser. | It needs no sowing or watering."]
-      - ["الاستقرار | La sédentarisation | Settling", "العيش الدائم في مكان واحد | S’installer pour toujours au même endroit | Living in one place for good", "به ظهرت القرى الأولى. | Elle fait naître les premiers villages. | It led to the first villages."]
-      - ["الحفريات الأثرية | Les fouilles | An excavation", "البحث عن الآثار تحت التراب | La recherche de vestiges dans le sol | A search for remains in the ground", "هذا عمل عالم الآثار. | C’est le travail de l’archéologue. | It is an archaeologist’s work."]
+      - ["الصوان | Le silex | Flint", "حجر صلب تصنع منه أدوات حادة | Une pierre dure qui donne des outils tranchants | A hard stone used for sharp tools", "يكسر فيعطي شظايا تقطع. | Ses éclats coupent très bien. | Its flakes cut very well.", "الطين | L’argile | Clay", "الطباشير | La craie | Chalk"]
+      - ["المغارة | La grotte | A cave", "مأوى طبيعي داخل الصخر | Un abri naturel dans la roche | A natural shelter in rock", "كانت تحمي من المطر والبرد. | Elle protégeait de la pluie et du froid. | It kept out rain and cold.", "الكوخ | La hutte | A hut", "الخيمة | La tente | A tent"]
+      - ["الترحال | Le nomadisme | Nomadic life", "التنقل الدائم بحثا عن الغذاء | Se déplacer sans cesse pour se nourrir | Moving around to find food", "كان الناس يتبعون القطعان. | On suivait les troupeaux. | People followed the herds.", "الاستقرار | La sédentarisation | Settling", "التدجين | La domestication | Domestication"]
+      - ["التدجين | La domestication | Domestication", "تربية حيوانات كانت برية | Élever des animaux autrefois sauvages | Raising animals that were once wild", "هكذا صار الماعز يعيش مع الإنسان. | Ainsi, la chèvre vit près des humains. | This is how goats came to live with people.", "الترحال | Le nomadisme | Nomadic life", "الالتقاط | La cueillette | Gathering"]
+      - ["النقوش الصخرية | Les gravures rupestres | Rock engravings", "رسوم محفورة على الحجر | Des dessins creusés dans la pierre | Pictures cut into stone", "نرى فيها أبقارا وفيلة. | On y voit des bœufs et des éléphants. | They show cattle and elephants.", "الأواني الفخارية | Les poteries | Clay pots", "الحلي | Les parures | Ornaments"]
+      - ["الالتقاط | La cueillette | Gathering", "جمع الثمار والنباتات البرية | Ramasser des fruits et des plantes sauvages | Collecting wild fruits and plants", "لا يحتاج إلى زرع ولا سقي. | On n’a besoin ni de semer ni d’arroser. | It needs no sowing or watering.", "التدجين | La domestication | Domestication", "الزراعة | L’agriculture | Farming"]
+      - ["الاستقرار | La sédentarisation | Settling", "العيش الدائم في مكان واحد | S’installer pour toujours au même endroit | Living in one place for good", "به ظهرت القرى الأولى. | Elle fait naître les premiers villages. | It led to the first villages.", "الترحال | Le nomadisme | Nomadic life", "الالتقاط | La cueillette | Gathering"]
+      - ["الحفريات الأثرية | Les fouilles | An excavation", "البحث عن الآثار تحت التراب | La recherche de vestiges dans le sol | A search for remains in the ground", "هذا عمل عالم الآثار. | C’est le travail de l’archéologue. | It is an archaeologist’s work.", "الالتقاط | La cueillette | Gathering", "النقوش الصخرية | Les gravures rupestres | Rock engravings"]
   ages:
     columns: [situation, answer, distractor, clue]
     rows:
@@ -47,7 +47,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

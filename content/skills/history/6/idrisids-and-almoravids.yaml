@@ -8,7 +8,7 @@ tables:
   terms:
     columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["يوسف بن تاشفين | Youssef ben Tachfine | Yusuf ibn Tashfin", "أمير مرابطي وحد المغرب والأندلس | L’émir almoravide qui unit Maroc et Andalousie | The Almoravid ruler who united Morocco and al-Andalus", "لقب بأمير المسلمين. | On l’appelait « émir des musulmans ». | He was called Commander of the Muslims.", "إدريس الثاني | Idris II | Idris II", "يعقوب المنصور | Yacoub al-Mansour | Yaqub al-Mansur"]
+      - ["يوسف بن تاشفين | Youssef ben Tachfine | Yusuf ibn Tashfin", "أمير مرابطي وحد المغرب والأندلس | L’émir almoravide qui unit le Maroc et l’Andalousie | The Almoravid ruler who united Morocco and al-Andalus", "لقب بأمير المسلمين. | On l’appelait « émir des musulmans ». | He was called Commander of the Muslims.", "إدريس الثاني | Idris II | Idris II", "يعقوب المنصور | Yacoub al-Mansour | Yaqub al-Mansur"]
       - ["مراكش | Marrakech | Marrakesh", "عاصمة المرابطين | La capitale des Almoravides | The Almoravid capital", "هي المدينة الحمراء. | C’est la ville ocre. | It is the red city.", "فاس | Fès | Fez", "الرباط | Rabat | Rabat"]
       - ["الزلاقة | Zallaqa | Zallaqa", "معركة وقعت في الأندلس سنة 1086م | Une bataille de 1086 en Andalousie | A battle in al-Andalus in 1086", "هزم فيها ألفونسو السادس. | Alphonse VI y est vaincu. | Alfonso VI was defeated there.", "الأرك | Alarcos | Alarcos", "فخ | Fakh | Fakh"]
       - ["الخطارات | Les khettaras | Khettaras", "قنوات باطنية لجلب الماء | Des galeries souterraines pour l’eau | Underground water channels", "بها سقيت البساتين. | Elles irriguaient les jardins. | They fed the gardens.", "النواعير | Les norias | Norias", "المطفيات | Les citernes | Cisterns"]
