@@ -100,7 +100,7 @@ items:
     explanation: "{name} يُبَيِّنُ {need}. | {nameCapitalized} donne {need}. | {nameCapitalized} shows {need}."
   - table: views
     difficulty: 2
-    prompt: "أَرْسُمُ {thing} في تَصْميمٍ. عَلى شَكْلِ ماذا؟ | Sur un plan, par quelle forme représenter {thing} ? | On a plan, which shape stands for {thing}?"
+    prompt: "أَرْسُمُ {thing} في تَصْميمٍ، فَيَكونُ الرَّسْمُ عَلى شَكْلِ… | Sur un plan, par quelle forme représenter {thing} ? | On a plan, which shape stands for {thing}?"
     answer: "{shape}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "أَتَخَيَّلُ أَنَّني عُصْفورٌ يَنْظُرُ مِنْ فَوْقُ. | Imagine que tu es un oiseau, juste au-dessus. | Imagine you are a bird looking straight down."

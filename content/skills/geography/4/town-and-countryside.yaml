@@ -151,9 +151,9 @@ tables:
         - "حافِلَةٌ واحِدَةٌ تُعَوِّضُ سَيّاراتٍ كَثيرَةً. | Un bus remplace beaucoup de voitures. | One bus replaces many cars."
         - 5
       - - "لِماذا تُبْنى بُيوتُ الْواحاتِ بِجُدْرانٍ طينِيَّةٍ سَميكَةٍ؟ | Pourquoi les maisons des oasis ont-elles d’épais murs de terre ? | Why do oasis houses have thick earth walls?"
-        - "لِتَحْمِيَ مِنَ الْحَرِّ | contre la chaleur | to keep out heat"
-        - "لِتَحْمِيَ مِنَ الْأَمْواجِ | contre les vagues | to keep out waves"
-        - "لِتَحْمِلَ الثُّلوجَ | pour porter la neige | to hold up snow"
+        - "لِتَحْمِيَ مِنَ الْحَرِّ | pour se protéger de la chaleur | to keep out heat"
+        - "لِتُدْخِلَ الضَّوْءَ | pour faire entrer la lumière | to let in light"
+        - "لِتَجْمَعَ الْمَطَرَ | pour recueillir la pluie | to collect rain"
         - "كَيْفَ هُوَ الصَّيْفُ هُناكَ؟ | Comment y est l’été ? | What is summer like there?"
         - "الطّينُ مادَّةٌ مَحَلِّيَّةٌ تُبْقي الْبَيْتَ مُعْتَدِلاً. | La terre, trouvée sur place, garde la fraîcheur. | Local earth keeps the house cool."
         - 5

@@ -8,7 +8,7 @@ tables:
   climates:
     columns: [icon, place, climate, description]
     rows:
-      - - desert
+      - - sun
         - "مرزوكة | Merzouga | Merzouga"
         - "صحراوي | désertique | desert"
         - "المطر نادر جدا والصيف شديد الحر | la pluie est très rare et l’été brûlant | rain is very rare and summer is scorching"
@@ -116,14 +116,14 @@ tables:
         - 5
       - - "لماذا يقل المطر جنوب شرق الأطلس؟ | Pourquoi pleut-il peu au sud-est de l’Atlas ? | Why is there little rain south-east of the Atlas?"
         - "الجبال تصد السحب | la chaîne arrête les nuages | the range blocks clouds"
-        - "النخيل يمنع المطر | les palmiers chassent la pluie | palm trees prevent rain"
+        - "الأرض منخفضة جدا | le terrain y est trop bas | the land is too low"
         - "البحر قريب جدا | la mer est bien trop proche | the sea is much too close"
         - "ماذا يعترض هواء المحيط؟ | Que rencontre l’air de l’océan ? | What does ocean air run into?"
         - "تسقط الأمطار على السفوح المواجهة للمحيط. | La pluie tombe sur les versants tournés vers l’océan. | Rain falls on the slopes facing the ocean."
         - 5
       - - "كيف يحمي السد من الفيضان؟ | Comment un barrage protège-t-il des inondations ? | How does a dam protect against floods?"
         - "يحجز الماء الزائد | il retient le surplus d’eau | it holds back extra water"
-        - "يمنع سقوط المطر | il empêche la pluie de tomber | it stops the rain from falling"
+        - "يوسع مجرى النهر | il élargit le lit du fleuve | it widens the river bed"
         - "يسرّع جريان النهر | il accélère le courant | it speeds up the river"
         - "أين يذهب ماء العاصفة؟ | Où va l’eau de l’orage ? | Where does storm water go?"
         - "يخزن الماء ثم يطلقه تدريجيا. | Il stocke l’eau, puis la relâche peu à peu. | It stores water and releases it gradually."
@@ -144,7 +144,7 @@ tables:
         - 5
       - - "لماذا تنقص سعة السدود مع السنين؟ | Pourquoi la capacité d’un barrage diminue-t-elle avec les années ? | Why does a dam hold less as the years pass?"
         - "يتراكم فيها الوحل | la vase s’y dépose | mud builds up in it"
-        - "تشرب الأسماك ماءها | les poissons boivent l’eau | fish drink the water"
+        - "تكثر فيها الأسماك | les poissons s’y multiplient | fish multiply in it"
         - "تُتلف الكهرباء الماء | les turbines usent l’eau | turbines use up water"
         - "ماذا تحمل السيول؟ | Que transportent les crues ? | What do floods carry?"
         - "تترسب التربة المنجرفة في القاع، والتشجير يقلل ذلك. | La terre arrachée se dépose au fond. Reboiser limite cela. | Eroded soil settles on the bottom. Planting trees reduces this."
@@ -194,7 +194,7 @@ items:
     unit: mm
     picture: { type: barChart, bars: [["طنجة | Tanger | Tangier", 700], ["الرباط | Rabat | Rabat", 500], ["مراكش | Marrakech | Marrakesh", 250], ["العيون | Laâyoune | Laayoune", 50]] }
   - difficulty: 3
-    prompt: "هذه أمطار سنوية تقريبية. في أي عدد نضرب أمطار العيون لنحصل على أمطار الرباط؟ | Voici des pluies annuelles approximatives. Il pleut combien de fois plus à Rabat qu’à Laâyoune ? | This is approximate yearly rainfall. Rabat gets how many times as much rain as Laayoune?"
+    prompt: "هذه أمطار سنوية تقريبية. في أي عدد نضرب أمطار العيون لنحصل على أمطار الرباط؟ | Voici des pluies annuelles approximatives. Par combien faut-il multiplier celles de Laâyoune pour obtenir celles de Rabat ? | This is approximate yearly rainfall. Rabat gets how many times as much rain as Laayoune?"
     number: 10
     hint: "أقسم الأكبر على الأصغر. | Divise le grand nombre par le petit. | Divide the larger by the smaller."
     explanation: "$500 ÷ 50 = 10$"

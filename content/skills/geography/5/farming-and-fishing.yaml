@@ -19,14 +19,14 @@ tables:
         - "نجزّه من الغنم. | On tond les moutons. | It is shorn from sheep."
         - "الصوف | La laine | Wool"
       - - fish
-        - "السردين | la sardine | the sardine"
+        - "السردين | la sardine | sardines"
         - "الصيد البحري | de la pêche | sea fishing"
-        - "تجلبه المراكب إلى الميناء. | Les bateaux la ramènent au port. | Boats bring it to port."
+        - "تجلبه المراكب إلى الميناء. | Les bateaux la ramènent au port. | Boats bring them to port."
         - "السردين | La sardine | The sardine"
       - - tangerine
-        - "البرتقال | l’orange | the orange"
+        - "البرتقال | l’orange | oranges"
         - "الزراعة | des cultures | growing crops"
-        - "يُقطف في البساتين. | On la cueille dans les vergers. | It is picked in orchards."
+        - "يُقطف في البساتين. | On la cueille dans les vergers. | They are picked in orchards."
         - "البرتقال | L’orange | The orange"
       - - glass-of-milk
         - "الحليب | le lait | milk"
@@ -134,17 +134,17 @@ tables:
       - - "ما خطر الإفراط في ضخ ماء الآبار؟ | Quel est le risque de trop pomper dans les puits ? | What is the risk of pumping too much from wells?"
         - "نفاد المياه الجوفية | épuiser la nappe | using up groundwater"
         - "فيضان الأنهار | faire déborder les oueds | making the rivers flood"
-        - "زيادة الأمطار | augmenter les pluies | making it rain more often"
+        - "انجراف التربة | provoquer l’érosion du sol | washing the soil away"
         - "هل يعوض المطر ما نأخذه؟ | La pluie remplace-t-elle ce qu’on prend ? | Does rain replace what we take?"
         - "حين نأخذ أكثر مما يتجدد تجف الآبار. | Si on prend plus qu’il n’en revient, les puits s’assèchent. | If we take more than is replaced, wells run dry."
 items:
   - table: products
     difficulty: 1
-    prompt: "من أي نشاط نحصل على {name}؟ | {nameCapitalized} provient… | {nameCapitalized} comes from…"
+    prompt: "من أي نشاط نحصل على {name}؟ | {nameCapitalized} provient… | We get {name} from…"
     answer: "{activity}"
     distractors: 2
     hint: "{clue}"
-    explanation: "مصدر {name} هو {activity}. {clue} | {nameCapitalized} provient {activity}. {clue} | {nameCapitalized} comes from {activity}. {clue}"
+    explanation: "مصدر {name} هو {activity}. {clue} | {nameCapitalized} provient {activity}. {clue} | We get {name} from {activity}. {clue}"
     picture: "{icon}"
   - table: terms
     difficulty: "{difficulty1}"

@@ -65,7 +65,7 @@ tables:
         - 3
       - - "تقع فيها مدينتا إفران وأزرو | abrite Ifrane et Azrou | has the towns of Ifrane and Azrou"
         - "الأطلس المتوسط | le Moyen Atlas | the Middle Atlas"
-        - "تشتهر بالأرز والبحيرات جنوب فاس. | Elle est connue pour ses cèdres et ses lacs, au sud de Fès. | It is known for cedars and lakes, south of Fez."
+        - "تشتهر بأشجار الأَرْز والبحيرات جنوب فاس. | Elle est connue pour ses cèdres et ses lacs, au sud de Fès. | It is known for cedars and lakes, south of Fez."
         - "الأطلس المتوسط | Le Moyen Atlas | The Middle Atlas"
         - 3
       - - "هي الأبعد جنوبا والأكثر جفافا | est la plus au sud et la plus sèche | is furthest south and driest"

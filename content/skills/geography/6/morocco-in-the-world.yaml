@@ -55,7 +55,7 @@ tables:
         - "المحيط الأطلسي | l’océan Atlantique | the Atlantic Ocean"
         - "يمتد حتى أمريكا. | Il s’étend jusqu’à l’Amérique. | It stretches to America."
         - "المحيط الأطلسي | L’océan Atlantique | The Atlantic Ocean"
-      - - "تطل عليه الحسيمة وتونس ومرسيليا | baigne Al Hoceïma, Tunis et Marseille | washes Al Hoceima, Tunis and Marseille"
+      - - "تطل عليه الحسيمة وتونس ومرسيليا | baigne Al Hoceïma, Tunis et Marseille | has Al Hoceima, Tunis and Marseille on its shores"
         - "البحر المتوسط | la mer Méditerranée | the Mediterranean Sea"
         - "تحيط به ثلاث قارات. | Trois continents l’entourent. | Three continents surround it."
         - "البحر المتوسط | La mer Méditerranée | The Mediterranean Sea"
@@ -85,25 +85,25 @@ tables:
   flights:
     columns: [end, direction, wrong1, wrong2, clue, difficulty1]
     rows:
-      - - "مدريد | Madrid | Madrid"
+      - - "مدريد | à Madrid | Madrid"
         - "الشمال | le nord | north"
         - "الجنوب | le sud | south"
         - "الغرب | l’ouest | west"
         - "نعبر المضيق. | On franchit le détroit. | We cross the strait."
         - 3
-      - - "القاهرة | destination du Caire | Cairo"
+      - - "القاهرة | au Caire | Cairo"
         - "الشرق | l’est | east"
         - "الغرب | l’ouest | west"
         - "الشمال | le nord | north"
         - "نحلق فوق الجزائر وليبيا. | On survole l’Algérie et la Libye. | We fly over Algeria and Libya."
         - 3
-      - - "نيويورك | New York | New York"
+      - - "نيويورك | à New York | New York"
         - "الغرب | l’ouest | west"
         - "الشرق | l’est | east"
         - "الجنوب | le sud | south"
         - "نعبر المحيط الأطلسي. | On traverse l’Atlantique. | We cross the Atlantic."
         - 3
-      - - "أبيدجان | Abidjan | Abidjan"
+      - - "أبيدجان | à Abidjan | Abidjan"
         - "الجنوب | le sud | south"
         - "الشمال | le nord | north"
         - "الشرق | l’est | east"
@@ -112,7 +112,7 @@ tables:
   cases:
     columns: [question, right, wrong1, wrong2, clue, fact]
     rows:
-      - - "ماذا يصل مضيق جبل طارق؟ | Que relie le détroit de Gibraltar ? | What does the Strait of Gibraltar link?"
+      - - "يصل مضيق جبل طارق… | Que relie le détroit de Gibraltar ? | What does the Strait of Gibraltar link?"
         - "الأطلسي بالمتوسط | Atlantique et Méditerranée | Atlantic and Mediterranean"
         - "المتوسط بالبحر الأحمر | Méditerranée et mer Rouge | Mediterranean and Red Sea"
         - "الأطلسي بالمحيط الهندي | Atlantique et océan Indien | Atlantic and Indian Oceans"
@@ -181,14 +181,14 @@ items:
     picture: "flag/{flag}"
   - table: flights
     difficulty: "{difficulty1}"
-    prompt: "تطير طائرة من الدار البيضاء إلى {end}. ما اتجاهها العام؟ | Un avion va de Casablanca à {end}. Il se dirige surtout vers… | A plane flies from Casablanca to {end}. It heads mainly…"
+    prompt: "تطير طائرة من الدار البيضاء إلى {end}. ما اتجاهها العام؟ | Un avion va de Casablanca {end}. Il se dirige surtout vers… | A plane flies from Casablanca to {end}. It heads mainly…"
     answer: "{direction}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "{clue}"
     explanation: "{clue} الاتجاه العام هو {direction}. | {clue} On va vers {direction}. | {clue} We head {direction}."
     picture: airplane
   - difficulty: 4
-    prompt: "ألمس بلدي المغرب الكبير. | Touche les deux pays du Maghreb. | Tap the two Maghreb countries."
+    prompt: "ألمس البلدين المنتميين إلى المغرب الكبير. | Touche les deux pays du Maghreb. | Tap the two Maghreb countries."
     sentence: "<الجزائر>، إيطاليا، الأردن، <تونس>، كينيا | <Algérie>, Italie, Jordanie, <Tunisie>, Kenya | <Algeria>, Italy, Jordan, <Tunisia>, Kenya"
     hint: "هما في شمال إفريقيا. | Ils sont en Afrique du Nord. | They are in North Africa."
     explanation: "المغرب الكبير: المغرب والجزائر وتونس وليبيا وموريتانيا. | Le Grand Maghreb : Maroc, Algérie, Tunisie, Libye et Mauritanie. | The Greater Maghreb is Morocco, Algeria, Tunisia, Libya and Mauritania."

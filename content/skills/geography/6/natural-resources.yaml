@@ -23,7 +23,7 @@ tables:
         - "متجدد | renouvelable | renewable"
         - "يتكاثر إذا تركنا له الوقت. | Il se reproduit si on lui en laisse le temps. | It breeds if we give it time."
         - "السمك | Le poisson | Fish"
-      - - ring
+      - - rock
         - "معدن الفضة | le minerai d’argent | silver ore"
         - "غير متجدد | non renouvelable | non-renewable"
         - "ما يُستخرج من المنجم لا يعود. | Ce qui sort de la mine ne revient pas. | What leaves the mine does not come back."
@@ -104,7 +104,7 @@ tables:
         - 3
       - - "تلوث الأنهار | la pollution des oueds | river pollution"
         - "معالجة المياه العادمة | épurer les eaux usées | treating waste water"
-        - "رمي النفايات ليلا | jeter les déchets la nuit | dumping waste at night"
+        - "طمر النفايات على الضفاف | enterrer les déchets sur les berges | burying waste on the banks"
         - "الإكثار من المبيدات | utiliser plus de pesticides | using more pesticides"
         - "أتصرف قبل وصول الماء إلى النهر. | Il faut agir avant que l’eau arrive à l’oued. | Act before the water reaches the river."
         - "محطات المعالجة تزيل الملوثات. | Les stations d’épuration retirent les polluants. | Treatment plants remove pollutants."
@@ -121,7 +121,7 @@ tables:
       - - "لماذا يطور المغرب طاقة الشمس والريح؟ | Pourquoi le Maroc développe-t-il le solaire et l’éolien ? | Why is Morocco developing solar and wind power?"
         - "لتقليل استيراد الوقود | pour importer moins de combustibles | to import less fuel"
         - "لتصريف فائض نفطه | pour écouler son surplus de pétrole | to use up its spare oil"
-        - "لزيادة أمطاره | pour faire tomber plus de pluie | to make more rain fall"
+        - "لتوفير مخزونه الكبير من الغاز | pour garder ses grandes réserves de gaz | to save its large gas reserves"
         - "هل ينتج ما يكفيه من النفط؟ | Produit-il assez de pétrole ? | Does it produce enough oil?"
         - "يستورد معظم طاقته، وشمسه وريحه وفيرتان. | Il importe l’essentiel de son énergie, mais a beaucoup de soleil et de vent. | It imports most of its energy but has plenty of sun and wind."
       - - "ما دور محطة التحلية قرب أكادير؟ | À quoi sert l’usine de dessalement proche d’Agadir ? | What does the desalination plant near Agadir do?"

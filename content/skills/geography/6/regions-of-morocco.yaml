@@ -178,11 +178,11 @@ items:
     picture: "{icon}"
   - table: seats
     difficulty: 2
-    prompt: "ما مركز جهة {region}؟ | Quel est le chef-lieu de la région {region} ? | What is the main city of the {region} region?"
+    prompt: "ما مركز جهة {region}؟ | Quel est le chef-lieu de la région {region} ? | What is the capital of the {region} region?"
     answer: "{city}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "{clue}"
-    explanation: "{city} مركز الجهة، وفيها مقر مجلسها. | {city} est le chef-lieu : le conseil régional y siège. | {city} is the main city, where the regional council sits."
+    explanation: "{city} مركز الجهة، وفيها مقر مجلسها. | {city} est le chef-lieu : le conseil régional y siège. | {city} is the regional capital, where the regional council sits."
   - table: towns
     difficulty: "{difficulty1}"
     prompt: "في أي جهة تقع {town}؟ | Dans quelle région se trouve {town} ? | Which region is {town} in?"
