@@ -5,16 +5,16 @@ example: "ضَوْءُ الرّاجِلينَ أَحْمَرُ، فَتَنْت�
 picture: "drawing/civics/pedestrian-crossing"
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["الرَّصيفُ | Le trottoir | The pavement", "جانِبُ الشّارِعِ الْمُخَصَّصُ لِلْمَشْيِ | Le côté de la rue où l’on marche | The side of the street for walking", "هُوَ مُرْتَفِعٌ قَليلاً بِمُحاذاةِ الْبُيوتِ. | Il est un peu surélevé, le long des maisons. | It is slightly raised, along the houses."]
-      - ["قارِعَةُ الطَّريقِ | La chaussée | The roadway", "الْجُزْءُ الَّذي تَسيرُ فيهِ الْعَرَباتُ | La partie où roulent les véhicules | The part where vehicles drive", "اللَّعِبُ فيها خَطيرٌ. | Il est dangereux d’y jouer. | It is dangerous to play there."]
-      - ["الرّاجِلُ | Un piéton | A pedestrian", "شَخْصٌ يَتَنَقَّلُ عَلى قَدَمَيْهِ | Une personne qui se déplace à pied | A person travelling on foot", "لا يَرْكَبُ أَيَّ عَرَبَةٍ. | Il n’utilise aucun véhicule. | This person uses no vehicle."]
-      - ["الْخوذَةُ | Le casque | A helmet", "غِطاءٌ صُلْبٌ يَحْمي الرَّأْسَ | Une protection pour la tête | Hard protection for the head", "يَضَعُها راكِبُ الدَّرّاجَةِ. | Le cycliste le porte. | A cyclist wears it."]
-      - ["حِزامُ السَّلامَةِ | La ceinture de sécurité | A seat belt", "شَريطٌ يُثَبِّتُ الرّاكِبَ في مَقْعَدِهِ | Une sangle qui retient le passager | A strap that holds a passenger in place", "نَرْبِطُهُ قَبْلَ الِانْطِلاقِ. | On l’attache avant de démarrer. | We fasten it before setting off."]
-      - ["مُلْتَقى الطُّرُقِ | Un carrefour | A crossroads", "مَكانٌ تَتَقاطَعُ فيهِ الشَّوارِعُ | Un endroit où des rues se croisent | A place where streets meet", "تَأْتي إِلَيْهِ السَّيّاراتُ مِنْ جِهاتٍ عِدَّةٍ. | Les voitures y arrivent de plusieurs côtés. | Cars reach it from several sides."]
-      - ["الْفَرامِلُ | Les freins | Brakes", "أَجْزاءٌ تُوقِفُ الْعَجَلاتِ | Les pièces qui arrêtent les roues | The parts that stop the wheels", "أَفْحَصُها قَبْلَ نُزولِ مُنْحَدَرٍ. | On les vérifie avant une descente. | Check them before going downhill."]
-      - ["شُرْطِيُّ الْمُرورِ | L’agent de la circulation | A traffic officer", "شَخْصٌ يُنَظِّمُ السَّيْرَ | Une personne qui règle le trafic | A person who directs vehicles", "مَعَهُ صَفّارَةٌ. | Il a un sifflet. | This person has a whistle."]
+      - ["الرَّصيفُ | Le trottoir | The pavement", "جانِبُ الشّارِعِ الْمُخَصَّصُ لِلْمَشْيِ | Le côté de la rue où l’on marche | The side of the street for walking", "هُوَ مُرْتَفِعٌ قَليلاً بِمُحاذاةِ الْبُيوتِ. | Il est un peu surélevé, le long des maisons. | It is slightly raised, along the houses.", "قارِعَةُ الطَّريقِ | La chaussée | The roadway", "مُلْتَقى الطُّرُقِ | Un carrefour | A crossroads"]
+      - ["قارِعَةُ الطَّريقِ | La chaussée | The roadway", "الْجُزْءُ الَّذي تَسيرُ فيهِ الْعَرَباتُ | La partie où roulent les véhicules | The part where vehicles drive", "اللَّعِبُ فيها خَطيرٌ. | Il est dangereux d’y jouer. | It is dangerous to play there.", "الرَّصيفُ | Le trottoir | The pavement", "الْمَوْقِفُ | Le parking | A car park"]
+      - ["الرّاجِلُ | Un piéton | A pedestrian", "شَخْصٌ يَتَنَقَّلُ عَلى قَدَمَيْهِ | Une personne qui se déplace à pied | A person travelling on foot", "لا يَرْكَبُ أَيَّ عَرَبَةٍ. | Il n’utilise aucun véhicule. | This person uses no vehicle.", "السّائِقُ | Un conducteur | A driver", "الرّاكِبُ | Un passager | A passenger"]
+      - ["الْخوذَةُ | Le casque | A helmet", "غِطاءٌ صُلْبٌ يَحْمي الرَّأْسَ | Une protection pour la tête | Hard protection for the head", "يَضَعُها راكِبُ الدَّرّاجَةِ. | Le cycliste le porte. | A cyclist wears it.", "حِزامُ السَّلامَةِ | La ceinture de sécurité | A seat belt", "الْفَرامِلُ | Les freins | Brakes"]
+      - ["حِزامُ السَّلامَةِ | La ceinture de sécurité | A seat belt", "شَريطٌ يُثَبِّتُ الرّاكِبَ في مَقْعَدِهِ | Une sangle qui retient le passager | A strap that holds a passenger in place", "نَرْبِطُهُ قَبْلَ الِانْطِلاقِ. | On l’attache avant de démarrer. | We fasten it before setting off.", "الْخوذَةُ | Le casque | A helmet", "الْفَرامِلُ | Les freins | Brakes"]
+      - ["مُلْتَقى الطُّرُقِ | Un carrefour | A crossroads", "مَكانٌ تَتَقاطَعُ فيهِ الشَّوارِعُ | Un endroit où des rues se croisent | A place where streets meet", "تَأْتي إِلَيْهِ السَّيّاراتُ مِنْ جِهاتٍ عِدَّةٍ. | Les voitures y arrivent de plusieurs côtés. | Cars reach it from several sides.", "الرَّصيفُ | Le trottoir | The pavement", "النَّفَقُ | Un tunnel | A tunnel"]
+      - ["الْفَرامِلُ | Les freins | Brakes", "أَجْزاءٌ تُوقِفُ الْعَجَلاتِ | Les pièces qui arrêtent les roues | The parts that stop the wheels", "أَفْحَصُها قَبْلَ نُزولِ مُنْحَدَرٍ. | On les vérifie avant une descente. | Check them before going downhill.", "الدَّوّاساتُ | Les pédales | Pedals", "الْأَضْواءُ | Les phares | Lights"]
+      - ["شُرْطِيُّ الْمُرورِ | L’agent de la circulation | A traffic officer", "شَخْصٌ يُنَظِّمُ السَّيْرَ | Une personne qui règle le trafic | A person who directs vehicles", "مَعَهُ صَفّارَةٌ. | Il a un sifflet. | This person has a whistle.", "الرّاجِلُ | Un piéton | A pedestrian", "سائِقُ الْحافِلَةِ | Le chauffeur de bus | A bus driver"]
   signs:
     columns: [icon, answer, distractor, otherDistractor, clue]
     rows:
@@ -45,7 +45,7 @@ items:
     difficulty: 1
     prompt: "أَخْتارُ ما يُناسِبُ هَذا الْوَصْفَ:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

@@ -6,22 +6,22 @@ example: "يخاف آدم من الحقنة، لكن والديه يطمئنان
 picture: "people-hugging"
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["المصلحة الفضلى | L’intérêt supérieur | Best interest", "ما هو أنفع للطفل حاضرا ومستقبلا | Ce qui est le meilleur pour l’enfant | What is most beneficial for a child", "هي أول ما يراعى في القرار. | On y pense d’abord avant de décider. | It is the first thing to weigh in a decision."]
-      - ["ولي الأمر | Le tuteur | A guardian", "راشد مسؤول قانونيا عن طفل | L’adulte légalement responsable d’un enfant | The adult legally responsible for a child", "يوقع وثائقه المدرسية. | Il signe ses papiers d’école. | This person signs school forms."]
-      - ["الإهمال | La négligence | Neglect", "ترك الطفل دون رعاية | Laisser un enfant sans soins | Leaving a child without care", "مثل عدم إطعامه أو علاجه. | Comme ne pas le nourrir. | Such as not feeding the child."]
-      - ["الكفالة | La kafala | Kafala", "التكفل بطفل محروم من أسرته | Accueillir et élever un enfant sans famille | Taking in and raising a child without a family", "بها يجد اليتيم بيتا. | Un orphelin trouve ainsi un foyer. | It gives an orphan a home."]
-      - ["النفقة | La pension alimentaire | Child support", "مال يدفع لتغطية حاجات الطفل | L’argent versé pour les besoins d’un enfant | Money paid for a child’s needs", "يحدد القاضي مبلغها. | Le juge en fixe le montant. | A judge sets the amount."]
-      - ["المساعِدة الاجتماعية | L’assistante sociale | A social worker", "موظفة تواكب الأسر في الصعوبات | Une professionnelle qui aide les familles en difficulté | A professional who helps families in difficulty", "تزور البيوت وتقترح حلولا. | Elle visite les foyers et propose des solutions. | This person visits homes and suggests solutions."]
-      - ["الاستشارة | La consultation | Consultation", "طلب الرأي قبل القرار | Demander un avis avant de décider | Asking for views before deciding", "تبدأ بسؤال: ما رأيك؟ | Elle commence par : « Qu’en penses-tu ? » | It starts with “What do you think?”"]
-      - ["النزوة | Un caprice | A whim", "رغبة مفاجئة وعابرة | Une envie soudaine et passagère | A sudden, passing wish", "تنسى بعد وقت قصير. | On l’oublie vite. | It is soon forgotten."]
+      - ["المصلحة الفضلى | L’intérêt supérieur | Best interest", "ما هو أنفع للطفل حاضرا ومستقبلا | Ce qui est le meilleur pour l’enfant | What is most beneficial for a child", "هي أول ما يراعى في القرار. | On y pense d’abord avant de décider. | It is the first thing to weigh in a decision.", "النزوة | Un caprice | A whim", "الإهمال | La négligence | Neglect"]
+      - ["ولي الأمر | Le tuteur | A guardian", "راشد مسؤول قانونيا عن طفل | L’adulte légalement responsable d’un enfant | The adult legally responsible for a child", "يوقع وثائقه المدرسية. | Il signe ses papiers d’école. | This person signs school forms.", "الأستاذ | L’enseignant | A teacher", "الجار | Le voisin | A neighbour"]
+      - ["الإهمال | La négligence | Neglect", "ترك الطفل دون رعاية | Laisser un enfant sans soins | Leaving a child without care", "مثل عدم إطعامه أو علاجه. | Comme ne pas le nourrir. | Such as not feeding the child.", "الكفالة | La kafala | Kafala", "الاستشارة | La consultation | Consultation"]
+      - ["الكفالة | La kafala | Kafala", "التكفل بطفل محروم من أسرته | Accueillir et élever un enfant sans famille | Taking in and raising a child without a family", "بها يجد اليتيم بيتا. | Un orphelin trouve ainsi un foyer. | It gives an orphan a home.", "النفقة | La pension alimentaire | Child support", "الاستشارة | La consultation | Consultation"]
+      - ["النفقة | La pension alimentaire | Child support", "مال يدفع لتغطية حاجات الطفل | L’argent versé pour les besoins d’un enfant | Money paid for a child’s needs", "يحدد القاضي مبلغها. | Le juge en fixe le montant. | A judge sets the amount.", "الغرامة | L’amende | A fine", "الضريبة | L’impôt | A tax"]
+      - ["المساعِدة الاجتماعية | L’assistante sociale | A social worker", "موظفة تواكب الأسر في الصعوبات | Une professionnelle qui aide les familles en difficulté | A professional who helps families in difficulty", "تزور البيوت وتقترح حلولا. | Elle visite les foyers et propose des solutions. | This person visits homes and suggests solutions.", "المحاسِبة | La comptable | An accountant", "الصيدلانية | La pharmacienne | A pharmacist"]
+      - ["الاستشارة | La consultation | Consultation", "طلب الرأي قبل القرار | Demander un avis avant de décider | Asking for views before deciding", "تبدأ بسؤال: ما رأيك؟ | Elle commence par : « Qu’en penses-tu ? » | It starts with “What do you think?”", "الكفالة | La kafala | Kafala", "الإهمال | La négligence | Neglect"]
+      - ["النزوة | Un caprice | A whim", "رغبة مفاجئة وعابرة | Une envie soudaine et passagère | A sudden, passing wish", "تنسى بعد وقت قصير. | On l’oublie vite. | It is soon forgotten.", "الحاجة | Un besoin | A need", "الحق | Un droit | A right"]
   decisions:
     columns: [situation, answer, distractor, clue]
     rows:
-      - ["تمنع الأم ابنها من السباحة في السد. | Une mère interdit à son fils de nager dans le barrage. | A mother forbids her son to swim in the reservoir.", "نعم | Oui | Yes", "لا | Non | No", "خطر الغرق أكبر من متعة السباحة. | Le risque de noyade pèse plus que le plaisir. | The risk of drowning outweighs the fun."]
+      - ["تمنع الأم ابنها من السباحة في السد. | Une mère interdit à son fils de nager dans le lac d’un barrage. | A mother forbids her son to swim in the reservoir.", "نعم | Oui | Yes", "لا | Non | No", "خطر الغرق أكبر من متعة السباحة. | Le risque de noyade pèse plus que le plaisir. | The risk of drowning outweighs the fun."]
       - ["يغيب طفل عن المدرسة شهرا ليساعد في الدكان. | Un enfant manque l’école un mois pour aider à la boutique. | A child misses a month of school to help in a shop.", "لا | Non | No", "نعم | Oui | Yes", "يربح الدكان، ويخسر الطفل دروسه. | La boutique y gagne, l’enfant perd ses leçons. | The shop gains, but the child loses lessons."]
-      - ["يُسمح لطفلة باللعب بالهاتف طوال الليل. | On laisse une fillette jouer au téléphone toute la nuit. | A girl is allowed to play on a phone all night.", "لا | Non | No", "نعم | Oui | Yes", "تفرح الآن، لكنها تحرم من النوم. | Elle s’amuse, mais elle manque de sommeil. | She has fun but loses sleep."]
+      - ["يُسمح لطفلة باللعب بالهاتف طوال الليل. | On laisse une fillette jouer sur un téléphone toute la nuit. | A girl is allowed to play on a phone all night.", "لا | Non | No", "نعم | Oui | Yes", "تفرح الآن، لكنها تحرم من النوم. | Elle s’amuse, mais elle manque de sommeil. | She has fun but loses sleep."]
       - ["توفر الجماعة حافلة لتلاميذ قرية بعيدة. | La commune fournit un bus aux élèves d’un village isolé. | The council provides a bus for a remote village’s pupils.", "نعم | Oui | Yes", "لا | Non | No", "يصير الطريق إلى المدرسة أسهل وأكثر أمانا. | Le chemin de l’école devient plus sûr. | The journey to school becomes safer."]
       - ["يسمح المستشفى للأم بالبقاء مع صغيرها. | L’hôpital laisse une mère rester avec son petit. | A hospital lets a mother stay with her young child.", "نعم | Oui | Yes", "لا | Non | No", "وجودها يطمئنه. | Sa présence le rassure. | Having her there comforts him."]
       - ["يُفرَّق بين أخوين يتيمين لتسهيل الإجراءات فقط. | On sépare deux frères orphelins juste pour simplifier les papiers. | Two orphaned brothers are separated just to simplify paperwork.", "لا | Non | No", "نعم | Oui | Yes", "ترتاح الإدارة، ويفقد الطفلان سندهما. | C’est pratique pour le bureau, mais chacun perd son soutien. | It suits the office, but each boy loses his support."]
@@ -47,7 +47,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms

@@ -6,16 +6,16 @@ example: "حين يبدي التلاميذ رأيهم في مشروع المدر
 picture: ["girl", "globe-showing-europe-africa", "boy"]
 tables:
   terms:
-    columns: [term, definition, clue]
+    columns: [term, definition, clue, distractor, otherDistractor]
     rows:
-      - ["الاتفاقية | Une convention | A convention", "نص تتعهد دول باحترامه | Un texte que des États s’engagent à respecter | A text that states promise to follow", "تشبه عقدا بين البلدان. | Elle ressemble à un contrat entre pays. | It is like a contract between countries."]
-      - ["القاصر | Un mineur | A minor", "شخص لم يبلغ 18 سنة | Une personne de moins de 18 ans | A person under 18", "لم يصل بعد إلى سن الرشد. | Il n’est pas encore majeur. | This person is not yet an adult."]
-      - ["اليونيسف | L’UNICEF | UNICEF", "وكالة أممية متخصصة في الطفولة | L’agence de l’ONU pour l’enfance | The UN agency for children", "في شعارها أم ترفع صغيرها. | Son logo montre une mère et son petit. | Its logo shows a mother and baby."]
-      - ["المصادقة | La ratification | Ratification", "قبول دولة رسميا الالتزام بمعاهدة | L’acte par lequel un État accepte un traité | A state’s formal acceptance of a treaty", "قام بها المغرب سنة 1993. | Le Maroc l’a faite en 1993. | Morocco did this in 1993."]
-      - ["المادة | Un article | An article", "فقرة مرقمة من نص قانوني | Une partie numérotée d’un texte de loi | A numbered part of a legal text", "في الاتفاقية 54 منها. | La Convention en compte 54. | The Convention has 54 of them."]
-      - ["برلمان الطفل | Le Parlement de l’enfant | The Children’s Parliament", "هيئة مغربية يناقش فيها الصغار قضاياهم | Une assemblée où de jeunes Marocains débattent | A body where young Moroccans debate their concerns", "أعضاؤه تلاميذ من كل الجهات. | Ses membres sont des élèves de toutes les régions. | Its members are pupils from every region."]
-      - ["الاستغلال | L’exploitation | Exploitation", "استعمال شخص ضعيف لتحقيق ربح | Profiter d’une personne plus faible | Using a weaker person for gain", "مثل إجبار طفل على التسول. | Comme forcer un enfant à mendier. | Such as forcing a child to beg."]
-      - ["الكرامة | La dignité | Dignity", "قيمة كل إنسان التي توجب احترامه | La valeur de tout être humain | The worth of every human being", "الإهانة تمس بها. | L’humiliation lui porte atteinte. | Humiliation attacks it."]
+      - ["الاتفاقية | Une convention | A convention", "نص تتعهد دول باحترامه | Un texte que des États s’engagent à respecter | A text that states promise to follow", "تشبه عقدا بين البلدان. | Elle ressemble à un contrat entre pays. | It is like a contract between countries.", "الخطاب | Un discours | A speech", "التقرير | Un rapport | A report"]
+      - ["القاصر | Un mineur | A minor", "شخص لم يبلغ 18 سنة | Une personne de moins de 18 ans | A person under 18", "لم يصل بعد إلى سن الرشد. | Il n’est pas encore majeur. | This person is not yet an adult.", "الراشد | Un majeur | An adult", "ولي الأمر | Un tuteur | A guardian"]
+      - ["اليونيسف | L’UNICEF | UNICEF", "وكالة أممية متخصصة في الطفولة | L’agence de l’ONU pour l’enfance | The UN agency for children", "في شعارها أم ترفع صغيرها. | Son logo montre une mère et son petit. | Its logo shows a mother and baby.", "اليونسكو | L’UNESCO | UNESCO", "منظمة الصحة العالمية | L’OMS | The WHO"]
+      - ["المصادقة | La ratification | Ratification", "قبول دولة رسميا الالتزام بمعاهدة | L’acte par lequel un État accepte un traité | A state’s formal acceptance of a treaty", "قام بها المغرب سنة 1993. | Le Maroc l’a faite en 1993. | Morocco did this in 1993.", "التفاوض | La négociation | Negotiation", "الانسحاب | Le retrait | Withdrawal"]
+      - ["المادة | Un article | An article", "فقرة مرقمة من نص قانوني | Une partie numérotée d’un texte de loi | A numbered part of a legal text", "في الاتفاقية 54 منها. | La Convention en compte 54. | The Convention has 54 of them.", "العنوان | Un titre | A title", "الديباجة | Un préambule | A preamble"]
+      - ["برلمان الطفل | Le Parlement de l’enfant | The Children’s Parliament", "هيئة مغربية يناقش فيها الصغار قضاياهم | Une assemblée où de jeunes Marocains débattent | A body where young Moroccans debate their concerns", "أعضاؤه تلاميذ من كل الجهات. | Ses membres sont des élèves de toutes les régions. | Its members are pupils from every region.", "اليونيسف | L’UNICEF | UNICEF", "مجلس المستشارين | La Chambre des conseillers | The House of Councillors"]
+      - ["الاستغلال | L’exploitation | Exploitation", "استعمال شخص ضعيف لتحقيق ربح | Profiter d’une personne plus faible | Using a weaker person for gain", "مثل إجبار طفل على التسول. | Comme forcer un enfant à mendier. | Such as forcing a child to beg.", "الحماية | La protection | Protection", "التضامن | La solidarité | Solidarity"]
+      - ["الكرامة | La dignité | Dignity", "قيمة كل إنسان التي توجب احترامه | La valeur de tout être humain | The worth of every human being", "الإهانة تمس بها. | L’humiliation lui porte atteinte. | Humiliation attacks it.", "الشهرة | La célébrité | Fame", "الثروة | La richesse | Wealth"]
   groups:
     columns: [situation, answer, clue]
     rows:
@@ -31,13 +31,13 @@ tables:
       - ["أُخرجت سعاد من المدرسة لتبقى في البيت. | On retire Souad de l’école pour la garder à la maison. | Souad is taken out of school to stay at home.", "التعليم | L’éducation | Education", "لم تعد تحضر الدروس. | Elle ne suit plus de cours. | She no longer has lessons."]
       - ["تُرك طفل مريض دون طبيب. | Un enfant malade reste sans médecin. | A sick child is left without a doctor.", "الصحة | La santé | Health", "هو محتاج إلى العلاج. | Il a besoin de soins. | The child needs treatment."]
       - ["لم يُسجَّل مولود في الحالة المدنية. | Un bébé n’est pas inscrit à l’état civil. | A baby’s birth is not registered.", "الهوية | L’identité | Identity", "لا وثيقة تثبت اسمه. | Aucun papier ne prouve son nom. | No paper proves the baby’s name."]
-      - ["نشر زميل يوميات علي دون إذنه. | Un camarade publie le journal intime d’Ali. | A classmate posts Ali’s private diary.", "الحياة الخاصة | La vie privée | Privacy", "كشفت أسراره. | Ses secrets sont dévoilés. | His secrets are exposed."]
+      - ["نشر زميل يوميات علي دون إذنه. | Un camarade publie le journal intime d’Ali sans son accord. | A classmate posts Ali’s private diary without asking.", "الحياة الخاصة | La vie privée | Privacy", "كشفت أسراره. | Ses secrets sont dévoilés. | His secrets are exposed."]
       - ["لا يُترك لياسين أي وقت فراغ. | Yassine n’a jamais de temps libre. | Yassine is never given any free time.", "الراحة واللعب | Le repos et le jeu | Rest and play", "يحتاج الطفل إلى الترفيه. | Un enfant a besoin de loisirs. | A child needs leisure."]
   questions:
     columns: [question, answer, distractor, otherDistractor, clue, fact]
     rows:
       - ["من اعتمد اتفاقية حقوق الطفل؟ | Qui a adopté la Convention des droits de l’enfant ? | Who adopted the Convention on the Rights of the Child?", "الأمم المتحدة | Les Nations unies | The United Nations", "الاتحاد الإفريقي | L’Union africaine | The African Union", "جامعة الدول العربية | La Ligue arabe | The Arab League", "الاتفاقية تهم أطفال العالم كله. | Elle concerne les enfants du monde entier. | It concerns children all over the world.", "اعتمدتها الجمعية العامة للأمم المتحدة سنة 1989. | L’Assemblée générale de l’ONU l’a adoptée en 1989. | The UN General Assembly adopted it in 1989."]
-      - ["لماذا خصصت للأطفال اتفاقية؟ | Pourquoi une convention spéciale pour les enfants ? | Why do children have their own convention?", "يحتاجون إلى رعاية خاصة | Ils ont besoin de soins particuliers | They need special care", "لا تشملهم حقوق الإنسان | Les droits humains les excluent | Human rights exclude them", "ليست عليهم أي مسؤولية | Ils n’ont aucune responsabilité | They have no responsibilities", "ما زالوا في طور النمو. | Ils sont encore en train de grandir. | They are still growing.", "للأطفال حقوق الإنسان، ويحتاجون فوقها إلى حماية تناسب سنهم. | Ils ont les droits humains, plus une protection adaptée à leur âge. | They have human rights, plus protection suited to their age."]
+      - ["لماذا خصصت للأطفال اتفاقية؟ | Pourquoi une convention spéciale pour les enfants ? | Why do children have their own convention?", "يحتاجون إلى رعاية خاصة | Ils ont besoin d’une attention particulière | They need special care", "لا تشملهم حقوق الإنسان | Les droits humains les excluent | Human rights exclude them", "ليست عليهم أي مسؤولية | Ils n’ont aucune responsabilité | They have no responsibilities", "ما زالوا في طور النمو. | Ils sont encore en train de grandir. | They are still growing.", "للأطفال حقوق الإنسان، ويحتاجون فوقها إلى حماية تناسب سنهم. | Ils ont les droits humains, plus une protection adaptée à leur âge. | They have human rights, plus protection suited to their age."]
       - ["بم تلتزم الدولة حين تصادق على الاتفاقية؟ | À quoi s’engage un État qui ratifie la Convention ? | What does a state promise by ratifying the Convention?", "بتطبيقها في قوانينها | À l’appliquer dans ses lois | To apply it in its laws", "بتطبيقها في المدن فقط | À l’appliquer en ville seulement | To apply it only in cities", "بالحلول محل كل الأسر | À remplacer toutes les familles | To replace every family", "المصادقة أكثر من مجرد وعد شفوي. | Ratifier, c’est plus qu’une promesse orale. | Ratifying is more than a spoken promise.", "تلائم الدولة قوانينها وتقدم تقارير عن تقدمها. | L’État adapte ses lois et rend compte de ses progrès. | The state adapts its laws and reports on progress."]
       - ["ارتكب طفل خطأ كبيرا. ماذا يحدث لحقوقه؟ | Un enfant commet une faute grave. Que deviennent ses droits ? | A child does something seriously wrong. What happens to the child’s rights?", "يحتفظ بها | Il les conserve | The child keeps them", "يفقدها سنة | Il les perd un an | They are lost for a year", "يفقدها نهائيا | Il les perd à jamais | They are lost for ever", "هل الحقوق مكافأة على حسن السلوك؟ | Les droits récompensent-ils la bonne conduite ? | Are rights a reward for good behaviour?", "يحاسب الطفل بما يناسب سنه، مع احترام كرامته. | Il répond de ses actes selon son âge, dans le respect de sa dignité. | The child is held to account in a way that respects age and dignity."]
       - ["ماذا يعني حق الطفل في إبداء رأيه؟ | Que signifie le droit de l’enfant à donner son avis ? | What does a child’s right to be heard mean?", "يُؤخذ رأيه بجدية | Son avis est pris au sérieux | Views are taken seriously", "يقرر وحده كل شيء | Il décide de tout à lui seul | The child decides everything", "يجوز له شتم غيره | Il peut insulter les autres | The child may insult others", "الاستماع لا يعني الموافقة دائما. | Écouter ne veut pas dire toujours accepter. | Listening does not always mean agreeing.", "يراعى رأي الطفل حسب سنه ونضجه. | Son avis compte selon son âge et sa maturité. | A child’s view counts according to age and maturity."]
@@ -46,7 +46,7 @@ items:
     difficulty: 1
     prompt: "أختار ما يناسب هذا الوصف:\n{definition} | Que décrit-on ici ?\n{definition} | What is described here?\n{definition}"
     answer: "{term}"
-    distractors: 2
+    distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
     explanation: "*{term}*: {definition}. | *{term}*\n{definition}. | *{term}*\n{definition}."
   - table: terms
@@ -66,7 +66,7 @@ items:
     explanation: "{answer}. {clue}"
   - table: violations
     difficulty: 4
-    prompt: "{situation} أي حق انتهك مباشرة؟ | {situation} Quel droit est directement atteint ? | {situation} Which right is directly denied?"
+    prompt: "{situation} أي حق انتهك مباشرة؟ | {situation} Quel droit est directement bafoué ? | {situation} Which right is directly denied?"
     answer: "{answer}"
     distractors: 2
     hint: "{clue}"
