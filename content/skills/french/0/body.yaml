@@ -58,7 +58,7 @@ items:
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
-    explanation: "Dans la phrase, on parle de ceci : *{name}*."
+    explanation: "« {usage} » Voici *{name}*."
     explanationPicture: "{icon}"
   - table: words
     rows: [3, 8]

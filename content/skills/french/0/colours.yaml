@@ -36,7 +36,7 @@ tables:
     rows:
       - ["Touche le fruit *jaune*.", "banana", "la banane", "strawberry", "la fraise", "grapes", "le raisin", "Cherche la couleur du poussin.", "La banane est *jaune*."]
       - ["Touche le livre *vert*.", "green-book", "le livre vert", "blue-book", "le livre bleu", "orange-book", "le livre orange", "Cherche la couleur de l’herbe.", "Ce livre est *vert*, comme l’herbe."]
-      - ["Touche le cœur qui n’est *pas rouge* et *pas jaune*.", "blue-heart", "le cœur bleu", "red-heart", "le cœur rouge", "yellow-heart", "le cœur jaune", "Enlève la couleur de la tomate et celle du citron.", "Il reste le cœur *bleu*."]
+      - ["Touche le cœur qui n’est *ni rouge ni jaune*.", "blue-heart", "le cœur bleu", "red-heart", "le cœur rouge", "yellow-heart", "le cœur jaune", "Enlève la couleur de la tomate et celle du citron.", "Il reste le cœur *bleu*."]
       - ["Touche l’animal *noir et blanc*.", "zebra", "le zèbre", "frog", "la grenouille", "baby-chick", "le poussin", "Cherche la couleur de la nuit et celle du lait.", "Le zèbre a des rayures *noires* et *blanches*."]
 items:
   - table: words
@@ -58,7 +58,7 @@ items:
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
-    explanation: "Dans la phrase, on parle de ceci : *{name}*."
+    explanation: "« {usage} » Voici *{name}*."
     explanationPicture: "{icon}"
   - table: words
     rows: [3, 8]

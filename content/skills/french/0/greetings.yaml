@@ -26,7 +26,7 @@ tables:
   scenes:
     columns: [question, icon, name, otherIcon, otherName, thirdIcon, thirdName, clue, fact]
     rows:
-      - ["Maman dit : « Bonsoir ! » Quel moment est-ce ?", "night-with-stars", "le soir", "sun", "midi", "sunrise", "le matin", "Le soleil est couché.", "On dit *bonsoir* à la fin de la journée."]
+      - ["Maman dit : « Bonsoir ! » Quel moment est-ce ?", "night-with-stars", "le soir", "sun", "midi", "rooster", "le matin", "Le soleil est couché.", "On dit *bonsoir* à la fin de la journée."]
       - ["Sami dit : « Au revoir ! » Quel geste fait-il ?", "waving-hand", "il agite la main", "writing-hand", "il écrit", "flexed-biceps", "il plie le bras", "Sami s’en va.", "On agite la main pour dire *au revoir*."]
       - ["« Ça va ? — Oui, ça va très bien ! » Qui répond ?", "grinning-face", "l’enfant content", "crying-face", "l’enfant triste", "face-with-thermometer", "l’enfant malade", "Cet enfant a le sourire.", "Quand *ça va bien*, on est content."]
       - ["« Ça va ? — Non, ça ne va pas. » Qui répond ?", "crying-face", "l’enfant qui pleure", "grinning-face", "l’enfant qui rit", "smiling-face", "l’enfant qui sourit", "Cet enfant a du chagrin.", "On dit *ça ne va pas* quand on est triste."]

@@ -11,7 +11,7 @@ tables:
       - ["school", "l’école", "Il y a des classes et une cour.", "Je vais à l’école.", "J’y retrouve ma maîtresse."]
       - ["pen", "le stylo", "Il écrit avec de l’encre.", "J’écris avec mon stylo.", "Il est plein d’encre."]
       - ["backpack", "le cartable", "On y range ses affaires.", "Mon cartable est lourd.", "Je le porte sur le dos."]
-      - ["open-book", "le livre", "Il a beaucoup de pages.", "J’ouvre mon livre.", "J’y lis des histoires."]
+      - ["open-book", "le livre", "Il a beaucoup de pages.", "J’ouvre mon livre.", "Je l’ouvre pour lire une histoire."]
       - ["pencil", "le crayon", "Il est en bois, avec une mine.", "Je dessine avec un crayon.", "Je le taille pour dessiner."]
       - ["straight-ruler", "la règle", "Elle est longue et plate.", "Prête-moi ta règle.", "Elle sert à mesurer."]
       - ["scissors", "les ciseaux", "Ils ont deux lames.", "Je prends les ciseaux.", "Ils coupent le papier."]
@@ -58,7 +58,7 @@ items:
     hideOptionText: true
     muteOptions: true
     hint: "{clue}"
-    explanation: "Dans la phrase, on parle de ceci : *{name}*."
+    explanation: "« {usage} » Voici *{name}*."
     explanationPicture: "{icon}"
   - table: words
     rows: [3, 8]

@@ -80,7 +80,7 @@ items:
     explanation: "Le mot *{word}* désigne {question}."
   - table: meanings
     difficulty: 5
-    prompt: "Choisis le bon mot.\n{gap}"
+    prompt: "Regarde l’image et choisis le bon mot.\n{gap}"
     picture: "{icon}"
     answer: "{word}"
     distractors: ["{distractor}", "{otherDistractor}"]

@@ -32,7 +32,7 @@ tables:
     rows:
       - ["mo", "Ali a une <moto>.", "moto"]
       - ["lu", "Le bébé regarde la <lune>.", "lune"]
-      - ["ba", "Rim a un <ballon>.", "ballon"]
+      - ["ba", "Rim a une <banane>.", "banane"]
       - ["ro", "Lina a une <robe>.", "robe"]
       - ["mi", "Omar est mon <ami>.", "ami"]
   longWords:

@@ -37,7 +37,7 @@ tables:
       - ["ou", "Ali mange de la <soupe> le soir.", "soupe"]
       - ["on", "Le <lion> a vu une gazelle.", "lion"]
       - ["an", "Ma <tante> habite à Rabat.", "tante"]
-      - ["in", "Rim se lève tôt le <matin>.", "matin"]
+      - ["in", "Sara se lève tôt le <matin>.", "matin"]
       - ["oi", "Sami a <trois> billes rouges.", "trois"]
       - ["on", "Le <pont> est très large.", "pont"]
   meanings:

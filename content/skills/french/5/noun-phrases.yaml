@@ -22,24 +22,24 @@ tables:
       - ["à", "pour", "Le complément donne la matière.", "une table ___ bois", "une table *en* bois", "en"]
       - ["en", "sans", "Le complément dit qui possède l’objet.", "le cahier ___ Salma", "le cahier *de* Salma", "de"]
       - ["dans", "sur", "Le complément donne le parfum.", "un gâteau ___ chocolat", "un gâteau *au* chocolat", "au"]
-      - ["pour", "à", "Le ciel est tout bleu.", "un ciel ___ nuages", "un ciel *sans* nuages", "sans"]
+      - ["pour", "par", "Le ciel est tout bleu.", "un ciel ___ nuages", "un ciel *sans* nuages", "sans"]
   kinds:
     columns: [question, answer, distractor, otherDistractor, clue, fact]
     rows:
       - ["une ville *ancienne*", "un adjectif", "un complément du nom", "une proposition relative", "Ce mot s’accorde avec « ville ».", "Il qualifie directement le nom."]
       - ["un sac *de cuir*", "un complément du nom", "un adjectif", "une proposition relative", "Regarde le petit mot au début.", "Il commence par la préposition « de »."]
-      - ["le train *qui arrive*", "une proposition relative", "un adjectif", "un complément du nom", "Y a-t-il un verbe conjugué ?", "Elle commence par « qui » et contient un verbe."]
+      - ["le train *qui arrive*", "une proposition relative", "un adjectif", "un groupe avec une préposition", "Y a-t-il un verbe conjugué ?", "Elle commence par « qui » et contient un verbe."]
       - ["une machine *à coudre*", "un complément du nom", "une proposition relative", "un adjectif", "Le verbe est-il conjugué ?", "Il commence par la préposition « à »."]
-      - ["le film *que je préfère*", "une proposition relative", "un complément du nom", "un adjectif", "Y a-t-il un verbe conjugué ?", "Elle commence par « que » et contient un verbe."]
+      - ["le film *que je préfère*", "une proposition relative", "un groupe avec une préposition", "un adjectif", "Y a-t-il un verbe conjugué ?", "Elle commence par « que » et contient un verbe."]
   equivalents:
     columns: [question, answer, distractor, otherDistractor, clue]
     rows:
-      - ["un plat *du Maroc*", "marocain", "marin", "matinal", "Cherche l’adjectif de nationalité."]
+      - ["un plat *du Maroc*", "marocain", "maritime", "maraîcher", "Cherche l’adjectif de nationalité."]
       - ["la lumière *du soleil*", "solaire", "solide", "solitaire", "Pense aux panneaux qui captent cette lumière."]
       - ["un enfant *qui a du courage*", "courageux", "courant", "courtois", "Garde le mot « courage » en entier."]
-      - ["l’année *de l’école*", "scolaire", "écologique", "polaire", "On le dit aussi d’un manuel ou d’un bus."]
-      - ["une journée *de pluie*", "pluvieuse", "plusieurs", "poussiéreuse", "Pense au verbe pleuvoir."]
-      - ["un chien *qui obéit*", "obéissant", "obligatoire", "obscur", "Pense à « nous obéissons »."]
+      - ["une sortie *avec l’école*", "scolaire", "écologique", "polaire", "On le dit aussi d’un manuel ou d’un bus."]
+      - ["une journée *de pluie*", "pluvieuse", "venteuse", "poussiéreuse", "Pense au verbe pleuvoir."]
+      - ["un chien *qui obéit*", "obéissant", "désobéissant", "obstiné", "Pense à « nous obéissons »."]
   relatives:
     columns: [distractor, otherDistractor, clue, fact, gap, solution, word]
     rows:

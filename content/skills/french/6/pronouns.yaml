@@ -43,7 +43,7 @@ tables:
   relatives:
     columns: [distractor, otherDistractor, clue, fact, gap, solution, word]
     rows:
-      - ["que", "où", "On dit « parler de quelque chose ».", "Il remplace « de ce livre ».", "Voici le livre ___ je t’ai parlé.", "Voici le livre *dont* je t’ai parlé.", "dont"]
+      - ["que", "qui", "On dit « parler de quelque chose ».", "Il remplace « de ce livre ».", "Voici le livre ___ je t’ai parlé.", "Voici le livre *dont* je t’ai parlé.", "dont"]
       - ["que", "dont", "On dit « naître dans une ville ».", "Il remplace « dans cette ville ».", "La ville ___ je suis né est Taza.", "La ville *où* je suis né est Taza.", "où"]
       - ["où", "dont", "On dit « visiter une ville », sans préposition.", "Il est COD de « visite ».", "La ville ___ je visite est Taza.", "La ville *que* je visite est Taza.", "que"]
       - ["que", "dont", "Le verbe « arrive » n’a pas de sujet.", "Il est sujet de « arrive ».", "J’écoute le conteur ___ arrive.", "J’écoute le conteur *qui* arrive.", "qui"]
