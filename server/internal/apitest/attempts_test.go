@@ -104,7 +104,18 @@ func TestMalformedAttemptIsRejectedAlone(t *testing.T) {
 		actual := decode[api.AttemptBatchResult](learner.post("/attempts/batch", body))
 		require.Equal(t, []api.AttemptResultStatus{"rejected", "rejected", "accepted"}, listStatuses(actual), "%v", testCase)
 		assert.Contains(t, *actual.Results[0].Reason, testCase.field)
+		if testCase.field != "id" {
+			assert.Equal(t, valid.ID.String(), actual.Results[0].ID)
+		}
 	}
+}
+
+func TestAttemptWithInvalidUTF8IsRejectedAlone(t *testing.T) {
+	_, learner := startServer(t).createFamily()
+	body := testsupport.EncodeJSON(testsupport.NewBatch(testsupport.NewLesson(0, "0", time.Now()), testsupport.NewLesson(0, "1", time.Now())))
+	corrupted := strings.NewReader(strings.Replace(string(body), `["0"]`, "[\"\xff\"]", 1))
+	actual := decode[api.AttemptBatchResult](learner.post("/attempts/batch", corrupted))
+	assert.Equal(t, []api.AttemptResultStatus{"rejected", "accepted"}, listStatuses(actual))
 }
 
 func TestQueueOf500SurvivesLostResponses(t *testing.T) {

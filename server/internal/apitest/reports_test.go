@@ -155,11 +155,11 @@ func TestReportQueriesDoNotGrowWithTheClass(t *testing.T) {
 	assert.Equal(t, expected, countReportQueries(40))
 }
 
-func TestAttemptInOrderCostsThreeQueries(t *testing.T) {
+func TestAttemptInOrderCostsTwoQueries(t *testing.T) {
 	s := startServer(t)
 	countQueries := startCountingProcess(s)
 	_, learner := s.createFamily()
 	learner.finishLessons(0, "1", "1", "1")
 	batch := testsupport.NewBatch(testsupport.NewLesson(0, "1", time.Now()), testsupport.NewLesson(1, "1", time.Now()))
-	assert.EqualValues(t, 3, countQueries(learner.client, "POST", "/attempts/batch", batch))
+	assert.EqualValues(t, 2, countQueries(learner.client, "POST", "/attempts/batch", batch))
 }

@@ -40,3 +40,20 @@ func TestScopeOfEveryOperationForEveryRole(t *testing.T) {
 		}
 	}
 }
+
+func TestEveryChildOperationRefusesARevokedToken(t *testing.T) {
+	s := startServer(t)
+	f := createFixture(s)
+	assertRefused := func(expected api.ErrorCode) {
+		for _, request := range listExampleRequests(f) {
+			if request.statuses[asChild] != 0 {
+				request.send(f.child.client).requireError(expected)
+			}
+		}
+	}
+	f.parent.regenerateCode(f.child)
+	assertRefused(api.ErrorCodeSessionExpired)
+	f.parent.deleteChild(f.child).requireSuccess()
+	assertRefused(api.ErrorCodeProfileDeleted)
+	assert.Zero(t, s.countRows("attempts"))
+}

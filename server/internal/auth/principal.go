@@ -28,6 +28,8 @@ type Principal struct {
 	ID uuid.UUID
 	// SchoolID is uuid.Nil, which matches no row, unless the caller administers a school.
 	SchoolID uuid.UUID
+	// TokenVersion is the version that the caller's token claims.
+	TokenVersion int
 }
 
 // ScopeChildren is a GORM scope that limits a query on the children table to the rows that the

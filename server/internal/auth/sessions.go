@@ -57,38 +57,55 @@ func (s *Sessions) IssueToken(role Role, id uuid.UUID, tokenVersion int) (string
 	}).SignedString([]byte(s.Secret))
 }
 
-// Authenticate verifies token with one query. renewedToken is set when token is over a day old.
-// The error is session_expired, profile_deleted or a database failure.
-func (s *Sessions) Authenticate(ctx context.Context, token string) (principal Principal, renewedToken string, err error) {
+func (s *Sessions) parseToken(token string) (principal Principal, isDueForRenewal bool, err error) {
 	var parsed claims
 	_, err = jwt.ParseWithClaims(token, &parsed, func(*jwt.Token) (any, error) { return []byte(s.Secret), nil },
 		jwt.WithValidMethods([]string{jwt.SigningMethodHS256.Name}), jwt.WithExpirationRequired())
 	id, idErr := uuid.Parse(parsed.Subject)
 	if err != nil || idErr != nil || parsed.IssuedAt == nil {
-		return Principal{}, "", ErrSessionExpired
+		return Principal{}, false, ErrSessionExpired
+	}
+	return Principal{Role: parsed.Role, ID: id, TokenVersion: parsed.Version}, time.Since(parsed.IssuedAt.Time) > tokenRenewalAge, nil
+}
+
+// ParseChildToken checks the signature and expiry of a child's token, but not its revocation: the
+// caller must compare TokenVersion with the child's row. It returns false for any token that needs
+// Authenticate.
+func (s *Sessions) ParseChildToken(token string) (Principal, bool) {
+	principal, isDueForRenewal, err := s.parseToken(token)
+	return principal, err == nil && principal.Role == Child && !isDueForRenewal
+}
+
+// Authenticate verifies token with one query. renewedToken is set when token is over a day old.
+// The error is session_expired, profile_deleted or a database failure.
+func (s *Sessions) Authenticate(ctx context.Context, token string) (principal Principal, renewedToken string, err error) {
+	principal, isDueForRenewal, err := s.parseToken(token)
+	if err != nil {
+		return Principal{}, "", err
 	}
 
 	query := "SELECT token_version, school_id FROM guardians WHERE id = ? AND deleted_at IS NULL"
-	if parsed.Role == Child {
+	if principal.Role == Child {
 		query = "SELECT token_version, NULL FROM children WHERE id = ? AND deleted_at IS NULL"
 	}
 	var tokenVersion int
 	var schoolID uuid.NullUUID
-	err = s.DB.WithContext(ctx).Raw(query, database.UUID(id)).Row().Scan(&tokenVersion, &schoolID)
+	err = s.DB.WithContext(ctx).Raw(query, database.UUID(principal.ID)).Row().Scan(&tokenVersion, &schoolID)
 	isMissing := errors.Is(err, sql.ErrNoRows)
 	switch {
 	case err != nil && !isMissing:
 		return Principal{}, "", err
-	case isMissing && parsed.Role == Child:
-		return Principal{}, "", s.explainMissingChild(ctx, id)
-	case isMissing || tokenVersion != parsed.Version:
+	case isMissing && principal.Role == Child:
+		return Principal{}, "", s.explainMissingChild(ctx, principal.ID)
+	case isMissing || tokenVersion != principal.TokenVersion:
 		return Principal{}, "", ErrSessionExpired
 	}
 
-	if time.Since(parsed.IssuedAt.Time) > tokenRenewalAge {
-		renewedToken, err = s.IssueToken(parsed.Role, id, parsed.Version)
+	if isDueForRenewal {
+		renewedToken, err = s.IssueToken(principal.Role, principal.ID, principal.TokenVersion)
 	}
-	return Principal{Role: parsed.Role, ID: id, SchoolID: schoolID.UUID}, renewedToken, err
+	principal.SchoolID = schoolID.UUID
+	return principal, renewedToken, err
 }
 
 // explainMissingChild returns profile_deleted only when a deletion request names the child. That

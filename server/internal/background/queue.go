@@ -11,6 +11,8 @@ import (
 const (
 	queueCapacity = 4096
 	sendTimeout   = 2 * time.Second
+	// Waiting this long after a send turns a steady stream into batches.
+	minSendInterval = 25 * time.Millisecond
 )
 
 // Queue sends elements in order, all the waiting ones at once. It suits only what may be lost.
@@ -57,6 +59,7 @@ func (q *Queue[T]) run() {
 		select {
 		case element := <-q.elements:
 			q.sendWaiting([]T{element})
+			time.Sleep(minSendInterval)
 		case <-q.stop:
 			q.sendWaiting(nil)
 			return

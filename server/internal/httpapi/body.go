@@ -24,6 +24,8 @@ import (
 
 const (
 	maxJSONBodyBytes = 1 << 20
+	// Content-Length is only the client's claim.
+	maxPreallocatedBytes = 64 << 10
 	// bodyField names the body as a whole in an error.
 	bodyField = "body"
 	// No request schema nests deeper.
@@ -86,7 +88,7 @@ func readJSONBody(c *echo.Context) ([]byte, error) {
 	if request.ContentLength > maxJSONBodyBytes {
 		return nil, api.NewSizeError(bodyField, maxJSONBodyBytes)
 	}
-	var content bytes.Buffer
+	content := bytes.NewBuffer(make([]byte, 0, min(max(request.ContentLength, 0), maxPreallocatedBytes)+bytes.MinRead))
 	if _, err := content.ReadFrom(http.MaxBytesReader(c.Response(), request.Body, maxJSONBodyBytes)); err != nil {
 		return nil, describeReadError(err, bodyField, maxJSONBodyBytes)
 	}
@@ -183,31 +185,4 @@ func describeSchemaError(field string, schemaErr *openapi3.SchemaError) error {
 		err.Limit = new(int(*schema.Max))
 	}
 	return err
-}
-
-// decodeAttemptBatch checks only the envelope. Validating the whole body would reject a batch for
-// one malformed attempt, and block that device's queue for good.
-func decodeAttemptBatch(c *echo.Context) (api.AttemptBatch, error) {
-	content, err := readJSONBody(c)
-	if err != nil {
-		return api.AttemptBatch{}, err
-	}
-	var envelope struct {
-		SentAt   string            `json:"sentAt"`
-		Attempts []json.RawMessage `json:"attempts"`
-	}
-	if err := json.Unmarshal(content, &envelope); err != nil {
-		if typeErr, isTypeErr := errors.AsType[*json.UnmarshalTypeError](err); isTypeErr {
-			return api.AttemptBatch{}, api.NewInvalidFieldError(cmp.Or(typeErr.Field, bodyField), "has the wrong type")
-		}
-		return api.AttemptBatch{}, api.NewInvalidFieldError(bodyField, "is not valid JSON")
-	}
-	sentAt, err := time.Parse(time.RFC3339, envelope.SentAt)
-	if err != nil {
-		return api.AttemptBatch{}, api.NewInvalidFieldError("sentAt", "must be an RFC 3339 time with a UTC offset")
-	}
-	if envelope.Attempts == nil {
-		return api.AttemptBatch{}, api.NewInvalidFieldError("attempts", "is required")
-	}
-	return api.AttemptBatch{SentAt: sentAt, Attempts: envelope.Attempts}, nil
 }

@@ -6,6 +6,7 @@ import (
 	"github.com/labstack/echo/v5"
 
 	"fanous/server/internal/api"
+	"fanous/server/internal/progress"
 )
 
 func (h *handler) SignInWithCode(c *echo.Context) error {
@@ -58,7 +59,11 @@ func (h *handler) RegenerateAccessCodes(c *echo.Context) error {
 }
 
 func (h *handler) SubmitAttempts(c *echo.Context) error {
-	batch, err := decodeAttemptBatch(c)
+	content, err := readJSONBody(c)
+	if err != nil {
+		return err
+	}
+	batch, err := progress.ParseBatch(content)
 	if err != nil {
 		return err
 	}

@@ -1,6 +1,7 @@
 package httpapi
 
 import (
+	"cmp"
 	"context"
 	"crypto/subtle"
 	"errors"
@@ -27,6 +28,9 @@ const (
 
 // These operations move large bodies, and get transferTimeout instead of requestTimeout.
 var transferOperationIDs = []string{"exportAccount", "uploadRecording", "getMediaFile"}
+
+// These operations succeed for a child only through a query that also checks the token's version.
+var versionCheckingOperationIDs = []string{"submitAttempts", "getChildProgress"}
 
 func init() {
 	openapi3.DefineStringFormatValidator("uuid", openapi3.NewRegexpFormatValidator(`^[0-9a-fA-F]{8}(-[0-9a-fA-F]{4}){3}-[0-9a-fA-F]{12}$`))
@@ -90,23 +94,41 @@ func (h *handler) prepareRequest(next echo.HandlerFunc) echo.HandlerFunc {
 		}
 
 		c.Set(operationKey, current)
-		if len(current.roles) > 0 {
-			if err := h.authenticate(c, current.roles); err != nil {
+		return h.runAuthenticated(c, current, func() error {
+			if err := validateParameters(c, current); err != nil {
 				return err
 			}
-		}
-		if err := validateParameters(c, current); err != nil {
-			return err
-		}
-		return next(c)
+			return next(c)
+		})
 	}
 }
 
-func (h *handler) authenticate(c *echo.Context, roles []auth.Role) error {
+func (h *handler) runAuthenticated(c *echo.Context, current *operation, run func() error) error {
+	if len(current.roles) == 0 {
+		return run()
+	}
 	scheme, token, _ := strings.Cut(c.Request().Header.Get(echo.HeaderAuthorization), " ")
 	if !strings.EqualFold(scheme, "Bearer") || token == "" {
 		return auth.ErrSessionExpired
 	}
+	if slices.Contains(versionCheckingOperationIDs, current.OperationID) {
+		if caller, isChild := h.Sessions.ParseChildToken(token); isChild {
+			c.Set(callerKey, caller)
+			err := run()
+			if err != nil {
+				// A revoked token or a deleted profile takes precedence, as on any other route.
+				return cmp.Or(h.authenticate(c, token, current.roles), err)
+			}
+			return nil
+		}
+	}
+	if err := h.authenticate(c, token, current.roles); err != nil {
+		return err
+	}
+	return run()
+}
+
+func (h *handler) authenticate(c *echo.Context, token string, roles []auth.Role) error {
 	caller := auth.Principal{Role: auth.Operator}
 	if subtle.ConstantTimeCompare([]byte(token), []byte(h.Config.OperatorToken)) != 1 {
 		var renewedToken string

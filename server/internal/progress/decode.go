@@ -1,14 +1,15 @@
 package progress
 
 import (
-	"encoding/json"
+	"cmp"
 	"errors"
 	"fmt"
 	"slices"
 	"strings"
 	"time"
-	"unicode/utf8"
 
+	"github.com/go-json-experiment/json"
+	"github.com/go-json-experiment/json/jsontext"
 	"github.com/google/uuid"
 
 	"fanous/server/internal/api"
@@ -27,6 +28,30 @@ const (
 )
 
 var errNotInCatalog = errors.New("is not in the catalog")
+
+// lenientSyntax leaves the strings inside an attempt to decodeAttempt.
+var lenientSyntax = json.JoinOptions(jsontext.AllowInvalidUTF8(true), jsontext.AllowDuplicateNames(true))
+
+// ParseBatch checks only the envelope of a batch. Validating the whole body would reject a batch for
+// one malformed attempt, and block that device's queue for good.
+//
+// This package decodes with the upstream of encoding/json/v2, since decoding is the largest cost of a
+// full batch.
+func ParseBatch(content []byte) (api.AttemptBatch, error) {
+	var batch api.AttemptBatch
+	err := json.Unmarshal(content, &batch, lenientSyntax)
+	switch {
+	case err != nil:
+		return batch, describeDecodingError(err, "body")
+	case batch.SentAt.IsZero():
+		return batch, api.NewInvalidFieldError("sentAt", "is required")
+	case batch.Attempts == nil:
+		return batch, api.NewInvalidFieldError("attempts", "is required")
+	case len(batch.Attempts) > maxAttemptsPerBatch:
+		return batch, api.NewLimitError("attempts", maxAttemptsPerBatch, "elements")
+	}
+	return batch, nil
+}
 
 // scoredAttempt is an attempt as it is stored.
 type scoredAttempt struct {
@@ -48,19 +73,29 @@ type attemptInput struct {
 
 // decodeAttempt validates one element of a batch and scores it. It returns the id as sent even
 // when it fails, and the error is the reason for the rejection.
-func decodeAttempt(content json.RawMessage, snapshot *catalog.Snapshot) (sentID string, attempt scoredAttempt, err error) {
+func decodeAttempt(content []byte, snapshot *catalog.Snapshot) (sentID string, attempt scoredAttempt, err error) {
 	var input attemptInput
-	if err := json.Unmarshal(content, &input); err != nil {
-		if typeErr, isTypeErr := errors.AsType[*json.UnmarshalTypeError](err); isTypeErr && typeErr.Field != "" {
-			return input.ID, attempt, fmt.Errorf("%s has the wrong type or is out of range", typeErr.Field)
+	if err := json.Unmarshal(content, &input, jsontext.AllowDuplicateNames(true)); err != nil {
+		// Decoding stops at the first error, which may precede the id. Without one, the id stays empty.
+		var identified struct {
+			ID string `json:"id"`
 		}
-		return input.ID, attempt, errors.New("attempt must be an object")
-	}
-	if !utf8.Valid(content) {
-		return input.ID, attempt, errors.New("attempt must be valid UTF-8")
+		_ = json.Unmarshal(content, &identified, lenientSyntax)
+		return identified.ID, attempt, describeDecodingError(err, "attempt")
 	}
 	attempt, err = input.score(snapshot)
 	return input.ID, attempt, err
+}
+
+// describeDecodingError names the offending field, or rootName for the value as a whole.
+func describeDecodingError(err error, rootName string) error {
+	nameField := func(pointer jsontext.Pointer) string {
+		return cmp.Or(strings.Join(slices.Collect(pointer.Tokens()), "."), rootName)
+	}
+	if semanticErr, isSemantic := errors.AsType[*json.SemanticError](err); isSemantic {
+		return api.NewInvalidFieldError(nameField(semanticErr.JSONPointer), "has the wrong type or is out of range")
+	}
+	return api.NewInvalidFieldError(rootName, "is not valid JSON in UTF-8")
 }
 
 func (input attemptInput) score(snapshot *catalog.Snapshot) (scoredAttempt, error) {

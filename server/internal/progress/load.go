@@ -2,7 +2,6 @@ package progress
 
 import (
 	"database/sql"
-	"encoding/json"
 	"errors"
 	"fmt"
 	"slices"
@@ -10,10 +9,12 @@ import (
 	"strings"
 	"time"
 
+	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"fanous/server/internal/api"
+	"fanous/server/internal/auth"
 	"fanous/server/internal/catalog"
 	"fanous/server/internal/database"
 	"fanous/server/internal/learning"
@@ -23,8 +24,8 @@ import (
 // come as lines of space-separated fields, with the id last, which is several times cheaper to
 // build and to parse than JSON.
 const loadStateQuery = `
-	SELECT coalesce(c.class_id, c.guardian_id), p.version, p.points, p.current_streak, p.longest_streak,
-		p.last_active_date, p.last_finished_at, p.last_attempt_id, p.history, p.recent_attempt_ids,
+	SELECT coalesce(c.class_id, c.guardian_id), c.token_version, p.version, p.points, p.current_streak,
+		p.longest_streak, p.last_active_date, p.last_finished_at, p.last_attempt_id, p.history, p.recent_attempt_ids,
 		(SELECT string_agg(concat_ws(' ', mastery, peak_mastery, attempts, current_difficulty,
 				last_practiced_date - DATE '1970-01-01', review_count, skill_id), E'\n')
 			FROM skill_masteries WHERE child_id = c.id),
@@ -43,7 +44,7 @@ func loadState(db *gorm.DB, childID uuid.UUID, attemptIDs []uuid.UUID) (state *S
 	var history, recentIDBytes, assignments, storedIDBytes []byte
 	var skills, badges sql.NullString
 	err = db.Raw(loadStateQuery, database.UUIDArray(attemptIDs), database.UUID(childID)).Row().Scan(
-		&state.feedID, &state.version, &state.Points, &state.CurrentStreak, &state.LongestStreak,
+		&state.feedID, &state.tokenVersion, &state.version, &state.Points, &state.CurrentStreak, &state.LongestStreak,
 		&state.LastActiveDate, &state.LastFinishedAt, &state.LastAttemptID, &history, &recentIDBytes,
 		&skills, &badges, &assignments, &storedIDBytes)
 	if errors.Is(err, sql.ErrNoRows) {
@@ -62,6 +63,16 @@ func loadState(db *gorm.DB, childID uuid.UUID, attemptIDs []uuid.UUID) (state *S
 		err = errors.Join(err, json.Unmarshal(assignments, &state.Assignments))
 	}
 	return state, splitIDs(storedIDBytes), err
+}
+
+// loadOwnState is loadState for the calling child. It also refuses a revoked token, which lets the
+// busiest routes skip the query of auth.Sessions.Authenticate.
+func loadOwnState(db *gorm.DB, caller auth.Principal, attemptIDs []uuid.UUID) (*State, []uuid.UUID, error) {
+	state, storedIDs, err := loadState(db, caller.ID, attemptIDs)
+	if err == nil && state.tokenVersion != caller.TokenVersion {
+		return nil, nil, auth.ErrSessionExpired
+	}
+	return state, storedIDs, err
 }
 
 func (s *State) parseSkills(text string) error {

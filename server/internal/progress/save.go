@@ -15,9 +15,11 @@ import (
 
 var errVersionConflict = errors.New("child_progress changed since it was read")
 
-// saveStateQuery is one atomic statement. Every other write joins the updated row, so nothing is
-// written when the version has changed.
-const saveStateQuery = `
+// These parts form one atomic statement. Every other write joins the updated row, so nothing is
+// written when the version has changed. PostgreSQL sets up each part for every execution, so the two
+// that most lessons do not need are optional.
+const (
+	saveStateQuery = `
 	WITH updated AS (
 		UPDATE child_progress SET version = version + 1, points = @Points, current_streak = @CurrentStreak,
 			longest_streak = @LongestStreak, last_active_date = @LastActiveDate, last_finished_at = @LastFinishedAt,
@@ -43,16 +45,19 @@ const saveStateQuery = `
 			peak_mastery = excluded.peak_mastery, attempts = excluded.attempts,
 			current_difficulty = excluded.current_difficulty, last_practiced_date = excluded.last_practiced_date,
 			review_count = excluded.review_count
-	), new_badges AS (
+	)`
+	saveBadgesQuery = `, new_badges AS (
 		INSERT INTO earned_badges (child_id, badge_key, earned_at)
 		SELECT child_id, input.* FROM updated, json_to_recordset(@Badges) AS input(key text, "earnedAt" timestamptz)
-	), changed_assignments AS (
+	)`
+	saveAssignmentsQuery = `, changed_assignments AS (
 		UPDATE assignment_targets t SET lesson_count = input.lesson_count, completed_at = input.completed_at,
 			status = CASE WHEN input.completed_at IS NULL THEN 'open' ELSE 'completed' END
 		FROM updated, json_to_recordset(@Assignments) AS input(id uuid, lesson_count int, completed_at timestamptz)
 		WHERE t.child_id = updated.child_id AND t.assignment_id = input.id AND t.status = 'open'
-	)
-	SELECT count(*) FROM updated`
+	)`
+	countUpdatedQuery = ` SELECT count(*) FROM updated`
+)
 
 // stateChanges is what saveState writes besides the child_progress row.
 type stateChanges struct {
@@ -95,15 +100,20 @@ func saveState(db *gorm.DB, state *State, changes stateChanges) error {
 		"Outcomes":     mapToArray(attempts, func(a scoredAttempt) string { return string(a.Outcomes) }),
 		"Responses":    mapToArray(attempts, func(a scoredAttempt) string { return encodeJSON(a.Responses) }),
 
-		"Skills":      encodeJSON(api.EmptyIfNil(changes.skills)),
-		"Badges":      encodeJSON(api.EmptyIfNil(changes.badges)),
-		"Assignments": encodeJSON(api.EmptyIfNil(changes.assignments)),
+		"Skills": encodeJSON(api.EmptyIfNil(changes.skills)),
+	}
+	query := saveStateQuery
+	if len(changes.badges) > 0 {
+		query, parameters["Badges"] = query+saveBadgesQuery, encodeJSON(changes.badges)
+	}
+	if len(changes.assignments) > 0 {
+		query, parameters["Assignments"] = query+saveAssignmentsQuery, encodeJSON(changes.assignments)
 	}
 	if encodeErr != nil {
 		return encodeErr
 	}
 	var updatedCount int
-	if err := db.Raw(saveStateQuery, parameters).Row().Scan(&updatedCount); err != nil {
+	if err := db.Raw(query+countUpdatedQuery, parameters).Row().Scan(&updatedCount); err != nil {
 		return err
 	}
 	if updatedCount == 0 {

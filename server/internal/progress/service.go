@@ -34,26 +34,29 @@ func (s *Service) LoadState(ctx context.Context, childID uuid.UUID) (*State, err
 
 // GetProgress returns the snapshot of a child within the caller's scope.
 func (s *Service) GetProgress(ctx context.Context, caller auth.Principal, childID uuid.UUID) (api.Progress, error) {
-	if isOwnProgress := caller.Role == auth.Child && caller.ID == childID; !isOwnProgress {
-		var ids []uuid.UUID
-		result := s.DB.WithContext(ctx).Table("children").Scopes(caller.ScopeChildren).Where("id = ?", childID).Pluck("id", &ids)
-		if err := database.RequireRow(result, "child"); err != nil {
-			return api.Progress{}, err
-		}
-	}
-	state, err := s.LoadState(ctx, childID)
+	state, err := loadStateInScope(s.DB.WithContext(ctx), caller, childID)
 	if err != nil {
 		return api.Progress{}, err
 	}
 	return state.Describe(), nil
 }
 
+func loadStateInScope(db *gorm.DB, caller auth.Principal, childID uuid.UUID) (state *State, err error) {
+	if caller.Role == auth.Child && caller.ID == childID {
+		state, _, err = loadOwnState(db, caller, nil)
+		return state, err
+	}
+	var ids []uuid.UUID
+	if err := database.RequireRow(db.Table("children").Scopes(caller.ScopeChildren).Where("id = ?", childID).Pluck("id", &ids), "child"); err != nil {
+		return nil, err
+	}
+	state, _, err = loadState(db, childID, nil)
+	return state, err
+}
+
 // SubmitAttempts stores the valid attempts of batch for the calling child, each id once. A batch
 // that arrives in order costs two round trips to PostgreSQL, whatever the child's history.
 func (s *Service) SubmitAttempts(ctx context.Context, caller auth.Principal, batch api.AttemptBatch) (api.AttemptBatchResult, error) {
-	if len(batch.Attempts) > maxAttemptsPerBatch {
-		return api.AttemptBatchResult{}, api.NewLimitError("attempts", maxAttemptsPerBatch, "elements")
-	}
 	snapshot, err := s.Catalog.GetSnapshot(ctx)
 	if err != nil {
 		return api.AttemptBatchResult{}, err
@@ -71,7 +74,7 @@ func (s *Service) SubmitAttempts(ctx context.Context, caller auth.Principal, bat
 	var storedIDs []uuid.UUID
 	var changes stateChanges
 	err = s.retryWithLock(ctx, caller.ID, func(db *gorm.DB) (err error) {
-		if state, storedIDs, err = loadState(db, caller.ID, listAttemptIDs(decoded.attempts)); err != nil {
+		if state, storedIDs, err = loadOwnState(db, caller, listAttemptIDs(decoded.attempts)); err != nil {
 			return err
 		}
 		changes = stateChanges{attempts: slices.DeleteFunc(slices.Clone(decoded.attempts), func(attempt scoredAttempt) bool {

@@ -26,8 +26,9 @@ type State struct {
 	RecentAttemptIDs []uuid.UUID
 	Assignments      []api.OpenAssignment
 
-	childID uuid.UUID
-	version int64
+	childID      uuid.UUID
+	version      int64
+	tokenVersion int
 	// feedID names the live feed of the child's class or parent.
 	feedID uuid.UUID
 }
