@@ -36,7 +36,7 @@ pages:
     en: “Years?” sighed Atlas. “We'll be far away by then! What's the use?” Zahra asked him, “And the tree you rested under yesterday, who protected it when it was small?”
   - scene: { name: argan-grove, lighting: night, x: 760, zoom: 1.1 }
     layers: [fenced-sapling 430 575 300, lantern-lit 610 575 180, atlas-encourage 190 580 350]
-    ar: 'لَمْ يَعْرِفْ أَطْلَسُ اسْمَهُ، لَكِنَّهُ فَهِمَ. أَضاءَ فانوسًا قُرْبَ السِّياجِ، وَكَتَبَ عَلى حَجَرٍ: «هَذا الظِّلُّ هَدِيَّةٌ لِمَنْ يَأْتي بَعْدَنا.»'
+    ar: 'لَمْ يَعْرِفْ أَطْلَسُ الْجَوابَ، لَكِنَّهُ فَهِمَ. أَضاءَ فانوسًا قُرْبَ السِّياجِ، وَكَتَبَ عَلى حَجَرٍ: «هَذا الظِّلُّ هَدِيَّةٌ لِمَنْ يَأْتي بَعْدَنا.»'
     fr: "Atlas ne le saura jamais, mais il a compris. Il allume une lanterne près de la clôture et écrit sur une pierre : « Cette ombre est un cadeau pour ceux qui viendront après nous. »"
     en: Atlas would never know, but he understood. He lit a lantern by the fence and wrote on a stone, “This shade is a gift for whoever comes after us.”
 quiz:
@@ -45,7 +45,7 @@ quiz:
     answer: "لِيَأْكُلَ ثِمارَها | pour manger ses fruits | to eat its fruit"
     distractors: ["لِيَنامَ في ظِلِّها | pour dormir à l'ombre | to sleep in the shade", "لِيَهْرُبَ مِنَ الرّيحِ | pour fuir le vent | to escape the wind"]
     hint: "إِنَّهُ جائِعٌ. | Elles ont faim. | They are hungry."
-    explanation: "قالَ بَلّارِجُ إِنَّ الْماعِزَ يُحِبُّ ثِمارَ الْأَرْكانِ. | Bellarj explique qu'elles vont chercher les fruits. | Bellarj explains that they go up for the fruit."
+    explanation: "قالَ بَلّارِجُ إِنَّ الْماعِزَ يَتَسَلَّقُها لِيَأْكُلَ ثِمارَها. | Bellarj explique qu'elles vont chercher les fruits. | Bellarj explains that they go up for the fruit."
   - difficulty: 3
     prompt: "أُرَتِّبُ الْأَحْداثَ. | Remets l'histoire dans l'ordre. | Put the story in order."
     sequence: ["غَرَسَ أَطْلَسُ شَتْلَةً. | Atlas plante un arbre. | Atlas plants a seedling.", "اِقْتَرَبَتْ عَنْزَةٌ. | Une chèvre s'approche. | A goat comes near.", "بَنى الْأَصْدِقاءُ سِياجًا. | Les amis font une clôture. | The friends build a fence.", "كَتَبَ أَطْلَسُ عَلى حَجَرٍ. | Atlas écrit sur une pierre. | Atlas writes on a stone."]

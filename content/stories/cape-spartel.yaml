@@ -7,7 +7,7 @@ pages:
   - scene: { name: lighthouse, x: 560 }
     layers: [bellarj-idle 520 585 290, atlas-idle 700 585 250]
     ar: غربَ طنجة، عند مدخل مضيق جبل طارق، تقف منارة رأس سبارطيل منذ سنة 1864. كان بلارج يعدّد السفن التي أنقذتها، وأطلس لا يصغي. فبعد كل ما أضاؤوه من فوانيس صغيرة، صار يتساءل في سرّه إن كان لذلك أي جدوى.
-    fr: À l'ouest de Tanger, à l'entrée du détroit de Gibraltar, le phare du cap Spartel veille depuis 1864. Bellarj énumérait les navires qu'il avait sauvés, mais Atlas n'écoutait pas. Après tant de petites lanternes rallumées, il se demandait en secret si tout cela servait à quelque chose.
+    fr: À l'ouest de Tanger, à l'entrée du détroit de Gibraltar, le phare du cap Spartel veille depuis 1864. Bellarj énumérait les navires que sa lumière avait sauvés, mais Atlas n'écoutait pas. Après tant de petites lanternes rallumées, il se demandait en secret si tout cela servait à quelque chose.
     en: West of Tangier, at the entrance to the Strait of Gibraltar, the Cape Spartel lighthouse has kept watch since 1864. Bellarj was listing the ships it had saved, but Atlas was not listening. After relighting so many small lanterns, he had secretly begun to wonder whether any of it mattered.
   - scene: { name: lighthouse, lighting: night, x: 760 }
     layers: [emoji/cloud-with-lightning 560 230 190, wind 300 300 230, boat 660 420 130 rotate -12, nour-think 230 590 300]
@@ -53,7 +53,7 @@ quiz:
     hint: "كيف يميّز البحارة منارة من أخرى؟ | Comment distingue-t-on deux phares ? | How do sailors tell lighthouses apart?"
     explanation: "لكل منارة إيقاع ومضات خاص بها. | Chaque phare a son propre rythme d'éclats. | Each lighthouse has its own rhythm of flashes."
   - difficulty: 5
-    prompt: "حسب قاعدة أطلس، على كم تُقسم الإضاءة إذا ابتعدنا 4 أضعاف المسافة؟ | D'après la règle d'Atlas, par combien l'éclairement est-il divisé 4 fois plus loin ? | By Atlas's rule, how many times dimmer is the light 4 times as far away?"
+    prompt: "حسب قاعدة أطلس، على كم تُقسم الإضاءة إذا صارت المسافة 4 أضعاف ما كانت عليه؟ | D'après la règle d'Atlas, par combien l'éclairement est-il divisé quand on est 4 fois plus loin ? | By Atlas's rule, how many times dimmer is the light 4 times as far away?"
     number: 16
     hint: "أضاعف المسافة مرتين متتاليتين. | Double la distance deux fois de suite. | Double the distance twice."
     explanation: "كل مضاعفة تقسم الإضاءة على 4، و $4 × 4 = 16$. | Chaque doublement divise par 4, et $4 × 4 = 16$. | Each doubling divides it by 4, and $4 × 4 = 16$."

@@ -21,12 +21,12 @@ pages:
     en: There were four. Three, bound in red, said to water “every day”. The fourth, green and battered, said “every market day”. “Three votes to one,” crowed Bellarj. “Case closed!”
   - scene: { name: library, lighting: dusk, x: 860, zoom: 1.6 }
     layers: [manuscript-red 540 585 400, zahra-think 180 585 350]
-    ar: "لكن زهرة، وهي أبطؤهم قراءة، لاحظت أمرًا غريبًا. ففي الصفحة الثانية عشرة سطر مكرَّر مرتين، وهو مكرَّر في النسخ الحمراء الثلاث، في الموضع نفسه. قالت: «قد يسهو ناسخ. أما أن يسهو ثلاثة السهوَ نفسه، فتلك ليست مصادفة»."
+    ar: "لكن زهرة، وهي أبطؤهم قراءة، لاحظت أمرًا غريبًا. ففي الصفحة الثانية عشرة سطر مكتوب مرتين، وهو مكرَّر في النسخ الحمراء الثلاث، في الموضع نفسه. قالت: «قد يسهو ناسخ. أما أن يسهو ثلاثة السهوَ نفسه، فتلك ليست مصادفة»."
     fr: Mais Zahra, qui lisait plus lentement que les autres, remarqua une bizarrerie. À la page douze, une ligne était écrite deux fois, au même endroit, dans les trois volumes rouges. « Un copiste peut être distrait, dit-elle. Mais trois copistes distraits de la même façon, ce n'est plus un hasard. »
     en: But Zahra, the slowest reader among them, noticed something odd. On page twelve a line had been written twice, in the same place, in all three red volumes. “One copyist may nod off,” she said. “But three copyists nodding off in the same way is no coincidence.”
   - scene: { name: library, lighting: night, x: 640, zoom: 1.3 }
     layers: [manuscript-red 400 590 230, lantern-lit 560 585 150, atlas-celebrate 160 580 330, bellarj-think 700 580 310 flip]
-    ar: "فهم أطلس الأمر. لقد نُقلت نسختان من الحمراء الأولى، بأخطائها. قال: «ليس عندنا ثلاثة شهود، بل شاهد واحد وصَدَيان». عادت النتيجة واحدًا مقابل واحد، وصار لا بد من دليل آخر غير العدّ."
+    ar: "فهم أطلس الأمر. لقد نُقلت نسختان عن النسخة الحمراء الأولى، بأخطائها. قال: «ليس عندنا ثلاثة شهود، بل شاهد واحد وصَدَيان». عادت النتيجة واحدًا مقابل واحد، وصار لا بد من دليل آخر غير العدّ."
     fr: Atlas comprit. Deux des volumes rouges avaient été copiés sur le premier, fautes comprises. « Nous n'avons pas trois témoins, dit-il, mais un témoin et deux échos. » On revenait à une voix contre une. Compter ne suffisait plus, il fallait un autre indice.
     en: Atlas saw it. Two of the red volumes had been copied from the first, mistakes and all. “We don't have three witnesses,” he said. “We have one witness and two echoes.” It was back to one against one. Counting would not settle it. They needed other evidence.
   - scene: { name: library, lighting: night, x: 300, zoom: 1.8 }

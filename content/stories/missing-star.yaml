@@ -27,7 +27,7 @@ pages:
   - scene: { name: courtyard, x: 240, zoom: 1.8 }
     layers: [zahra-encourage 400 590 560]
     ar: 'قالَتْ زَهْرَةُ: «اُنْظُرا إِلى النَّجْمَةِ الَّتي عَلى دِرْعي. كانَتْ جَدَّتي تَقولُ: إِنَّهُما تَوْأَمانِ، أَحَدُهُما جالِسٌ وَالْآخَرُ يَرْقُصُ.»'
-    fr: "« Regardez l'étoile sur ma carapace, dit Zahra. Ma grand-mère disait : ce sont deux jumeaux, l'un est assis et l'autre danse. »"
+    fr: "« Regardez l'étoile sur ma carapace, dit Zahra. Ma grand-mère disait : ce sont des jumeaux, l'un est assis et l'autre danse. »"
     en: "“Look at the star on my shell,” said Zahra. “My grandmother used to say: they are twins, one sitting and one dancing.”"
   - scene: { name: courtyard, x: 1100, zoom: 2.6, y: 260 }
     layers: [crossed-squares 560 500 400, atlas-celebrate 170 620 400]

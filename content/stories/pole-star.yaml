@@ -32,8 +32,8 @@ pages:
     en: “Take the gap between the two stars at the end of the bowl, and go on five times as far. There's the Pole Star! It isn't the brightest, but it always shows north.”
   - scene: { name: desert, lighting: night, x: 600, zoom: 1.25 }
     layers: [bright-star 620 120 70, bellarj-idle 110 575 270, zahra-idle 290 590 210, atlas-celebrate 530 580 320]
-    ar: 'فَكَّرَ أَطْلَسُ: «جِئْنا نَحْوَ الْجَنوبِ، إِذَنْ نَعودُ نَحْوَ الشَّمالِ!» وَساروا وَالنَّجْمُ أَمامَهُمْ، كَثيبًا بَعْدَ كَثيبٍ.'
-    fr: Atlas réfléchit. « Nous sommes venus vers le sud, donc il faut repartir vers le nord ! » Et ils marchent face à l'étoile, dune après dune.
+    ar: 'فَكَّرَ أَطْلَسُ: «سِرْنا نَحْوَ الْجَنوبِ، إِذَنْ نَعودُ نَحْوَ الشَّمالِ!» وَساروا وَالنَّجْمُ أَمامَهُمْ، كَثيبًا بَعْدَ كَثيبٍ.'
+    fr: Atlas réfléchit. « Nous avons marché vers le sud, donc il faut revenir vers le nord ! » Et ils marchent face à l'étoile, dune après dune.
     en: Atlas worked it out. “We came south, so we must go back north!” And they walked towards the star, dune after dune.
   - scene: { name: desert, lighting: night, x: 930, zoom: 1.6 }
     layers: [lantern-lit 430 470 150, bellarj-celebrate 170 585 340, nour-encourage 660 585 320]

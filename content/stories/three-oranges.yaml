@@ -11,7 +11,7 @@ pages:
     en: It was hot in the souk of Marrakesh. The four friends were thirsty.
   - scene: { name: souk, x: 640, zoom: 1.4 }
     layers: [atlas-celebrate 210 580 400, orange 470 575 130, orange 590 575 130, orange 710 575 130]
-    ar: اِشْتَرى أَطْلَسُ بُرْتُقالًا كَبيرًا. واحِدَةٌ، اِثْنَتانِ، ثَلاثٌ!
+    ar: اِشْتَرى أَطْلَسُ بُرْتُقالاتٍ كَبيرَةً. واحِدَةٌ، اِثْنَتانِ، ثَلاثٌ!
     fr: Atlas achète de grosses oranges. Une, deux, trois !
     en: Atlas bought some big oranges. One, two, three!
   - scene: { name: souk, x: 800 }
@@ -21,7 +21,7 @@ pages:
     en: One for Nour, one for Zahra, one for Bellarj. And for Atlas? There was none left!
   - scene: { name: souk, x: 220, zoom: 1.5 }
     layers: [nour-encourage 210 580 380, orange 420 580 110, atlas-idle 620 580 360]
-    ar: 'قالَ نورٌ: «خُذْ بُرْتُقالَتي.» قالَ أَطْلَسُ: «شُكْرًا! وَلَكِنْ، مَاذا يَبْقى لَكَ أَنْتَ؟»'
+    ar: 'قالَ نورٌ: «خُذْ بُرْتُقالَتي.» قالَ أَطْلَسُ: «شُكْرًا! وَلَكِنْ، ماذا يَبْقى لَكَ أَنْتَ؟»'
     fr: « Prends la mienne », dit Nour. « Merci ! répond Atlas. Mais alors, toi, tu n'auras rien. »
     en: “Take mine,” said Nour. “Thank you!” said Atlas. “But then you will have none.”
   - scene: { name: souk, x: 980, zoom: 1.5 }

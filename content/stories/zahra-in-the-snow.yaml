@@ -42,9 +42,9 @@ quiz:
     hint: "يُحِبُّ تَسَلُّقَ الْأَشْجارِ. | Il adore grimper aux arbres. | He loves to climb trees."
     explanation: "رَأَتْ زَهْرَةُ قِرْدًا فَوْقَ صَخْرَةٍ. | Zahra dit bonjour au singe sur le rocher. | Zahra greeted the monkey on the rock."
   - difficulty: 1
-    prompt: "مِمَّ صُنِعَ أَنْفُ رَجُلِ الثَّلْجِ؟ | En quoi est le nez du bonhomme de neige ? | What was the snowman's nose?"
-    answer: ":carrot: مِنْ جَزَرَةٍ | en carotte | a carrot"
-    distractors: [":tomato: مِنْ طَماطِمَ | en tomate | a tomato", ":potato: مِنْ بَطاطِسَ | en pomme de terre | a potato"]
+    prompt: "مِمَّ صُنِعَ أَنْفُ رَجُلِ الثَّلْجِ؟ | Qu'est-ce qui sert de nez au bonhomme de neige ? | What was the snowman's nose?"
+    answer: ":carrot: مِنْ جَزَرَةٍ | une carotte | a carrot"
+    distractors: [":tomato: مِنْ طَماطِمَ | une tomate | a tomato", ":potato: مِنْ بَطاطِسَ | une pomme de terre | a potato"]
     hint: "يُحِبُّها الْأَرْنَبُ. | Les lapins en mangent. | Rabbits like to eat it."
     explanation: "أَنْفُ رَجُلِ الثَّلْجِ جَزَرَةٌ. | Le bonhomme a un nez de carotte. | The snowman had a carrot nose."
   - difficulty: 2
