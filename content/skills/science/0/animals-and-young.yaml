@@ -88,7 +88,7 @@ tables:
         - 4
         - 5
   homes:
-    columns: [icon, name, placeIcon, place, clue, nameCapitalized]
+    columns: [icon, name, placeIcon, place, clue, nameCapitalized, wrongIcon, wrong]
     rows:
       - - bird
         - "الْعُصْفورُ | l’oiseau | the bird"
@@ -96,24 +96,32 @@ tables:
         - "في الْعُشِّ | dans un nid | in a nest"
         - "بَيْتُهُ مِنَ الْقَشِّ. | Sa maison est en brindilles. | Its home is made of twigs."
         - "الْعُصْفورُ | L’oiseau | The bird"
+        - water-wave
+        - "في الْماءِ | dans l’eau | in water"
       - - fish
         - "السَّمَكُ | le poisson | the fish"
         - water-wave
         - "في الْماءِ | dans l’eau | in water"
         - "صِغارُهُ تَسْبَحُ. | Ses petits nagent. | Its babies swim."
         - "السَّمَكُ | Le poisson | The fish"
+        - desert
+        - "في الصَّحْراءِ | dans le désert | in the desert"
       - - rabbit
         - "الْأَرْنَبُ | le lapin | the rabbit"
         - hole
         - "في الْجُحْرِ | dans un terrier | in a burrow"
         - "يَحْفِرُ الْأَرْضَ. | Il creuse la terre. | It digs in the ground."
         - "الْأَرْنَبُ | Le lapin | The rabbit"
+        - water-wave
+        - "في الْماءِ | dans l’eau | in water"
       - - camel
         - "الْجَمَلُ | le dromadaire | the camel"
         - desert
         - "في الصَّحْراءِ | dans le désert | in the desert"
         - "يَمْشي عَلى الرِّمالِ. | Il marche sur le sable. | It walks on sand."
         - "الْجَمَلُ | Le dromadaire | The camel"
+        - empty-nest
+        - "في الْعُشِّ | dans un nid | in a nest"
   litters:
     columns: [icon1, icon2, icon3, icon4, total, fact]
     rows:
@@ -134,7 +142,7 @@ items:
     difficulty: 2
     prompt: "{name}: أَيْنَ تَعيشُ صِغارُهُ؟ | {nameCapitalized} : où vivent ses petits ? | {nameCapitalized}: where do its babies live?"
     answer: ":{placeIcon}: {place}"
-    distractors: 1
+    distractors: [":{wrongIcon}: {wrong}"]
     hint: "{clue}"
     explanation: "تَعيشُ صِغارُهُ {place}. | Ses petits vivent {place}. | Its babies live {place}."
     picture: "{icon}"

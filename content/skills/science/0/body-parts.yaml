@@ -34,7 +34,7 @@ tables:
       - - foot
         - "الْقَدَمُ | le pied | the foot"
         - "أَضَعُها في الْحِذاءِ. | Je le mets dans la chaussure. | It goes in a shoe."
-        - "أَرْكُلُ الْكُرَةَ | je tire dans le ballon | I kick a ball"
+        - "أَرْكُلُ الْكُرَةَ | je tape dans le ballon | I kick a ball"
         - "الْقَدَمُ | Le pied | The foot"
         - 3
       - - tooth
@@ -87,7 +87,7 @@ tables:
       - [mouth, "فَماً لي | de bouches | mouths", 1, "لي فَمٌ واحِدٌ. | J’ai une seule bouche. | I have one mouth.", 4]
       - [flexed-biceps, "ذِراعاً لي | de bras | arms", 2, "لي ذِراعانِ. | J’ai deux bras. | I have two arms.", 4]
       - - hand-with-fingers-splayed
-        - "إِصْبَعاً في يَدي | de doigts à une main | fingers on one hand (thumb too)"
+        - "إِصْبَعاً في يَدي | de doigts par main | fingers per hand, counting the thumb,"
         - 5
         - "في يَدي خَمْسُ أَصابِعَ. | Ma main a cinq doigts. | My hand has four fingers and a thumb."
         - 5

@@ -36,11 +36,11 @@ tables:
         - "أَتَذَوَّقُ الْعَسَلَ | Je goûte le miel | I taste honey"
         - 1
       - - teddy-bear
-        - "أَلْمِسُ الدُّبَّ | je touche l’ours en peluche | I touch the teddy"
+        - "أَلْمِسُ الدُّمْيَةَ | je touche l’ours en peluche | I touch the teddy"
         - raised-hand
         - "بِالْيَدِ | avec la main | with my hand"
         - "لَها خَمْسُ أَصابِعَ. | Elle a cinq doigts. | It has fingers."
-        - "أَلْمِسُ الدُّبَّ | Je touche l’ours en peluche | I touch the teddy"
+        - "أَلْمِسُ الدُّمْيَةَ | Je touche l’ours en peluche | I touch the teddy"
         - 1
       - - crescent-moon
         - "أَنْظُرُ إِلى الْقَمَرِ | je regarde la lune | I look at the moon"
@@ -98,7 +98,7 @@ tables:
         - "هُوَ وَسَطَ وَجْهي. | Il est au milieu du visage. | It is in the middle of my face."
         - "أَعْرِفُ رائِحَةَ الْخُبْزِ | Je reconnais l’odeur du pain | I recognise the smell of bread"
         - 2
-      - - salt
+      - - steaming-bowl
         - "أَعْرِفُ أَنَّ الْحَساءَ مالِحٌ | je découvre que la soupe est salée | I find out that the soup is salty"
         - tongue
         - "بِاللِّسانِ | avec la langue | with my tongue"
@@ -139,7 +139,7 @@ tables:
         - "تَصْنَعُهُ النَّحْلَةُ. | L’abeille le fabrique. | Bees make it."
         - "الْعَسَلُ | Le miel | Honey"
         - 3
-      - - "مَلْمَسُهُ ناعِمٌ | a un toucher doux | feels soft"
+      - - "مَلْمَسُهُ ناعِمٌ | est doux au toucher | feels soft"
         - rabbit
         - "الْأَرْنَبُ | le lapin | the rabbit"
         - hedgehog
@@ -261,11 +261,11 @@ items:
     prompt: "أَسْمَعُ الْقِطَّ، ثُمَّ أَراهُ، ثُمَّ أَلْمِسُهُ. أُرَتِّبُ. | J’entends le chat, je le vois, puis je le caresse. Mets dans l’ordre. | I hear the cat, see it, then stroke it. Put in order."
     sequence: [":ear: الْأُذُنُ | l’oreille | the ear", ":eye: الْعَيْنُ | l’œil | the eye", ":raised-hand: الْيَدُ | la main | the hand"]
     hint: "بِماذا أَسْمَعُ؟ | Avec quoi entends-tu ? | What do you hear with?"
-    explanation: "الْأُذُنُ تَسْمَعُ، وَالْعَيْنُ تَرى، وَالْيَدُ تَلْمَسُ. | L’oreille entend, l’œil voit, la main touche. | The ear hears, the eye sees, the hand touches."
+    explanation: "الْأُذُنُ تَسْمَعُ، وَالْعَيْنُ تَرى، وَالْيَدُ تَلْمِسُ. | L’oreille entend, l’œil voit, la main touche. | The ear hears, the eye sees, the hand touches."
     hideOptionText: true
   - difficulty: 5
     prompt: "أَلْمِسُ، ثُمَّ أَشُمُّ، ثُمَّ أَسْمَعُ. أُرَتِّبُ. | Je touche, je sens l’odeur, puis j’écoute. Mets dans l’ordre. | I touch, then smell, then listen. Put in order."
     sequence: [":raised-hand: الْيَدُ | la main | the hand", ":nose: الْأَنْفُ | le nez | the nose", ":ear: الْأُذُنُ | l’oreille | the ear"]
     hint: "بِماذا أَلْمِسُ؟ | Avec quoi touches-tu ? | What do you touch with?"
-    explanation: "الْيَدُ تَلْمَسُ، وَالْأَنْفُ يَشُمُّ، وَالْأُذُنُ تَسْمَعُ. | La main touche, le nez sent, l’oreille entend. | The hand touches, the nose smells, the ear hears."
+    explanation: "الْيَدُ تَلْمِسُ، وَالْأَنْفُ يَشُمُّ، وَالْأُذُنُ تَسْمَعُ. | La main touche, le nez sent, l’oreille entend. | The hand touches, the nose smells, the ear hears."
     hideOptionText: true

@@ -121,7 +121,7 @@ tables:
         - "الْغَسْلُ يُزيلُ الْجَراثيمَ. | Le lavage enlève les microbes. | Washing removes germs."
         - 4
       - - cookie
-        - "أَنَسٌ يَأْكُلُ حَلْوى وَجَدَها عَلى الْأَرْضِ. | Anas mange un biscuit trouvé par terre. | Anas eats a biscuit he found on the ground."
+        - "أَنَسٌ يَأْكُلُ كَعْكَةً وَجَدَها عَلى الْأَرْضِ. | Anas mange un biscuit trouvé par terre. | Anas eats a biscuit he found on the ground."
         - thumbs-down
         - "لا | non | no"
         - "عَلى الْأَرْضِ أَوْساخٌ وَجَراثيمُ. | Par terre, il y a des microbes. | The ground has dirt and germs."
@@ -211,7 +211,7 @@ items:
     explanation: "أُنَظِّفُ أَسْناني بَعْدَ الْعَشاءِ. | Je me brosse les dents après le dîner. | I brush my teeth after dinner."
     hideOptionText: true
   - difficulty: 5
-    prompt: "أُرَتِّبُ مَراحِلَ الِاسْتِحْمامِ. | Mets la toilette dans l’ordre. | Put bath time in order."
+    prompt: "أُرَتِّبُ مَراحِلَ الِاسْتِحْمامِ. | Range les étapes de la douche. | Put the steps of a shower in order."
     sequence: [":soap: أَفْرُكُ بِالصّابونِ | je me savonne | I use soap", ":shower: أَشْطُفُ الرَّغْوَةَ | je me rince | I rinse off", ":t-shirt: أَلْبَسُ | je m’habille | I get dressed"]
     hint: "الْمَلابِسُ في الْأَخيرِ. | Les habits viennent à la fin. | Clothes come last."
     explanation: "أُزيلُ الرَّغْوَةَ قَبْلَ أَنْ أَلْبَسَ. | Je rince le savon avant de m’habiller. | I rinse off the soap before dressing."

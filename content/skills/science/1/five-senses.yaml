@@ -11,27 +11,27 @@ tables:
       - - eye
         - "الْبَصَرِ | la vue | sight"
         - "الْعَيْنُ | l’œil | the eye"
-        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ الْأَلْوانَ. | Ce sens reconnaît les couleurs. | This sense tells me colours."
+        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ الْأَلْوانَ. | Ce sens reconnaît les couleurs. | This sense tells me about colours."
         - "الْعَيْنُ | L’œil | The eye"
       - - ear
         - "السَّمْعِ | l’ouïe | hearing"
         - "الْأُذُنُ | l’oreille | the ear"
-        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ الْأَصْواتَ. | Ce sens reconnaît les sons. | This sense tells me sounds."
+        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ الْأَصْواتَ. | Ce sens reconnaît les sons. | This sense tells me about sounds."
         - "الْأُذُنُ | L’oreille | The ear"
       - - nose
         - "الشَّمِّ | l’odorat | smell"
         - "الْأَنْفُ | le nez | the nose"
-        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ رائِحَةَ الْعِطْرِ. | Ce sens reconnaît les parfums. | This sense tells me scents."
+        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ رائِحَةَ الْعِطْرِ. | Ce sens reconnaît les parfums. | This sense tells me about scents."
         - "الْأَنْفُ | Le nez | The nose"
       - - tongue
         - "الذَّوْقِ | le goût | taste"
         - "اللِّسانُ | la langue | the tongue"
-        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ الْحُلْوَ وَالْمالِحَ. | Ce sens reconnaît le sucré et le salé. | This sense tells me sweet and salty."
+        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ الْحُلْوَ وَالْمالِحَ. | Ce sens reconnaît le sucré et le salé. | This sense tells sweet from salty."
         - "اللِّسانُ | La langue | The tongue"
       - - raised-hand
         - "اللَّمْسِ | le toucher | touch"
         - "الْجِلْدُ | la peau | the skin"
-        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ النّاعِمَ وَالْخَشِنَ. | Ce sens reconnaît le doux et le rugueux. | This sense tells me smooth and rough."
+        - "بِهَذِهِ الْحاسَّةِ أَعْرِفُ النّاعِمَ وَالْخَشِنَ. | Ce sens reconnaît le doux et le rugueux. | This sense tells smooth from rough."
         - "الْجِلْدُ | La peau | The skin"
   uses:
     columns: [objectIcon, action, icon, sense, organ, clue, actionCapitalized, difficulty1]
@@ -186,7 +186,7 @@ tables:
         - "بِالْعَدَسَةِ أَرى الْأَشْياءَ الصَّغيرَةَ. | La loupe aide à voir les petites choses. | It helps me see small things."
         - 4
       - - stethoscope
-        - "أَيَّ عُضْوٍ تُساعِدُ سَمّاعَةُ الطَّبيبِ؟ | Quel organe le stéthoscope aide-t-il chez le médecin ? | Which of the doctor’s organs does a stethoscope help?"
+        - "أَيَّ عُضْوٍ تُساعِدُ سَمّاعَةُ الطَّبيبِ؟ | Le médecin écoute le cœur avec un stéthoscope. Quel organe utilise-t-il ? | A doctor listens through a stethoscope. Which organ is the doctor using?"
         - ear
         - "السَّمْعِ | l’ouïe | hearing"
         - "الْأُذُنُ | l’oreille | the ear"
@@ -209,11 +209,11 @@ tables:
 items:
   - table: senses
     difficulty: 1
-    prompt: "ما عُضْوُ حاسَّةِ *{sense}*؟ | Quel organe sert pour *{sense}* ? | Which organ is for *{sense}*?"
+    prompt: "ما عُضْوُ حاسَّةِ *{sense}*؟ | À quel organe correspond *{sense}* ? | Which organ is for *{sense}*?"
     answer: ":{icon}: {organ}"
     distractors: 2
     hint: "{clue}"
-    explanation: "{organ} عُضْوُ {sense}. | {organCapitalized} sert pour {sense}. | {organCapitalized} is the organ of {sense}."
+    explanation: "{organ} عُضْوُ {sense}. | {organCapitalized} est l’organe de ce sens : {sense}. | {organCapitalized} is the organ of {sense}."
     hideOptionText: true
   - table: uses
     difficulty: "{difficulty1}"
@@ -221,7 +221,7 @@ items:
     answer: ":{icon}: {organ}"
     distractors: 2
     hint: "{clue}"
-    explanation: "{action} بِحاسَّةِ {sense}. | {actionCapitalized} par {sense}. | {actionCapitalized} by {sense}."
+    explanation: "{action} بِحاسَّةِ {sense}. | {actionCapitalized} : j’utilise {sense}. | {actionCapitalized}: I use my sense of {sense}."
     picture: "{objectIcon}"
     hideOptionText: true
   - table: aids
@@ -251,13 +251,13 @@ items:
     explanation: "الْبَصَرُ وَالسَّمْعُ. | La vue et l’ouïe. | Sight and hearing."
     picture: television
   - difficulty: 5
-    prompt: "أُرَتِّبُ أَعْضاءَ: السَّمْعِ، ثُمَّ الشَّمِّ، ثُمَّ الْبَصَرِ. | Range les organes : l’ouïe, puis l’odorat, puis la vue. | Order the organs: hearing, then smell, then sight."
+    prompt: "أُرَتِّبُ أَعْضاءَ السَّمْعِ، ثُمَّ الشَّمِّ، ثُمَّ الْبَصَرِ. | Range les organes : l’ouïe, puis l’odorat, puis la vue. | Order the organs: hearing, then smell, then sight."
     sequence: [":ear: الْأُذُنُ | l’oreille | the ear", ":nose: الْأَنْفُ | le nez | the nose", ":eye: الْعَيْنُ | l’œil | the eye"]
     hint: "أَبْدَأُ بِعُضْوِ الْأَصْواتِ. | Commence par l’organe des sons. | Start with the organ for sounds."
     explanation: "الْأُذُنُ لِلسَّمْعِ، وَالْأَنْفُ لِلشَّمِّ، وَالْعَيْنُ لِلْبَصَرِ. | L’oreille entend, le nez sent, l’œil voit. | The ear hears, the nose smells, the eye sees."
     hideOptionText: true
   - difficulty: 5
-    prompt: "أُرَتِّبُ أَعْضاءَ: الْبَصَرِ، ثُمَّ اللَّمْسِ، ثُمَّ الذَّوْقِ. | Range les organes : la vue, puis le toucher, puis le goût. | Order the organs: sight, then touch, then taste."
+    prompt: "أُرَتِّبُ أَعْضاءَ الْبَصَرِ، ثُمَّ اللَّمْسِ، ثُمَّ الذَّوْقِ. | Range les organes : la vue, puis le toucher, puis le goût. | Order the organs: sight, then touch, then taste."
     sequence: [":eye: الْعَيْنُ | l’œil | the eye", ":raised-hand: الْجِلْدُ | la peau | the skin", ":tongue: اللِّسانُ | la langue | the tongue"]
     hint: "أَبْدَأُ بِعُضْوِ الْأَلْوانِ. | Commence par l’organe des couleurs. | Start with the organ for colours."
     explanation: "الْعَيْنُ لِلْبَصَرِ، وَالْجِلْدُ لِلَّمْسِ، وَاللِّسانُ لِلذَّوْقِ. | L’œil voit, la peau touche, la langue goûte. | The eye sees, the skin feels, the tongue tastes."

@@ -28,8 +28,8 @@ tables:
         - "يَأْكُلُ الدّيكُ | le coq | the rooster"
         - sheaf-of-rice
         - "الْحُبوبَ | des grains | grain"
-        - wood
-        - "الْخَشَبَ | du bois | wood"
+        - bone
+        - "الْعِظامَ | des os | bones"
         - "يَنْقُرُ أَشْياءَ صَغيرَةً. | Il picore de petites choses. | It pecks small things."
         - "يَأْكُلُ الدّيكُ | Le coq | The rooster"
       - - rabbit
@@ -99,7 +99,7 @@ tables:
         - "مِنَ الْقَمْحِ | du blé | wheat"
         - "نَطْحَنُ حُبوبَهُ. | On moud ses grains. | We grind its grains."
         - "الدَّقيقُ | La farine du pain | Bread flour"
-      - - beverage-box
+      - - cup-with-straw
         - "عَصيرُ الْفَواكِهِ | le jus de fruits | fruit juice"
         - tangerine
         - "مِنَ الْبُرْتُقالِ | de l’orange | an orange"
@@ -227,11 +227,11 @@ tables:
 items:
   - table: diets
     difficulty: 1
-    prompt: "ماذا {animal}؟ | Que mange {animal} ? | What does {animal} feed on?"
+    prompt: "ماذا {animal}؟ | Qu’est-ce qui nourrit {animal} ? | What does {animal} feed on?"
     answer: ":{foodIcon}: {food}"
     distractors: [":{wrongIcon}: {wrong}"]
     hint: "{clue}"
-    explanation: "{animal} {food}. | {animalCapitalized} mange {food}. | {animalCapitalized} feeds on {food}."
+    explanation: "{animal} {food}. | Pour nourrir {animal}, il faut {food}. | {animalCapitalized} feeds on {food}."
     picture: "{icon}"
     hideOptionText: true
   - table: sources

@@ -26,10 +26,10 @@ tables:
     columns: [objectIcon, action, icon, limb, actionCapitalized]
     rows:
       - - soccer-ball
-        - "أَرْكُلُ الْكُرَةَ | je tire dans le ballon | I kick the ball"
+        - "أَرْكُلُ الْكُرَةَ | je tape dans le ballon | I kick the ball"
         - leg
         - "بِالرِّجْلِ | avec la jambe | with my leg"
-        - "أَرْكُلُ الْكُرَةَ | Je tire dans le ballon | I kick the ball"
+        - "أَرْكُلُ الْكُرَةَ | Je tape dans le ballon | I kick the ball"
       - - basketball
         - "أَرْمي الْكُرَةَ | je lance la balle | I throw the ball"
         - flexed-biceps

@@ -87,15 +87,19 @@ tables:
         - "هِيَ عَريضَةٌ في آخِرِ الْفَمِ. | Elles sont larges, au fond de la bouche. | They are wide and at the back."
         - "الْأَضْراسُ | Les molaires | The molars"
   route:
-    columns: [start, next, clue]
+    columns: [start, next, clue, wrong1, wrong2]
     rows:
-      - ["الْمَريءِ | l’œsophage | the food pipe", "الْمَعِدَةُ | l’estomac | the stomach", "أَبْحَثُ عَنْ عُضْوٍ كَالْكيسِ. | Cherche une poche. | Look for a bag."]
+      - ["الْمَريءِ | l’œsophage | the food pipe", "الْمَعِدَةُ | l’estomac | the stomach", "أَبْحَثُ عَنْ عُضْوٍ كَالْكيسِ. | Cherche une poche. | Look for a bag.", "الْمَعْيُ الدَّقيقُ | l’intestin grêle | the small intestine", "الْفَمُ | la bouche | the mouth"]
       - - "الْمَعِدَةِ | l’estomac | the stomach"
         - "الْمَعْيُ الدَّقيقُ | l’intestin grêle | the small intestine"
         - "أَبْحَثُ عَنْ أَطْوَلِ أُنْبوبٍ. | Cherche le tube le plus long. | Look for the longest tube."
+        - "الْمَعْيُ الْغَليظُ | le gros intestin | the large intestine"
+        - "الْمَريءُ | l’œsophage | the food pipe"
       - - "الْمَعْيِ الدَّقيقِ | l’intestin grêle | the small intestine"
         - "الْمَعْيُ الْغَليظُ | le gros intestin | the large intestine"
         - "لَمْ تَبْقَ إِلّا الْفَضَلاتُ. | Il ne reste que les déchets. | Only waste is left."
+        - "الْمَعِدَةُ | l’estomac | the stomach"
+        - "الْمَريءُ | l’œsophage | the food pipe"
   cases:
     columns: [question, right, wrong1, wrong2, clue, fact, difficulty1]
     rows:
@@ -177,7 +181,7 @@ items:
     difficulty: 4
     prompt: "أَيُّ عُضْوٍ يَأْتي مُباشَرَةً بَعْدَ {start}؟ | Quel organe vient juste après {start} ? | Which organ comes right after {start}?"
     answer: "{next}"
-    distractors: ["الْفَمُ | la bouche | the mouth", "الرِّئَةُ | le poumon | the lung"]
+    distractors: ["{wrong1}", "{wrong2}"]
     hint: "{clue}"
     explanation: "بَعْدَ {start} يَتَقَدَّمُ الطَّعامُ، وَالْمَحَطَّةُ التّالِيَةُ: {next}. | Après {start}, les aliments entrent dans {next}. | After {start}, food enters {next}."
   - table: cases

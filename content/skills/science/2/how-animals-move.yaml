@@ -36,7 +36,7 @@ tables:
         - "الثُّعْبانُ | le serpent | the snake"
         - "بِالزَّحْفِ | en rampant | by crawling"
         - "الْبَطْنُ | le ventre | the belly"
-        - "جِسْمُهُ كُلُّهُ يَلْمَسُ الْأَرْضَ. | Tout son corps touche le sol. | Its whole body touches the ground."
+        - "جِسْمُهُ كُلُّهُ يَلْمِسُ الْأَرْضَ. | Tout son corps touche le sol. | Its whole body touches the ground."
         - "الثُّعْبانُ | Le serpent | The snake"
         - 1
         - 2
@@ -177,7 +177,7 @@ tables:
         - "أَخْفافُهُ عَريضَةٌ | ses pieds sont larges | its feet are wide"
         - "جِسْمُهُ خَفيفٌ | son corps est léger | its body is light"
         - "عُنُقُهُ طَويلٌ | son cou est long | its neck is long"
-        - "ما الَّذي يَلْمَسُ الرَّمْلَ؟ | Qu’est-ce qui touche le sable ? | What touches the sand?"
+        - "ما الَّذي يَلْمِسُ الرَّمْلَ؟ | Qu’est-ce qui touche le sable ? | What touches the sand?"
         - "الْخُفُّ الْعَريضُ يُوَزِّعُ ثِقَلَ الْجِسْمِ. | Un pied large répartit le poids. | A wide foot spreads the weight."
         - 5
 items:
@@ -224,7 +224,7 @@ items:
     hint: "أَتَخَيَّلُ سِباقاً. | Imagine une course. | Imagine a race."
     explanation: "الْحَلَزونُ يَزْحَفُ بِبُطْءٍ، وَالْحِصانُ يَعْدو بِقَوائِمَ طَويلَةٍ. | L’escargot rampe lentement. Le cheval galope sur ses longues pattes. | A snail crawls slowly. A horse gallops on long legs."
   - difficulty: 5
-    prompt: "أُرَتِّبُ مِنْ أَقَلِّ عَدَدِ أَرْجُلٍ إِلى أَكْثَرِهِ. | Range du moins de pattes au plus de pattes. | Order from fewest legs to most."
+    prompt: "أُرَتِّبُ حَسَبَ عَدَدِ الْأَرْجُلِ، مِنَ الْأَقَلِّ إِلى الْأَكْثَرِ. | Range ces animaux en commençant par celui qui a le moins de pattes. | Order from fewest legs to most."
     sequence: [":snake: الثُّعْبانُ | le serpent | snake", ":rooster: الدّيكُ | le coq | rooster", ":goat: الْعَنْزَةُ | la chèvre | goat", ":honeybee: النَّحْلَةُ | l’abeille | bee"]
     hint: "النَّحْلَةُ حَشَرَةٌ. | L’abeille est un insecte. | A bee is an insect."
     explanation: "لا أَرْجُلَ لِلثُّعْبانِ، وَلِلدّيكِ 2، وَلِلْعَنْزَةِ 4، وَلِلنَّحْلَةِ 6. | Serpent : 0, coq : 2, chèvre : 4, abeille : 6. | Snake: 0, rooster: 2, goat: 4, bee: 6."

@@ -134,7 +134,7 @@ items:
     explanation: "{name} مَفْصِلٌ أَسْتَعْمِلُهُ {action}. | {nameCapitalized} me sert {action}. | I use {name} {action}."
   - table: joints
     difficulty: "{difficulty2}"
-    prompt: "أَيُّ مَفْصِلٍ يوجَدُ بَيْنَ {link}؟ | Quelle articulation relie {link} ? | Which joint joins {link}?"
+    prompt: "أَيُّ مَفْصِلٍ يوجَدُ بَيْنَ {link}؟ | Quelle articulation relie {link} ? | Which joint connects {link}?"
     answer: "{name}"
     distractors: 3
     hint: "{clue}"

@@ -52,42 +52,42 @@ tables:
     rows:
       - - drum
         - "الطَّبْلِ | du tambour | the drum"
-        - "أَضْرِبُ | je frappe | I strike"
+        - "أَضْرِبُ | je frappe | I strike it"
         - "الْجِلْدُ | la peau | the skin"
         - "أَسْتَعْمِلُ عَصَوَيْنِ. | J’utilise deux baguettes. | I use two sticks."
-        - "أَضْرِبُ | Je frappe | I strike"
+        - "أَضْرِبُ | Je frappe | I strike it"
         - 2
         - 3
       - - flute
         - "النّايِ | de la flûte | the flute"
-        - "أَنْفُخُ | je souffle | I blow"
+        - "أَنْفُخُ | je souffle | I blow into it"
         - "الْهَواءُ داخِلَ الْآلَةِ | l’air à l’intérieur | the air inside"
         - "أُقَرِّبُ الْآلَةَ مِنْ فَمي. | Je l’approche de ma bouche. | I hold it to my mouth."
-        - "أَنْفُخُ | Je souffle | I blow"
+        - "أَنْفُخُ | Je souffle | I blow into it"
         - 2
         - 3
       - - guitar
         - "الْقيثارَةِ | de la guitare | the guitar"
-        - "أَنْقُرُ الْأَوْتارَ | je pince les cordes | I pluck"
+        - "أَنْقُرُ الْأَوْتارَ | je pince les cordes | I pluck it"
         - "الْأَوْتارُ | les cordes | the strings"
         - "أَنْظُرُ إِلى ما يَمْتَدُّ عَلى طولِها. | Regarde ce qui est tendu le long du manche. | Look at what is stretched along the neck."
-        - "أَنْقُرُ الْأَوْتارَ | Je pince les cordes | I pluck"
+        - "أَنْقُرُ الْأَوْتارَ | Je pince les cordes | I pluck it"
         - 2
         - 3
       - - banjo
         - "الْبانْجو | du banjo | the banjo"
-        - "أَنْقُرُ الْأَوْتارَ | je pince les cordes | I pluck"
+        - "أَنْقُرُ الْأَوْتارَ | je pince les cordes | I pluck it"
         - "الْأَوْتارُ | les cordes | the strings"
         - "هُوَ يُشْبِهُ الْعودَ. | Il ressemble au luth. | It is like a lute."
-        - "أَنْقُرُ الْأَوْتارَ | Je pince les cordes | I pluck"
+        - "أَنْقُرُ الْأَوْتارَ | Je pince les cordes | I pluck it"
         - 3
         - 3
       - - long-drum
         - "الطَّعْريجَةِ | de la taârija | the taarija"
-        - "أَضْرِبُ | je frappe | I strike"
+        - "أَضْرِبُ | je frappe | I strike it"
         - "الْجِلْدُ | la peau | the skin"
         - "يَدي تَنْزِلُ عَلى غِشاءٍ مَشْدودٍ. | Ma main tombe sur le dessus bien tendu. | My hand lands on its tight top."
-        - "أَضْرِبُ | Je frappe | I strike"
+        - "أَضْرِبُ | Je frappe | I strike it"
         - 3
         - 4
   cases:
@@ -201,7 +201,7 @@ items:
     explanation: "يَنْشَأُ الصَّوْتُ عَنِ الِاهْتِزازِ، ثُمَّ يَنْتَقِلُ إِلى الْأُذُنِ. | Le son naît d’une vibration, puis voyage jusqu’à l’oreille. | Sound starts with a vibration, then travels to the ear."
   - difficulty: 5
     prompt: "أَلْمِسُ الْكَلِمَةَ الَّتي تَدُلُّ عَلى صَوْتٍ. | Touche le mot qui désigne un son. | Tap the word that names a sound."
-    sentence: "أَيْقَظَني <نُباحُ> كَلْبٍ أَسْوَدَ. | Un chien noir pousse un <aboiement>. | The black dog gives a <bark>."
+    sentence: "أَيْقَظَني <نُباحُ> كَلْبٍ أَسْوَدَ. | Le chien noir me réveille par un <aboiement>. | The black dog gives a <bark>."
     hint: "ما الَّذي يَصِلُ إِلى الْأُذُنِ؟ | Qu’est-ce qui arrive à l’oreille ? | What reaches the ear?"
     explanation: "أَسْمَعُ النُّباحَ، وَأَرى اللَّوْنَ. | J’entends l’aboiement. Je vois la couleur. | I hear the bark. I see the colour."
   - difficulty: 5

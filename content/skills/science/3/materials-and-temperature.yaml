@@ -69,7 +69,7 @@ tables:
         - "نَصْنَعُهُ مِنَ النِّفْطِ. | On le fabrique avec du pétrole. | It is made from oil."
         - "مانِعٌ لِمُرورِ الْماءِ | imperméable | waterproof"
         - "ماصٌّ لِلْماءِ | absorbant | absorbent"
-        - "ذائِبٌ في الْماءِ | soluble dans l’eau | able to dissolve"
+        - "قابِلٌ لِلذَّوَبانِ | soluble dans l’eau | able to dissolve"
         - "الْوَرَقُ | le papier | paper"
         - "الصّوفُ | la laine | wool"
         - "الْبْلاسْتيكُ | Le plastique | Plastic"
@@ -78,12 +78,12 @@ tables:
     columns: [icon, thing, reading, wrong1, wrong2, clue, thingCapitalized, difficulty1]
     rows:
       - - ice
-        - "يَذوبُ الْجَليدُ | la glace fond | ice melts"
+        - "يَنْصَهِرُ الْجَليدُ | la glace fond | ice melts"
         - 0
         - 37
         - 100
         - "الْجَليدُ بارِدٌ جِدّاً. | La glace est très froide. | Ice is very cold."
-        - "يَذوبُ الْجَليدُ | La glace fond | Ice melts"
+        - "يَنْصَهِرُ الْجَليدُ | La glace fond | Ice melts"
         - 1
       - - teapot
         - "يَغْلي الْماءُ | l’eau bout | water boils"
@@ -94,12 +94,12 @@ tables:
         - "يَغْلي الْماءُ | L’eau bout | Water boils"
         - 1
       - - child
-        - "يَكونُ جِسْمي سَليماً | mon corps est en bonne santé | my body is healthy"
+        - "يَكونُ جِسْمي سَليماً | le corps est en bonne santé | the body is healthy"
         - 37
         - 20
         - 42
         - "جِسْمي أَدْفَأُ مِنَ الْغُرْفَةِ، وَالْحُمّى أَسْخَنُ مِنْهُ. | C’est plus que la pièce et moins que la fièvre. | It is more than a room and less than a fever."
-        - "يَكونُ جِسْمي سَليماً | Mon corps est en bonne santé | My body is healthy"
+        - "يَكونُ جِسْمي سَليماً | Le corps est en bonne santé | The body is healthy"
         - 2
       - - house
         - "تَكونُ الْغُرْفَةُ مُعْتَدِلَةً | une pièce est agréable | a room feels comfortable"

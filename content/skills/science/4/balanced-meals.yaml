@@ -136,7 +136,7 @@ tables:
         - "كَعْكٌ وَعَسَلٌ وَمَشْروبٌ غازِيٌّ | gâteau, miel, soda | cake, honey, fizzy drink"
         - "أَبْحَثُ عَنْ ثَلاثَةِ أَدْوارٍ مُخْتَلِفَةٍ. | Cherche trois rôles différents. | Look for three different roles."
         - "الْخُبْزُ لِلطّاقَةِ، وَالْحَليبُ لِلْبِناءِ، وَالْبُرْتُقالُ لِلْوِقايَةِ. | Le pain donne l’énergie, le lait construit, l’orange protège. | Bread gives energy, milk builds and the orange protects."
-      - - "مَنْ يَحْتاجُ إِلى أَغْذِيَةِ طاقَةٍ أَكْثَرَ؟ | Qui a besoin de plus d’aliments énergétiques ? | Who needs the most energy food?"
+      - - "مَنْ يَحْتاجُ إِلى أَغْذِيَةِ طاقَةٍ أَكْثَرَ؟ | Qui a le plus besoin d’aliments énergétiques ? | Who needs the most energy food?"
         - "عَدّاءٌ يَتَدَرَّبُ | un coureur qui s’entraîne | a runner in training"
         - "مُوَظَّفٌ في مَكْتَبِهِ | un employé à son bureau | a worker at a desk"
         - "مُسافِرٌ في الْقِطارِ | un voyageur dans le train | a passenger on a train"

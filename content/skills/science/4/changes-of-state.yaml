@@ -56,7 +56,7 @@ tables:
         - "أُبَرِّدُ | refroidir | cool it"
         - 2
       - - snow-capped-mountain
-        - "يَصيرُ ثَلْجُ الْأَطْلَسِ جَداوِلَ في الرَّبيعِ. | Au printemps, la neige de l’Atlas devient ruisseaux. | In spring, Atlas snow turns into streams."
+        - "يَصيرُ ثَلْجُ الْأَطْلَسِ جَداوِلَ في الرَّبيعِ. | Au printemps, la neige de l’Atlas se change en ruisseaux. | In spring, Atlas snow turns into streams."
         - "الِانْصِهارُ | la fusion | melting"
         - "مِنَ الصُّلْبِ إِلى السّائِلِ | du solide au liquide | from solid to liquid"
         - "أُسَخِّنُ | chauffer | heat it"
@@ -186,7 +186,7 @@ items:
     explanation: "السَّحابُ قُطَيْراتٌ تَكَوَّنَتْ بِالتَّكاثُفِ. | Un nuage est fait de gouttelettes condensées. | A cloud is made of condensed droplets."
     picture: drawing/science/water-cycle
   - difficulty: 4
-    prompt: "أُسَخِّنُ جَليداً. أُرَتِّبُ ما يَحْدُثُ. | Je chauffe de la glace. Range ce qui se passe. | I heat some ice. Order what happens."
+    prompt: "أُسَخِّنُ جَليداً. أُرَتِّبُ ما يَحْدُثُ. | Je chauffe de la glace. Mets les étapes dans l’ordre. | I heat some ice. Put the steps in order."
     sequence: ["يَنْصَهِرُ الْجَليدُ | La glace fond. | The ice melts.", "يَسْخُنُ الْماءُ | L’eau chauffe. | The water warms.", "يَغْلي الْماءُ | L’eau bout. | The water boils.", "يَجِفُّ الْإِناءُ | La casserole est sèche. | The pan is dry."]
     hint: "أَبْدَأُ بِالْأَبْرَدِ. | Commence par le plus froid. | Start with the coldest."
     explanation: "يَصيرُ الصُّلْبُ سائِلاً ثُمَّ غازاً. | Le solide devient liquide, puis gaz. | The solid becomes a liquid, then a gas."

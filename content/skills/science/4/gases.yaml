@@ -49,7 +49,7 @@ tables:
       - - lungs
         - "يَحْتاجُهُ جِسْمُنا لِلتَّنَفُّسِ | est utilisé par notre corps pour respirer | does our body need for breathing"
         - "الْأُكْسِجينُ | l’oxygène | oxygen"
-        - "يَحْمِلُهُ الْغَوّاصُ مَعَهُ. | On en donne aux malades à l’hôpital. | Hospitals give it to patients."
+        - "يُعْطى لِلْمَرْضى في الْمُسْتَشْفى. | On en donne aux malades à l’hôpital. | Hospitals give it to patients."
         - "الْأُكْسِجينُ | L’oxygène | Oxygen"
         - 1
       - - cooking
@@ -131,7 +131,7 @@ tables:
         - "هَلْ دَخَلَ هَواءٌ أَوْ خَرَجَ؟ | De l’air est-il entré ou sorti ? | Did any air go in or out?"
         - "يَتَغَيَّرُ الْحَجْمُ، وَتَبْقى كَمِّيَّةُ الْهَواءِ نَفْسَها. | Le volume change, mais c’est le même air. | The volume changes, but it is the same air."
       - - "لِماذا يَرْتَفِعُ الْمِنْطادُ حينَ نُسَخِّنُ هَواءَهُ؟ | Pourquoi une montgolfière monte-t-elle quand on chauffe son air ? | Why does a hot-air balloon rise when its air is heated?"
-        - "الْهَواءُ السّاخِنُ يَصْعَدُ | l’air chaud monte | hot air rises"
+        - "الْهَواءُ السّاخِنُ أَخَفُّ | l’air chaud est plus léger | hot air is lighter"
         - "الْهَواءُ السّاخِنُ يَخْتَفي | l’air chaud disparaît | hot air vanishes"
         - "الْهَواءُ السّاخِنُ أَثْقَلُ | l’air chaud est plus lourd | hot air is heavier"
         - "إِلى أَيْنَ يَتَّجِهُ دُخانُ النّارِ؟ | Où va la fumée d’un feu ? | Where does smoke from a fire go?"

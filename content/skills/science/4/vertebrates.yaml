@@ -238,7 +238,7 @@ items:
     picture: "{icon}"
   - table: lists
     difficulty: "{difficulty1}"
-    prompt: "أَلْمِسُ الْحَيَوانَ الَّذي مِنْ مَجْموعَةِ فَقَرِيّاتٍ أُخْرى. | Touche l’animal qui est d’un autre groupe de vertébrés. | Tap the animal from a different vertebrate group."
+    prompt: "أَلْمِسُ الْحَيَوانَ الَّذي لا يَنْتَمي إِلى مَجْموعَةِ الْآخَرينَ. | Touche l’animal qui n’est pas du même groupe de vertébrés que les autres. | Tap the animal that is not in the same vertebrate group as the others."
     sentence: "{words}"
     hint: "{clue}"
     explanation: "{fact}"

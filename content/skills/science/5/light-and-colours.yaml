@@ -45,10 +45,10 @@ tables:
         - "لا يمر الضوء. | La lumière ne passe pas. | No light gets through."
         - "الورق المقوى | Le carton | Cardboard"
         - 1
-      - - "ورق الاستشفاف | le papier calque | tracing paper"
+      - - "ورق الأنسوخ | le papier calque | tracing paper"
         - "نصف شفاف | translucide | translucent"
         - "يمر الضوء لكن الرؤية غير واضحة. | La lumière passe, mais on voit flou. | Light passes but the view is blurred."
-        - "ورق الاستشفاف | Le papier calque | Tracing paper"
+        - "ورق الأنسوخ | Le papier calque | Tracing paper"
         - 1
       - - "ورق الألومنيوم | le papier d’aluminium | aluminium foil"
         - "معتم | opaque | opaque"
@@ -183,7 +183,7 @@ tables:
 items:
   - table: sources
     difficulty: 1
-    prompt: "{name}: ينتج الضوء أم يعكسه؟ | Que fait {name} ? | What does {name} do?"
+    prompt: "{name}: ينتج الضوء أم يعكسه؟ | Complète : {name}… | Complete the sentence: {name}…"
     answer: "{kind}"
     distractors: 1
     hint: "{clue}"
@@ -216,8 +216,8 @@ items:
     explanation: "تتدرج الألوان دائما من الأحمر إلى البنفسجي. | Les couleurs vont toujours du rouge au violet. | The colours always run from red to violet."
     explanationPicture: rainbow
   - difficulty: 3
-    prompt: "أرتب من الأكثر تمريرا للضوء إلى الأقل. | Range de celui qui laisse passer le plus de lumière au moins. | Order from most light let through to least."
-    sequence: ["زجاج صاف | verre clair | clear glass", "ورق استشفاف | papier calque | tracing paper", "لوح خشب | planche de bois | a wooden board"]
+    prompt: "أرتب من الأكثر تمريرا للضوء إلى الأقل. | Range ces matériaux en commençant par celui qui laisse passer le plus de lumière. | Put these in order, starting with the one that lets the most light through."
+    sequence: ["زجاج صاف | verre clair | clear glass", "ورق أنسوخ | papier calque | tracing paper", "لوح خشب | planche de bois | a wooden board"]
     hint: "أتخيلها أمام مصباح. | Imagine-les devant une lampe. | Imagine each in front of a lamp."
     explanation: "شفاف، ثم نصف شفاف، ثم معتم. | Transparent, translucide, puis opaque. | Transparent, translucent, then opaque."
   - difficulty: 3

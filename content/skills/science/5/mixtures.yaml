@@ -20,7 +20,7 @@ tables:
         - "الزيت | de l’huile | oil"
         - "غير متجانس | hétérogène | heterogeneous"
         - "يطفو الزيت ويكوّن طبقة. | L’huile forme une couche au-dessus. | Oil forms a layer on top."
-      - - teapot
+      - - spoon
         - "قليل من السكر | un peu de sucre | a little sugar"
         - "متجانس | homogène | homogeneous"
         - "يذوب السكر في الماء كله. | Le sucre se dissout dans toute l’eau. | The sugar dissolves throughout the water."
@@ -129,7 +129,7 @@ tables:
         - "هل يحجز الورق مادة مذابة؟ | Le filtre retient-il un corps dissous ? | Can paper trap something dissolved?"
         - "المادة المذابة تمر مع الماء. | Un corps dissous passe avec l’eau. | A dissolved substance goes through with the water."
         - 5
-      - - "أي هذه ذوبان وليس انصهارا؟ | Lequel est une dissolution, et non une fusion ? | Which is dissolving rather than melting?"
+      - - "أي هذه ذوبان وليس انصهارا؟ | Quel exemple est une dissolution, et non une fusion ? | Which is dissolving rather than melting?"
         - "السكر في الشاي | le sucre dans le thé | sugar in tea"
         - "الزبدة في المقلاة | le beurre dans la poêle | butter in a pan"
         - "الجليد في الشمس | la glace au soleil | ice in the sun"
@@ -160,7 +160,7 @@ tables:
       - - "ماذا في المشروب الغازي قبل فتحه؟ | Que contient un soda avant son ouverture ? | What is in a fizzy drink before it is opened?"
         - "غاز مذاب | un gaz dissous | a dissolved gas"
         - "ماء يغلي | de l’eau qui bout | boiling water"
-        - "رغوة صابون | de la mousse de savon | soap foam"
+        - "هواء ساخن | de l’air chaud | hot air"
         - "تظهر الفقاعات عند الفتح. | Les bulles apparaissent à l’ouverture. | Bubbles appear when it is opened."
         - "الغازات أيضا تذوب في الماء. | Les gaz aussi se dissolvent dans l’eau. | Gases can dissolve in water too."
         - 5
@@ -182,7 +182,7 @@ items:
     explanation: "{name} هو {definition}. | {nameCapitalized} est {definition}. | {nameCapitalized} is {definition}."
   - table: methods
     difficulty: "{difficulty1}"
-    prompt: "ما أنسب وسيلة من أجل {goal}؟ | Quel est le meilleur moyen pour {goal} ? | What is the best way to {goal}?"
+    prompt: "ما أنسب وسيلة من أجل {goal}؟ | Quel est le meilleur moyen de {goal} ? | What is the best way to {goal}?"
     answer: "{method}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "{clue}"

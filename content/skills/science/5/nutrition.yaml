@@ -158,7 +158,7 @@ tables:
       - - sheaf-of-rice
         - mouse
         - snake
-        - "اختفت الثعابين. ماذا يحدث أولا لعدد الفئران؟ | Les serpents disparaissent. Que fait d’abord le nombre de souris ? | The snakes vanish. What happens first to the number of mice?"
+        - "اختفت الثعابين. ماذا يحدث أولا لعدد الفئران؟ | Les serpents disparaissent. Comment évolue d’abord le nombre de souris ? | The snakes vanish. What happens first to the number of mice?"
         - "يزداد | il augmente | it rises"
         - "ينقص | il diminue | it falls"
         - "من كان يأكلها؟ | Qui les mangeait ? | Who was eating them?"
@@ -166,7 +166,7 @@ tables:
       - - herb
         - rabbit
         - fox
-        - "أتلف الجفاف العشب. ماذا يحدث لعدد الثعالب؟ | La sécheresse détruit l’herbe. Que fait le nombre de renards ? | Drought kills the grass. What happens to the number of foxes?"
+        - "أتلف الجفاف العشب. ماذا يحدث لعدد الثعالب؟ | La sécheresse détruit l’herbe. Comment évolue le nombre de renards ? | Drought kills the grass. What happens to the number of foxes?"
         - "ينقص | il diminue | it falls"
         - "يزداد | il augmente | it rises"
         - "أبدأ بأثر ذلك على الأرانب. | Pense d’abord aux lapins. | Think about the rabbits first."
@@ -174,7 +174,7 @@ tables:
       - - leafy-green
         - snail
         - hedgehog
-        - "كثرت القنافذ. ماذا يحدث لعدد الخسات السليمة؟ | Les hérissons se multiplient. Que fait le nombre de laitues intactes ? | Hedgehogs multiply. What happens to the number of uneaten lettuces?"
+        - "كثرت القنافذ. ماذا يحدث لعدد رؤوس الخس السليمة؟ | Les hérissons se multiplient. Comment évolue le nombre de laitues intactes ? | Hedgehogs multiply. What happens to the number of uneaten lettuces?"
         - "يزداد | il augmente | it rises"
         - "ينقص | il diminue | it falls"
         - "أبدأ بأثر ذلك على الحلزون. | Pense d’abord aux escargots. | Think about the snails first."

@@ -90,7 +90,7 @@ tables:
         - "هو عكس الحركة الظاهرية للشمس. | C’est l’inverse du trajet apparent du soleil. | It is opposite to the sun’s apparent path."
         - "ندور نحو الشرق، فتظهر الشمس من تلك الجهة. | Nous tournons vers l’est, où le soleil apparaît. | We turn towards the east, where the sun appears."
         - 4
-      - - "الوقت منتصف النهار في المغرب. ما الوقت في الجهة المقابلة من الأرض؟ | Il est midi au Maroc. Quel moment est-ce à l’opposé de la Terre ? | It is noon in Morocco. What time is it on the opposite side of the Earth?"
+      - - "الوقت منتصف النهار في المغرب. ما الوقت في الجهة المقابلة من الأرض؟ | Il est midi au Maroc. Quelle heure est-il de l’autre côté de la Terre ? | It is noon in Morocco. What time is it on the opposite side of the Earth?"
         - "نحو منتصف الليل | environ minuit | about midnight"
         - "نحو منتصف النهار | environ midi | about noon"
         - "نحو السادسة صباحا | environ 6 h | about 6 a.m."
@@ -149,7 +149,7 @@ items:
     picture: drawing/science/day-and-night
   - table: bodies
     difficulty: 1
-    prompt: "إلى أي نوع من الأجرام ننسب {name}؟ | {nameCapitalized} est… | {nameCapitalized} is…"
+    prompt: "{name}: ما نوع هذا الجرم؟ | {nameCapitalized} est… | {nameCapitalized} is…"
     answer: "{kind}"
     distractors: 2
     hint: "{clue}"
@@ -188,7 +188,7 @@ items:
     explanation: "$24 ÷ 4 = 6$"
     unit: "h"
   - difficulty: 3
-    prompt: "أرتب المدن حسب الشروق، من الأبكر إلى الأكثر تأخرا. | Range les villes du lever de soleil le plus tôt au plus tard. | Order the cities from earliest sunrise to latest."
+    prompt: "أرتب المدن حسب الشروق، من الأبكر إلى الأكثر تأخرا. | Range les villes en commençant par celle où le soleil se lève le plus tôt. | Order the cities from earliest sunrise to latest."
     sequence: ["وجدة | Oujda | Oujda", "فاس | Fès | Fez", "الدار البيضاء | Casablanca | Casablanca", "الصويرة | Essaouira | Essaouira"]
     hint: "أبدأ بأقصى الشرق. | Commence par la plus à l’est. | Start furthest east."
     explanation: "تدور الأرض نحو الشرق، فتستقبل مدنه الشمس أولا. | La Terre tourne vers l’est : ces villes voient le soleil en premier. | The Earth turns eastwards, so eastern cities see the sun first."

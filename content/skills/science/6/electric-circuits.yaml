@@ -49,7 +49,7 @@ tables:
         - "يمر التيار فيضيء المصباح. | Le courant passe : la lampe brille. | Current flows, so the bulb lights."
         - "النحاس | Le cuivre | Copper"
         - 1
-      - - "كأسا | un gobelet | a cup"
+      - - "قارورة | un bocal | a jar"
         - "الزجاج | le verre | glass"
         - "عازل | isolant | an insulator"
         - "لا يمر التيار فيبقى المصباح منطفئا. | Le courant ne passe pas : la lampe reste éteinte. | No current flows, so the bulb stays off."
@@ -190,7 +190,7 @@ items:
     explanation: "{nameCapitalized} {role}."
   - table: materials
     difficulty: "{difficulty1}"
-    prompt: "أضع {name} في فجوة الدارة. مادته {material}، وهو… | Je place {name} dans le trou du circuit. Sa matière, {material}, est un… | I put {name} across the gap. Its material, {material}, is…"
+    prompt: "أضع {name} من {material} في فجوة الدارة. {material}… | J’intercale {name} dans le circuit. Sa matière, {material}, est un… | I put {name} across the gap. Its material, {material}, is…"
     answer: "{kind}"
     distractors: 1
     hint: "هل {material} فلز؟ | Est-ce que {material} est un métal ? | Is {material} a metal?"

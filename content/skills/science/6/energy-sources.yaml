@@ -24,10 +24,10 @@ tables:
         - "لا تنقص مهما استعملناها. | L’utiliser ne l’épuise pas. | Using it does not use it up."
         - "الريح | Le vent | Wind"
       - - pick
-        - "الفحم الحجري | le charbon de terre | coal"
+        - "الفحم الحجري | le charbon | coal"
         - "غير متجدد | non renouvelable | non-renewable"
         - "مناجمه تفرغ مع الوقت. | Ses mines finissent par se vider. | Its mines empty over time."
-        - "الفحم الحجري | Le charbon de terre | Coal"
+        - "الفحم الحجري | Le charbon | Coal"
       - - water-wave
         - "ماء الأنهار | l’eau des fleuves | river water"
         - "متجدد | renouvelable | renewable"
@@ -51,10 +51,10 @@ tables:
         - "لا يعمل ليلا. | Il ne produit rien la nuit. | It makes nothing at night."
         - "اللوح الكهرضوئي | Un panneau photovoltaïque | A photovoltaic panel"
         - 1
-      - - "حقل العنفات قرب طرفاية | un parc d’éoliennes | a field of tall turbines near Tarfaya"
+      - - "حقل العنفات قرب طرفاية | un parc d’éoliennes | the turbine farm near Tarfaya"
         - "الريح | le vent | wind"
         - "له مراوح عملاقة فوق أعمدة. | On y voit de grandes hélices sur des mâts. | It has giant blades on towers."
-        - "حقل العنفات قرب طرفاية | Un parc d’éoliennes | A field of tall turbines near Tarfaya"
+        - "حقل العنفات قرب طرفاية | Un parc d’éoliennes | The turbine farm near Tarfaya"
         - 2
       - - "سد بين الويدان | le barrage de Bin el Ouidane | the Bin el Ouidane dam"
         - "الماء | l’eau | water"
@@ -196,7 +196,7 @@ items:
     picture: "{icon}"
   - difficulty: 3
     prompt: "ألمس الوقودين الأحفوريين. | Touche les deux combustibles fossiles. | Tap the two fossil fuels."
-    sentence: "حطب، <نفط>، قش، <فحم> حجري | bois, <pétrole>, paille, <houille> | wood, <oil>, straw, <coal>"
+    sentence: "حطب، <نفط>، قش، <فحم> | bois, <pétrole>, paille, <houille> | wood, <oil>, straw, <coal>"
     hint: "نستخرجهما من باطن الأرض. | On les extrait du sous-sol. | They are taken from underground."
     explanation: "تكوّنا من بقايا كائنات دُفنت منذ ملايين السنين. | Ils viennent d’êtres vivants enfouis il y a des millions d’années. | They come from living things buried millions of years ago."
   - difficulty: 3

@@ -12,19 +12,19 @@ tables:
       - - fallen-leaf
         - "ورقة ميتة | une feuille morte | a dead leaf"
         - "عضوي | organique | organic"
-        - "مصدره كائن حي | Cela vient d’un être vivant | It comes from a living thing"
+        - "مصدر هذا العنصر كائن حي | Cela vient d’un être vivant | It comes from a living thing"
         - "ورقة ميتة | Une feuille morte | A dead leaf"
       - [rock, "الحصى | le gravier | gravel", "معدني | minérale | mineral", "مصدره الصخور | Cela vient des roches | It comes from rock", "الحصى | Le gravier | Gravel"]
       - - wood
         - "غصن متعفن | une branche pourrie | a rotten branch"
         - "عضوي | organique | organic"
-        - "مصدره كائن حي | Cela vient d’un être vivant | It comes from a living thing"
+        - "مصدر هذا العنصر كائن حي | Cela vient d’un être vivant | It comes from a living thing"
         - "غصن متعفن | Une branche pourrie | A rotten branch"
       - [amphora, "الطين | l’argile | clay", "معدني | minérale | mineral", "مصدره الصخور | Cela vient des roches | It comes from rock", "الطين | L’argile | Clay"]
       - - feather
         - "ريشة | une plume | a feather"
         - "عضوي | organique | organic"
-        - "مصدره كائن حي | Cela vient d’un être vivant | It comes from a living thing"
+        - "مصدر هذا العنصر كائن حي | Cela vient d’un être vivant | It comes from a living thing"
         - "ريشة | Une plume | A feather"
   layers:
     columns: [label, name, role, clue, nameCapitalized, difficulty1]
@@ -144,7 +144,7 @@ items:
     prompt: "ما أصل {name} في التربة؟ | Dans le sol, {name} est de la matière… | In soil, {name} is…"
     answer: "{origin}"
     distractors: 1
-    hint: "{name}: هل كان جزءا من كائن حي؟ | {nameCapitalized} : cela a-t-il été vivant ? | Was {name} ever part of something alive?"
+    hint: "{name}: هل كان هذا العنصر جزءا من كائن حي؟ | {nameCapitalized} : cela a-t-il été vivant ? | Was {name} ever part of something alive?"
     explanation: "{fact}، فهو مكوّن {origin}. | {fact} : c’est de la matière {origin}. | {fact}, so it is {origin}."
     picture: "{icon}"
   - table: layers
@@ -190,7 +190,7 @@ items:
     hint: "أيها لا نرى حبيباته؟ | Lequel a des grains invisibles ? | Which has grains too small to see?"
     explanation: "حبيبات الطين مجهرية، وحبات الرمل تُرى بالعين. | Les grains d’argile sont microscopiques, ceux du sable sont visibles. | Clay grains are microscopic and sand grains can be seen."
   - difficulty: 4
-    prompt: "أرتب ما يحدث لورقة شجرة. | Range ce qui arrive à une feuille. | Order what happens to a leaf."
+    prompt: "أرتب ما يحدث لورقة شجرة. | Mets dans l’ordre ce qui arrive à une feuille. | Order what happens to a leaf."
     sequence: ["تسقط على الأرض | Elle tombe au sol. | It falls.", "تفتتها الحيوانات الصغيرة | De petits animaux la fragmentent. | Small animals shred it.", "تصير دبالا | Elle devient de l’humus. | It becomes humus.", "تمتص الجذور أملاحها | Les racines puisent ses sels minéraux. | Roots take up its minerals."]
     hint: "الجذور تستفيد في النهاية. | Les racines en profitent à la fin. | Roots benefit last."
     explanation: "يعيد التحلل الأملاح المعدنية إلى النباتات. | La décomposition rend les sels minéraux aux plantes. | Decay returns minerals to plants."
