@@ -5,7 +5,7 @@ example: "أَلْبَسُ الْجَوارِبَ أَوَّلاً، ثُمَّ 
 picture: footprints
 tables:
   tasks:
-    columns: [task, icon1, step1, icon2, step2, icon3, step3, firstClue, lastClue, step1Capitalized, difficulty1]
+    columns: [task, icon1, step1, icon2, step2, icon3, step3, firstClue, lastClue, step1Capitalized, difficulty1, wrong1Icon, wrong1, wrong2Icon, wrong2]
     rows:
       - - "أُمارِسُ الرِّياضَةَ | Je fais du sport | I do some sport"
         - socks
@@ -18,6 +18,10 @@ tables:
         - "ماذا أَفْعَلُ بَعْدَ اللُّبْسِ؟ | Que fait-on une fois les chaussures mises ? | What do you do once ready?"
         - "أَلْبَسُ الْجَوارِبَ | Je mets mes chaussettes | I put on socks"
         - 3
+        - bed
+        - "أَنامُ | je me couche | I go to bed"
+        - bathtub
+        - "أَسْتَحِمُّ | je prends un bain | I have a bath"
       - - "أَزْرَعُ زَهْرَةً | Je fais pousser une fleur | I grow a flower"
         - beans
         - "أَزْرَعُ الْبَذْرَةَ | je sème la graine | I sow the seed"
@@ -29,6 +33,10 @@ tables:
         - "ماذا يَظْهَرُ حينَ تَكْبُرُ النَّبْتَةُ؟ | Que voit-on quand la plante est grande ? | What appears on the grown plant?"
         - "أَزْرَعُ الْبَذْرَةَ | Je sème la graine | I sow the seed"
         - 3
+        - wastebasket
+        - "أَرْميها | je la jette | I throw it away"
+        - scissors
+        - "أَقُصُّها | je la coupe | I cut it up"
       - - "أُحَضِّرُ بَيْضَةً | Je prépare un œuf | I prepare an egg"
         - egg
         - "آخُذُ الْبَيْضَةَ | je prends l’œuf | I take the egg"
@@ -40,17 +48,25 @@ tables:
         - "الطَّعامُ جاهِزٌ. | Le plat est prêt. | The food is ready."
         - "آخُذُ الْبَيْضَةَ | Je prends l’œuf | I take the egg"
         - 3
+        - wastebasket
+        - "أَرْميها | je le jette | I throw it away"
+        - ice
+        - "أُجَمِّدُها | je le congèle | I freeze it"
       - - "أُراسِلُ جَدَّتي | J’envoie une lettre à grand-mère | I send Grandma a letter"
         - writing-hand
-        - "أَكْتُبُ | j’écris | I write"
+        - "أَكْتُبُ | j’écris la lettre | I write the letter"
         - envelope
         - "أُغْلِقُ الظَّرْفَ | je ferme l’enveloppe | I seal the envelope"
         - postbox
         - "أَضَعُ الرِّسالَةَ في الصُّنْدوقِ | je la poste | I post it"
         - "الْوَرَقَةُ ما زالَتْ بَيْضاءَ. | La feuille est encore blanche. | The page is still blank."
         - "مَتى تَتْرُكُ الرِّسالَةُ يَدي؟ | Quand la lettre quitte-t-elle ta main ? | When does the letter leave your hand?"
-        - "أَكْتُبُ | J’écris | I write"
+        - "أَكْتُبُ | J’écris la lettre | I write the letter"
         - 4
+        - wastebasket
+        - "أَرْمي الرِّسالَةَ | je jette la lettre | I throw the letter away"
+        - scissors
+        - "أَقُصُّ الرِّسالَةَ | je découpe la lettre | I cut the letter up"
       - - "أَدْخُلُ بَيْتاً مُقْفَلاً | J’entre dans une maison fermée à clé | I go into a locked house"
         - key
         - "أُديرُ الْمِفْتاحَ | je tourne la clé | I turn the key"
@@ -62,6 +78,10 @@ tables:
         - "ماذا أَفْعَلُ بَعْدَ الدُّخولِ؟ | Que fait-on à l’intérieur ? | What do you do once you are in?"
         - "أُديرُ الْمِفْتاحَ | Je tourne la clé | I turn the key"
         - 4
+        - bus
+        - "أَرْكَبُ الْحافِلَةَ | je prends le bus | I take the bus"
+        - person-running
+        - "أَبْتَعِدُ | je m’en vais | I run off"
       - - "أُزَيِّنُ غُرْفَتي | Je décore ma chambre | I decorate my room"
         - page-facing-up
         - "آخُذُ وَرَقَةً | je prends une feuille | I take some paper"
@@ -73,6 +93,10 @@ tables:
         - "ماذا أَفْعَلُ بِالرَّسْمِ الْجاهِزِ؟ | Que fais-tu du dessin fini ? | What do you do with the finished picture?"
         - "آخُذُ وَرَقَةً | Je prends une feuille | I take some paper"
         - 4
+        - wastebasket
+        - "أَرْمي الْوَرَقَةَ | je jette la feuille | I throw the paper away"
+        - potable-water
+        - "أُبَلِّلُ الْوَرَقَةَ | je mouille la feuille | I wet the paper"
       - - "أَشْرَبُ عَصيراً طازَجاً | Je bois un jus frais | I have fresh juice"
         - deciduous-tree
         - "أَقْطِفُ مِنَ الشَّجَرَةِ | je cueille l’orange | I pick an orange"
@@ -84,6 +108,10 @@ tables:
         - "الْكَأْسُ مُمْتَلِئَةٌ الْآنَ. | Le verre est plein. | The cup is full now."
         - "أَقْطِفُ مِنَ الشَّجَرَةِ | Je cueille l’orange | I pick an orange"
         - 4
+        - wastebasket
+        - "أَرْمي الْبُرْتُقالَةَ | je la jette | I throw it away"
+        - seedling
+        - "أَزْرَعُ الْبُرْتُقالَةَ | je la plante | I plant it"
       - - "أَذْهَبُ إِلى الْمَدْرَسَةِ | Je vais à l’école | I go to school"
         - alarm-clock
         - "أَسْتَيْقِظُ | je me réveille | I wake up"
@@ -95,6 +123,10 @@ tables:
         - "أَيْنَ يَنْتَهي الطَّريقُ؟ | Où finit le chemin ? | Where does the walk end?"
         - "أَسْتَيْقِظُ | Je me réveille | I wake up"
         - 4
+        - bed
+        - "أَعودُ إِلى النَّوْمِ | je me rendors | I go back to sleep"
+        - beach-with-umbrella
+        - "أَذْهَبُ إِلى الشّاطِئِ | je vais à la plage | I go to the beach"
   counts:
     columns: [icon1, icon2, icon3, icon4, question, position, questionCapitalized]
     rows:
@@ -132,7 +164,7 @@ items:
     difficulty: "{difficulty1}"
     prompt: "{step1}، ثُمَّ… ثُمَّ {step3}. ما الْخُطْوَةُ النّاقِصَةُ؟ | {step1Capitalized}, puis… puis {step3}. Quelle étape manque ? | {step1Capitalized}, then… then {step3}. Which step is missing?"
     answer: ":{icon2}: {step2}"
-    distractors: 2
+    distractors: [":{wrong1Icon}: {wrong1}", ":{wrong2Icon}: {wrong2}"]
     hint: "{task}. ماذا يَجِبُ أَنْ أَفْعَلَ في الْوَسَطِ؟ | {task}. Que faut-il faire entre les deux ? | {task}. What must happen in between?"
     explanation: "{step1}، ثُمَّ {step2}، ثُمَّ {step3}. | {step1Capitalized}, puis {step2}, puis {step3}. | {step1Capitalized}, then {step2}, then {step3}."
     picture: { type: flow, steps: ["{icon1}", "?", "{icon3}"] }

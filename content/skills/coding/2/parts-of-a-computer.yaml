@@ -17,7 +17,7 @@ tables:
         - 4
       - - desktop-computer
         - "الشّاشَةُ | l’écran | the screen"
-        - "لِأُشاهِدَ شَريطاً | pour regarder une vidéo | to watch a video"
+        - "لِأَرى الصُّوَرَ الْمُتَحَرِّكَةَ | pour voir les images d’un dessin animé | to see the pictures in a cartoon"
         - "تَخْرُجُ مِنَ الْحاسوبِ | sort de l’ordinateur | comes out of the computer"
         - "تُشْبِهُ التِّلْفازَ. | Il ressemble à une télévision. | It looks like a television."
         - 2
@@ -31,7 +31,7 @@ tables:
         - 4
       - - microphone
         - "الْميكْروفونُ | le micro | the microphone"
-        - "لِأُسَجِّلَ صَوْتي | pour enregistrer ma voix | to record my voice"
+        - "لِأُسَجِّلَ صَوْتي دونَ صورَةٍ | pour enregistrer ma voix, sans image | to record my voice with no picture"
         - "تَدْخُلُ إِلى الْحاسوبِ | entre dans l’ordinateur | goes into the computer"
         - "أَتَكَلَّمُ أَمامَهُ. | On parle devant. | I speak into it."
         - 2
@@ -142,7 +142,7 @@ items:
   - difficulty: 5
     prompt: "أُرَتِّبُ رِحْلَةَ حَرْفٍ أَكْتُبُهُ. | Range le trajet d’une lettre que tu tapes. | Order the journey of a letter you type."
     sequence: ["لَوْحَةُ الْمَفاتيحِ | le clavier | keyboard", "الْمُعالِجُ | le processeur | processor", "الشّاشَةُ | l’écran | screen"]
-    hint: "أَبْدَأُ بِما تَلْمَسُهُ أَصابِعي. | Commence par ce que touchent tes doigts. | Start with what your fingers touch."
+    hint: "أَبْدَأُ بِما تَلْمِسُهُ أَصابِعي. | Commence par ce que touchent tes doigts. | Start with what your fingers touch."
     explanation: "يَدْخُلُ الْحَرْفُ، ثُمَّ يُعالَجُ، ثُمَّ يَظْهَرُ. | La lettre entre, est traitée, puis s’affiche. | The letter goes in, is processed and is shown."
   - difficulty: 5
     prompt: "أَلْمِسُ الْجُزْءَ الَّذي يُخْرِجُ الْمَعْلوماتِ. | Touche l’élément qui fait sortir l’information. | Tap the part that sends information out."

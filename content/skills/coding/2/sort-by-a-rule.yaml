@@ -20,7 +20,7 @@ tables:
         - "الْحِصانُ | le cheval | the horse"
         - "لَهُ مُحَرِّكٌ | a un moteur | has an engine"
         - "لَهُ أَبْوابٌ | a des portes | has doors"
-        - "ماذا يَلْمَسُ الطَّريقَ وَيَدورُ؟ | Qu’est-ce qui tourne sur la route ? | What turns on the road?"
+        - "ماذا يَلْمِسُ الطَّريقَ وَيَدورُ؟ | Qu’est-ce qui tourne sur la route ? | What turns on the road?"
         - "الْجَرّارُ | le tracteur | the tractor"
         - "الدَّرّاجَةُ | Le vélo | The bike"
         - 2
@@ -204,7 +204,7 @@ items:
     hint: "أُقارِنُ اثْنَيْنِ اثْنَيْنِ. | Compare-les deux par deux. | Compare two at a time."
     explanation: "كُلُّ حَيَوانٍ أَثْقَلُ مِنَ الَّذي قَبْلَهُ. | Chacun est plus lourd que le précédent. | Each is heavier than the one before."
   - difficulty: 4
-    prompt: "الْقاعِدَةُ: «مِنْ أَقَلِّ عَجَلاتٍ إِلى أَكْثَرِها». أُرَتِّبُ. | Règle : « du moins de roues au plus de roues ». Range. | Rule: “fewest wheels to most”. Put in order."
+    prompt: "الْقاعِدَةُ: «الْأَقَلُّ عَجَلاتٍ أَوَّلاً». أُرَتِّبُ. | Règle : « celui qui a le moins de roues passe en premier ». Range. | Rule: “fewest wheels to most”. Put in order."
     sequence: [":canoe: الْقارِبُ | la barque | boat", ":bicycle: الدَّرّاجَةُ | le vélo | bike", ":automobile: السَّيّارَةُ | la voiture | car"]
     hint: "أَعُدُّ عَجَلاتِ كُلِّ واحِدٍ. | Compte les roues de chacun. | Count the wheels on each."
     explanation: "لا عَجَلاتِ، ثُمَّ 2، ثُمَّ 4. | Aucune roue, puis 2, puis 4. | No wheels, then 2, then 4."

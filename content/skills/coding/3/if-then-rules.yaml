@@ -105,8 +105,8 @@ tables:
       - ["أَكْبَرَ مِنْ 10 وَأَصْغَرَ مِنْ 20 | plus grand que 10 et plus petit que 20 | greater than 10 and less than 20", 15, 25, 8]
       - ["زَوْجِيّاً وَأَكْبَرَ مِنْ 6 | pair et plus grand que 6 | even and greater than 6", 12, 4, 9]
       - ["فَرْدِيّاً وَأَصْغَرَ مِنْ 9 | impair et plus petit que 9 | odd and less than 9", 7, 9, 2]
-      - ["مِنْ رَقْمَيْنِ وَيَنْتَهي بِـ5 | à deux chiffres et terminé par 5 | two digits long and ends in 5", 45, 54, 105]
-      - ["مِنْ ثَلاثَةِ أَرْقامٍ وَأَصْغَرَ مِنْ 200 | à trois chiffres et plus petit que 200 | three digits long and less than 200", 150, 99, 250]
+      - ["مِنْ رَقْمَيْنِ وَيَنْتَهي بِـ5 | formé de deux chiffres et terminé par 5 | two digits long and ends in 5", 45, 54, 105]
+      - ["مِنْ ثَلاثَةِ أَرْقامٍ وَأَصْغَرَ مِنْ 200 | formé de trois chiffres et plus petit que 200 | three digits long and less than 200", 150, 99, 250]
 items:
   - table: machines
     rows: [1, 4]

@@ -221,7 +221,7 @@ items:
     explanation: "تَتَدَرَّبُ عَلى الْأَمْثِلَةِ، ثُمَّ نَخْتَبِرُها بِغَيْرِها. | Elle s’entraîne sur les exemples, puis on la teste avec d’autres. | It trains on examples, then we test it on new ones."
   - table: tests
     difficulty: 3
-    prompt: "خَمَّنَتِ الْآلَةُ أَسْماءَ صُوَرٍ عَدَدُها {shown}، وَأَصابَتْ في {right}. كَمْ مَرَّةً أَخْطَأَتْ؟ | La machine devine {shown} images et en réussit {right}. Combien de fois se trompe-t-elle ? | A machine guesses {shown} pictures and gets {right} right. How many does it get wrong?"
+    prompt: "خَمَّنَتِ الْآلَةُ أَسْماءَ صُوَرٍ عَدَدُها {shown}، وَأَصابَتْ في {right}. كَمْ مَرَّةً أَخْطَأَتْ؟ | La machine examine {shown} images et en reconnaît {right}. Combien de fois se trompe-t-elle ? | A machine tries to name {shown} pictures and gets {right} right. How many does it get wrong?"
     number: "{wrong}"
     hint: "أَعُدُّ مِنْ {right} إِلى {shown}. | Compte de {right} à {shown}. | Count on from {right} to {shown}."
     explanation: "${shown} - {right} = {wrong}$. الْآلَةُ لا تُصيبُ دائِماً. | ${shown} - {right} = {wrong}$. Elle n’a pas toujours raison. | ${shown} - {right} = {wrong}$. It is not always right."

@@ -64,7 +64,7 @@ tables:
       - - "سَلْمى | Salma | Salma"
         - "Lune-Tapis-Kiwi7"
         - salma
-        - 123456
+        - "123456"
         - "الِاسْمُ وَالْأَعْدادُ الْمُتَتالِيَةُ تُجَرَّبُ أَوَّلاً. | Le prénom et les suites de chiffres sont essayés en premier. | Names and number runs are tried first."
       - - "عُمَرَ | Omar | Omar"
         - "Bus9Olive!Nuage"
@@ -136,7 +136,7 @@ tables:
         - "صُوَرُ الْآخَرينَ خاصَّةٌ أَيْضاً. | L’image des autres est privée aussi. | Other people’s pictures are private too."
         - 5
       - - "لِماذا لا أَسْتَعْمِلُ كَلِمَةَ سِرٍّ واحِدَةً لِكُلِّ الْحِساباتِ؟ | Pourquoi ne pas avoir le même mot de passe partout ? | Why not use one password everywhere?"
-        - "سَرِقَتُها تَفْتَحُها كُلَّها | volé, il ouvre tout | if stolen, it opens all"
+        - "سَرِقَتُها تَفْتَحُها كُلَّها | s’il est volé, il ouvre tout | a thief could open them all"
         - "يَصيرُ الْحاسوبُ أَبْطَأَ | il ralentit l’ordinateur | it slows the computer"
         - "تَبْلى بِكَثْرَةِ الِاسْتِعْمالِ | il s’use à force de servir | it wears out with use"
         - "أَتَخَيَّلُ مِفْتاحاً واحِداً لِكُلِّ الْأَبْوابِ. | Imagine une seule clé pour toutes les portes. | Imagine one key for every door."

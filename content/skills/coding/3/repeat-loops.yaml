@@ -52,7 +52,7 @@ tables:
         - "لا أَعُدُّ الْقَفَزاتِ. | Ne compte pas les sauts. | Do not count the jumps."
         - "5 × 2 = 10"
       - - egg
-        - "في كُلِّ تَكْرارٍ يَضَعُ الرّوبوتُ 3 بَيْضاتٍ. كَمْ تَكْراراً يَلْزَمُ لِوَضْعِ 12 بَيْضَةً؟ | À chaque tour de boucle, le robot range 3 œufs. Combien de tours pour 12 œufs ? | On each turn of a loop the robot packs 3 eggs. How many turns for 12 eggs?"
+        - "في كُلِّ تَكْرارٍ يُعَبِّئُ الرّوبوتُ 3 بَيْضاتٍ. كَمْ تَكْراراً يَلْزَمُ لِتَعْبِئَةِ 12 بَيْضَةً؟ | À chaque tour de boucle, le robot range 3 œufs. Combien de tours pour 12 œufs ? | On each turn of a loop the robot packs 3 eggs. How many turns for 12 eggs?"
         - 4
         - "أَعُدُّ ثَلاثَةً ثَلاثَةً حَتّى 12. | Compte de 3 en 3 jusqu’à 12. | Count in threes up to 12."
         - "4 × 3 = 12"

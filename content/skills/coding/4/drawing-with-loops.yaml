@@ -123,7 +123,7 @@ items:
     prompt: "أُرَتِّبُ لِأَرْسُمَ مُرَبَّعاً، ثُمَّ أَبْتَعِدَ دونَ أَثَرٍ. | Range les blocs pour tracer un carré, puis s’éloigner sans laisser de trace. | Order the blocks to draw a square, then move away leaving no line."
     sequence: ["أُنْزِلُ الْقَلَمَ | baisser le stylo | pen down", "حَلْقَةُ الْمُرَبَّعِ | boucle du carré | square loop", "أَرْفَعُ الْقَلَمَ | lever le stylo | pen up", "أَبْتَعِدُ | s’éloigner | move away"]
     hint: "الْقَلَمُ الْمَرْفوعُ لا يَرْسُمُ. | Un stylo levé ne trace rien. | A raised pen draws nothing."
-    explanation: "يَلْمَسُ الْقَلَمُ الْوَرَقَةَ أَثْناءَ الْحَلْقَةِ فَقَطْ. | Le stylo ne touche la feuille que pendant la boucle. | The pen touches the paper only during the loop."
+    explanation: "يَلْمِسُ الْقَلَمُ الْوَرَقَةَ أَثْناءَ الْحَلْقَةِ فَقَطْ. | Le stylo ne touche la feuille que pendant la boucle. | The pen touches the paper only during the loop."
   - table: sides
     difficulty: "{difficulty1}"
     prompt: "أُريدُ رَسْمَ {name} مُحيطُهُ ${total} cm$. بِكَمْ يَتَقَدَّمُ الرّوبوتُ في كُلِّ تَكْرارٍ؟ | Je veux tracer {name} de {total} cm de périmètre. De combien avancer à chaque répétition ? | I want {name} with a perimeter of {total} cm. How far does the robot move on each repeat?"

@@ -96,7 +96,7 @@ items:
     picture: { type: grid, rows: ["{row1}", "{row2}", "{row3}", "{row4}"], legend: { R: robot, S: star, X: rock, A: red-apple, B: banana, C: carrot } }
   - table: lines
     difficulty: "{difficulty1}"
-    prompt: "الْمُلَوَّنُ 1 وَالْأَبْيَضُ 0. ما رَمْزُ هَذا السَّطْرِ؟ | Coloré vaut 1, blanc vaut 0. Quel est le code de cette ligne ? | Coloured is 1 and white is 0. What is the code for this row?"
+    prompt: "الْمُلَوَّنُ 1 وَالْأَبْيَضُ 0. ما رَمْزُ هَذا السَّطْرِ مِنَ الْيَسارِ إِلى الْيَمينِ؟ | Coloré vaut 1, blanc vaut 0. Quel est le code de cette ligne ? | Coloured is 1 and white is 0. What is the code for this row?"
     answer: "`{code}`"
     distractors: ["`{wrong1}`", "`{wrong2}`"]
     hint: "أَبْدَأُ بِالْبِكْسِلِ الْأَيْسَرِ. | Commence par le pixel de gauche. | Start with the leftmost pixel."

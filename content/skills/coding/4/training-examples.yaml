@@ -115,7 +115,7 @@ tables:
         - "السَّنامُ يَعْني بَقَرَةً | bosse veut dire vache | a hump means cow"
         - "ما الَّذي يَتَكَرَّرُ في الْخَلْفِيَّةِ؟ | Qu’est-ce qui revient dans le décor ? | What keeps appearing in the background?"
         - "قَدْ تَعْتَمِدُ عَلى الْخَلْفِيَّةِ بَدَلَ الْحَيَوانِ. | Elle peut se fier au décor plutôt qu’à l’animal. | It may rely on the background instead of the animal."
-      - - "دُرِّبَ تَطْبيقٌ بِأَصْواتِ الْكِبارِ فَقَطْ. مَنْ قَدْ لا يَفْهَمُهُ؟ | Une appli n’a appris qu’avec des voix d’adultes. Qui risque-t-elle de mal comprendre ? | An app trained only on adult voices. Whom might it misunderstand?"
+      - - "دُرِّبَ تَطْبيقٌ بِأَصْواتِ الْكِبارِ فَقَطْ. مَنِ الَّذي قَدْ يَصْعُبُ عَلى التَّطْبيقِ فَهْمُهُ؟ | Une appli n’a appris qu’avec des voix d’adultes. Qui risque-t-elle de mal comprendre ? | An app was trained only on adult voices. Whom might it misunderstand?"
         - "طِفْلٌ | un enfant | a child"
         - "أَبٌ | un père | a father"
         - "أُسْتاذَةٌ | une enseignante | a teacher"
@@ -134,7 +134,7 @@ tables:
         - "ماذا لَوْ أَخْطَأْتُ في التَّسْمِيَةِ؟ | Et si ton étiquette était fausse ? | What if your label were wrong?"
         - "تَسْمِيَةٌ عَشْوائِيَّةٌ تُعَلِّمُ الْآلَةَ الْخَطَأَ. | Une étiquette au hasard enseigne des erreurs. | A random label teaches mistakes."
       - - "أُريدُ تَدْريبَ آلَةٍ بِصُوَرِ زُمَلائي. ماذا يَلْزَمُ أَوَّلاً؟ | Je veux entraîner une IA avec des photos de camarades. Que faut-il d’abord ? | I want to train an AI on photos of classmates. What is needed first?"
-        - "إِذْنُهُمْ وَإِذْنُ أَهْلِهِمْ | leur accord et celui des parents | their and their parents’ consent"
+        - "إِذْنُهُمْ وَإِذْنُ أَهْلِهِمْ | leur accord et celui des parents | consent from them and their parents"
         - "تَصْويرُهُمْ دونَ أَنْ يَنْتَبِهوا | les photographier sans prévenir | photos taken without them noticing"
         - "عَناوينُ بُيوتِهِمْ كُلِّهِمْ | l’adresse de chacun d’entre eux | all of their home addresses"
         - "الْوَجْهُ مَعْلومَةٌ خاصَّةٌ. | Un visage est une donnée privée. | A face is private information."
@@ -176,7 +176,7 @@ items:
     picture: { type: table, rows: [["الرَّقْمُ | N° | No.", "الْمِثالُ | Exemple | Example", "التَّسْمِيَةُ | Étiquette | Label"], [1, "{icon1}", "{label1}"], [2, "{icon2}", "{label2}"], [3, "{icon3}", "{label3}"], [4, "{icon4}", "{label4}"]] }
   - table: balance
     difficulty: 3
-    prompt: "هَذِهِ أَعْدادُ صُوَرِ التَّدْريبِ. أَيَّ تَسْمِيَةٍ يُرَجَّحُ أَنْ تَتَعَلَّمَها الْآلَةُ أَسْوَأَ؟ | Voici le nombre de photos d’entraînement. Quelle étiquette l’IA risque-t-elle d’apprendre le moins bien ? | These are the numbers of training photos. Which label is the AI likely to learn worst?"
+    prompt: "هَذِهِ أَعْدادُ صُوَرِ التَّدْريبِ. ما التَّسْمِيَةُ الَّتي قَدْ تُخْطِئُ فيها الْآلَةُ أَكْثَرَ؟ | Voici le nombre de photos d’entraînement. Quelle étiquette l’IA risque-t-elle d’apprendre le moins bien ? | These are the numbers of training photos. Which label is the AI likely to learn worst?"
     answer: "{rare}"
     distractors: 2
     hint: "أَبْحَثُ عَنْ أَقَلِّ عَدَدٍ مِنَ الْأَمْثِلَةِ. | Cherche où il y a le moins d’exemples. | Look for the fewest examples."

@@ -45,7 +45,7 @@ tables:
         - "لم ير هذه الشجرة قط. | Elle n’a jamais vu cet arbre. | It has never seen this tree."
         - 2
       - - bus
-        - "يعطيني المساعد مواعيد حافلة تغيرت هذه السنة. | Un assistant me donne les horaires de bus de l’an dernier. | An assistant gives me last year’s bus times."
+        - "يعطيني المساعد مواعيد الحافلات للسنة الماضية. | Un assistant me donne les horaires de bus de l’an dernier. | An assistant gives me last year’s bus times."
         - "معلومات قديمة | des données anciennes | out-of-date data"
         - "مدخلات غير واضحة | une entrée peu nette | unclear input"
         - "تسميات خاطئة | des étiquettes fausses | wrong labels"
@@ -73,7 +73,7 @@ tables:
         - "الحروف ضبابية. | Les lettres sont floues. | The letters are blurred."
         - 2
       - - speaking-head
-        - "تدرّب مترجم على الفصحى وحدها، فأخطأ في الدارجة. | Un traducteur n’a appris que l’arabe standard et rate la darija. | A translator learnt only Standard Arabic and fails on Darija."
+        - "تدرّب مترجم على الفصحى وحدها، فأخطأ في الدارجة. | Un traducteur n’a appris que l’arabe standard et se trompe en darija. | A translator learnt only Standard Arabic and fails on Darija."
         - "أمثلة ناقصة | des exemples manquants | missing examples"
         - "مدخلات غير واضحة | une entrée peu nette | unclear input"
         - "تسميات خاطئة | des étiquettes fausses | wrong labels"

@@ -69,7 +69,7 @@ tables:
       - ["مجموع 12 و8 | la somme de 12 et 8 | the sum of 12 and 8", "a = 12\nb = 8\nc = a - b\nprint(c)", 3, "c = a + b", 4]
       - ["مجموع 15 و6 | la somme de 15 et 6 | the sum of 15 and 6", "a = 15\nb = 9\nc = a + b\nprint(c)", 2, "b = 6", 4]
       - ["الفرق بين 30 و12 | la différence entre 30 et 12 | 30 minus 12", "a = 30\nb = 12\nc = a - b\nprint(b)", 4, "print(c)", 4]
-      - ["ضعف 14 | le double de 14 | double 14", "a = 41\nb = a + a\nprint(b)", 1, "a = 14", 5]
+      - ["ضعف 14 | le double de 14 | twice 14", "a = 41\nb = a + a\nprint(b)", 1, "a = 14", 5]
       - - "نتيجة تبدأ من 10 وتربح 5 ثم تخسر 2 | un score qui part de 10, gagne 5, puis perd 2 | a score that starts at 10, gains 5 and then loses 2"
         - "score = 10\nscore = 5\nscore = score - 2\nprint(score)"
         - 2

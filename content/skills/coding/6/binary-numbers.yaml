@@ -68,7 +68,7 @@ items:
     number: "{value}"
     hint: "آخذ فقط القيم التي تحتها 1. | Ne garde que les valeurs placées au-dessus d’un 1. | Keep only the values above a 1."
     explanation: "المنازل التي فيها 1: ${sum}$، فالقيمة {value}. | Les positions à 1 donnent ${sum}$, soit {value}. | The places with a 1 give ${sum}$, so it is {value}."
-    picture: { type: table, rows: [[8, 4, 2, 1], ["{bit8}", "{bit4}", "{bit2}", "{bit1}"]] }
+    picture: { type: grid, rows: ["8421", "{bit8}{bit4}{bit2}{bit1}"] }
   - table: cases
     difficulty: 2
     prompt: "{question}"

@@ -18,11 +18,11 @@ tables:
   oranges:
     columns: [state, mass, leaf, fact]
     rows:
-      - - "سليمة | saine | sound"
+      - - "سليمة | saine | good"
         - 200
         - "السوق | marché | market"
         - "ليست فاسدة، وكتلتها تفوق $150 g$. | Elle n’est pas pourrie et dépasse 150 g. | It is not rotten and is over 150 g."
-      - - "سليمة | saine | sound"
+      - - "سليمة | saine | good"
         - 90
         - "عصير | jus | juice"
         - "ليست فاسدة، وكتلتها أقل من $150 g$. | Elle n’est pas pourrie et pèse moins de 150 g. | It is not rotten and is under 150 g."
@@ -30,7 +30,7 @@ tables:
         - 220
         - "استبعاد | jeter | discard"
         - "هي فاسدة، فلا نسأل عن كتلتها. | Elle est pourrie : sa masse ne compte pas. | It is rotten, so its mass is never asked."
-      - ["سليمة | saine | sound", 150, "عصير | jus | juice", "كتلتها تساوي $150 g$ ولا تفوقها. | Elle pèse 150 g, mais pas plus. | It is 150 g, but not more."]
+      - ["سليمة | saine | good", 150, "عصير | jus | juice", "كتلتها تساوي $150 g$ ولا تفوقها. | Elle pèse 150 g, mais pas plus. | It is 150 g, but not more."]
   batches:
     columns: [list, total, kept]
     rows:
@@ -130,7 +130,7 @@ items:
     picture: drawing/coding/fruit-tree
   - table: batches
     difficulty: 3
-    prompt: "هذه كتل برتقالات سليمة بالغرام. كم واحدة تذهب إلى السوق؟ | Voici les masses d’oranges saines, en grammes. Combien vont au marché ? | These are the masses of sound oranges, in grams. How many go to market?"
+    prompt: "هذه كتل برتقالات سليمة بالغرام. كم واحدة تذهب إلى السوق؟ | Voici les masses d’oranges saines, en grammes. Combien vont au marché ? | These are the masses of good oranges, in grams. How many go to market?"
     number: "{total}"
     hint: "أمرر كل برتقالة في الشجرة. | Fais passer chaque orange dans l’arbre. | Pass each orange through the tree."
     explanation: "ما يفوق $150 g$ هو: ${kept}$. | Dépassent 150 g : ${kept}$. | Over 150 g: ${kept}$."

@@ -10,7 +10,7 @@ tables:
     rows:
       - [seedling, 3, 4, "أغرس شتلة | planter un arbre | plant a tree", "كم شتلة تُغرس؟ | Combien d’arbres sont plantés ? | How many trees are planted?", 12]
       - [clapping-hands, 5, 3, "أصفق | applaudir | clap", "كم تصفيقة نسمع؟ | Combien de fois applaudit-on ? | How many claps are there?", 15]
-      - [egg, 4, 6, "أضع بيضة | ranger un œuf | pack an egg", "كم بيضة توضع؟ | Combien d’œufs sont rangés ? | How many eggs are packed?", 24]
+      - [egg, 4, 6, "أعبّئ بيضة | ranger un œuf | pack an egg", "كم بيضة تُعبَّأ؟ | Combien d’œufs sont rangés ? | How many eggs are packed?", 24]
       - [blue-square, 7, 8, "أضع قطعة زليج | poser un zellige | lay a tile", "كم قطعة توضع؟ | Combien de zelliges sont posés ? | How many tiles are laid?", 56]
   expansions:
     columns: [code, program, wrong1, wrong2, unit, outer]
