@@ -65,10 +65,10 @@ items:
     explanation: "نقابل ({root}) بالفاء والعين واللام، فوزن «{word}» هو *{answer}*."
   - table: paucity
     difficulty: 3
-    prompt: "أي هذه الجموع جمع قلة: {wrong2}، {answer}، {wrong1}؟"
+    prompt: "أي هذه الجموع جمع قلة؟"
     answer: "{answer}"
     distractors: ["{wrong1}", "{wrong2}"]
-    hint: "أزن الجموع، وأبحث عن وزن {pattern}."
+    hint: "أزن كل جمع، ثم أقارنه بأوزان القلة الأربعة."
     explanation: "*{answer}* جمع «{singular}» على وزن {pattern}، وهو من أوزان القلة الأربعة."
   - table: ultimate
     difficulty: 4
