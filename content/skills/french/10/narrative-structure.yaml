@@ -59,7 +59,7 @@ items:
       rows:
         - ["Quel est l'élément perturbateur ?", "l'écroulement du four", "le refus du prêt", "la solitude de Lahcen", "Quel est le premier événement ?", "L'écroulement, annoncé par « un soir », déclenche tout."]
         - ["À quelle étape appartient le refus du prêt ?", "aux péripéties", "au dénouement", "à la situation initiale", "Le problème existe-t-il déjà ? Est-il réglé ?", "C'est un échec parmi les tentatives du héros."]
-        - ["Quel mot annonce le dénouement ?", "Enfin", "puis", "Depuis", "Quand le problème est-il résolu ?", "« Enfin » introduit la reconstruction du four."]
+        - ["Quel mot annonce le dénouement ?", "enfin", "puis", "depuis", "Quand le problème est-il résolu ?", "« Enfin » introduit la reconstruction du four."]
         - ["Qu'est-ce qui a changé entre le début et la fin ?", "Il n'est plus isolé.", "Il a changé de métier.", "Il a fait fortune.", "Compare la première et la dernière phrase.", "Il vivait seul ; il est maintenant entouré d'amis."]
         - ["Pourquoi « vivait » est-il à l'imparfait ?", "Il exprime un état stable.", "Il exprime un fait soudain.", "Il annonce un fait futur.", "À quelle étape se trouve ce verbe ?", "L'imparfait installe l'équilibre de la situation initiale."]
         - ["Combien de tentatives de Lahcen échouent ?", "deux", "une", "trois", "Relis la troisième phrase.", "La demande de prêt et la réparation échouent."]

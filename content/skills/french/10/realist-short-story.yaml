@@ -20,7 +20,7 @@ items:
         - ["Dans quelle région se passe *La Ficelle* ?", "en Normandie", "en Provence", "en Alsace", "C'est la région natale de l'auteur, au bord de la Manche.", "L'action se déroule à Goderville, bourg normand."]
         - ["Quel milieu *La Ficelle* peint-elle ?", "les paysans", "les mineurs", "les nobles", "L'histoire commence un jour de marché.", "Les personnages sont surtout des paysans venus au marché."]
         - ["Dans *Aux champs*, que veut Mme d'Hubières ?", "adopter un enfant", "acheter une ferme", "engager une servante", "Elle est riche, mais il manque quelqu'un à son foyer.", "Sans enfant, elle veut emmener un petit paysan."]
-        - ["Qui ramasse la ficelle ?", "maître Hauchecorne", "maître Malandain", "maître Houlbrèque", "Ce n'est ni le bourrelier ni l'homme au portefeuille perdu.", "Hauchecorne, paysan économe, ramasse tout ce qui peut servir."]
+        - ["Dans *La Ficelle*, qui ramasse le bout de corde ?", "maître Hauchecorne", "maître Malandain", "maître Houlbrèque", "Ce n'est ni le bourrelier ni l'homme au portefeuille perdu.", "Hauchecorne, paysan économe, ramasse tout ce qui peut servir."]
   - difficulty: 2
     prompt: "*Aux champs*\n{question}"
     answer: "{answer}"
@@ -32,8 +32,8 @@ items:
       rows:
         - ["Quelle famille refuse de céder son fils ?", "les Tuvache", "les Vallin", "les d'Hubières", "C'est la famille de Charlot.", "Les Tuvache rejettent l'offre avec indignation."]
         - ["Quel enfant part avec le couple riche ?", "Jean Vallin", "Charlot Tuvache", "Henri d'Hubières", "Ses parents ont accepté le marché.", "Les Vallin laissent partir leur petit Jean."]
-        - ["Que reçoivent les parents qui acceptent ?", "une rente mensuelle", "une maison en ville", "un troupeau de vaches", "Ils en discutent le montant.", "Ils obtiennent cent vingt francs par mois."]
-        - ["Comment vivent les deux familles au début ?", "pauvres et proches", "riches et rivales", "pauvres et ennemies", "Leurs enfants grandissent mêlés.", "Voisines, elles partagent la même misère."]
+        - ["Que reçoivent les parents qui cèdent leur fils ?", "une rente mensuelle", "une maison en ville", "un troupeau de vaches", "Ils en discutent le montant.", "Ils obtiennent cent vingt francs par mois."]
+        - ["Comment sont les deux familles au début ?", "pauvres et proches", "riches et rivales", "pauvres et ennemies", "Leurs enfants grandissent mêlés.", "Voisines, elles partagent la même misère."]
         - ["Que fait Charlot à la fin ?", "Il quitte ses parents.", "Il remercie ses parents.", "Il rachète la ferme voisine.", "Il vient de voir ce que son voisin est devenu.", "Il reproche à ses parents de l'avoir gardé, puis s'en va."]
   - difficulty: 3
     prompt: "*La Ficelle*\n{question}"
@@ -45,7 +45,7 @@ items:
       columns: [question, answer, distractor, otherDistractor, clue, reason]
       rows:
         - ["De quoi Hauchecorne est-il accusé ?", "d'avoir gardé un portefeuille", "d'avoir volé un cheval", "d'avoir incendié une grange", "Un crieur public annonce une perte.", "On croit qu'il a ramassé le portefeuille de maître Houlbrèque."]
-        - ["Pourquoi cache-t-il la ficelle ?", "Il a honte d'être vu.", "Il la croit précieuse.", "Il prépare un piège.", "Son ennemi l'observe.", "Il a honte que Malandain le voie ramasser si peu de chose."]
+        - ["Pourquoi Hauchecorne cache-t-il la ficelle ?", "Il a honte d'être vu.", "Il la croit précieuse.", "Il prépare un piège.", "Son ennemi l'observe.", "Il a honte que Malandain le voie ramasser si peu de chose."]
         - ["Que pensent les gens une fois l'objet perdu rapporté ?", "qu'il avait un complice", "qu'il est innocent", "que le maire a menti", "La rumeur s'arrête-t-elle ?", "Ils croient qu'il l'a fait rapporter par un autre."]
   - difficulty: 3
     prompt: "Remets les événements dans l'ordre."

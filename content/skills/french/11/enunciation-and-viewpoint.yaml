@@ -78,7 +78,7 @@ items:
       rows:
         - ["Quel verbe renvoie au moment de l'écriture ?", "souris", "parut", "crus", "Cherche l'adverbe de temps qui change d'époque.", "« Souris » est un présent d'énonciation."]
         - ["Qui trouve la cour immense ?", "le narrateur enfant", "le narrateur adulte", "la mère du narrateur", "Distingue celui qui vit la scène et celui qui l'écrit.", "La perception est celle de l'enfant de sept ans."]
-        - ["Qui désigne « vous » ?", "le lecteur", "la mère", "le maître", "Cette phrase appartient-elle à la scène passée ?", "Le narrateur interpelle le lecteur pour créer une complicité."]
+        - ["Qui est désigné par « vous » ?", "le lecteur", "la mère", "le maître", "Cette phrase appartient-elle à la scène passée ?", "Le narrateur interpelle le lecteur pour créer une complicité."]
         - ["Quelle attitude l'adulte adopte-t-il ?", "une distance amusée", "une rancune tenace", "une peur intacte", "Observe sa réaction actuelle.", "Il sourit de sa frayeur : il a pris du recul."]
   - difficulty: 5
     prompt: "Transpose dans un récit au passé.\n{question}"

@@ -17,8 +17,8 @@ items:
         - ["Dans quelle ville se passe l'histoire ?", "Fès", "Marrakech", "Tétouan", "C'est la ville de la Qaraouiyine.", "Le roman se déroule dans la médina de Fès."]
         - ["Comment s'appelle le narrateur ?", "Sidi Mohammed", "Moulay Larbi", "Sidi El Arafi", "C'est l'enfant de la famille.", "Sidi Mohammed raconte sa propre enfance."]
         - ["Quel âge a l'enfant ?", "six ans", "dix ans", "douze ans", "C'est l'âge d'entrer à l'école primaire.", "Le narrateur se revoit à six ans."]
-        - ["Quel est le métier de son père ?", "tisserand", "coiffeur", "babouchier", "Il travaille le fil.", "Maâlem Abdeslam est tisserand."]
-        - ["Comment s'appelle sa mère ?", "Lalla Zoubida", "Lalla Aïcha", "Lalla Kenza", "Ce n'est ni l'amie de la famille ni la voyante.", "Lalla Zoubida est la mère du narrateur."]
+        - ["Quel est le métier du père du narrateur ?", "tisserand", "coiffeur", "babouchier", "Il travaille le fil.", "Maâlem Abdeslam est tisserand."]
+        - ["Comment s'appelle la mère du narrateur ?", "Lalla Zoubida", "Lalla Aïcha", "Lalla Kenza", "Ce n'est ni l'amie de la famille ni la voyante.", "Lalla Zoubida est la mère du narrateur."]
         - ["En quelle année le roman paraît-il ?", "1954", "1912", "1984", "C'est peu avant l'indépendance.", "Le roman paraît en 1954, sous le protectorat."]
         - ["Quel est le genre de l'œuvre ?", "un roman autobiographique", "un conte philosophique", "une tragédie moderne", "L'auteur s'inspire de son enfance.", "Le récit à la première personne transpose des souvenirs."]
   - difficulty: 2
@@ -43,7 +43,7 @@ items:
     table:
       columns: [sequence, clue, reason]
       rows:
-        - ["Le père perd son capital. / Il part aux moissons. / La mère consulte Sidi El Arafi. / Le père revient.", "La visite a lieu pendant une absence.", "La ruine cause le départ ; le voyant annonce des jours meilleurs."]
+        - ["Le père perd son capital. / Le père part aux moissons. / La mère consulte Sidi El Arafi. / Le père revient.", "La visite a lieu pendant une absence.", "La ruine cause le départ ; le voyant annonce des jours meilleurs."]
         - ["L'enfant va au bain maure. / On fête l'Achoura. / Le père achète des bracelets. / Le père quitte Fès.", "Les jours heureux précèdent les ennuis.", "Le bain ouvre le roman ; les bracelets annoncent la ruine."]
         - ["Moulay Larbi est trompé par son associé. / Il épouse la fille du coiffeur. / Il se sépare de sa seconde épouse.", "Lalla Aïcha l'aide d'abord à se relever.", "Ses affaires rétablies, il se remarie, puis se sépare de sa seconde épouse."]
         - ["Zineb disparaît. / Rahma la retrouve. / Un repas est offert aux mendiants.", "Le repas exprime une gratitude.", "Rahma offre ce repas pour remercier Dieu."]

@@ -32,11 +32,11 @@ items:
       rows:
         - ["Le précepteur pour qui tout va au mieux.", "Pangloss", "Martin", "Cacambo", "Son nom signifie « tout en langue ».", "Pangloss enseigne l'optimisme au château."]
         - ["La fille du baron, que le héros cherche partout.", "Cunégonde", "Paquette", "la vieille", "Il l'épouse à la fin.", "La quête de Cunégonde guide le voyage."]
-        - ["Le valet débrouillard qui l'accompagne en Eldorado.", "Cacambo", "Martin", "Jacques", "Il sert aussi d'interprète.", "Cacambo, fidèle et pratique, sauve plusieurs fois son maître."]
+        - ["Le valet débrouillard qui accompagne le héros en Eldorado.", "Cacambo", "Martin", "Jacques", "Il sert aussi d'interprète.", "Cacambo, fidèle et pratique, sauve plusieurs fois son maître."]
         - ["Le savant pessimiste rencontré à Surinam.", "Martin", "Pangloss", "Pococuranté", "Il se dit manichéen.", "Martin voit le mal partout : il est l'opposé de Pangloss."]
         - ["L'anabaptiste généreux qui meurt noyé.", "Jacques", "Vanderdendur", "Cacambo", "Il recueille le héros en Hollande.", "Jacques périt après avoir secouru un matelot."]
   - difficulty: 3
-    prompt: "*Candide* : remets les épisodes dans l'ordre."
+    prompt: "*Candide* : remets ces étapes dans l'ordre du récit."
     sequence: "{sequence}"
     hint: "{clue}"
     explanation: "{reason}"
@@ -79,4 +79,4 @@ items:
         - ["En quoi est-ce un récit d'apprentissage ?", "Le héros finit par juger seul.", "Le héros devient un grand soldat.", "Le héros hérite du château.", "Qui a le dernier mot ?", "L'expérience libère Candide des leçons de son maître."]
         - ["Quel philosophe est visé à travers Pangloss ?", "Leibniz", "Descartes", "Montesquieu", "Cet Allemand a pensé le meilleur des mondes possibles.", "Voltaire caricature l'optimisme de Leibniz."]
         - ["Pourquoi la bataille est-elle d'abord décrite comme un concert ?", "pour la condamner par l'ironie", "pour célébrer le courage des rois", "pour rassurer le lecteur", "Les canons figurent parmi les instruments.", "L'éloge apparent rend le massacre plus révoltant."]
-        - ["Pourquoi Cunégonde est-elle devenue laide à la fin ?", "Voltaire parodie le roman d'amour.", "Voltaire annonce un sortilège.", "Voltaire donne raison à Pangloss.", "Quelle fin attend-on après une si longue quête ?", "La récompense décevante renverse la fin heureuse traditionnelle."]
+        - ["Comment comprendre la laideur de Cunégonde à la fin ?", "Voltaire parodie le roman d'amour.", "Voltaire annonce un sortilège.", "Voltaire donne raison à Pangloss.", "Quelle fin attend-on après une si longue quête ?", "La récompense décevante renverse la fin heureuse traditionnelle."]

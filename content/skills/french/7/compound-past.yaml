@@ -18,7 +18,7 @@ items:
         - ["Tu ___ fini ton exposé.", "as", "es", "a", "À la 2e personne, l'auxiliaire de « finir » se termine par s.", "« Finir » prend l'auxiliaire avoir : tu *as* fini."]
         - ["Mes cousins ___ arrivés ce matin.", "sont", "ont", "est", "Le participe est accordé avec le sujet : c'est un indice.", "« Arriver » prend l'auxiliaire être : ils *sont* arrivés."]
         - ["Vous ___ gagné le tournoi.", "avez", "êtes", "avons", "« Gagner » a ici un COD : le tournoi.", "« Gagner » prend l'auxiliaire avoir : vous *avez* gagné."]
-        - ["Je ___ né à Oujda.", "suis", "ai", "est", "« Naître » prend le même auxiliaire que « mourir ».", "« Naître » prend l'auxiliaire être : je *suis* né."]
+        - ["Tu ___ né à Oujda.", "es", "as", "est", "« Naître » prend le même auxiliaire que « mourir ».", "« Naître » prend l'auxiliaire être : tu *es* né."]
         - ["Les élèves ___ planté des arbres.", "ont", "sont", "a", "Remplace « les élèves » par « ils ».", "« Planter » prend l'auxiliaire avoir : ils *ont* planté."]
         - ["Nous ___ restés à la maison.", "sommes", "avons", "sont", "« Rester » prend le même auxiliaire que « partir ».", "« Rester » prend l'auxiliaire être : nous *sommes* restés."]
   - difficulty: 2

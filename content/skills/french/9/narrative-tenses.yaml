@@ -78,14 +78,14 @@ items:
         - ["Quelle action est interrompue ?", "chercher un banc", "poser la valise", "boucler la valise", "Cherche une action à l'imparfait.", "« Cherchait » est en cours quand la voix l'appelle."]
         - ["Quelle suite raconte une nouvelle action au premier plan ?", "Elle se retourna.", "Elle était fatiguée.", "Elle avait mal dormi.", "Quel temps fait avancer un récit ?", "Le passé simple « se retourna » ajoute un événement."]
   - difficulty: 5
-    prompt: "Transpose au passé : touche le seul verbe à mettre au passé simple.\n{question}"
+    prompt: "Transpose au passé : touche le seul verbe à mettre au passé simple."
     sentence: "{sentence}"
     hint: "{clue}"
     explanation: "{reason}"
     table:
-      columns: [question, sentence, clue, reason]
+      columns: [sentence, clue, reason]
       rows:
-        - ["La fête", "La salle est pleine, les invités bavardent ; soudain, un cri <retentit>.", "Distingue le décor et l'événement.", "La salle était pleine, ils bavardaient ; un cri *retentit*."]
-        - ["L'enquête", "Le policier, qui porte un manteau gris et paraît fatigué, <ouvre> le coffre.", "Deux verbes font un portrait.", "Il portait, il paraissait, mais il *ouvrit* le coffre."]
-        - ["La pêche", "Chaque jour, il pêche et rentre déçu ; un matin, il <attrape> un thon.", "Oppose les habitudes au fait unique.", "Il pêchait et rentrait ; un matin, il *attrapa* un thon."]
-        - ["Le départ", "Pendant que tous dorment, Anas, qui a peur, <franchit> le seuil.", "Quelle action change la situation ?", "Tous dormaient, il avait peur ; il *franchit* le seuil."]
+        - ["La salle est pleine, les invités bavardent ; soudain, un cri <retentit>.", "Distingue le décor et l'événement.", "La salle était pleine, ils bavardaient ; un cri *retentit*."]
+        - ["Le policier, qui porte un manteau gris et paraît fatigué, <ouvre> le coffre.", "Deux verbes font un portrait.", "Il portait, il paraissait, mais il *ouvrit* le coffre."]
+        - ["Chaque jour, il pêche et rentre déçu ; un matin, il <attrape> un thon.", "Oppose les habitudes au fait unique.", "Il pêchait et rentrait ; un matin, il *attrapa* un thon."]
+        - ["Pendant que tous dorment, Anas, qui a peur, <franchit> le seuil.", "Quelle action change la situation ?", "Tous dormaient, il avait peur ; il *franchit* le seuil."]
