@@ -13,7 +13,7 @@ items:
     table:
       columns: [question, answer, distractor, otherDistractor, clue, reason]
       rows:
-        - ["I have a sister. ___ sister is ten.", "My", "Me", "Mine", "A noun follows the blank.", "I becomes *my* before a noun."]
+        - ["I am fifteen, and ___ sister is ten.", "my", "me", "mine", "A noun follows the blank.", "I becomes *my* before a noun."]
         - ["Omar loves ___ mother.", "his", "he", "him", "The word depends on the owner, Omar.", "The owner is male: *his* mother."]
         - ["Salma is calling ___ father.", "her", "she", "hers", "The owner is Salma, and a noun follows.", "The owner is female: *her* father."]
         - ["We are proud of ___ school.", "our", "us", "ours", "The school belongs to \"we\".", "We becomes *our* before a noun."]

@@ -43,7 +43,7 @@ items:
     table:
       columns: [question, answer, distractor, otherDistractor, clue, reason]
       rows:
-        - ["I went to the library ___ a book.", "to borrow", "for borrow", "borrowing", "Why did you go?", "Purpose takes the to-infinitive."]
+        - ["I went to the library ___ a book.", "to borrow", "for borrow", "for to borrow", "Why did you go?", "Purpose takes the to-infinitive."]
         - ["___ is good for your heart.", "Swimming", "Swim", "Swims", "The blank is the subject.", "A gerund can be the subject of a sentence."]
         - ["It's difficult ___ a new language.", "to learn", "learn", "for learn", "The blank follows an adjective.", "\"It's difficult\" takes the to-infinitive."]
         - ["She's interested in ___ the club.", "joining", "to join", "join", "What kind of word is \"in\"?", "A preposition takes the gerund."]
@@ -59,7 +59,7 @@ items:
       rows:
         - ["I look forward to ___ from you.", "hearing", "hear", "heard", "Here \"to\" is a preposition.", "*Look forward to* takes the gerund."]
         - ["My parents let me ___ out on Saturdays.", "go", "to go", "going", "This verb works like \"make someone\".", "*Let* + object takes the base form."]
-        - ["The coach advised us ___ early.", "to sleep", "sleeping", "sleep", "There is an object after the verb.", "*Advise* + object takes the to-infinitive."]
+        - ["The coach advised us ___ more water.", "to drink", "drinking", "drink", "There is an object after the verb.", "*Advise* + object takes the to-infinitive."]
         - ["I can't afford ___ a laptop.", "to buy", "buying", "buy", "This verb works like \"manage\".", "*Afford* takes the to-infinitive."]
         - ["This museum is worth ___.", "visiting", "to visit", "visit", "This adjective is an exception.", "*Worth* takes the gerund."]
         - ["The film made me ___.", "cry", "to cry", "crying", "This verb works like \"let someone\".", "*Make* + object takes the base form."]

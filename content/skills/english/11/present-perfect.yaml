@@ -33,7 +33,7 @@ items:
         - ["We have lived here ___ ten years.", "for", "since", "ago", "Is this a duration or a starting point?", "*For* introduces a duration."]
         - ["She has been ill ___ Monday.", "since", "for", "ago", "Monday is when it began.", "*Since* introduces a starting point."]
         - ["The results haven't arrived ___.", "yet", "ever", "just", "We are still waiting.", "*Yet* ends a negative sentence about something expected."]
-        - ["Have you ___ ridden a camel?", "ever", "yet", "ago", "It means \"at any time in your life\".", "*Ever* asks about life experience."]
+        - ["Have you ___ ridden a camel?", "ever", "for", "ago", "It means \"at any time in your life\".", "*Ever* asks about life experience."]
         - ["The bread is still hot. I've ___ baked it.", "just", "yet", "ever", "It happened a moment ago.", "*Just* marks a very recent action."]
   - difficulty: 3
     prompt: "Make a sentence or a question."

@@ -58,7 +58,7 @@ items:
       columns: [sentence, clue, reason]
       rows:
         - ["We agreed to meet and look forward to <see> you.", "One \"to\" is a preposition.", "Write \"look forward to *seeing*\"."]
-        - ["She enjoys teaching and has given up <work> in a bank.", "A phrasal verb is followed by another verb.", "Write \"given up *working*\"."]
+        - ["She enjoys running and has given up <eat> sweets.", "A phrasal verb is followed by another verb.", "Write \"given up *eating*\"."]
         - ["Instead of <complain>, try to find a solution.", "Check the verb after the preposition.", "Write \"instead of *complaining*\"."]
         - ["The teacher made us <rewriting> the essay before leaving.", "Check the pattern of \"make someone\".", "Write \"made us *rewrite*\"."]
         - ["He is used to <live> alone and doesn't mind cooking.", "Here \"used to\" means \"accustomed to\".", "Write \"is used to *living*\"."]
@@ -76,7 +76,7 @@ items:
         - ["What does Fatima regret?", "a past event in her life", "some news she must give", "the opening of her bakery", "The verb is followed by a gerund.", "*Regret* + gerund looks back: she left school at ten."]
         - ["What does \"meant walking\" express?", "what the class involved", "what she intended to do", "what she refused to do", "Was the walk her goal?", "*Mean* + gerund means \"involve\"."]
         - ["What does \"went on to open\" tell us?", "She moved to a new activity.", "She continued the same activity.", "She reopened an old business.", "Had she owned a bakery before?", "*Go on* + infinitive introduces the next step."]
-        - ["What is her message to other women?", "Keep on studying.", "Stop studying.", "Avoid walking far.", "Rephrase the last four words.", "\"Not to give up learning\" means to continue."]
+        - ["What is her message to other women?", "Keep on studying.", "Stop studying.", "Avoid walking far.", "Rephrase the last five words.", "\"Not to give up learning\" means to continue."]
   - difficulty: 5
     prompt: "Choose the sentence with the same meaning.\n{question}"
     answer: "{answer}"

@@ -58,12 +58,12 @@ items:
     table:
       columns: [question, answer, distractor, otherDistractor, clue, reason]
       rows:
-        - ["I failed. I ___ harder.", "should have studied", "must have studied", "can't study", "You regret the past.", "*Should have* describes the right action, which was not done."]
-        - ["The lights are off and the car has gone. They ___ out.", "must have gone", "can't have gone", "should have gone", "The evidence is strong.", "*Must have* is a confident deduction about the past."]
+        - ["I failed. I ___ harder.", "should have studied", "must have studied", "should had studied", "You regret the past.", "*Should have* describes the right action, which was not done."]
+        - ["The lights are off and the car has gone. They ___ out.", "must have gone", "can't have gone", "must had gone", "The evidence is strong.", "*Must have* is a confident deduction about the past."]
         - ["Omar ___ the vase. He wasn't even here.", "can't have broken", "must have broken", "should have broken", "He has an alibi.", "*Can't have* means that it was impossible."]
         - ["She hasn't replied. She ___ my message, but I'm not sure.", "may have missed", "must have missed", "can't have missed", "Notice the last four words.", "*May have* expresses a past possibility."]
-        - ["You ___ bread. We already had plenty.", "needn't have bought", "mustn't buy", "must have bought", "The action was done, but for nothing.", "*Needn't have* describes an unnecessary past action."]
-        - ["You ___ at him. Now he's upset.", "shouldn't have shouted", "can't have shouted", "needn't shout", "You are criticising what happened.", "*Shouldn't have* criticises a past action."]
+        - ["You ___ bread. We already had plenty.", "needn't have bought", "needn't bought", "must have bought", "The action was done, but for nothing.", "*Needn't have* describes an unnecessary past action."]
+        - ["You ___ at him. Now he's upset.", "shouldn't have shouted", "can't have shouted", "shouldn't shouted", "You are criticising what happened.", "*Shouldn't have* criticises a past action."]
   - difficulty: 5
     prompt: "Read and answer.\n{question}"
     passage: "Adil's application for a scholarship was rejected. His marks were excellent, so they can't have been the problem. The rules said that candidates had to send two references by 1 March, and he sent only one. \"I should have read the form more carefully,\" he admits. He may apply again next year, but he hasn't decided."

@@ -75,7 +75,7 @@ items:
       columns: [question, answer, distractor, otherDistractor, clue, reason]
       rows:
         - ["Where is Lina's home now?", "in Spain", "in Morocco", "in France", "Find the verb \"live\".", "She is from Morocco, but she lives *in Spain*."]
-        - ["Who is from France?", "her mother", "her father", "her friend", "Change the country to a nationality.", "Her mother is *French*."]
+        - ["Who is from France?", "Lina's mother", "Lina's father", "Lina's friend", "Change the country to a nationality.", "Her mother is *French*."]
         - ["What is Ken's nationality?", "Japanese", "Spanish", "Moroccan", "Read the last sentence.", "Ken is from Japan, so he is *Japanese*."]
         - ["Which sentence is true?", "Lina speaks three languages.", "Lina's father is Spanish.", "Lina's friend is French.", "Check each sentence in the text.", "She speaks Arabic, French and Spanish."]
   - difficulty: 5

@@ -32,7 +32,7 @@ items:
       rows:
         - ["Karim ___ his room every weekend.", "cleans", "is cleaning", "clean", "Is this a routine?", "A routine with he: *cleans*."]
         - ["Look! The children ___ a tree.", "are climbing", "climb", "is climbing", "You can see them now.", "An action now, with a plural subject: *are climbing*."]
-        - ["The sun ___ in the east.", "rises", "is rising", "rise", "This is always true.", "Facts use the present simple: *rises*."]
+        - ["The sun ___ in the east and sets in the west.", "rises", "is rising", "rise", "This is always true.", "Facts use the present simple: *rises*."]
         - ["Hurry up! The taxi ___ outside.", "is waiting", "waits", "wait", "The taxi is there now.", "The action is in progress: *is waiting*."]
         - ["We usually ___ couscous on Fridays.", "eat", "are eating", "eats", "Look at the adverb.", "\"Usually\" shows a habit: we *eat*."]
   - difficulty: 3
