@@ -15,7 +15,7 @@ tables:
       - ["المساواة أمام القضاء | L’égalité devant la justice | Equality before the law", "تطبيق الحكم نفسه على القوي والضعيف | appliquer la même règle au puissant et au faible | applying one rule to strong and weak", "لم يستثن عمر رضي الله عنه ولاته. | Omar (qu’Allah l’agrée) n’exemptait pas ses gouverneurs. | Umar (may Allah be pleased with him) did not exempt his governors.", "يُعاقب ابن مسؤول كبير على مخالفته كما يُعاقب غيره. | Le fils d’un haut responsable est sanctionné comme n’importe qui. | A senior official’s son is penalised like anyone else.", "تفقد الرعية | L’attention aux administrés | Watching over the people", "صون المال العام | La protection des biens publics | Guarding public funds", "اطلاع الحاكم بنفسه على أحوال الناس | aller voir soi-même comment vivent les gens | a ruler seeing for himself how people live", "منع استغلال ملك الجماعة لنفع خاص | empêcher l’usage privé des biens communs | preventing private use of what belongs to all"]
       - ["تفقد الرعية | L’attention aux administrés | Watching over the people", "اطلاع الحاكم بنفسه على أحوال الناس | aller voir soi-même comment vivent les gens | a ruler seeing for himself how people live", "كان عمر رضي الله عنه يطوف ليلا. | Omar (qu’Allah l’agrée) faisait des rondes de nuit. | Umar (may Allah be pleased with him) made rounds at night.", "لا يكتفي وال بالتقارير، فيزور القرى المعزولة بلا موعد. | Sans se contenter des rapports, un gouverneur visite à l’improviste des villages isolés. | Not content with reports, a governor visits remote villages unannounced.", "صون المال العام | La protection des biens publics | Guarding public funds", "الانضباط | La discipline | Discipline", "منع استغلال ملك الجماعة لنفع خاص | empêcher l’usage privé des biens communs | preventing private use of what belongs to all", "لزوم المهمة والتعليمات المتفق عليها | s’en tenir à sa mission et aux consignes | keeping to one’s task and instructions"]
       - ["صون المال العام | La protection des biens publics | Guarding public funds", "منع استغلال ملك الجماعة لنفع خاص | empêcher l’usage privé des biens communs | preventing private use of what belongs to all", "كان عمر رضي الله عنه يحصي ثروات ولاته. | Omar (qu’Allah l’agrée) recensait la fortune de ses gouverneurs. | Umar (may Allah be pleased with him) audited his governors’ wealth.", "ترفض موظفة استعمال سيارة الإدارة في عطلتها. | Une fonctionnaire refuse de partir en vacances avec la voiture de service. | A civil servant will not take the office car on holiday.", "المساواة أمام القضاء | L’égalité devant la justice | Equality before the law", "تفقد الرعية | L’attention aux administrés | Watching over the people", "تطبيق الحكم نفسه على القوي والضعيف | appliquer la même règle au puissant et au faible | applying one rule to strong and weak", "اطلاع الحاكم بنفسه على أحوال الناس | aller voir soi-même comment vivent les gens | a ruler seeing for himself how people live"]
-      - ["مراجعة الأخطاء | L’analyse des erreurs | Learning from mistakes", "البحث عن أسباب الإخفاق في النفس | chercher en soi les causes d’un échec | looking for the causes of failure in oneself", "هكذا عالجت سورة آل عمران ما وقع في أحد. | La sourate Al Imran traite ainsi d’Ouhoud. | Surah Al Imran treats Uhud this way.", "بعد نقطة ضعيفة، تفحص هاجر طريقة استعدادها بدل لوم الحظ. | Après une mauvaise note, Hajar examine sa préparation au lieu d’accuser la chance. | After a poor mark, Hajar examines her preparation instead of blaming luck.", "الشورى | La concertation | Consultation", "التثبت من الأخبار | La vérification des nouvelles | Checking news", "طلب آراء الآخرين قبل القرار | recueillir les avis avant de décider | seeking others’ views before deciding", "التأكد من الخبر قبل تصديقه | s’assurer d’une information avant d’y croire | confirming a report before believing it"]
+      - ["مراجعة الأخطاء | L’analyse des erreurs | Learning from mistakes", "البحث عن أسباب الإخفاق في النفس | chercher en soi les causes d’un échec | looking for the causes of failure in oneself", "هكذا عالجت سورة آل عمران ما وقع في أحد. | La sourate Al Imran traite ainsi d’Ouhoud. | Surah Al Imran treats Uhud this way.", "بعد نقطة ضعيفة، تفحص هاجر طريقة استعدادها بدل لوم الحظ. | Après une mauvaise note, Hajar examine sa préparation au lieu d’accuser la malchance. | After a poor mark, Hajar examines her preparation instead of blaming luck.", "الشورى | La concertation | Consultation", "التثبت من الأخبار | La vérification des nouvelles | Checking news", "طلب آراء الآخرين قبل القرار | recueillir les avis avant de décider | seeking others’ views before deciding", "التأكد من الخبر قبل تصديقه | s’assurer d’une information avant d’y croire | confirming a report before believing it"]
 items:
   - table: terms
     difficulty: 1
@@ -27,7 +27,7 @@ items:
   - table: terms
     rows: [3, 8]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح: *{term}* | Choisis la bonne description : *{term}* | Choose the right description: *{term}*"
+    prompt: "أختار الوصف الصحيح.\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
     answer: "{meaning}"
     distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
@@ -63,7 +63,7 @@ items:
   - table: terms
     rows: [1, 5]
     difficulty: 4
-    prompt: "{case}\nأي درس من دروس السيرة يطبقه الموقف؟ | {case}\nQuelle leçon de cette histoire est appliquée ici ? | {case}\nWhich lesson from this history is applied here?"
+    prompt: "{case}\nأي درس من دروس السيرة يطبقه الموقف؟ | {case}\nQuelle leçon de la sira est appliquée ici ? | {case}\nWhich lesson from early Islam is applied here?"
     answer: "{term}"
     distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
@@ -71,7 +71,7 @@ items:
   - table: terms
     rows: [6, 8]
     difficulty: 5
-    prompt: "{case}\nأي درس من دروس السيرة يطبقه الموقف؟ | {case}\nQuelle leçon de cette histoire est appliquée ici ? | {case}\nWhich lesson from this history is applied here?"
+    prompt: "{case}\nأي درس من دروس السيرة يطبقه الموقف؟ | {case}\nQuelle leçon de la sira est appliquée ici ? | {case}\nWhich lesson from early Islam is applied here?"
     answer: "{term}"
     distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
@@ -84,8 +84,8 @@ items:
     hint: "أقارن العمودين، وأتذكر نهاية أحد. | Compare les colonnes et pense à la fin d’Ouhoud. | Compare the columns and recall how Uhud ended."
     explanation: "كانوا قلة في الحالتين، والذي تغير هو الانضباط. | Ils sont minoritaires les deux fois : c’est la discipline qui change. | They were outnumbered both times, and what changed was discipline."
   - difficulty: 5
-    prompt: "سأل الحباب رضي الله عنه أولا: هل اختيار الموقع وحي أم رأي؟ ماذا يميز سؤاله؟ | Al-Houbab (qu’Allah l’agrée) demanda d’abord si l’emplacement venait de la révélation ou d’un avis. Que distingue-t-il ? | Al-Hubab (may Allah be pleased with him) first asked whether the site came from revelation or opinion. What was he distinguishing?"
-    answer: "الأمر الملزم من مجال الاجتهاد | L’ordre divin et le choix discutable | A divine order from a matter of judgement"
+    prompt: "سأل الحباب رضي الله عنه في بدر: هل اختيار الموقع وحي أم رأي؟ ماذا يميز سؤاله؟ | À Badr, Al-Houbab (qu’Allah l’agrée) demanda si le choix du camp venait de la révélation ou d’un avis. Que distinguait-il ? | At Badr, Al-Hubab (may Allah be pleased with him) asked whether the choice of camp came from revelation or opinion. What was he distinguishing?"
+    answer: "الأمر الملزم من مجال الاجتهاد | L’ordre divin et le choix humain | A divine order from a matter of judgement"
     distractors: ["رأي المهاجرين من رأي الأنصار | L’avis des Émigrés et celui des Ansar | The Emigrants’ view from the Ansar’s", "أحكام السفر من أحكام الإقامة | Les règles du voyage et du séjour | Travel rules from rules at home"]
     hint: "متى يحق له أن يقترح بديلا؟ | Dans quel cas peut-il proposer autre chose ? | In which case may he suggest an alternative?"
     explanation: "لما علم أنه تدبير بشري قدم خبرته. | Apprenant que c’était un choix humain, il offrit son expertise. | On learning it was a human choice, he offered his expertise."
@@ -96,13 +96,13 @@ items:
     hint: "كان الخروج رأي الأغلبية. | La sortie était l’avis de la majorité. | Marching out had been the majority’s view."
     explanation: "الشورى مبدأ ثابت، والخطأ يعالج بالعفو والتعلم. | Le principe demeure, et l’erreur appelle pardon et apprentissage. | The principle stands, and error calls for pardon and learning."
   - difficulty: 5
-    prompt: "امتنع عمر رضي الله عنه عن السمن عام المجاعة حتى يشبع الناس. أي مسؤول يقتدي به؟ | Pendant la famine, Omar (qu’Allah l’agrée) se priva de beurre tant que les gens avaient faim. Quel dirigeant l’imite ? | In the famine Umar (may Allah be pleased with him) gave up butter while people were hungry. Which leader follows him?"
+    prompt: "امتنع عمر رضي الله عنه عن السمن عام المجاعة حتى يشبع الناس. أي مسؤول يقتدي به؟ | Pendant la famine, Omar (qu’Allah l’agrée) se priva de beurre tant que les gens avaient faim. Quel dirigeant l’imite ? | In the famine Umar (may Allah be pleased with him) gave up butter while people were hungry. Which leader follows his example?"
     answer: "من يبدأ التقشف بنفسه | Celui qui réduit d’abord son train de vie | One who cuts his own comforts first"
     distractors: ["من يطلب الصبر ويحتفظ بامتيازاته | Celui qui prêche l’effort et garde ses privilèges | One who urges patience and keeps his perks", "من يخفي الأزمة عن الناس | Celui qui cache la crise au public | One who hides the crisis from people"]
     hint: "من تحمل المشقة أولا؟ | Qui a supporté la privation en premier ? | Who bore the hardship first?"
     explanation: "القائد قدوة يشارك الناس شدتهم. | Le dirigeant donne l’exemple en partageant l’épreuve. | A leader sets the example by sharing hardship."
   - difficulty: 5
-    prompt: "رجع عمر رضي الله عنه عن دخول أرض بها وباء، وقال إنه يفر من قدر الله إلى قدر الله. ما المعنى؟ | Omar (qu’Allah l’agrée) évita une région épidémique, disant fuir le décret d’Allah vers le décret d’Allah. Que voulait-il dire ? | Umar (may Allah be pleased with him) avoided a plague area, saying he fled from Allah’s decree to Allah’s decree. What did he mean?"
+    prompt: "رجع عمر رضي الله عنه عن دخول أرض بها وباء، وقال إنه يفر من قدر الله إلى قدر الله. ما المعنى؟ | Omar (qu’Allah l’agrée) évita une région frappée par la peste, disant fuir le décret d’Allah vers le décret d’Allah. Que voulait-il dire ? | Umar (may Allah be pleased with him) avoided a plague area, saying he fled from Allah’s decree to Allah’s decree. What did he mean?"
     answer: "الوقاية من القدر أيضا | La prévention relève aussi du destin | Prevention is part of the decree too"
     distractors: ["الحذر يخرج الإنسان من القدر | La prudence soustrait au destin | Caution puts us outside the decree", "لا فرق بين الحذر والتهور | Prudence et témérité se valent | Caution and recklessness are alike"]
     hint: "أتأمل تكرار كلمة «قدر». | Observe la répétition du mot « décret ». | Notice that “decree” is repeated."

@@ -27,7 +27,7 @@ items:
   - table: terms
     rows: [3, 8]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح: *{term}* | Choisis la bonne description : *{term}* | Choose the right description: *{term}*"
+    prompt: "أختار الوصف الصحيح.\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
     answer: "{meaning}"
     distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
@@ -90,7 +90,7 @@ items:
     hint: "على ماذا تعتمد، وهل تجزم؟ | Sur quoi repose-t-elle, et est-elle certaine ? | What is it based on, and is it certain?"
     explanation: "هي ترجيح من أسباب مشاهدة، يصيب ويخطئ. | C’est une probabilité tirée de causes observées. | It is a probability drawn from observed causes."
   - difficulty: 5
-    prompt: "بدا تعارض بين حقيقة علمية قطعية وتفسير ظني لآية. ما المنهج السليم؟ | Un fait scientifique certain semble contredire une interprétation incertaine d’un verset. Que faire ? | A certain scientific fact seems to clash with an uncertain reading of a verse. What is the sound approach?"
+    prompt: "بدا تعارض بين حقيقة علمية قطعية وتفسير ظني لآية. ما المنهج السليم؟ | Un fait scientifique établi semble contredire une interprétation incertaine d’un verset. Que faire ? | An established scientific fact seems to clash with an uncertain reading of a verse. What is the sound approach?"
     answer: "مراجعة التفسير | Réexaminer l’interprétation | Re-examine the reading"
     distractors: ["إنكار الحقيقة العلمية | Nier le fait scientifique | Deny the scientific fact", "وقف البحث في الموضوع | Arrêter toute recherche | Halt all research on it"]
     hint: "أيهما يحتمل الخطأ؟ | Lequel des deux peut être erroné ? | Which of the two could be mistaken?"

@@ -2,7 +2,7 @@ order: 3
 title: "الحديبية وفتح مكة وعثمان رضي الله عنه | Houdaybiya, La Mecque et Othmane (qu’Allah l’agrée) | Hudaybiyya, Mecca and Uthman (may Allah be pleased with him)"
 remedial: islamic_education-10-badr-uhud-and-umar
 explanation: "عقد النبي صلى الله عليه وسلم *صلح الحديبية* سنة 6هـ، فانتشر الإسلام في السلم. ولما نقضته قريش *فتح مكة* سنة 8هـ وعفا عن أهلها. وكان *عثمان بن عفان* رضي الله عنه سفيره في الحديبية، وعُرف بالحياء والبذل. | En l’an 6, le Prophète (paix et salut sur lui) conclut *la trêve de Houdaybiya*, et l’islam se répandit dans la paix. Qouraych l’ayant rompue, il *entra à La Mecque* en l’an 8 et pardonna. *Othmane* (qu’Allah l’agrée), son émissaire à Houdaybiya, est connu pour sa pudeur et sa générosité. | In 6 AH the Prophet (peace be upon him) made the *treaty of Hudaybiyya*, and Islam spread in peace. When Quraysh broke it, he *entered Mecca* in 8 AH and forgave its people. *Uthman* (may Allah be pleased with him), his envoy at Hudaybiyya, was known for modesty and generosity."
-example: "قبل النبي صلى الله عليه وسلم تأجيل العمرة عاما ليكسب هدنة: تنازل محدود من أجل مصلحة أكبر. | Le Prophète (paix et salut sur lui) accepta de reporter la omra d’un an pour obtenir la paix : une concession limitée pour un plus grand bien. | The Prophet (peace be upon him) put off the umra for a year to gain a truce: a limited concession for a greater good."
+example: "قَبِل النبي صلى الله عليه وسلم تأجيل العمرة عاما ليكسب هدنة: تنازل محدود من أجل مصلحة أكبر. | Le Prophète (paix et salut sur lui) accepta de reporter la omra d’un an pour obtenir la paix : une concession limitée pour un plus grand bien. | The Prophet (peace be upon him) put off the umra for a year to gain a truce: a limited concession for a greater good."
 picture: dove
 tables:
   terms:
@@ -27,7 +27,7 @@ items:
   - table: terms
     rows: [3, 8]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح: *{term}* | Choisis la bonne description : *{term}* | Choose the right description: *{term}*"
+    prompt: "أختار الوصف الصحيح.\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
     answer: "{meaning}"
     distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
@@ -44,7 +44,7 @@ items:
     hint: "ساقوا معهم الهدي. | Ils menaient des bêtes d’offrande. | They brought sacrificial animals."
     explanation: "خرجوا محرمين مسالمين، فمنعتهم قريش. | Ils venaient en pèlerins pacifiques, et Qouraych les arrêta. | They came as peaceful pilgrims, and Quraysh stopped them."
   - difficulty: 3
-    prompt: "كيف نقضت قريش الصلح؟ | Comment Qouraych rompit-elle la trêve ? | How did Quraysh break the treaty?"
+    prompt: "كيف نقضت قريش صلح الحديبية؟ | Comment Qouraych rompit-elle la trêve de Houdaybiya ? | How did Quraysh break the treaty of Hudaybiyya?"
     answer: "أعانت بني بكر على خزاعة | En aidant Bakr contre Khouzaa | By helping Bakr against Khuzaa"
     distractors: ["منعت عمرة القضاء | En empêchant la omra de l’an 7 | By blocking the umra of 7 AH", "حاصرت المدينة شهرا | En assiégeant Médine un mois | By besieging Medina for a month"]
     hint: "شمل الصلح حلفاء الطرفين. | La trêve couvrait les alliés. | The treaty covered each side’s allies."
@@ -56,7 +56,7 @@ items:
     hint: "اللقب يتعلق بالمصاهرة. | Ce surnom évoque un lien de famille. | The title concerns a family tie."
     explanation: "تزوج رقية، ثم أم كلثوم بعد وفاتها، رضي الله عنهما. | Il épousa Rouqayya puis, après sa mort, Oum Kalthoum (qu’Allah les agrée). | He married Ruqayya and, after her death, Umm Kulthum (may Allah be pleased with them)."
   - difficulty: 3
-    prompt: "ماذا اقترحت أم سلمة رضي الله عنها حين تأخر الصحابة في التحلل؟ | Que conseilla Oum Salama (qu’Allah l’agrée) quand les Compagnons tardaient à se désacraliser ? | What did Umm Salama (may Allah be pleased with her) advise when the Companions delayed leaving ihram?"
+    prompt: "ماذا اقترحت أم سلمة رضي الله عنها حين تأخر الصحابة في التحلل بالحديبية؟ | Que conseilla Oum Salama (qu’Allah l’agrée) quand les Compagnons tardaient à se désacraliser à Houdaybiya ? | What did Umm Salama (may Allah be pleased with her) advise when the Companions delayed leaving ihram at Hudaybiyya?"
     answer: "أن يبدأ النبي صلى الله عليه وسلم بنفسه | Que le Prophète (paix et salut sur lui) commence lui-même | That the Prophet (peace be upon him) go first"
     distractors: ["أن يلغي النبي صلى الله عليه وسلم الصلح | Que le Prophète (paix et salut sur lui) annule la trêve | That the Prophet (peace be upon him) cancel the treaty", "أن يعاقبهم النبي صلى الله عليه وسلم | Que le Prophète (paix et salut sur lui) les sanctionne | That the Prophet (peace be upon him) punish them"]
     hint: "الفعل أبلغ من القول. | Un acte convainc mieux qu’un discours. | Actions speak louder than words."
@@ -85,25 +85,25 @@ items:
     hint: "ما الذي ساد بين التاريخين؟ | Quelle situation régnait entre les deux dates ? | What prevailed between the two dates?"
     explanation: "أمن الناس فتحاوروا، فتضاعف العدد نحو سبع مرات. | La sécurité permit le dialogue, et l’effectif fut multiplié par sept environ. | Safety allowed dialogue, and the number grew about sevenfold."
   - difficulty: 5
-    prompt: "قبل النبي صلى الله عليه وسلم كتابة اسمه في الصلح دون صفة الرسالة. أي مهارة تفاوضية في ذلك؟ | Le Prophète (paix et salut sur lui) accepta que l’accord porte son nom sans son titre. Quelle qualité de négociateur montre-t-il ? | The Prophet (peace be upon him) let the treaty bear his name without his title. Which negotiating skill is this?"
+    prompt: "قَبِل النبي صلى الله عليه وسلم كتابة اسمه في الصلح دون صفة الرسالة. أي مهارة تفاوضية في ذلك؟ | Le Prophète (paix et salut sur lui) accepta que l’accord porte son nom sans son titre. Quelle qualité de négociateur montre-t-il ? | The Prophet (peace be upon him) let the treaty bear his name without his title. Which negotiating skill is this?"
     answer: "المرونة في الشكل مع حفظ الجوهر | Céder sur la forme, pas sur le fond | Yielding on form, not substance"
     distractors: ["التخلي عن المبدأ عند الضغط | Renoncer au principe sous pression | Dropping a principle under pressure", "التوقيع مع نية النقض | Signer en pensant se dédire | Signing while meaning to renege"]
     hint: "هل غيّر حذف الصفة حقيقتها؟ | Omettre le titre changeait-il la réalité ? | Did omitting the title change the truth?"
     explanation: "لم يعطل السلم من أجل عبارة، وبقي على رسالته. | Il ne sacrifia pas la paix à une formule, et sa mission resta entière. | He did not lose peace over a phrase, and his mission stood."
   - difficulty: 5
     prompt: "رد النبي صلى الله عليه وسلم أبا جندل رضي الله عنه التزاما بالشرط رغم تألمه. من يقتدي به؟ | Malgré sa peine, le Prophète (paix et salut sur lui) renvoya Abou Jandal (qu’Allah l’agrée), comme le voulait l’accord. Qui suit cet exemple ? | Though pained, the Prophet (peace be upon him) sent Abu Jandal (may Allah be pleased with him) back as the treaty required. Who follows this example?"
-    answer: "من يفي بعقد صار مكلفا له | Qui honore un contrat devenu coûteux | One who honours a contract turned costly"
-    distractors: ["من يفي بالعقد ما دام رابحا منه | Qui tient parole tant qu’il y trouve profit | One who keeps his word as long as it pays", "من يتجنب كل التزام | Qui évite de prendre tout engagement | One who avoids making any commitment"]
+    answer: "من يفي بعقد صار مكلفا له | Celui qui honore un contrat devenu coûteux | One who honours a contract that has become costly"
+    distractors: ["من يفي بالعقد ما دام رابحا منه | Celui qui tient parole tant qu’il y trouve profit | One who keeps his word as long as it pays", "من يتجنب كل التزام | Celui qui évite de prendre tout engagement | One who avoids making any commitment"]
     hint: "متى يُختبر الصدق في العهد؟ | Quand une promesse est-elle mise à l’épreuve ? | When is a promise really tested?"
     explanation: "الوفاء مبدأ لا يتغير بتغير المصلحة. | La fidélité ne varie pas avec l’intérêt. | Keeping faith does not shift with self-interest."
   - difficulty: 5
     prompt: "أعلن النبي صلى الله عليه وسلم يوم الفتح الأمان لمن دخل دار أبي سفيان أو أغلق بابه. ما الغاية؟ | À la conquête, le Prophète (paix et salut sur lui) garantit la sécurité à qui restait chez soi ou chez Abou Soufyan. Dans quel but ? | At the conquest the Prophet (peace be upon him) promised safety to anyone at home or in Abu Sufyan’s house. Why?"
-    answer: "حقن الدماء وتأليف القلوب | Éviter le sang et rallier les cœurs | To spare lives and win hearts"
+    answer: "حقن الدماء وتأليف القلوب | Épargner des vies et rallier les cœurs | To spare lives and win hearts"
     distractors: ["جمع الخصوم لمعاقبتهم | Regrouper les ennemis pour les punir | To gather enemies for punishment", "إحصاء البيوت لمصادرتها | Recenser les maisons à confisquer | To list houses for seizure"]
     hint: "كيف عامل أهل مكة بعد ذلك؟ | Comment traita-t-il ensuite les Mecquois ? | How did he then treat the Meccans?"
     explanation: "أعطى الناس مخرجا كريما، ثم عفا عن عامتهم. | Il offrit une issue digne, puis accorda un large pardon. | He gave people a dignified way out, then a broad pardon."
   - difficulty: 5
-    prompt: "كان عثمان رضي الله عنه شديد الحياء، وقبل السفارة إلى قريش رغم خطرها. ماذا أستنتج؟ | Très pudique, Othmane (qu’Allah l’agrée) accepta pourtant une ambassade dangereuse. Qu’en déduis-tu ? | Uthman (may Allah be pleased with him) was deeply modest, yet accepted a dangerous mission. What follows?"
+    prompt: "كان عثمان رضي الله عنه شديد الحياء، وقَبِل السفارة إلى قريش رغم خطرها. ماذا أستنتج؟ | Très pudique, Othmane (qu’Allah l’agrée) accepta pourtant une ambassade dangereuse. Qu’en déduis-tu ? | Uthman (may Allah be pleased with him) was deeply modest, yet accepted a dangerous mission. What follows?"
     answer: "الحياء لا يمنع الشجاعة | La pudeur n’empêche pas le courage | Modesty does not prevent courage"
     distractors: ["الحياء هو الخوف من الناس | La pudeur est la peur des autres | Modesty is fear of other people", "المسؤولية تقتضي ترك الحياء | Agir exige de perdre sa pudeur | Duty means giving up modesty"]
     hint: "أميز الحياء من الخجل. | Distingue pudeur et timidité. | Tell modesty from shyness."

@@ -9,7 +9,7 @@ tables:
     columns: [term, meaning, clue, case, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
       - ["الحسد | L’envie | Envy", "تمني زوال النعمة عن الغير | souhaiter qu’autrui perde un bienfait | wishing another to lose a blessing", "به بدأت مؤامرة الإخوة. | Le complot des frères en est né. | It started the brothers’ plot.", "يتلف تلميذ مشروع زميله لأنه نال إعجاب الأستاذ. | Un élève abîme le projet d’un camarade parce que le professeur l’a admiré. | A student ruins a classmate’s project because the teacher admired it.", "الاستدلال بالقرائن | La preuve par les indices | Reasoning from evidence", "العفة | La chasteté | Chastity", "كشف الحقيقة من العلامات المادية | établir la vérité à partir de traces matérielles | finding the truth from physical signs", "كف النفس عن الشهوة المحرمة | se retenir d’un désir illicite | restraining oneself from forbidden desire"]
-      - ["الصبر الجميل | La belle patience | Beautiful patience", "تحمل البلاء دون تسخط ولا يأس | endurer sans révolte ni désespoir | enduring without bitterness or despair", "هو موقف يعقوب عليه السلام. | C’est l’attitude de Yaqoub (paix sur lui). | It was the response of Yaqub (peace be upon him).", "طال غياب ابن، وأمه تبث حزنها لله ولا تفقد الأمل. | Son fils a disparu depuis longtemps : une mère confie sa peine à Allah et espère encore. | Her son long missing, a mother tells her grief to Allah and keeps hoping.", "العفو | Le pardon | Pardon", "العفة | La chasteté | Chastity", "ترك العقاب مع القدرة عليه | renoncer à punir quand on le peut | forgoing punishment when able to punish", "كف النفس عن الشهوة المحرمة | se retenir d’un désir illicite | restraining oneself from forbidden desire"]
+      - ["الصبر الجميل | La belle patience | Beautiful patience", "تحمل البلاء دون تسخط ولا يأس | endurer sans révolte ni désespoir | enduring without bitterness or despair", "هو موقف يعقوب عليه السلام. | C’est l’attitude de Yaqoub (paix sur lui). | It was the response of Yaqub (peace be upon him).", "طال غياب ابن، وأمه تبث حزنها لله ولا تفقد الأمل. | Une mère dont le fils a disparu depuis longtemps confie sa peine à Allah et espère encore. | Her son long missing, a mother tells her grief to Allah and keeps hoping.", "العفو | Le pardon | Pardon", "العفة | La chasteté | Chastity", "ترك العقاب مع القدرة عليه | renoncer à punir quand on le peut | forgoing punishment when able to punish", "كف النفس عن الشهوة المحرمة | se retenir d’un désir illicite | restraining oneself from forbidden desire"]
       - ["العفة | La chasteté | Chastity", "كف النفس عن الشهوة المحرمة | se retenir d’un désir illicite | restraining oneself from forbidden desire", "فُضل السجن على التفريط فيها. | La prison fut préférée à sa perte. | Prison was preferred to losing it.", "يغلق شاب موقعا مخلا بالحياء، وهو وحده في غرفته. | Seul dans sa chambre, un jeune ferme un site indécent. | Alone in his room, a young man closes an indecent website.", "الصبر الجميل | La belle patience | Beautiful patience", "العفو | Le pardon | Pardon", "تحمل البلاء دون تسخط ولا يأس | endurer sans révolte ni désespoir | enduring without bitterness or despair", "ترك العقاب مع القدرة عليه | renoncer à punir quand on le peut | forgoing punishment when able to punish"]
       - ["الكفاءة | La compétence | Competence", "امتلاك العلم والقدرة اللازمين للمهمة | avoir le savoir et l’aptitude qu’exige une tâche | having the knowledge and ability a task needs", "بها استُحقت ولاية الخزائن. | Elle justifia la charge des greniers. | It earned the charge of the storehouses.", "تُسند الميزانية إلى أمهر المحاسبين، لا إلى قريب المدير. | On confie le budget au meilleur comptable, non au cousin du directeur. | The budget goes to the ablest accountant, not the director’s cousin.", "الصبر الجميل | La belle patience | Beautiful patience", "التوبة | Le repentir | Repentance", "تحمل البلاء دون تسخط ولا يأس | endurer sans révolte ni désespoir | enduring without bitterness or despair", "الاعتراف بالذنب والرجوع عنه | reconnaître sa faute et y renoncer | admitting a sin and turning from it"]
       - ["العفو | Le pardon | Pardon", "ترك العقاب مع القدرة عليه | renoncer à punir quand on le peut | forgoing punishment when able to punish", "به خُتم لقاء الإخوة. | Il conclut la rencontre avec les frères. | It closes the meeting with the brothers.", "صارت ليلى رئيسة لمن ظلمتها، فلم تنتقم منها ولم تعيرها. | Devenue la supérieure de celle qui l’a lésée, Laila ne se venge pas. | Now in charge of someone who wronged her, Laila takes no revenge.", "التوبة | Le repentir | Repentance", "الكفاءة | La compétence | Competence", "الاعتراف بالذنب والرجوع عنه | reconnaître sa faute et y renoncer | admitting a sin and turning from it", "امتلاك العلم والقدرة اللازمين للمهمة | avoir le savoir et l’aptitude qu’exige une tâche | having the knowledge and ability a task needs"]
@@ -27,7 +27,7 @@ items:
   - table: terms
     rows: [3, 8]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح: *{term}* | Choisis la bonne description : *{term}* | Choose the right description: *{term}*"
+    prompt: "أختار الوصف الصحيح.\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
     answer: "{meaning}"
     distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
@@ -43,7 +43,7 @@ items:
     hint: "أعد البقرات السمان والعجاف. | Compte les vaches grasses et les maigres. | Count the fat and the lean cows."
     explanation: "سبع سنوات خصب وسبع شداد، ثم يأتي عام الغيث. | Sept années fertiles et sept dures, avant une année de pluie. | Seven fertile years and seven hard ones, before a year of rain."
   - difficulty: 3
-    prompt: "إلامَ رمزت الكواكب الأحد عشر في الرؤيا؟ | Que représentent les onze astres du songe ? | What do the eleven stars in the dream stand for?"
+    prompt: "إلامَ رمزت الكواكب الأحد عشر في رؤيا يوسف عليه السلام؟ | Que représentent les onze astres du songe de Youssouf (paix sur lui) ? | What do the eleven stars in the dream of Yusuf (peace be upon him) stand for?"
     answer: "الإخوة | Les frères | The brothers"
     distractors: ["الوزراء | Les ministres | The ministers", "السنوات | Les années | The years"]
     hint: "تحققت الرؤيا عند اجتماع الأسرة. | Le songe se réalise aux retrouvailles. | The dream comes true at the reunion."
@@ -55,7 +55,7 @@ items:
     hint: "لم يشغله السجن عن رسالته. | La prison ne lui fait pas oublier sa mission. | Prison does not distract him from his mission."
     explanation: "استثمر ثقتهما به ليعرّفهما بالله. | Il profite de leur confiance pour leur faire connaître Allah. | He uses their trust to tell them about Allah."
   - difficulty: 3
-    prompt: "ما الدليل الزائف الذي قدمه الإخوة لأبيهم؟ | Quelle fausse preuve les frères montrent-ils à leur père ? | What false evidence do the brothers show their father?"
+    prompt: "ما الدليل الزائف الذي قدمه إخوة يوسف عليه السلام لأبيهم؟ | Quelle fausse preuve les frères de Youssouf (paix sur lui) montrent-ils à leur père ? | What false evidence do the brothers of Yusuf (peace be upon him) show their father?"
     answer: "قميص عليه دم | Une tunique ensanglantée | A bloodstained shirt"
     distractors: ["صواع الملك | La coupe du roi | The king’s cup", "دراهم القافلة | L’argent de la caravane | The caravan’s coins"]
     hint: "اتهموا الذئب. | Ils accusent le loup. | They blame the wolf."
@@ -63,7 +63,7 @@ items:
   - table: terms
     rows: [1, 5]
     difficulty: 4
-    prompt: "{case}\nأي معنى من معاني السورة يجسده الموقف؟ | {case}\nQuel thème de la sourate cette situation illustre-t-elle ? | {case}\nWhich theme of the surah does this illustrate?"
+    prompt: "{case}\nأي معنى من معاني سورة يوسف يجسده الموقف؟ | {case}\nQuel thème de la sourate Youssouf cette situation illustre-t-elle ? | {case}\nWhich theme of surah Yusuf does this illustrate?"
     answer: "{term}"
     distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
@@ -71,7 +71,7 @@ items:
   - table: terms
     rows: [6, 8]
     difficulty: 5
-    prompt: "{case}\nأي معنى من معاني السورة يجسده الموقف؟ | {case}\nQuel thème de la sourate cette situation illustre-t-elle ? | {case}\nWhich theme of the surah does this illustrate?"
+    prompt: "{case}\nأي معنى من معاني سورة يوسف يجسده الموقف؟ | {case}\nQuel thème de la sourate Youssouf cette situation illustre-t-elle ? | {case}\nWhich theme of surah Yusuf does this illustrate?"
     answer: "{term}"
     distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
@@ -84,12 +84,12 @@ items:
     explanation: "حفظ عرضه، والثقة شرط لتحمل المسؤولية. | Il défend son honneur, nécessaire à toute responsabilité. | He protects his honour, which any office requires."
   - difficulty: 5
     prompt: "رشح يوسف عليه السلام نفسه للخزائن ذاكرا حفظه وعلمه. ما الحكم المستنبط؟ | Youssouf (paix sur lui) se propose pour les greniers en citant son intégrité et son savoir. Qu’en déduit-on ? | Yusuf (peace be upon him) offers to run the storehouses, citing his integrity and knowledge. What can be inferred?"
-    answer: "للمؤهل أن يتقدم لخدمة الناس | Qui est qualifié peut se proposer | A qualified person may step forward"
+    answer: "للمؤهل أن يتقدم لخدمة الناس | Une personne qualifiée peut se proposer | A qualified person may step forward"
     distractors: ["المنصب تعويض لمن ظُلم | Un poste dédommage d’une injustice | Office is compensation for a wrong", "الأمانة تغني عن الخبرة | L’intégrité dispense du savoir | Integrity makes expertise needless"]
     hint: "بماذا علل طلبه، وفي أي ظرف؟ | Comment justifie-t-il sa demande, et dans quel contexte ? | How does he justify it, and in what situation?"
     explanation: "جمع الأمانة والخبرة، وكانت البلاد مقبلة على أزمة. | Il réunit intégrité et savoir alors qu’une crise approche. | He had both integrity and expertise as a crisis approached."
   - difficulty: 5
-    prompt: "عزم الإخوة على الجريمة وقالوا إنهم سيصلحون بعدها. ما الخلل في تفكيرهم؟ | Les frères décident leur crime en se promettant d’être vertueux ensuite. Où est l’erreur ? | The brothers plan their crime and promise to be good afterwards. What is the flaw?"
+    prompt: "عزم إخوة يوسف عليه السلام على الجريمة وقالوا إنهم سيصلحون بعدها. ما الخلل في تفكيرهم؟ | Les frères de Youssouf (paix sur lui) décident leur crime en se promettant d’être vertueux ensuite. Où est l’erreur ? | The brothers of Yusuf (peace be upon him) plan their crime and promise to be good afterwards. What is the flaw?"
     answer: "جعلوا التوبة ذريعة للذنب | Le repentir leur sert de prétexte | They use repentance as an excuse"
     distractors: ["ظنوا أن التوبة لا تُقبل | Ils croient le repentir impossible | They think repentance impossible", "جهلوا أن فعلهم خطأ | Ils ignorent qu’ils agissent mal | They do not know it is wrong"]
     hint: "هل يندم من يخطط للندم؟ | Un regret programmé est-il un regret ? | Is planned regret really regret?"

@@ -27,35 +27,35 @@ items:
   - table: terms
     rows: [3, 8]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح: *{term}* | Choisis la bonne description : *{term}* | Choose the right description: *{term}*"
+    prompt: "أختار الوصف الصحيح.\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
     answer: "{meaning}"
     distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 3
-    prompt: "كم صار عدد المرسلين إلى القرية بعد تعزيزهم؟ | Combien les envoyés à la cité sont-ils, une fois renforcés ? | How many messengers to the town were there once they were reinforced?"
+    prompt: "كم صار عدد المرسلين إلى القرية في سورة يس بعد تعزيزهم؟ | Dans la sourate Ya-Sin, combien d’envoyés la cité reçoit-elle en tout ? | In surah Ya-Sin, how many messengers are sent to the town in all?"
     number: 3
     hint: "أُرسل اثنان أولا. | Deux furent envoyés d’abord. | Two were sent first."
     explanation: "كُذب الاثنان فعُززا بثالث. | Les deux premiers, démentis, reçurent le renfort d’un troisième. | The first two were rejected, so a third supported them."
   - difficulty: 3
-    prompt: "بمَ اعترض أهل القرية على المرسلين؟ | Qu’objectent les habitants de la cité aux envoyés ? | What do the townspeople hold against the messengers?"
+    prompt: "بمَ اعترض أهل القرية على المرسلين في سورة يس؟ | Dans la sourate Ya-Sin, que reprochent les habitants de la cité aux envoyés ? | In surah Ya-Sin, what do the townspeople hold against the messengers?"
     answer: "بأنهم بشر مثلهم | D’être des hommes comme eux | That they are humans like them"
     distractors: ["بأنهم يطلبون أجرا | De réclamer un salaire | That they demand a wage", "بأنهم يجهلون لغتهم | D’ignorer leur langue | That they speak another language"]
     hint: "نظروا إلى الأشخاص لا إلى الرسالة. | Ils jugent les personnes, non le message. | They judge the persons, not the message."
     explanation: "ظنوا أن البشرية تنافي الرسالة، وهي شرط القدوة. | Ils croient qu’un homme ne peut être envoyé, alors que cela le rend imitable. | They think a human cannot be a messenger, though that makes him an example."
   - difficulty: 3
-    prompt: "بمَ تشبه السورة القمر في آخر منازله؟ | À quoi la sourate compare-t-elle la lune à sa dernière phase ? | To what does the surah compare the moon in its last phase?"
+    prompt: "بمَ تشبه سورة يس القمر في آخر منازله؟ | À quoi la sourate Ya-Sin compare-t-elle la lune à sa dernière phase ? | To what does surah Ya-Sin compare the moon in its last phase?"
     answer: "بعود عذق النخل اليابس | À une tige de palmier desséchée | An old, dry date stalk"
     distractors: ["بمصباح في زجاجة | À une lampe dans du verre | A lamp inside a glass", "بسفينة محملة في البحر | À un navire chargé en mer | A laden ship at sea"]
     hint: "يكون دقيقا مقوسا مصفرا. | Elle est alors fine, courbe et jaunie. | It is then thin, curved and yellowish."
     explanation: "هو العرجون: يدق وينحني إذا قدم. | Cette tige s’amincit et se courbe en vieillissant. | The stalk thins and bends with age."
   - difficulty: 3
-    prompt: "أرتب مقاطع السورة. | Range les parties de la sourate. | Order the parts of the surah."
+    prompt: "أرتب مقاطع سورة يس. | Range les parties de la sourate Ya-Sin. | Order the parts of surah Ya-Sin."
     sequence: ["القسم على صدق الرسالة | Le serment sur la prophétie | The oath on prophethood", "مثل أصحاب القرية | La parabole de la cité | The parable of the town", "آيات الشمس والقمر | Les signes du soleil et de la lune | The signs of sun and moon", "الرد على منكر إحياء العظام | La réponse sur les os ranimés | The reply about reviving bones"]
     hint: "من الرسالة إلى التوحيد إلى البعث. | De la prophétie à l’unicité, puis à la résurrection. | From prophethood to oneness to resurrection."
     explanation: "تثبت الرسالة وتمثل لها، ثم تعرض دلائل القدرة، وتختم بالبعث. | Elle affirme et illustre la prophétie, montre les signes, puis conclut sur la résurrection. | It affirms and illustrates prophethood, shows the signs and closes on resurrection."
   - difficulty: 3
-    prompt: "أي تهمة تنفيها السورة صراحة عن القرآن؟ | Quelle accusation contre le Coran la sourate rejette-t-elle expressément ? | Which charge against the Quran does the surah expressly reject?"
+    prompt: "أي تهمة تنفيها سورة يس صراحة عن القرآن؟ | Quelle accusation contre le Coran la sourate Ya-Sin rejette-t-elle expressément ? | Which charge against the Quran does surah Ya-Sin expressly reject?"
     answer: "أنه شعر | D’être de la poésie | That it is poetry"
     distractors: ["أنه مترجم | D’être une traduction | That it is a translation", "أنه ناقص | D’être incomplet | That it is incomplete"]
     hint: "فن برع فيه العرب. | Les Arabes excellaient dans cet art. | The Arabs excelled in this art."
@@ -63,7 +63,7 @@ items:
   - table: terms
     rows: [1, 5]
     difficulty: 4
-    prompt: "{case}\nأي معنى من معاني السورة يوافق الموقف؟ | {case}\nQuel thème de la sourate correspond à la situation ? | {case}\nWhich theme of the surah fits this situation?"
+    prompt: "{case}\nأي معنى من معاني سورة يس يوافق الموقف؟ | {case}\nQuel thème de la sourate Ya-Sin correspond à la situation ? | {case}\nWhich theme of surah Ya-Sin fits this situation?"
     answer: "{term}"
     distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
@@ -71,7 +71,7 @@ items:
   - table: terms
     rows: [6, 8]
     difficulty: 5
-    prompt: "{case}\nأي معنى من معاني السورة يوافق الموقف؟ | {case}\nQuel thème de la sourate correspond à la situation ? | {case}\nWhich theme of the surah fits this situation?"
+    prompt: "{case}\nأي معنى من معاني سورة يس يوافق الموقف؟ | {case}\nQuel thème de la sourate Ya-Sin correspond à la situation ? | {case}\nWhich theme of surah Ya-Sin fits this situation?"
     answer: "{term}"
     distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
@@ -83,13 +83,13 @@ items:
     hint: "أترجم كل ملاحظة إلى صفة. | Traduis chaque remarque en une qualité. | Turn each remark into a quality."
     explanation: "من لا يطلب منفعة ويعمل بما يقول أجدر بالثقة. | Qui ne cherche aucun profit et vit ce qu’il dit mérite confiance. | One who seeks no gain and lives his message deserves trust."
   - difficulty: 5
-    prompt: "تمنى الرجل المؤمن بعد دخوله الجنة أن يعلم قومه بما ناله، وقد آذوه. ماذا يكشف ذلك؟ | Au paradis, le croyant souhaite que son peuple, qui l’a maltraité, connaisse son sort. Qu’est-ce que cela révèle ? | In paradise the believer wishes that his people, who harmed him, knew his fate. What does this reveal?"
+    prompt: "تمنى مؤمن القرية في سورة يس بعد دخوله الجنة أن يعلم قومه بما ناله، وقد آذوه. ماذا يكشف ذلك؟ | Au paradis, le croyant de la sourate Ya-Sin souhaite que son peuple, qui l’a maltraité, connaisse son sort. Qu’est-ce que cela révèle ? | In paradise the believer of surah Ya-Sin wishes that his people, who harmed him, knew his fate. What does this reveal?"
     answer: "حرصه على هدايتهم | Son souci de les voir guidés | His concern for their guidance"
     distractors: ["رغبته في الشماتة بهم | Son envie de les narguer | His wish to gloat over them", "ندمه على نصحهم | Son regret de les avoir avertis | His regret at advising them"]
     hint: "ماذا كانوا سيفعلون لو علموا؟ | Que feraient-ils s’ils savaient ? | What would they do if they knew?"
     explanation: "نصحهم حيا وميتا، فالدعوة رحمة. | Il veut leur bien jusqu’après sa mort. | He wishes them well even after death."
   - difficulty: 5
-    prompt: "تذكر السورة أن خالق السماوات والأرض قادر على إعادة الإنسان. ما نوع الاستدلال؟ | Qui a créé les cieux et la terre peut recréer l’homme, dit la sourate. Quel est ce raisonnement ? | The surah says that the Creator of heavens and earth can recreate humans. What kind of argument is this?"
+    prompt: "تذكر سورة يس أن خالق السماوات والأرض قادر على إعادة الإنسان. ما نوع الاستدلال؟ | Celui qui a créé les cieux et la terre peut recréer l’homme, dit la sourate Ya-Sin. Quel est ce raisonnement ? | Surah Ya-Sin says that the Creator of heavens and earth can recreate humans. What kind of argument is this?"
     answer: "من الأعظم إلى الأيسر | Qui peut le plus peut le moins | From the greater to the lesser"
     distractors: ["من شهادة الأغلبية | L’appel à l’avis de la majorité | From the view of the majority", "من عادات السابقين | L’appel à la coutume des anciens | From the custom of ancestors"]
     hint: "أقارن حجم الخلقين في نظر الإنسان. | Compare l’ampleur des deux créations. | Compare the scale of the two creations."
@@ -101,7 +101,7 @@ items:
     hint: "أقارن الرطوبة بالنار، والموت بالحياة. | Compare l’humide au feu, et la mort à la vie. | Compare moisture with fire, and death with life."
     explanation: "من أخرج الحار من الرطب قادر على إخراج الحي من الميت. | Qui tire le feu de l’humide peut tirer la vie de la mort. | The One who draws fire from the moist can draw life from the dead."
   - difficulty: 5
-    prompt: "تصف السورة المشركين بأنهم جند لآلهة لا تقدر على نصرهم. أين المفارقة؟ | Les polythéistes servent de soldats à des dieux incapables de les secourir. Où est le paradoxe ? | The polytheists serve as troops for gods unable to help them. Where is the irony?"
+    prompt: "تصف سورة يس المشركين بأنهم جند لآلهة لا تقدر على نصرهم. أين المفارقة؟ | Les polythéistes servent de soldats à des dieux incapables de les secourir. Où est le paradoxe ? | The polytheists serve as troops for gods unable to help them. Where is the irony?"
     answer: "يحرسون ما ينتظرون منه الحماية | Ils protègent leurs prétendus protecteurs | They guard their supposed guardians"
     distractors: ["يحاربون ما يزعمون عبادته | Ils combattent ce qu’ils disent adorer | They fight what they claim to worship", "يعبدون ما ينفعهم حقا | Ils adorent ce qui les aide vraiment | They worship what really helps them"]
     hint: "من يخدم من؟ | Qui sert qui ? | Who serves whom?"

@@ -14,7 +14,7 @@ tables:
       - ["غار حراء | La grotte de Hira | The cave of Hira", "موضع نزول أول الوحي | le lieu de la première révélation | where the first revelation came", "يقع في جبل النور. | Ce lieu est sur le mont An-Nour. | It is on Mount An-Nur.", "تنتهي ليالي الخلوة والتعبد بأمر بالقراءة. | Des nuits de retraite s’achèvent sur l’ordre de lire. | Nights of retreat end with a command to read.", "جبل الصفا | Le mont Safa | Mount Safa", "شعب أبي طالب | Le vallon d’Abou Talib | The valley of Abu Talib", "موضع إعلان الدعوة لقريش | le lieu de l’annonce publique à Qouraych | where the call was announced to Quraysh", "مكان حصار بني هاشم | le lieu où les Banou Hachim furent isolés | where the Banu Hashim were confined"]
       - ["السخرية | La moquerie | Mockery", "الاستهزاء بالدعوة وأهلها | tourner en ridicule l’appel et ses fidèles | ridiculing the call and its followers", "سلاحها الكلام والضحك. | Ses armes sont les mots et le rire. | Its weapons are words and laughter.", "يتغامز سادة قريش ضاحكين كلما مر فقراء المسلمين. | Les notables échangent des clins d’œil et rient au passage des musulmans pauvres. | The chiefs wink and laugh whenever poor Muslims pass.", "الإغراء | Les offres intéressées | Inducement", "المقاطعة | Le boycott | The boycott", "عرض المكاسب مقابل ترك الدعوة | promettre des avantages contre l’abandon de l’appel | promising gains for giving up the call", "منع البيع والزواج عن عشيرة كاملة | refuser commerce et mariage à tout un clan | refusing trade and marriage to a whole clan"]
       - ["الإغراء | Les offres intéressées | Inducement", "عرض المكاسب مقابل ترك الدعوة | promettre des avantages contre l’abandon de l’appel | promising gains for giving up the call", "أسلوب ظاهره اللين. | La méthode paraît douce. | The method looks gentle.", "يقترح عتبة بن ربيعة المال والسيادة ثمنا للسكوت. | Outba ibn Rabia propose richesse et pouvoir en échange du silence. | Utba ibn Rabia proposes wealth and power in return for silence.", "المقاطعة | Le boycott | The boycott", "التشويه | La calomnie | Slander", "منع البيع والزواج عن عشيرة كاملة | refuser commerce et mariage à tout un clan | refusing trade and marriage to a whole clan", "نشر تهم كاذبة لتنفير الناس | répandre de fausses accusations pour éloigner les gens | spreading false charges to drive people away"]
-      - ["المقاطعة | Le boycott | The boycott", "منع البيع والزواج عن عشيرة كاملة | refuser commerce et mariage à tout un clan | refusing trade and marriage to a whole clan", "غايتها العزل والتجويع. | Le but est d’isoler et d’affamer. | It aims to isolate and starve.", "تعلق قريش صحيفة في الكعبة، فتغلق الأسواق في وجه بني هاشم. | Qouraych affiche un pacte dans la Kaaba, et les marchés se ferment aux Banou Hachim. | Quraysh hang a pact in the Kaaba, and markets close to the Banu Hashim.", "الإغراء | Les offres intéressées | Inducement", "التشويه | La calomnie | Slander", "عرض المكاسب مقابل ترك الدعوة | promettre des avantages contre l’abandon de l’appel | promising gains for giving up the call", "نشر تهم كاذبة لتنفير الناس | répandre de fausses accusations pour éloigner les gens | spreading false charges to drive people away"]
+      - ["المقاطعة | Le boycott | The boycott", "منع البيع والزواج عن عشيرة كاملة | refuser commerce et mariage à tout un clan | refusing trade and marriage to a whole clan", "غايتها العزل والتجويع. | Le but est d’isoler et d’affamer. | It aims to isolate and starve.", "تعلق قريش صحيفة في الكعبة، فتغلق الأسواق في وجه بني هاشم. | Qouraych affiche un pacte dans la Kaaba, et les marchés se ferment aux Banou Hachim. | Quraysh hang a pact in the Kaaba, and the Banu Hashim are shut out of the markets.", "الإغراء | Les offres intéressées | Inducement", "التشويه | La calomnie | Slander", "عرض المكاسب مقابل ترك الدعوة | promettre des avantages contre l’abandon de l’appel | promising gains for giving up the call", "نشر تهم كاذبة لتنفير الناس | répandre de fausses accusations pour éloigner les gens | spreading false charges to drive people away"]
       - ["التشويه | La calomnie | Slander", "نشر تهم كاذبة لتنفير الناس | répandre de fausses accusations pour éloigner les gens | spreading false charges to drive people away", "يشبه الأخبار الزائفة اليوم. | Cela ressemble aux infox d’aujourd’hui. | It resembles today’s fake news.", "يتفق زعماء مكة على أن يقولوا للحجاج إن القرآن سحر. | Les chefs conviennent de dire aux pèlerins que le Coran est de la magie. | The chiefs agree to tell pilgrims that the Quran is sorcery.", "الإغراء | Les offres intéressées | Inducement", "المقاطعة | Le boycott | The boycott", "عرض المكاسب مقابل ترك الدعوة | promettre des avantages contre l’abandon de l’appel | promising gains for giving up the call", "منع البيع والزواج عن عشيرة كاملة | refuser commerce et mariage à tout un clan | refusing trade and marriage to a whole clan"]
 items:
   - table: terms
@@ -27,7 +27,7 @@ items:
   - table: terms
     rows: [3, 8]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح: *{term}* | Choisis la bonne description : *{term}* | Choose the right description: *{term}*"
+    prompt: "أختار الوصف الصحيح.\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
     answer: "{meaning}"
     distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
@@ -38,7 +38,7 @@ items:
     hint: "اشتد الأذى بعد الإعلان. | La persécution s’aggrave après l’annonce. | Persecution grew after the announcement."
     explanation: "بعد الوحي ثلاث سنوات من السر، ثم الجهر، ثم الحصار. | Après la révélation viennent trois ans de secret, l’annonce, puis le blocus. | Revelation was followed by three secret years, the announcement and then the siege."
   - difficulty: 3
-    prompt: "دامت المرحلة المكية 13 سنة. كم سنة منها كانت الدعوة جهرية؟ | La période mecquoise dura 13 ans. Combien d’années l’appel y fut-il public ? | The Meccan period lasted 13 years. For how many was the call public?"
+    prompt: "دامت المرحلة المكية 13 سنة. كم سنة منها كانت الدعوة جهرية؟ | La période mecquoise dura 13 ans. Combien d’années l’appel y fut-il public ? | The Meccan period lasted 13 years. For how many of those years was the call public?"
     number: 10
     hint: "أطرح مدة الدعوة السرية. | Retire la durée de l’appel secret. | Subtract the secret period."
     explanation: "ثلاث سنوات سرا، والعشر الباقية جهرا. | Trois ans en secret, puis dix en public. | Three years were secret, and the other ten public."
@@ -56,7 +56,7 @@ items:
     explanation: "أنفق ماله في تحرير المستضعفين. | Il dépensait ses biens pour libérer les opprimés. | He spent his wealth freeing the oppressed."
   - difficulty: 3
     prompt: "بمن أُمر النبي صلى الله عليه وسلم أن يبدأ عند الجهر؟ | Par qui le Prophète (paix et salut sur lui) devait-il commencer l’appel public ? | With whom was the Prophet (peace be upon him) told to begin the public call?"
-    answer: "بعشيرته الأقربين | Par son proche clan | His nearest kin"
+    answer: "بعشيرته الأقربين | Par ses proches parents | His nearest kin"
     distractors: ["بملوك الأمم | Par les rois étrangers | Foreign kings", "بأهل يثرب | Par les gens de Yathrib | The people of Yathrib"]
     hint: "من أعرف الناس به؟ | Qui le connaissait le mieux ? | Who knew him best?"
     explanation: "الأقربون أولى بالخير وأعرف بصدقه. | Les proches passent d’abord et connaissaient sa sincérité. | Kin come first, and they knew his honesty."
@@ -77,7 +77,7 @@ items:
     hint: "{clue}"
     explanation: "*{term}*: {meaning}. | *{term}* : {meaning}. | *{term}*: {meaning}."
   - difficulty: 5
-    prompt: "ما الحكمة من البدء بالسر؟ | Pourquoi commencer en secret ? | Why begin in secret?"
+    prompt: "ما الحكمة من بدء الدعوة سرا؟ | Pourquoi l’appel à l’islam a-t-il commencé en secret ? | Why did the call to Islam begin in secret?"
     answer: "حماية الجماعة الناشئة وتربيتها | Pour protéger et former le groupe | To protect and train the new group"
     distractors: ["حصر الإسلام في أسرة واحدة | Pour réserver l’islam à une famille | To keep Islam within one family", "انتظار موافقة زعماء قريش | Pour attendre l’accord des chefs | To wait for the chiefs’ approval"]
     hint: "أقارن عدد المسلمين بقوة خصومهم. | Compare le nombre des musulmans à la force adverse. | Compare the Muslims’ numbers with their opponents’ power."
@@ -102,7 +102,7 @@ items:
     explanation: "جمعوا بين التمسك بالمبدأ وحسن الخلق. | Ils ont uni fermeté et bonne conduite. | They joined firm principle with good character."
   - difficulty: 5
     prompt: "سعى رجال من مشركي قريش في نقض صحيفة المقاطعة. ما العبرة؟ | Des polythéistes de Qouraych firent annuler le boycott. Quelle leçon en tirer ? | Some polytheists of Quraysh worked to end the boycott. What is the lesson?"
-    answer: "قد ينصفك من يخالفك في الدين | On peut être juste sans partager ta foi | People of other beliefs can be fair"
+    answer: "قد ينصفك من يخالفك في الدين | Ceux d’une autre foi peuvent être justes | People of other beliefs can be fair"
     distractors: ["كل المخالفين في الدين على موقف واحد | Ceux d’une autre foi agissent tous de même | People of other beliefs all act the same", "الظلم يزول دون سعي أحد | L’injustice cesse toute seule | Injustice ends by itself"]
     hint: "ما الذي حركهم وهم غير مسلمين؟ | Qu’est-ce qui les poussait, eux qui n’étaient pas musulmans ? | What moved them, though they were not Muslims?"
     explanation: "دفعتهم المروءة وصلة الرحم إلى رفض الظلم. | L’honneur et la parenté leur ont fait refuser l’injustice. | Decency and kinship led them to reject injustice."

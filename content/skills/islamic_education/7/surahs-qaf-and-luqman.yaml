@@ -9,12 +9,12 @@ tables:
     columns: [term, meaning, clue, case, wrongTerm1, wrongTerm2, wrongMeaning1, wrongMeaning2]
     rows:
       - ["التوحيد | L’unicité d’Allah | The oneness of Allah", "إفراد الله بالعبادة | n’adorer qu’Allah | worshipping Allah alone", "به بدأ لقمان وصاياه. | Louqman commence par là. | Luqman begins with it.", "يرفض أنس أن يتوجه بعبادته إلى أي مخلوق. | Anas refuse de vouer un culte à une créature. | Anas refuses to offer worship to any created being.", "الصبر | La patience | Patience", "الشكر | La gratitude | Gratitude", "الثبات عند الشدة | tenir bon dans l’épreuve | staying firm in hardship", "الاعتراف بالنعمة وحسن استعمالها | reconnaître un bienfait et bien l’utiliser | acknowledging a blessing and using it well"]
-      - ["بر الوالدين | La piété filiale | Kindness to parents", "الإحسان إلى الأم والأب | bien traiter sa mère et son père | treating one’s mother and father well", "تذكر السورة تعب الحمل. | La sourate évoque la fatigue de la grossesse. | The surah mentions the strain of pregnancy.", "تؤجل سلمى لعبها لتعد العشاء عن أمها المتعبة. | Salma remet son jeu à plus tard pour cuisiner à la place de sa mère fatiguée. | Salma puts off her game to cook for her tired mother.", "التوحيد | L’unicité d’Allah | The oneness of Allah", "الأمر بالمعروف | L’appel au bien | Enjoining good", "إفراد الله بالعبادة | n’adorer qu’Allah | worshipping Allah alone", "حث الآخرين على الخير برفق | encourager les autres à bien agir, avec douceur | gently urging others to do right"]
+      - ["بر الوالدين | La piété filiale | Kindness to parents", "الإحسان إلى الأم والأب | bien traiter sa mère et son père | treating one’s mother and father well", "تذكر السورة تعب الحمل. | La sourate évoque la fatigue de la grossesse. | The surah mentions the strain of pregnancy.", "تؤجل سلمى لعبها لتعد العشاء بدل أمها المتعبة. | Salma remet son jeu à plus tard pour cuisiner à la place de sa mère fatiguée. | Salma puts off her game to cook for her tired mother.", "التوحيد | L’unicité d’Allah | The oneness of Allah", "الأمر بالمعروف | L’appel au bien | Enjoining good", "إفراد الله بالعبادة | n’adorer qu’Allah | worshipping Allah alone", "حث الآخرين على الخير برفق | encourager les autres à bien agir, avec douceur | gently urging others to do right"]
       - ["التواضع | L’humilité | Humility", "ترك التعالي على الناس | ne pas se croire au-dessus des autres | not thinking oneself above others", "نهى لقمان عن مشية المختال. | Louqman interdit la démarche hautaine. | Luqman warns against strutting.", "نال ياسين الرتبة الأولى، فلم يحتقر أحدا من زملائه. | Premier de sa classe, Yassine ne méprise aucun camarade. | Top of his class, Yassine looks down on no one.", "الصبر | La patience | Patience", "التفكر | La méditation | Reflection", "الثبات عند الشدة | tenir bon dans l’épreuve | staying firm in hardship", "تأمل الكون لمعرفة قدرة الخالق | observer l’univers pour saisir la puissance du Créateur | studying the universe to grasp the Creator’s power"]
       - ["الصبر | La patience | Patience", "الثبات عند الشدة | tenir bon dans l’épreuve | staying firm in hardship", "أوصى به لقمان عند المصائب. | Louqman la recommande face au malheur. | Luqman advises it when misfortune strikes.", "كُسرت ساق هدى، فتحملت العلاج الطويل دون تسخط. | La jambe cassée, Houda supporte de longs soins sans se révolter. | With a broken leg, Houda bears long treatment without bitterness.", "التواضع | L’humilité | Humility", "الأمر بالمعروف | L’appel au bien | Enjoining good", "ترك التعالي على الناس | ne pas se croire au-dessus des autres | not thinking oneself above others", "حث الآخرين على الخير برفق | encourager les autres à bien agir, avec douceur | gently urging others to do right"]
       - ["الشكر | La gratitude | Gratitude", "الاعتراف بالنعمة وحسن استعمالها | reconnaître un bienfait et bien l’utiliser | acknowledging a blessing and using it well", "أُمر به لقمان لما أوتي الحكمة. | Louqman y est invité en recevant la sagesse. | Luqman was called to it when given wisdom.", "حمد فلاح ربه على وفرة المحصول وتصدق منه. | Un paysan loue Allah pour sa belle récolte et en donne une part. | A farmer praises Allah for a rich harvest and gives some away.", "الصبر | La patience | Patience", "التفكر | La méditation | Reflection", "الثبات عند الشدة | tenir bon dans l’épreuve | staying firm in hardship", "تأمل الكون لمعرفة قدرة الخالق | observer l’univers pour saisir la puissance du Créateur | studying the universe to grasp the Creator’s power"]
       - ["مراقبة الله | La conscience du regard d’Allah | Mindfulness of Allah", "استحضار علم الله بالسر والعلن | se rappeler qu’Allah connaît le caché et le visible | remembering that Allah knows the hidden and the open", "أتذكر مثل حبة الخردل. | Pense à l’image du grain de moutarde. | Think of the mustard seed.", "خرج الأستاذ لحظة أثناء الفرض، فلم تفتح مريم دفترها. | Le professeur sort pendant le contrôle, mais Meryem n’ouvre pas son cahier. | The teacher steps out during a test, yet Meryem leaves her notes shut.", "التواضع | L’humilité | Humility", "الشكر | La gratitude | Gratitude", "ترك التعالي على الناس | ne pas se croire au-dessus des autres | not thinking oneself above others", "الاعتراف بالنعمة وحسن استعمالها | reconnaître un bienfait et bien l’utiliser | acknowledging a blessing and using it well"]
-      - ["التفكر | La méditation | Reflection", "تأمل الكون لمعرفة قدرة الخالق | observer l’univers pour saisir la puissance du Créateur | studying the universe to grasp the Creator’s power", "تدعو سورة ق إلى النظر في السماء. | La sourate Qaf invite à regarder le ciel. | Surah Qaf invites us to look at the sky.", "يتساءل عمر أمام نخلة: كيف خرج كل هذا من نواة؟ | Devant un palmier, Omar se demande comment tout cela est sorti d’un noyau. | Before a palm tree, Omar wonders how it all came from one stone.", "الصبر | La patience | Patience", "الأمر بالمعروف | L’appel au bien | Enjoining good", "الثبات عند الشدة | tenir bon dans l’épreuve | staying firm in hardship", "حث الآخرين على الخير برفق | encourager les autres à bien agir, avec douceur | gently urging others to do right"]
+      - ["التفكر | La méditation | Reflection", "تأمل الكون لمعرفة قدرة الخالق | observer l’univers pour saisir la puissance du Créateur | studying the universe to grasp the Creator’s power", "تدعو سورة ق إلى النظر في السماء. | La sourate Qaf invite à regarder le ciel. | Surah Qaf invites us to look at the sky.", "يتساءل عمر أمام نخلة: كيف خرج كل هذا من نواة؟ | Devant un palmier, Omar se demande comment tout cela est sorti d’un noyau. | Looking at a palm tree, Omar wonders how it all came from one seed.", "الصبر | La patience | Patience", "الأمر بالمعروف | L’appel au bien | Enjoining good", "الثبات عند الشدة | tenir bon dans l’épreuve | staying firm in hardship", "حث الآخرين على الخير برفق | encourager les autres à bien agir, avec douceur | gently urging others to do right"]
       - ["الأمر بالمعروف | L’appel au bien | Enjoining good", "حث الآخرين على الخير برفق | encourager les autres à bien agir, avec douceur | gently urging others to do right", "يتعدى نفعه صاحبه إلى غيره. | Cela ne concerne pas que soi. | It reaches beyond oneself.", "أقنعت إيمان زميلاتها بزيارة تلميذة مريضة. | Imane convainc ses camarades de rendre visite à une élève malade. | Imane persuades her classmates to visit a sick pupil.", "الصبر | La patience | Patience", "التفكر | La méditation | Reflection", "الثبات عند الشدة | tenir bon dans l’épreuve | staying firm in hardship", "تأمل الكون لمعرفة قدرة الخالق | observer l’univers pour saisir la puissance du Créateur | studying the universe to grasp the Creator’s power"]
 items:
   - table: terms
@@ -27,7 +27,7 @@ items:
   - table: terms
     rows: [3, 8]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح: *{term}* | Choisis la bonne description : *{term}* | Choose the right description: *{term}*"
+    prompt: "أختار الوصف الصحيح.\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
     answer: "{meaning}"
     distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
@@ -52,7 +52,7 @@ items:
   - difficulty: 3
     prompt: "في كم سنة يكون فطام الطفل بحسب سورة لقمان؟ | Au bout de combien d’années a lieu le sevrage selon la sourate Louqman ? | After how many years is a child weaned, according to surah Luqman?"
     number: 2
-    hint: "المدة 24 شهرا. | Cela fait 24 mois. | It is 24 months."
+    hint: "هي مدة الرضاعة التامة. | C’est la durée d’un allaitement complet. | It is the full period of breastfeeding."
     explanation: "ذكرت السورة العامين تنبيها على فضل الأم. | Ces deux années rappellent ce que l’on doit à sa mère. | The two years recall what we owe our mothers."
   - difficulty: 3
     prompt: "لماذا تذكر سورة ق عادا وثمود؟ | Pourquoi la sourate Qaf cite-t-elle Ad et Thamoud ? | Why does surah Qaf mention Ad and Thamud?"
@@ -63,7 +63,7 @@ items:
   - table: terms
     rows: [1, 5]
     difficulty: 4
-    prompt: "{case}\nأي قيمة من قيم السورتين يجسدها الموقف؟ | {case}\nQuelle valeur des deux sourates est illustrée ? | {case}\nWhich value from the two surahs does this show?"
+    prompt: "{case}\nأي قيمة من قيم سورتي ق ولقمان يجسدها الموقف؟ | {case}\nQuelle valeur des sourates Qaf et Louqman est illustrée ? | {case}\nWhich value from surahs Qaf and Luqman does this show?"
     answer: "{term}"
     distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
@@ -71,7 +71,7 @@ items:
   - table: terms
     rows: [6, 8]
     difficulty: 5
-    prompt: "{case}\nأي قيمة من قيم السورتين يجسدها الموقف؟ | {case}\nQuelle valeur des deux sourates est illustrée ? | {case}\nWhich value from the two surahs does this show?"
+    prompt: "{case}\nأي قيمة من قيم سورتي ق ولقمان يجسدها الموقف؟ | {case}\nQuelle valeur des sourates Qaf et Louqman est illustrée ? | {case}\nWhich value from surahs Qaf and Luqman does this show?"
     answer: "{term}"
     distractors: ["{wrongTerm1}", "{wrongTerm2}"]
     hint: "{clue}"
@@ -96,8 +96,8 @@ items:
     explanation: "تخبر السورة بأن ملكا حاضرا يحصي الأقوال. | La sourate enseigne qu’un ange note chaque parole. | The surah teaches that an angel notes each word."
   - difficulty: 5
     prompt: "ينادي لقمان ابنه بلطف ويعلل له وصاياه. ماذا أستنتج؟ | Louqman parle tendrement à son fils et justifie ses conseils. Qu’en déduis-tu ? | Luqman speaks tenderly to his son and gives reasons. What follows?"
-    answer: "التربية رفق وإقناع | On éduque par la douceur et la raison | Teaching takes warmth and reasons"
-    distractors: ["التربية أوامر لا تناقش | On éduque par des ordres indiscutés | Teaching takes unquestioned orders", "التربية ترك بلا توجيه | On éduque en laissant tout faire | Teaching means giving no guidance"]
+    answer: "التربية رفق وإقناع | On éduque par la douceur et la raison | Raise children with warmth and reasons"
+    distractors: ["التربية أوامر لا تناقش | On éduque par des ordres indiscutés | Raise children with unquestioned orders", "التربية ترك بلا توجيه | On éduque en laissant tout faire | Raise children without any guidance"]
     hint: "أنظر إلى طريقته في الكلام. | Regarde sa manière de parler. | Look at how he speaks."
     explanation: "اللطف يفتح القلب، والتعليل يقنع العقل. | La tendresse ouvre le cœur, et la raison convainc. | Tenderness opens the heart, and reasons convince the mind."
   - difficulty: 5

@@ -27,7 +27,7 @@ items:
   - table: terms
     rows: [3, 8]
     difficulty: 2
-    prompt: "أختار الوصف الصحيح: *{term}* | Choisis la bonne description : *{term}* | Choose the right description: *{term}*"
+    prompt: "أختار الوصف الصحيح.\n*{term}* | Choisis la bonne description.\n*{term}* | Choose the right description.\n*{term}*"
     answer: "{meaning}"
     distractors: ["{wrongMeaning1}", "{wrongMeaning2}"]
     hint: "{clue}"
@@ -78,7 +78,7 @@ items:
   - difficulty: 5
     prompt: "لماذا أرسل الله إلى الناس بشرا لا ملائكة؟ | Pourquoi Allah a-t-Il envoyé des hommes plutôt que des anges ? | Why did Allah send humans rather than angels?"
     answer: "ليكونوا قدوة يمكن اتباعها | Pour offrir un modèle imitable | To give an example people can follow"
-    distractors: ["لأن الملائكة تعصي الأوامر | Parce que les anges désobéissent | Because angels disobey commands", "لأن البشر يعلمون الغيب | Parce que l’homme sait l’invisible | Because humans know the unseen"]
+    distractors: ["لأن الملائكة تعصي الأوامر | Parce que les anges désobéissent | Because angels disobey commands", "لأن البشر يعلمون الغيب | Parce que l’homme connaît l’invisible | Because humans know the unseen"]
     hint: "هل أتعلم الصبر على الجوع ممن لا يجوع؟ | Apprend-on à supporter la faim de qui ne la connaît pas ? | Can one who never hungers teach us to bear hunger?"
     explanation: "يعيش الرسول حياة الناس، فيريهم كيف يُطبق الدين. | Vivant comme les gens, il leur montre comment pratiquer. | Living as people do, he shows them how to practise."
   - difficulty: 5
@@ -89,7 +89,7 @@ items:
     explanation: "تبليغ العتاب دليل على أمانته في أداء الرسالة كاملة. | Transmettre ce reproche prouve sa fidélité au message. | Passing on the reproach shows that he delivered everything."
   - difficulty: 5
     prompt: "ما الحكمة من نزول القرآن مفرقا؟ | Pourquoi le Coran fut-il révélé par étapes ? | Why was the Quran revealed gradually?"
-    answer: "تثبيت القلوب وتيسير العمل | Pour affermir et faciliter la pratique | To steady hearts and ease practice"
+    answer: "تثبيت القلوب وتيسير العمل | Pour affermir les cœurs et aider à agir | To steady hearts and ease practice"
     distractors: ["انتظار اختراع الكتابة | Pour attendre l’invention de l’écriture | To wait for writing to be invented", "تخصيص جزء لكل قبيلة | Pour donner une partie à chaque tribu | To give each tribe its own part"]
     hint: "كيف أتعلم مقررا طويلا؟ | Comment apprend-on un long programme ? | How do you learn a long syllabus?"
     explanation: "واكب الأحداث، فسهل حفظه وفهمه وتطبيقه. | En suivant les événements, il était plus facile à retenir et à vivre. | Keeping pace with events made it easier to learn and live by."
