@@ -21,7 +21,7 @@ pages:
     en: One for Nour, one for Zahra, one for Bellarj. And for Atlas? There was none left!
   - scene: { name: souk, x: 220, zoom: 1.5 }
     layers: [nour-encourage 210 580 380, orange 420 580 110, atlas-idle 620 580 360]
-    ar: 'قالَ نورٌ: «خُذْ بُرْتُقالَتي.» قالَ أَطْلَسُ: «شُكْرًا! وَلَكِنْ، ماذا يَبْقى لَكَ أَنْتَ؟»'
+    ar: 'قالَ نورٌ: «خُذْ بُرْتُقالَتي.» قالَ أَطْلَسُ: «شُكْرًا! وَلَكِنْ، مَاذا يَبْقى لَكَ أَنْتَ؟»'
     fr: « Prends la mienne », dit Nour. « Merci ! répond Atlas. Mais alors, toi, tu n'auras rien. »
     en: “Take mine,” said Nour. “Thank you!” said Atlas. “But then you will have none.”
   - scene: { name: souk, x: 980, zoom: 1.5 }
