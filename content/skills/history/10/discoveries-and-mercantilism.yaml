@@ -107,9 +107,9 @@ items:
     hint: "{clue}"
     explanation: "*{term}*\n{definition}. {clue}"
   - difficulty: 5
-    prompt: "لماذا تراجعت تجارة القوافل المغربية؟ | Pourquoi le commerce caravanier marocain recule-t-il ? | Why did Morocco’s caravan trade decline?"
-    answer: "حولت السفن جزءا من الذهب | Les navires détournent une part de l’or | Ships diverted part of the gold"
-    distractors: ["استغنت أوروبا عن الذهب | L’Europe ne recherche plus d’or | Europe stopped wanting gold", "عوضت القطارات الجمال | Le train remplace le chameau | Trains replaced the camels"]
+    prompt: "لماذا تراجعت تجارة القوافل المغربية في القرنين 15 و16م؟ | Pourquoi le commerce caravanier marocain recule-t-il aux 15e et 16e siècles ? | Why did Morocco’s caravan trade decline in the 15th and 16th centuries?"
+    answer: "استأثرت السفن بجزء من الذهب | Les navires détournent une part de l’or | Ships diverted part of the gold"
+    distractors: ["استغنت أوروبا عن الذهب | L’Europe ne recherche plus d’or | Europe stopped wanting gold", "احتل العثمانيون واحات المغرب | Les Ottomans occupent les oasis marocaines | The Ottomans occupied Morocco’s oases"]
     hint: "بلغ البرتغاليون خليج غينيا. | Les Portugais atteignent le golfe de Guinée. | The Portuguese reached the Gulf of Guinea."
     explanation: "اشترى الأوروبيون الذهب من الساحل دون وسطاء الصحراء. | Les Européens achètent sur la côte, sans intermédiaires sahariens. | Europeans bought on the coast, bypassing Saharan middlemen."
   - difficulty: 5

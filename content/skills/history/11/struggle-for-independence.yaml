@@ -76,10 +76,10 @@ items:
   - difficulty: 3
     prompt: "أي حدث يوافق سنة 1947؟ | Quel événement date de 1947 ? | Which event dates from 1947?"
     answer: "خطاب طنجة | Discours de Tanger | Tangier speech"
-    distractors: ["وثيقة المطالبة بالاستقلال | Manifeste de l’indépendance | Independence Manifesto", "نفي محمد بن يوسف | Exil de Mohammed ben Youssef | Exile of Mohammed ben Youssef"]
+    distractors: ["وثيقة المطالبة بالاستقلال | Manifeste de l’indépendance | Independence Manifesto", "إلغاء الحماية | Fin du protectorat | End of the protectorate"]
     hint: "أستبعد حدثا بفضل هذا التاريخ:\n1944: وثيقة المطالبة بالاستقلال | Ce repère permet d’écarter un événement.\n1944 : Manifeste de l’indépendance | This date rules out one event.\n1944: Independence Manifesto"
-    explanation: "1944: وثيقة المطالبة بالاستقلال\n1947: خطاب طنجة\n1953: نفي محمد بن يوسف | 1944 : Manifeste de l’indépendance\n1947 : Discours de Tanger\n1953 : Exil de Mohammed ben Youssef | 1944: Independence Manifesto\n1947: Tangier speech\n1953: Exile of Mohammed ben Youssef"
-    picture: {"type": "timeline", "events": [[1944, "…"], [1947, "?"], [1953, "…"]]}
+    explanation: "1944: وثيقة المطالبة بالاستقلال\n1947: خطاب طنجة\n1956: إلغاء الحماية | 1944 : Manifeste de l’indépendance\n1947 : Discours de Tanger\n1956 : Fin du protectorat | 1944: Independence Manifesto\n1947: Tangier speech\n1956: End of the protectorate"
+    picture: {"type": "timeline", "events": [[1944, "…"], [1947, "?"], [1956, "…"]]}
   - difficulty: 3
     prompt: "أرتب الأحداث من الأقدم إلى الأحدث. | Range ces événements du plus ancien au plus récent. | Order these events from earliest to latest."
     sequence: ["ظهير 16 ماي | Dahir du 16 mai | Dahir of 16 May", "وثيقة المطالبة بالاستقلال | Manifeste de l’indépendance | Independence Manifesto", "إلغاء الحماية | Fin du protectorat | End of the protectorate"]

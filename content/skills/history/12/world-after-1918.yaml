@@ -27,7 +27,7 @@ tables:
       - [4, "تنتزع فرق مسلحة حبوب الفلاحين أثناء القتال ضد البيض. | Des détachements saisissent le blé pendant la lutte contre les Blancs. | Armed squads seize grain during the fight against the Whites.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "شيوعية الحرب | Le communisme de guerre | War Communism", "مصادرات وتأميم بين 1918 و1921م | Réquisitions et étatisation de 1918 à 1921 | Seizures and state control from 1918 to 1921", "هدفها تموين الجيش الأحمر. | Il faut nourrir l’Armée rouge. | The Red Army had to be fed.", "السياسة الاقتصادية الجديدة | La NEP | The New Economic Policy", "التخطيط الخماسي | Le plan quinquennal | The Five-Year Plan"]
       - [4, "يؤدي فلاح ضريبته ثم يبيع فائضه بحرية. | Un paysan paie l’impôt, puis vend librement son surplus. | A peasant pays his tax, then sells his surplus freely.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "السياسة الاقتصادية الجديدة | La NEP | The New Economic Policy", "عودة جزئية إلى السوق | Un retour partiel au marché | A partial return to the market", "تراجع مؤقت قرره لينين. | C’est un recul provisoire voulu par Lénine. | It was Lenin’s temporary retreat.", "التخطيط الخماسي | Le plan quinquennal | The Five-Year Plan", "التجميع الزراعي | La collectivisation | Collectivisation"]
       - [4, "تحدد موسكو لمصنع كمية الصلب المطلوبة حتى 1932م. | Moscou fixe à une usine son tonnage d’acier jusqu’en 1932. | Moscow sets a factory’s steel quota up to 1932.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "التخطيط الخماسي | Le plan quinquennal | The Five-Year Plan", "أهداف إنتاج إلزامية للتصنيع | Des objectifs industriels obligatoires | Compulsory industrial targets", "أطلقه ستالين سنة 1928م. | Staline le lance en 1928. | Stalin launched it in 1928.", "التجميع الزراعي | La collectivisation | Collectivisation", "شيوعية الحرب | Le communisme de guerre | War Communism"]
-      - [5, "يرحل الكولاك وتضم أراضيهم ومواشيهم سنة 1930م. | En 1930, les koulaks sont déportés et leurs terres mises en commun. | In 1930, kulaks are deported and their land pooled.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "التجميع الزراعي | La collectivisation | Collectivisation", "دمج الضيعات قسرا | Le regroupement forcé des fermes | The forced merging of farms", "نتجت عنه الكولخوزات. | Elle crée les kolkhozes. | It created the kolkhozes.", "شيوعية الحرب | Le communisme de guerre | War Communism", "السياسة الاقتصادية الجديدة | La NEP | The New Economic Policy"]
+      - [5, "يُرحَّل الكولاك وتُضم أراضيهم ومواشيهم سنة 1930م. | En 1930, les koulaks sont déportés et leurs terres mises en commun. | In 1930, kulaks are deported and their land pooled.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "التجميع الزراعي | La collectivisation | Collectivisation", "دمج الضيعات قسرا | Le regroupement forcé des fermes | The forced merging of farms", "نتجت عنه الكولخوزات. | Elle crée les kolkhozes. | It created the kolkhozes.", "شيوعية الحرب | Le communisme de guerre | War Communism", "السياسة الاقتصادية الجديدة | La NEP | The New Economic Policy"]
 items:
   - table: terms
     difficulty: 1
@@ -115,8 +115,8 @@ items:
     explanation: "استجاب شعار «السلم والأرض والخبز» لما أهملته. | « Paix, terre, pain » répond aux attentes qu’il a déçues. | “Peace, land and bread” met the hopes it had let down."
   - difficulty: 5
     prompt: "ما الذي أضعف عصبة الأمم منذ نشأتها؟ | Qu’est-ce qui affaiblit la SDN dès sa naissance ? | What weakened the League of Nations from the start?"
-    answer: "غياب واشنطن وانعدام جيش | Ni États-Unis ni armée | No United States and no army"
-    distractors: ["غياب باريس ولندن | Ni France ni Royaume-Uni | No France and no Britain", "هيمنة برلين وموسكو | La domination germano-russe | German and Russian control"]
+    answer: "غياب واشنطن وانعدام جيش | L’absence des États-Unis et d’une armée | US absence and the lack of an army"
+    distractors: ["غياب باريس ولندن | L’absence de la France et du Royaume-Uni | The absence of France and Britain", "هيمنة برلين وموسكو | La domination germano-russe | German and Russian control"]
     hint: "كيف صوت مجلس الشيوخ الأمريكي؟ | Qu’a voté le Sénat américain ? | How did the US Senate vote?"
     explanation: "لم تنضم أقوى دولة، ولم تملك العصبة قوة تنفذ قراراتها. | La première puissance reste dehors, et rien n’impose les décisions. | The strongest power stayed out, and nothing enforced decisions."
   - difficulty: 5
@@ -133,7 +133,7 @@ items:
     explanation: "تأخرت ألمانيا في الأداء، فاتخذت فرنسا المناجم رهينة. | Berlin tardant à payer, Paris prend les mines en gage. | Germany fell behind on payments, so France took the mines as security."
   - difficulty: 5
     prompt: "كيف استغل موسوليني أزمة ما بعد الحرب؟ | Comment Mussolini exploite-t-il la crise d’après-guerre ? | How did Mussolini exploit the postwar crisis?"
-    answer: "وعد الملاك بالنظام | Il promet l’ordre aux possédants | He promised owners order"
+    answer: "وعد المُلّاك بالنظام | Il promet l’ordre aux possédants | He promised order to owners"
     distractors: ["قاد احتلال المصانع | Il dirige les occupations d’usines | He led factory occupations", "دافع عن معاهدات الصلح | Il défend les traités de paix | He defended the peace treaties"]
     hint: "ممن خاف أرباب العمل؟ | Que craignent les patrons ? | What did employers fear?"
     explanation: "وظف الخوف من الشيوعية وخيبة «النصر المبتور». | Il joue sur la peur du communisme et la « victoire mutilée ». | He used fear of communism and the “mutilated victory”."

@@ -10,7 +10,7 @@ tables:
       - ["الديمقراطية | La démocratie | Democracy", "حكم مجموع المواطنين | Le pouvoir de tous les citoyens | Rule by all citizens", "«ديموس» تعني الشعب. | « Dêmos » signifie peuple. | “Demos” means people."]
       - ["الأوليغارشية | L’oligarchie | Oligarchy", "حكم فئة قليلة | Le pouvoir d’un petit groupe | Rule by a small group", "لا يقرر إلا بعض الأعيان. | Seuls quelques notables décident. | Only a few leading men decide."]
       - ["حكم الطاغية | La tyrannie | Tyranny", "حكم فرد استولى على السلطة | Le pouvoir pris de force par un homme | Rule by one man who seized power", "لا إرث فيه ولا انتخاب. | Ni héritage ni élection. | It is neither inherited nor elected."]
-      - ["الملكية | La monarchie | Monarchy", "حكم فرد ورث السلطة | Le pouvoir hérité par un homme | Rule by one man who inherited power", "يبقى الحكم في الأسرة. | Le pouvoir reste dans la famille. | Power stays in the family."]
+      - ["الملكية | La monarchie | Monarchy", "حكم فرد ورث السلطة | Le pouvoir reçu en héritage par un homme | Rule by one man who inherited power", "يبقى الحكم في الأسرة. | Le pouvoir reste dans la famille. | Power stays in the family."]
   relatedTerms:
     columns: [term, definition, clue]
     rows:
@@ -27,7 +27,7 @@ tables:
       - [4, "يستمع مئات المحلفين إلى متهم. | Des centaines de jurés écoutent un accusé. | Hundreds of jurors hear a defendant.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "الهيليا | L’héliée | The heliaia", "المحكمة الشعبية | Le tribunal populaire | The people’s court", "تفصل في النزاعات. | Elle tranche les litiges. | It settled disputes.", "الأغورا | L’agora | The agora", "الأكروبول | L’acropole | The acropolis"]
       - [4, "يصعد موكب نحو البارثينون. | Une procession monte au Parthénon. | A procession climbs to the Parthenon.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "الأكروبول | L’acropole | The acropolis", "هضبة محصنة تضم المعابد | La colline fortifiée des temples | The fortified hill of temples", "أعلى موضع في المدينة. | Elle domine la ville. | It overlooks the town.", "الإكليزيا | L’ecclésia | The ecclesia", "الهيليا | L’héliée | The heliaia"]
       - [5, "لصوت الحرفي الفقير وزن صوت المالك الغني. | La voix d’un artisan pauvre vaut celle d’un riche. | A poor craftsman’s vote equals a rich man’s.", "ما نظام الحكم هنا؟ | Quel est ce régime ? | Which form of government is this?", "الديمقراطية | La démocratie | Democracy", "حكم مجموع المواطنين | Le pouvoir de tous les citoyens | Rule by all citizens", "«ديموس» تعني الشعب. | « Dêmos » signifie peuple. | “Demos” means people.", "الأوليغارشية | L’oligarchie | Oligarchy", "حكم الطاغية | La tyrannie | Tyranny"]
-      - [5, "يناقش آلاف الأثينيين إعلان الحرب. | Des milliers d’Athéniens débattent d’une guerre. | Thousands of Athenians debate going to war.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "الإكليزيا | L’ecclésia | The ecclesia", "جمعية المواطنين | L’assemblée des citoyens | The citizens’ assembly", "يصوت فيها برفع الأيدي. | On y vote à main levée. | Voting was by show of hands.", "الهيليا | L’héliée | The heliaia", "الأغورا | L’agora | The agora"]
+      - [5, "يصوت آلاف الأثينيين على إعلان الحرب. | Des milliers d’Athéniens votent l’entrée en guerre. | Thousands of Athenians vote on going to war.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "الإكليزيا | L’ecclésia | The ecclesia", "جمعية المواطنين | L’assemblée des citoyens | The citizens’ assembly", "يصوت فيها برفع الأيدي. | On y vote à main levée. | Voting was by show of hands.", "الهيليا | L’héliée | The heliaia", "الأغورا | L’agora | The agora"]
 items:
   - table: terms
     difficulty: 1
@@ -123,7 +123,7 @@ items:
     hint: "كان السكان يتزايدون. | La population augmente. | The population was growing."
     explanation: "لم تكف السهول الضيقة لإطعام الجميع. | Les plaines étroites ne nourrissent pas tout le monde. | Narrow plains could not feed everyone."
   - difficulty: 5
-    prompt: "في أي قرن قبل الميلاد وقعت معركة سلاميس (480 ق.م)؟ | En quel siècle av. J.-C. a lieu la bataille de Salamine (480) ? | In which century BCE was the Battle of Salamis (480)?"
+    prompt: "في أي قرن قبل الميلاد وقعت معركة سلاميس (480 ق.م)؟ | En quel siècle av. J.-C. a lieu la bataille de Salamine (480 av. J.-C.) ? | In which century BCE was the Battle of Salamis (480 BCE)?"
     number: 5
     hint: "القرن الأول ق.م من 100 إلى 1. | Le 1er siècle va de 100 à 1. | The 1st century runs from 100 to 1."
     explanation: "القرن 5 ق.م من 500 إلى 401. | Le 5e siècle va de 500 à 401. | The 5th century runs from 500 to 401."

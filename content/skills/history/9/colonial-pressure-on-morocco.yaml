@@ -9,7 +9,7 @@ tables:
     rows:
       - ["معاهدة للا مغنية | Le traité de Lalla Maghnia | The Treaty of Lalla Maghnia", "اتفاق حدودي مع فرنسا | Un accord frontalier avec la France | A border agreement with France", "وقعت سنة 1845م. | Il date de 1845. | It dates from 1845."]
       - ["معاهدة 1856م | Le traité de 1856 | The treaty of 1856", "اتفاق تجاري مع بريطانيا | Un accord commercial avec Londres | A trade agreement with Britain", "فاوض بشأنها دراموند هاي. | Drummond Hay le négocie. | Drummond Hay negotiated it."]
-      - ["مؤتمر مدريد | La conférence de Madrid | The Madrid Conference", "لقاء دولي حول الحماية القنصلية | Une réunion sur les protections consulaires | A meeting on consular protection", "عقد في عهد الحسن الأول. | Elle a lieu sous Hassan Ier. | It met under Hassan I."]
+      - ["مؤتمر مدريد | La conférence de Madrid | The Madrid Conference", "اتفاق دولي حول الحماية القنصلية | Un accord sur les protections consulaires | An agreement on consular protection", "عقد في عهد الحسن الأول. | Elle a lieu sous Hassan Ier. | It met under Hassan I."]
       - ["معاهدة فاس | Le traité de Fès | The Treaty of Fez", "عقد فرض الحماية الفرنسية | L’acte imposant le protectorat français | The act imposing the French protectorate", "وقعها مولاي عبد الحفيظ. | Moulay Abdelhafid le signe. | Moulay Abdelhafid signed it."]
   relatedTerms:
     columns: [term, definition, clue]
@@ -113,7 +113,7 @@ items:
     hint: "ماذا كان يجري في الجزائر؟ | Que se passe-t-il en Algérie ? | What was happening in Algeria?"
     explanation: "هاجمت فرنسا المغرب لمساندته المقاومة الجزائرية. | La France frappe le Maroc, qui soutient la résistance algérienne. | France attacked Morocco for backing Algerian resistance."
   - difficulty: 5
-    prompt: "ما أثر تزايد المحميين في الخزينة؟ | Quel effet la hausse du nombre de protégés a-t-elle sur le Trésor ? | How did more protégés affect the treasury?"
+    prompt: "ما أثر تزايد المحميين في الخزينة؟ | Quel effet la hausse du nombre de protégés a-t-elle sur le Trésor ? | How did the growing number of protégés affect the treasury?"
     answer: "نقصت مداخيلها | Ses recettes baissent | Its income fell"
     distractors: ["سددت ديونها | Ses dettes s’effacent | Its debts vanished", "زاد احتياطيها | Ses réserves augmentent | Its reserves grew"]
     hint: "ما امتيازات المحمي؟ | Quels privilèges a un protégé ? | What privileges did a protégé have?"
@@ -126,8 +126,8 @@ items:
     explanation: "منعت كل قوة غيرها من الانفراد به، واستثمر المخزن ذلك. | Chaque puissance bloque les autres, et le Makhzen en joue. | Each power blocked the others, and the state used this."
   - difficulty: 5
     prompt: "على ماذا اتفقت فرنسا وبريطانيا سنة 1904م؟ | Sur quoi Paris et Londres s’entendent-elles en 1904 ? | What did France and Britain agree in 1904?"
-    answer: "المغرب لفرنسا ومصر لبريطانيا | Le Maroc à Paris, l’Égypte à Londres | Morocco for France, Egypt for Britain"
-    distractors: ["مصر لفرنسا والمغرب لبريطانيا | L’Égypte à Paris, le Maroc à Londres | Egypt for France, Morocco for Britain", "الجلاء عن شمال إفريقيا | Le retrait d’Afrique du Nord | Withdrawal from North Africa"]
+    answer: "المغرب لفرنسا ومصر لبريطانيا | Le Maroc à la France, l’Égypte au Royaume-Uni | Morocco for France, Egypt for Britain"
+    distractors: ["مصر لفرنسا والمغرب لبريطانيا | L’Égypte à la France, le Maroc au Royaume-Uni | Egypt for France, Morocco for Britain", "الجلاء عن شمال إفريقيا | Le retrait d’Afrique du Nord | Withdrawal from North Africa"]
     hint: "من كان يحتل الجزائر المجاورة؟ | Qui occupe l’Algérie voisine ? | Who held neighbouring Algeria?"
     explanation: "تبادل الطرفان إطلاق اليد في البلدين. | Chacune laisse à l’autre les mains libres dans un pays. | Each gave the other a free hand in one country."
   - difficulty: 5

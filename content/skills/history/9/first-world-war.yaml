@@ -21,7 +21,7 @@ tables:
   cases:
     columns: [level, situation, question, term, definition, clue, distractor, otherDistractor]
     rows:
-      - [4, "يختار العثمانيون معسكرهم في خريف 1914م. | Les Ottomans choisissent leur camp à l’automne 1914. | The Ottomans choose their side in autumn 1914.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "دول الوسط | Les Empires centraux | The Central Powers", "معسكر ألمانيا وحلفائها | Le camp de l’Allemagne et de ses alliés | The side of Germany and its allies", "انهزمت سنة 1918م. | Ils perdent en 1918. | They lost in 1918.", "عصبة الأمم | La Société des Nations | The League of Nations", "الدول المحايدة | Les États neutres | The neutral states"]
+      - [4, "يختار العثمانيون معسكرهم في خريف 1914م. | Les Ottomans choisissent leur camp à l’automne 1914. | The Ottomans choose their side in autumn 1914.", "أي معسكر يختارون؟ | Quel est ce camp ? | Which side is it?", "دول الوسط | Les Empires centraux | The Central Powers", "معسكر ألمانيا وحلفائها | Le camp de l’Allemagne et de ses alliés | The side of Germany and its allies", "انهزمت سنة 1918م. | Ils perdent en 1918. | They lost in 1918.", "الوفاق الثلاثي | La Triple-Entente | The Triple Entente", "الدول المحايدة | Les États neutres | The neutral states"]
       - [4, "يعرض بلدان نزاعهما على مجلس دولي سنة 1921م. | Deux pays soumettent un litige à un conseil international en 1921. | Two countries bring a dispute to an international council in 1921.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "عصبة الأمم | La Société des Nations | The League of Nations", "منظمة لحفظ السلم بعد الحرب | L’organisation de paix d’après-guerre | The postwar peace organisation", "مقرها جنيف. | Elle siège à Genève. | It was based in Geneva.", "الدول المحايدة | Les États neutres | The neutral states", "الوفاق الثلاثي | La Triple-Entente | The Triple Entente"]
       - [4, "تستعيد فرنسا الألزاس ويحدد جيش خصمها في 100 ألف جندي. | La France récupère l’Alsace ; l’armée vaincue est limitée à 100 000 hommes. | France regains Alsace; the defeated army is capped at 100,000.", "أي نص أو اتفاق هو المقصود؟ | De quel texte ou accord s’agit-il ? | Which text or agreement is this about?", "معاهدة فرساي | Le traité de Versailles | The Treaty of Versailles", "صلح فرض على ألمانيا | La paix imposée à l’Allemagne | The peace imposed on Germany", "وقعت قرب باريس سنة 1919م. | Il est signé près de Paris en 1919. | It was signed near Paris in 1919.", "اتفاقية سايكس بيكو | Les accords Sykes-Picot | The Sykes-Picot Agreement", "مبادئ ويلسون | Les quatorze points | The Fourteen Points"]
       - [4, "ترسم لندن وباريس منطقتي نفوذ في الشام والعراق. | Londres et Paris tracent leurs zones en Syrie et en Irak. | London and Paris draw their zones in Syria and Iraq.", "أي نص أو اتفاق هو المقصود؟ | De quel texte ou accord s’agit-il ? | Which text or agreement is this about?", "اتفاقية سايكس بيكو | Les accords Sykes-Picot | The Sykes-Picot Agreement", "خطة سرية لاقتسام المشرق | Un partage secret du Proche-Orient | A secret plan to divide the Arab East", "أعدها دبلوماسيان سنة 1916م. | Deux diplomates les préparent en 1916. | Two diplomats drew it up in 1916.", "مبادئ ويلسون | Les quatorze points | The Fourteen Points", "معاهدة لوزان | Le traité de Lausanne | The Treaty of Lausanne"]
@@ -108,8 +108,8 @@ items:
     explanation: "*{term}*\n{definition}. {clue}"
   - difficulty: 5
     prompt: "لماذا تحولت أزمة محلية إلى حرب أوروبية؟ | Pourquoi une crise locale devient-elle une guerre européenne ? | Why did a local crisis become a European war?"
-    answer: "بسبب نظام الأحلاف | Par le jeu des alliances | The alliance system"
-    distractors: ["بسبب الثورة الروسية | Par la révolution russe | The Russian Revolution", "بسبب التدخل الأمريكي | Par l’intervention américaine | American intervention"]
+    answer: "بسبب نظام الأحلاف | À cause du jeu des alliances | The alliance system"
+    distractors: ["بسبب الثورة الروسية | À cause de la révolution russe | The Russian Revolution", "بسبب التدخل الأمريكي | À cause de l’intervention américaine | American intervention"]
     hint: "أبحث عما وجد قبل 1914م. | Cherche ce qui existe avant 1914. | Look for what existed before 1914."
     explanation: "ساندت كل دولة حليفتها فتوالت إعلانات الحرب. | Chacun soutient son allié, et les déclarations de guerre s’enchaînent. | Each state backed its ally, and declarations of war followed."
   - difficulty: 5
@@ -120,7 +120,7 @@ items:
     explanation: "أوقفت الأسلحة الحديثة التقدم فجمدت الجبهة. | Les armes modernes bloquent l’avance et figent le front. | Modern weapons stopped advances and froze the front."
   - difficulty: 5
     prompt: "لماذا شعر قادة الثورة العربية بالخديعة؟ | Pourquoi les chefs de la révolte arabe se sentent-ils trahis ? | Why did the Arab Revolt’s leaders feel betrayed?"
-    answer: "وعدوا بدولة ففرض الانتداب | Les mandats remplacent l’État promis | Mandates replaced the promised state"
+    answer: "وُعدوا بدولة ففُرض الانتداب | Les mandats remplacent l’État promis | Mandates replaced the promised state"
     distractors: ["أعيد الحكم العثماني للشام | Les Ottomans reprennent la Syrie | The Ottomans were given Syria back", "ضمت ألمانيا بلاد الحجاز | L’Allemagne annexe le Hedjaz | Germany annexed the Hejaz"]
     hint: "أقارن مراسلات حسين ومكماهون بسان ريمو. | Compare les lettres Hussein-McMahon et San Remo. | Compare the Hussein-McMahon letters with San Remo."
     explanation: "اقتسمت فرنسا وبريطانيا المنطقة سنة 1920م. | La France et le Royaume-Uni se partagent la région en 1920. | France and Britain divided the region in 1920."
