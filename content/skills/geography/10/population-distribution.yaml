@@ -14,9 +14,9 @@ tables:
   relatedTerms:
     columns: [term, definition, clue]
     rows:
-      - ["شرق آسيا | L’Asie de l’Est | East Asia", "بؤرة تضم الصين واليابان | Le foyer de la Chine et du Japon | The cluster including China and Japan", "يعبره نهر يانغتسي. | Le Yangzi la traverse. | The Yangtze crosses it."]
-      - ["جنوب آسيا | L’Asie du Sud | South Asia", "بؤرة تضم الهند وبنغلاديش | Le foyer de l’Inde et du Bangladesh | The cluster including India and Bangladesh", "يعبره نهر الغانج. | Le Gange la traverse. | The Ganges crosses it."]
-      - ["أوروبا | L’Europe | Europe", "بؤرة كانت مهد الثورة الصناعية | Le foyer où naît la révolution industrielle | The cluster where industry began", "يعبرها نهر الراين. | Le Rhin la traverse. | The Rhine crosses it."]
+      - ["شرق آسيا | L’Asie de l’Est | East Asia", "بؤرة تضم الصين واليابان | Le foyer qui comprend la Chine et le Japon | The cluster including China and Japan", "يعبره نهر يانغتسي. | Le Yangzi la traverse. | The Yangtze crosses it."]
+      - ["جنوب آسيا | L’Asie du Sud | South Asia", "بؤرة تضم الهند وبنغلاديش | Le foyer qui comprend l’Inde et le Bangladesh | The cluster including India and Bangladesh", "يعبره نهر الغانج. | Le Gange la traverse. | The Ganges crosses it."]
+      - ["أوروبا | L’Europe | Europe", "بؤرة كانت مهد الثورة الصناعية | Le foyer où naît la révolution industrielle | The cluster where the Industrial Revolution began", "يعبرها نهر الراين. | Le Rhin la traverse. | The Rhine crosses it."]
       - ["خليج غينيا | Le golfe de Guinée | The Gulf of Guinea", "بؤرة إفريقية سريعة النمو | Un foyer africain en forte croissance | A fast-growing African cluster", "يصب فيه نهر النيجر. | Le Niger s’y jette. | The Niger flows into it."]
   classifications:
     columns: [statement, clue, answer, distractor, otherDistractor]
@@ -29,11 +29,11 @@ tables:
   cases:
     columns: [level, situation, question, term, definition, clue, distractor, otherDistractor]
     rows:
-      - [4, "يتقاسم 500 شخص كل كيلومتر مربع من السهل. | Chaque km² d’une plaine porte 500 personnes. | Each km² of a plain holds 500 people.", "ما المؤشر المعني؟ | Quel indicateur est en jeu ? | Which indicator is involved?", "الكثافة السكانية | La densité | Density", "عدد السكان في وحدة المساحة | Le nombre d’habitants par unité de surface | The number of people per unit of area", "تحسب بالقسمة. | Elle se calcule par une division. | It is found by dividing.", "التزايد الطبيعي | L’accroissement naturel | Natural increase", "صافي الهجرة | Le solde migratoire | Net migration"]
-      - [4, "سجلت جماعة 900 مولود و300 وفاة. | Une commune enregistre 900 bébés et 300 morts. | A district records 900 babies and 300 deaths.", "ما المؤشر المعني؟ | Quel indicateur est en jeu ? | Which indicator is involved?", "التزايد الطبيعي | L’accroissement naturel | Natural increase", "الولادات ناقص الوفيات | Les naissances moins les décès | Births minus deaths", "لا يدخل فيه التنقل. | Il ignore les déplacements. | It ignores people moving.", "صافي الهجرة | Le solde migratoire | Net migration", "نسبة التمدين | Le taux d’urbanisation | The urban share"]
+      - [4, "يتقاسم 500 شخص كل كيلومتر مربع من السهل. | Une plaine compte 500 personnes par km². | Each km² of a plain holds 500 people.", "ما المؤشر المعني؟ | Quel indicateur est en jeu ? | Which indicator is involved?", "الكثافة السكانية | La densité | Density", "عدد السكان في وحدة المساحة | Le nombre d’habitants par unité de surface | The number of people per unit of area", "تحسب بالقسمة. | Elle se calcule par une division. | It is found by dividing.", "التزايد الطبيعي | L’accroissement naturel | Natural increase", "صافي الهجرة | Le solde migratoire | Net migration"]
+      - [4, "سجلت جماعة 900 مولود و300 وفاة. | Une commune enregistre 900 naissances et 300 décès. | A district records 900 births and 300 deaths.", "ما المؤشر المعني؟ | Quel indicateur est en jeu ? | Which indicator is involved?", "التزايد الطبيعي | L’accroissement naturel | Natural increase", "الولادات ناقص الوفيات | Les naissances moins les décès | Births minus deaths", "لا يدخل فيه التنقل. | Il ignore les déplacements. | It ignores people moving.", "صافي الهجرة | Le solde migratoire | Net migration", "نسبة التمدين | Le taux d’urbanisation | The urban share"]
       - [4, "استقر بإقليم 4000 شخص ورحل عنه 7000. | 4 000 personnes s’installent dans une province et 7 000 la quittent. | 4,000 people move into a province and 7,000 leave.", "ما المؤشر المعني؟ | Quel indicateur est en jeu ? | Which indicator is involved?", "صافي الهجرة | Le solde migratoire | Net migration", "الوافدون ناقص المغادرين | Les arrivées moins les départs | Arrivals minus departures", "يقيس جاذبية المجال. | Il mesure l’attractivité. | It measures a place’s pull.", "الكثافة السكانية | La densité | Density", "التزايد الطبيعي | L’accroissement naturel | Natural increase"]
       - [4, "يعيش نحو ستة مغاربة من كل عشرة في مدينة. | Environ six Marocains sur dix vivent en ville. | About six in ten Moroccans live in a town.", "ما المؤشر المعني؟ | Quel indicateur est en jeu ? | Which indicator is involved?", "نسبة التمدين | Le taux d’urbanisation | The urban share", "حصة سكان المدن من المجموع | La part des citadins dans le total | The percentage living in towns", "ترتفع مع الهجرة القروية. | Il monte avec l’exode rural. | It rises as people leave villages.", "الكثافة السكانية | La densité | Density", "التزايد الطبيعي | L’accroissement naturel | Natural increase"]
-      - [4, "تغذي الأمطار الموسمية قرى مكتظة بين دلهي ودكا. | La mousson fait vivre des villages denses de Delhi à Dacca. | Monsoon rains sustain crowded villages from Delhi to Dhaka.", "أي مكان هو المقصود؟ | De quel lieu s’agit-il ? | Which place is this about?", "جنوب آسيا | L’Asie du Sud | South Asia", "بؤرة تضم الهند وبنغلاديش | Le foyer de l’Inde et du Bangladesh | The cluster including India and Bangladesh", "يعبره نهر الغانج. | Le Gange la traverse. | The Ganges crosses it.", "أوروبا | L’Europe | Europe", "خليج غينيا | Le golfe de Guinée | The Gulf of Guinea"]
+      - [4, "تغذي الأمطار الموسمية قرى مكتظة بين دلهي ودكا. | La mousson fait vivre des villages denses de Delhi à Dacca. | Monsoon rains sustain crowded villages from Delhi to Dhaka.", "أي مكان هو المقصود؟ | De quel lieu s’agit-il ? | Which place is this about?", "جنوب آسيا | L’Asie du Sud | South Asia", "بؤرة تضم الهند وبنغلاديش | Le foyer qui comprend l’Inde et le Bangladesh | The cluster including India and Bangladesh", "يعبره نهر الغانج. | Le Gange la traverse. | The Ganges crosses it.", "أوروبا | L’Europe | Europe", "خليج غينيا | Le golfe de Guinée | The Gulf of Guinea"]
       - [5, "يتشكل شريط حضري بين أبيدجان ولاغوس. | Un ruban urbain se forme d’Abidjan à Lagos. | An urban strip is forming from Abidjan to Lagos.", "أي مكان هو المقصود؟ | De quel lieu s’agit-il ? | Which place is this about?", "خليج غينيا | Le golfe de Guinée | The Gulf of Guinea", "بؤرة إفريقية سريعة النمو | Un foyer africain en forte croissance | A fast-growing African cluster", "يصب فيه نهر النيجر. | Le Niger s’y jette. | The Niger flows into it.", "شرق آسيا | L’Asie de l’Est | East Asia", "جنوب آسيا | L’Asie du Sud | South Asia"]
 items:
   - table: terms
@@ -68,7 +68,7 @@ items:
     explanation: "*{term}*\n{definition}. {clue}"
   - table: classifications
     difficulty: 3
-    prompt: "ما العائق الرئيسي أمام الاستقرار هنا؟\n{statement} | Quelle est ici la principale contrainte ?\n{statement} | What mainly limits settlement here?\n{statement}"
+    prompt: "ما العائق الرئيسي أمام الاستقرار هنا؟\n{statement} | Qu’est-ce qui limite surtout le peuplement ici ?\n{statement} | What mainly limits settlement here?\n{statement}"
     answer: "{answer}"
     distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
@@ -87,7 +87,7 @@ items:
     hint: "أين يوجد الماء؟ | Où est l’eau ? | Where is the water?"
     explanation: "يخلط المتوسط واديا مكتظا بصحراء شبه خالية. | La moyenne mêle une vallée bondée et un désert presque vide. | The average blends a packed valley with near-empty desert."
   - difficulty: 5
-    prompt: "لماذا ترتفع الكثافة في أرياف الأرز الآسيوية؟ | Pourquoi les campagnes rizicoles d’Asie sont-elles denses ? | Why are Asia’s rice lands densely settled?"
+    prompt: "لماذا ترتفع الكثافة في أرياف الأَرُزّ الآسيوية؟ | Pourquoi les campagnes rizicoles d’Asie sont-elles denses ? | Why are Asia’s rice lands densely settled?"
     answer: "مردود مرتفع وعمل كثير | Hauts rendements et gros besoin de bras | High yields and heavy labour needs"
     distractors: ["ضيعات شاسعة وآلات كثيرة | Fermes immenses et très mécanisées | Huge and highly mechanised farms", "تعمير حديث وهجرة أوروبية | Peuplement récent venu d’Europe | Recent settlement from Europe"]
     hint: "قد يحصد الحقل مرتين في السنة. | On peut y récolter deux fois par an. | A field can be harvested twice a year."
@@ -99,7 +99,7 @@ items:
     hint: "أفكر في تحلية الماء. | Pense au dessalement. | Think of desalination."
     explanation: "تؤثر الطبيعة في التعمير لكنها لا تحتمه. | La nature influence le peuplement sans le déterminer. | Nature influences settlement without dictating it."
   - difficulty: 5
-    prompt: "أي إقليم أعلى كثافة؟ | Quelle province est la plus dense ? | Which province is densest?"
+    prompt: "أي هذه الأقاليم الافتراضية أعلى كثافة؟ | Laquelle de ces provinces fictives est la plus dense ? | Which of these imaginary provinces is densest?"
     answer: "B"
     distractors: ["A", "C"]
     hint: "أقسم السكان على المساحة. | Divise la population par la surface. | Divide population by area."

@@ -16,7 +16,7 @@ tables:
     columns: [term, definition, clue]
     rows:
       - ["النمو الاقتصادي | La croissance | Economic growth", "ارتفاع حجم الإنتاج | La hausse du volume produit | A rise in the amount produced", "مفهوم كمي فقط. | C’est une notion purement quantitative. | It is purely about quantity."]
-      - ["التنمية المستدامة | Le développement durable | Sustainable development", "تلبية حاجاتنا دون الإضرار بالأجيال المقبلة | Répondre à nos besoins sans léser nos descendants | Meeting our needs without harming future generations", "عرفها تقرير برونتلاند. | Le rapport Brundtland le définit. | The Brundtland report defined it."]
+      - ["التنمية المستدامة | Le développement durable | Sustainable development", "تلبية حاجاتنا دون الإضرار بالأجيال المقبلة | Répondre à nos besoins sans léser nos descendants | Meeting our needs without harming future generations", "عرّفها تقرير برونتلاند. | Le rapport Brundtland le définit. | The Brundtland report defined it."]
       - ["اقتصاد الريع | L’économie de rente | A rentier economy", "العيش من عائدات مورد طبيعي | Vivre des recettes d’une ressource naturelle | Living off income from a natural resource", "يفتقر إلى التنويع. | Elle est peu diversifiée. | It lacks diversity."]
       - ["القطاع غير المهيكل | Le secteur informel | The informal sector", "أنشطة غير مصرح بها | Des activités non déclarées | Undeclared economic activity", "يغيب جزئيا عن الإحصاءات. | Il échappe en partie aux statistiques. | Statistics partly miss it."]
   classifications:
@@ -35,7 +35,7 @@ tables:
       - [4, "يتقدم بلد في الترتيب بفضل طول العمر والتمدرس، رغم ثبات دخله. | À revenu constant, un pays gagne des rangs grâce à l’école et à la longévité. | With income flat, a country climbs the ranking through schooling and longer lives.", "ما المؤشر المعني؟ | Quel indicateur est en jeu ? | Which indicator is involved?", "مؤشر التنمية البشرية | L’IDH | The HDI", "مقياس يجمع الصحة والتعليم والدخل | Une mesure alliant santé, éducation et revenu | A measure of health, education and income", "تنشره الأمم المتحدة منذ 1990م. | L’ONU le publie depuis 1990. | The UN has published it since 1990.", "معامل جيني | L’indice de Gini | The Gini index", "البصمة البيئية | L’empreinte écologique | The ecological footprint"]
       - [4, "يمول تصدير النفط الخام 85% من ميزانية دولة. | Le pétrole brut finance 85 % du budget d’un État. | Crude oil funds 85% of a state’s budget.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "اقتصاد الريع | L’économie de rente | A rentier economy", "العيش من عائدات مورد طبيعي | Vivre des recettes d’une ressource naturelle | Living off income from a natural resource", "يفتقر إلى التنويع. | Elle est peu diversifiée. | It lacks diversity.", "القطاع غير المهيكل | Le secteur informel | The informal sector", "النمو الاقتصادي | La croissance | Economic growth"]
       - [4, "يعمل بائع متجول دون سجل تجاري ولا تغطية اجتماعية. | Un vendeur ambulant travaille sans registre ni couverture sociale. | A street seller works with no registration or social cover.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "القطاع غير المهيكل | Le secteur informel | The informal sector", "أنشطة غير مصرح بها | Des activités non déclarées | Undeclared economic activity", "يغيب جزئيا عن الإحصاءات. | Il échappe en partie aux statistiques. | Statistics partly miss it.", "النمو الاقتصادي | La croissance | Economic growth", "التنمية المستدامة | Le développement durable | Sustainable development"]
-      - [5, "يحدد الصيادون حصصا تسمح بتجدد السمك وتحفظ دخلهم. | Des pêcheurs fixent des quotas qui préservent les stocks et leur revenu. | Fishers set quotas that protect both stocks and income.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "التنمية المستدامة | Le développement durable | Sustainable development", "تلبية حاجاتنا دون الإضرار بالأجيال المقبلة | Répondre à nos besoins sans léser nos descendants | Meeting our needs without harming future generations", "عرفها تقرير برونتلاند. | Le rapport Brundtland le définit. | The Brundtland report defined it.", "اقتصاد الريع | L’économie de rente | A rentier economy", "القطاع غير المهيكل | Le secteur informel | The informal sector"]
+      - [5, "يحدد الصيادون حصصا تسمح بتجدد السمك وتحفظ دخلهم. | Des pêcheurs fixent des quotas qui préservent les stocks et leur revenu. | Fishers set quotas that protect both stocks and income.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "التنمية المستدامة | Le développement durable | Sustainable development", "تلبية حاجاتنا دون الإضرار بالأجيال المقبلة | Répondre à nos besoins sans léser nos descendants | Meeting our needs without harming future generations", "عرّفها تقرير برونتلاند. | Le rapport Brundtland le définit. | The Brundtland report defined it.", "اقتصاد الريع | L’économie de rente | A rentier economy", "القطاع غير المهيكل | Le secteur informel | The informal sector"]
 items:
   - table: terms
     difficulty: 1
@@ -69,7 +69,7 @@ items:
     explanation: "*{term}*\n{definition}. {clue}"
   - table: classifications
     difficulty: 3
-    prompt: "أي بعد من التنمية يقيسه هذا المؤشر؟\n{statement} | Quelle dimension cet indicateur mesure-t-il ?\n{statement} | Which dimension does this indicator measure?\n{statement}"
+    prompt: "أي بُعد من التنمية يقيسه هذا المؤشر؟\n{statement} | Quelle dimension cet indicateur mesure-t-il ?\n{statement} | Which dimension does this indicator measure?\n{statement}"
     answer: "{answer}"
     distractors: ["{distractor}", "{otherDistractor}"]
     hint: "{clue}"
@@ -82,7 +82,7 @@ items:
     hint: "{clue}"
     explanation: "*{term}*\n{definition}. {clue}"
   - difficulty: 5
-    prompt: "ماذا يثبت الجدول؟ | Que démontre ce tableau ? | What does this table show?"
+    prompt: "ماذا يبين جدول هذين البلدين الافتراضيين؟ | Que montre ce tableau de deux pays fictifs ? | What does this table of two imaginary countries show?"
     answer: "الدخل وحده لا يحدد التنمية | Le revenu ne fait pas tout | Income is not everything"
     distractors: ["الأغنى دائما أكثر تنمية | Le plus riche est le plus développé | The richer is more developed", "للبلدين مستوى التنمية نفسه | Les deux pays sont à égalité | The two countries are level"]
     hint: "أقارن ترتيب البلدين في العمودين. | Compare le classement dans chaque colonne. | Compare the ranking in each column."

@@ -95,14 +95,14 @@ items:
     explanation: "انفصلتا مع انفتاح المحيط الأطلسي. | Elles se sont séparées à l’ouverture de l’Atlantique. | They split as the Atlantic opened."
   - difficulty: 5
     prompt: "لماذا تكثر الزلازل في اليابان؟ | Pourquoi les séismes sont-ils fréquents au Japon ? | Why are earthquakes common in Japan?"
-    answer: "تلتقي عنده صفائح | Des plaques s’y rencontrent | Plates meet there"
-    distractors: ["تضربه أعاصير قوية | Des typhons le frappent | Typhoons strike it", "تثقله مدن ضخمة | Ses villes sont lourdes | Its cities are heavy"]
+    answer: "تلتقي عندها صفائح | Des plaques s’y rencontrent | Plates meet there"
+    distractors: ["تضربها أعاصير قوية | Des typhons le frappent | Typhoons strike it", "تهطل فيها أمطار غزيرة | Il y pleut beaucoup | It rains heavily there"]
     hint: "السبب باطني. | La cause est interne. | The cause is internal."
     explanation: "تتركز الزلازل عند حدود الصفائح. | Les séismes se concentrent aux limites des plaques. | Earthquakes cluster at plate boundaries."
   - difficulty: 5
     prompt: "كيف نحد من انجراف التربة في منحدر؟ | Comment freiner l’érosion d’un versant ? | How can soil loss on a slope be slowed?"
     answer: "بالمدرجات والتشجير | Par des terrasses et des arbres | With terraces and trees"
-    distractors: ["بالحرث في اتجاه الانحدار | En labourant dans la pente | By ploughing downhill", "بتكثيف رعي الماعز | En y mettant plus de chèvres | By grazing more goats"]
+    distractors: ["بالحرث في اتجاه الانحدار | En labourant dans le sens de la pente | By ploughing downhill", "بتكثيف رعي الماعز | En y mettant plus de chèvres | By grazing more goats"]
     hint: "يجب إبطاء الماء. | Il faut ralentir l’eau. | The water must be slowed."
     explanation: "تثبت الجذور التربة وتكسر المدرجات الجريان. | Les racines fixent le sol et les terrasses freinent le ruissellement. | Roots hold the soil, and terraces slow runoff."
   - difficulty: 5

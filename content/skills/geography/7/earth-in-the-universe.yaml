@@ -8,7 +8,7 @@ tables:
     columns: [term, definition, clue]
     rows:
       - ["النجم | Une étoile | A star", "جرم ينتج ضوءه | Un astre qui produit sa lumière | A body that makes its own light", "الشمس مثال له. | Le Soleil en est une. | The Sun is one."]
-      - ["الكوكب | Une planète | A planet", "جرم كبير معتم يدور حول الشمس | Un grand astre non lumineux autour du Soleil | A large unlit body orbiting the Sun", "المريخ مثال له. | Mars en est une. | Mars is one."]
+      - ["الكوكب | Une planète | A planet", "جرم كبير معتم يدور حول الشمس | Un grand astre non lumineux tournant autour du Soleil | A large unlit body orbiting the Sun", "المريخ مثال له. | Mars en est une. | Mars is one."]
       - ["التابع الطبيعي | Un satellite naturel | A natural satellite", "جرم يدور حول كوكب | Un astre en orbite autour d’une planète | A body that orbits a planet", "للأرض واحد منه. | La Terre en a un. | The Earth has one."]
       - ["المجرة | Une galaxie | A galaxy", "تجمع هائل من النجوم | Un immense ensemble d’étoiles | A vast group of stars", "درب التبانة مثال لها. | La Voie lactée en est une. | The Milky Way is one."]
   relatedTerms:
@@ -29,7 +29,7 @@ tables:
   cases:
     columns: [level, situation, question, term, definition, clue, distractor, otherDistractor]
     rows:
-      - [4, "تلمع الزهرة لأنها تعكس ضوء الشمس. | Vénus brille en renvoyant la lumière du Soleil. | Venus shines by reflecting sunlight.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "الكوكب | Une planète | A planet", "جرم كبير معتم يدور حول الشمس | Un grand astre non lumineux autour du Soleil | A large unlit body orbiting the Sun", "المريخ مثال له. | Mars en est une. | Mars is one.", "التابع الطبيعي | Un satellite naturel | A natural satellite", "المجرة | Une galaxie | A galaxy"]
+      - [4, "تدور الزهرة حول الشمس وتعكس ضوءها. | Vénus tourne autour du Soleil et renvoie sa lumière. | Venus circles the Sun and reflects its light.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "الكوكب | Une planète | A planet", "جرم كبير معتم يدور حول الشمس | Un grand astre non lumineux tournant autour du Soleil | A large unlit body orbiting the Sun", "المريخ مثال له. | Mars en est une. | Mars is one.", "التابع الطبيعي | Un satellite naturel | A natural satellite", "المجرة | Une galaxie | A galaxy"]
       - [4, "يدور تيتان حول زحل. | Titan tourne autour de Saturne. | Titan circles Saturn.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "التابع الطبيعي | Un satellite naturel | A natural satellite", "جرم يدور حول كوكب | Un astre en orbite autour d’une planète | A body that orbits a planet", "للأرض واحد منه. | La Terre en a un. | The Earth has one.", "المجرة | Une galaxie | A galaxy", "النجم | Une étoile | A star"]
       - [4, "في 21 دجنبر، تعيش وجدة أطول لياليها. | Le 21 décembre, Oujda vit sa plus longue nuit. | On 21 December, Oujda has its longest night.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "الانقلاب | Le solstice | A solstice", "موعد أطول نهار أو أقصره | La date du jour le plus long ou le plus court | The date of the longest or shortest day", "يحدث في يونيو ودجنبر. | Il a lieu en juin et en décembre. | It falls in June and December.", "الاعتدال | L’équinoxe | An equinox", "المنطقة الزمنية | Le fuseau horaire | A time zone"]
       - [4, "يدوم النهار نحو 12 ساعة في أوسلو وفاس معا. | Le jour dure environ 12 heures à Oslo comme à Fès. | Daylight lasts about 12 hours in both Oslo and Fez.", "أي مفهوم يناسب هذه الحالة؟ | Quelle notion correspond à ce cas ? | Which term fits this case?", "الاعتدال | L’équinoxe | An equinox", "موعد تساوي الليل والنهار | La date où le jour égale la nuit | The date when day equals night", "يحدث في مارس وشتنبر. | Il a lieu en mars et en septembre. | It falls in March and September.", "المنطقة الزمنية | Le fuseau horaire | A time zone", "السنة الكبيسة | L’année bissextile | A leap year"]
@@ -107,12 +107,12 @@ items:
     hint: "ما الذي يغيره الميل؟ | Que fait varier l’inclinaison ? | What does the tilt change?"
     explanation: "سيتلقى كل مكان الأشعة بالزاوية نفسها طوال السنة. | Chaque lieu recevrait les rayons sous le même angle toute l’année. | Each place would get sunlight at the same angle all year."
   - difficulty: 5
-    prompt: "الساعة الشمسية 12 في غرينتش. كم هي عند 45 درجة شرقا (بنظام 24 ساعة)؟ | Il est 12 h au soleil à Greenwich. Quelle heure est-il à 45° est (sur 24 h) ? | Solar time is 12:00 at Greenwich. What hour is it at 45° east (24-hour clock)?"
+    prompt: "الساعة الشمسية 12 في غرينتش. كم هي عند 45 درجة شرقا (بنظام 24 ساعة)؟ | Il est 12 h au soleil à Greenwich. Quelle heure est-il 45° plus à l’est (sur 24 h) ? | Solar time is 12:00 at Greenwich. What hour is it at 45° east (24-hour clock)?"
     number: 15
     hint: "نضيف الساعات حين نتجه شرقا. | Vers l’est, on ajoute des heures. | Going east, add hours."
     explanation: "$45 ÷ 15 = 3$، ثم $12 + 3 = 15$ | $45 ÷ 15 = 3$, puis $12 + 3 = 15$ | $45 ÷ 15 = 3$, then $12 + 3 = 15$"
   - difficulty: 5
-    prompt: "يتقدم التوقيت الشمسي لمدينة على توقيت غرينتش بخمس ساعات. على كم درجة شرقا تقع؟ | L’heure solaire d’une ville avance de 5 heures sur Greenwich. Quelle est sa longitude est, en degrés ? | A city’s solar time is 5 hours ahead of Greenwich. How many degrees east is it?"
+    prompt: "يتقدم التوقيت الشمسي لمدينة على توقيت غرينتش بخمس ساعات. على كم درجة شرقا تقع؟ | L’heure solaire d’une ville avance de 5 heures sur Greenwich. À combien de degrés vers l’est se trouve-t-elle ? | A city’s solar time is 5 hours ahead of Greenwich. How many degrees east is it?"
     number: 75
     hint: "كم درجة تدور الأرض في ساعة؟ | De combien de degrés la Terre tourne-t-elle en une heure ? | How many degrees does the Earth turn in an hour?"
     explanation: "$5 × 15 = 75$"

@@ -16,7 +16,7 @@ tables:
     columns: [term, definition, clue]
     rows:
       - ["الشرقي | Le chergui | The chergui", "ريح حارة وجافة | Un vent chaud et sec | A hot, dry wind", "يهب من الصحراء. | Il vient du Sahara. | It blows from the Sahara."]
-      - ["مرتفع الآصور | L’anticyclone des Açores | The Azores High", "ضغط جوي يجلب الاستقرار | Une masse d’air qui stabilise le temps | An air mass that brings settled weather", "يتمركز فوق الأطلسي. | Il est centré sur l’Atlantique. | It sits over the Atlantic."]
+      - ["مرتفع الآصور | L’anticyclone des Açores | The Azores High", "ضغط جوي يجلب الاستقرار | Un système de pression qui stabilise le temps | A pressure system that brings settled weather", "يتمركز فوق الأطلسي. | Il est centré sur l’Atlantique. | It sits over the Atlantic."]
       - ["تيار الكناري | Le courant des Canaries | The Canary Current", "مياه باردة تحاذي الساحل | Des eaux froides longeant la côte | Cold water flowing along the coast", "يلطف صيف الصويرة. | Il rafraîchit Essaouira. | It cools Essaouira."]
       - ["المنخفض الأطلسي | La dépression atlantique | An Atlantic depression", "اضطراب جوي يحمل الأمطار | Une perturbation porteuse de pluie | A weather system that brings rain", "يكثر في الشتاء. | Elle est fréquente en hiver. | It is common in winter."]
   classifications:
@@ -35,7 +35,7 @@ tables:
       - [4, "تسجل محطة 700 ملم سنويا، و12 درجة في يناير، ولا مطر في يوليوز. | Une station reçoit 700 mm par an, avec 12 °C en janvier et un juillet sec. | A station has 700 mm a year, 12 °C in January and a dry July.", "ما هذا المناخ؟ | Quel est ce climat ? | Which climate is this?", "المناخ المتوسطي | Le climat méditerranéen | Mediterranean climate", "شتاء معتدل ممطر وصيف جاف | Hiver doux et pluvieux, été sec | Mild wet winters and dry summers", "يسود في طنجة. | C’est celui de Tanger. | Tangier has it.", "المناخ الجبلي | Le climat montagnard | Mountain climate", "المناخ الصحراوي | Le climat désertique | Desert climate"]
       - [4, "تقفز الحرارة إلى 45 درجة ويمتلئ الجو بالغبار. | Il fait soudain 45 °C et l’air se charge de poussière. | It suddenly hits 45 °C and dust fills the air.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "الشرقي | Le chergui | The chergui", "ريح حارة وجافة | Un vent chaud et sec | A hot, dry wind", "يهب من الصحراء. | Il vient du Sahara. | It blows from the Sahara.", "تيار الكناري | Le courant des Canaries | The Canary Current", "المنخفض الأطلسي | La dépression atlantique | An Atlantic depression"]
       - [4, "ينخفض الضغط وتصل سحب كثيفة من الغرب. | La pression baisse et d’épais nuages arrivent de l’ouest. | Pressure drops and thick clouds arrive from the west.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "المنخفض الأطلسي | La dépression atlantique | An Atlantic depression", "اضطراب جوي يحمل الأمطار | Une perturbation porteuse de pluie | A weather system that brings rain", "يكثر في الشتاء. | Elle est fréquente en hiver. | It is common in winter.", "الشرقي | Le chergui | The chergui", "مرتفع الآصور | L’anticyclone des Açores | The Azores High"]
-      - [5, "تبقى السماء صافية أسابيع وتنحرف الأمطار نحو شمال أوروبا. | Le ciel reste clair des semaines ; les pluies sont déviées vers le nord. | Skies stay clear for weeks as rain is steered north.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "مرتفع الآصور | L’anticyclone des Açores | The Azores High", "ضغط جوي يجلب الاستقرار | Une masse d’air qui stabilise le temps | An air mass that brings settled weather", "يتمركز فوق الأطلسي. | Il est centré sur l’Atlantique. | It sits over the Atlantic.", "تيار الكناري | Le courant des Canaries | The Canary Current", "المنخفض الأطلسي | La dépression atlantique | An Atlantic depression"]
+      - [5, "تبقى السماء صافية أسابيع وتنحرف الأمطار نحو شمال أوروبا. | Le ciel reste clair des semaines ; les pluies sont déviées vers le nord. | Skies stay clear for weeks as rain is steered north.", "بم يتعلق الأمر؟ | De quoi est-il question ? | What is this about?", "مرتفع الآصور | L’anticyclone des Açores | The Azores High", "ضغط جوي يجلب الاستقرار | Un système de pression qui stabilise le temps | A pressure system that brings settled weather", "يتمركز فوق الأطلسي. | Il est centré sur l’Atlantique. | It sits over the Atlantic.", "تيار الكناري | Le courant des Canaries | The Canary Current", "المنخفض الأطلسي | La dépression atlantique | An Atlantic depression"]
 items:
   - table: terms
     difficulty: 1
@@ -82,14 +82,14 @@ items:
     hint: "{clue}"
     explanation: "*{term}*\n{definition}. {clue}"
   - difficulty: 5
-    prompt: "متى تشتد الحاجة إلى السقي حسب هذه التساقطات (ملم)؟ | D’après ces pluies (mm), quand faut-il le plus irriguer ? | Given this rainfall (mm), when is irrigation most needed?"
+    prompt: "متى تشتد الحاجة إلى السقي حسب تساقطات هذه المحطة الافتراضية (ملم)؟ | D’après les pluies de cette station fictive (mm), quand faut-il le plus irriguer ? | Given this imaginary station’s rainfall (mm), when is irrigation most needed?"
     answer: "في الصيف | En été | In summer"
     distractors: ["في الشتاء | En hiver | In winter", "في الخريف | En automne | In autumn"]
     hint: "أبحث عن أقصر عمود. | Cherche la barre la plus courte. | Find the shortest bar."
     explanation: "يوليوز أقل الأشهر المعروضة مطرا، وفيه يشتد التبخر. | Juillet est le mois le plus sec, et l’évaporation y est forte. | July is the driest month, and evaporation is high."
     picture: {"type": "barChart", "bars": [["يناير | Janv. | Jan", 90], ["أبريل | Avr. | Apr", 60], ["يوليوز | Juil. | Jul", 10], ["أكتوبر | Oct. | Oct", 50]]}
   - difficulty: 5
-    prompt: "يكون الشهر جافا إذا قلت أمطاره عن ضعف حرارته. أي شهر جاف؟ | Un mois est sec si ses pluies sont inférieures au double de sa température. Lequel est sec ? | A month is dry if its rainfall is under twice its temperature. Which is dry?"
+    prompt: "يكون الشهر جافا إذا قلت أمطاره عن ضعف حرارته. أي شهر جاف في هذه المحطة الافتراضية؟ | Un mois est sec si ses pluies sont inférieures au double de sa température. Lequel est sec dans cette station fictive ? | A month is dry if its rainfall is under twice its temperature. Which is dry at this imaginary station?"
     answer: "ماي | Mai | May"
     distractors: ["مارس | Mars | March", "نونبر | Novembre | November"]
     hint: "أضاعف حرارة كل شهر ثم أقارن. | Double chaque température, puis compare. | Double each temperature, then compare."
@@ -102,18 +102,18 @@ items:
     hint: "معظم الحقول بورية. | La plupart des champs sont en bour. | Most fields are not irrigated."
     explanation: "تتناوب السنوات الرطبة والجافة. | Années humides et années sèches alternent. | Wet and dry years alternate."
   - difficulty: 5
-    prompt: "ما المدى الحراري السنوي لهذه المحطة بالدرجات؟ | Quelle est l’amplitude thermique annuelle de cette station, en °C ? | What is this station’s annual temperature range, in °C?"
+    prompt: "ما المدى الحراري السنوي لهذه المحطة الافتراضية بالدرجات؟ | Quelle est l’amplitude thermique annuelle de cette station fictive, en °C ? | What is this imaginary station’s annual temperature range, in °C?"
     number: 19
     hint: "أستعمل أعلى قيمة وأدناها. | Utilise les valeurs extrêmes. | Use the highest and lowest values."
     explanation: "$28 - 9 = 19$"
     picture: {"type": "table", "rows": [["الشهر | Mois | Month", "$°C$"], ["يناير | Janvier | January", "9"], ["أبريل | Avril | April", "16"], ["يوليوز | Juillet | July", "28"], ["أكتوبر | Octobre | October", "20"]]}
   - difficulty: 5
-    prompt: "تنخفض الحرارة 6 درجات كل 1000 متر. إذا كانت 25 درجة على ارتفاع 500 متر، فكم تكون على 2500 متر؟ | On perd 6 °C tous les 1 000 m. Il fait 25 °C à 500 m. Combien fait-il à 2 500 m ? | Air cools 6 °C per 1,000 m. It is 25 °C at 500 m. What is it at 2,500 m?"
+    prompt: "تنخفض الحرارة 6 درجات كل 1000 متر. إذا كانت 25 درجة على ارتفاع 500 متر، فكم تكون على 2500 متر؟ | On perd 6 °C tous les 1 000 m. Il fait 25 °C à 500 m. Combien fait-il à 2 500 m ? | Air cools 6 °C per 1,000 m. It is 25 °C at 500 m. What is the temperature at 2,500 m, in °C?"
     number: 13
     hint: "أحسب أولا فارق الارتفاع. | Calcule d’abord le dénivelé. | First find the height difference."
     explanation: "نصعد 2000 متر: $25 - 2 × 6 = 13$. | On monte de 2 000 m : $25 - 2 × 6 = 13$. | The climb is 2,000 m: $25 - 2 × 6 = 13$."
   - difficulty: 5
-    prompt: "يبين الجدول أمطار محطة في كل فصل. ما مجموعها السنوي بالملم؟ | Voici les pluies d’une station par saison. Quel est le total annuel, en mm ? | The table shows a station’s rainfall by season. What is the annual total, in mm?"
+    prompt: "يبين الجدول أمطار محطة افتراضية في كل فصل. ما مجموعها السنوي بالملم؟ | Voici les pluies d’une station fictive par saison. Quel est le total annuel, en mm ? | The table shows an imaginary station’s rainfall by season. What is the annual total, in mm?"
     number: 410
     hint: "تجمع التساقطات ولا يحسب متوسطها. | Les pluies s’additionnent : ce n’est pas une moyenne. | Rainfall is added up, not averaged."
     explanation: "$190 + 110 + 10 + 100 = 410$"
