@@ -24,7 +24,7 @@ tables:
     rows:
       - ["يستعمل موظف سيارة المصلحة في عطلته. | Un agent part en vacances en voiture de service. | An official takes a work car on holiday.", "يدفع الجميع وينتفع واحد. | Tous paient, un seul profite. | All pay and one benefits.", "مصلحة خاصة | Un intérêt privé | A private interest", "المصلحة العامة | L’intérêt général | The public interest"]
       - ["تختار جماعة أفضل عرض بعد منافسة مفتوحة. | Une commune retient la meilleure offre après concurrence. | A council picks the best bid in an open contest.", "يصرف المال بنجاعة. | L’argent est bien employé. | Money is well spent.", "المصلحة العامة | L’intérêt général | The public interest", "مصلحة خاصة | Un intérêt privé | A private interest"]
-      - ["يعبد منتخب الطريق إلى ضيعته وحدها. | Un élu ne fait goudronner que l’accès à sa ferme. | A councillor paves only the road to his farm.", "لا يستفيد باقي السكان. | Les autres habitants n’y gagnent rien. | Other residents gain nothing.", "مصلحة خاصة | Un intérêt privé | A private interest", "المصلحة العامة | L’intérêt général | The public interest"]
+      - ["يُعبِّد منتخَب الطريق إلى ضيعته وحدها. | Un élu ne fait goudronner que l’accès à sa ferme. | A councillor paves only the road to his farm.", "لا يستفيد باقي السكان. | Les autres habitants n’y gagnent rien. | Other residents gain nothing.", "مصلحة خاصة | Un intérêt privé | A private interest", "المصلحة العامة | L’intérêt général | The public interest"]
       - ["تبلغ تلميذة عن تسرب ماء في المؤسسة. | Une élève signale une fuite au collège. | A pupil reports a leak at school.", "تحمي موردا مشتركا. | Elle protège un bien commun. | She protects a shared resource.", "المصلحة العامة | L’intérêt général | The public interest", "مصلحة خاصة | Un intérêt privé | A private interest"]
       - ["يخفي تاجر مبيعاته عن إدارة الضرائب. | Un commerçant cache ses ventes au fisc. | A trader hides sales from the tax office.", "يحتفظ بما يمول المدارس. | Il garde ce qui financerait des écoles. | He keeps what would fund schools.", "مصلحة خاصة | Un intérêt privé | A private interest", "المصلحة العامة | L’intérêt général | The public interest"]
   cases:
@@ -94,7 +94,7 @@ items:
     hint: "يحتاج الفساد إلى الخفاء. | La corruption a besoin du secret. | Corruption needs secrecy."
     explanation: "يصير الأجل والثمن معروفين وقابلين للمراقبة. | Délais et tarifs deviennent connus et vérifiables. | Deadlines and fees become known and checkable."
   - difficulty: 5
-    prompt: "تتنافس شركة أخت عضو في لجنة على صفقة. ماذا عليه أن يفعل؟ | La société de sa sœur vise un marché public. Que doit faire un membre du jury ? | His sister’s firm is bidding for a public contract. What should a panel member do?"
+    prompt: "تتنافس شركة أخت عضو في لجنة على صفقة. ماذا عليه أن يفعل؟ | Un membre d’une commission apprend que la société de sa sœur vise le marché public. Que doit-il faire ? | A panel member’s sister is bidding for the public contract. What should he do?"
     answer: "يصرح بذلك وينسحب | Le déclarer et se retirer | Declare it and step aside"
     distractors: ["يصوت دون إخبار أحد | Voter sans rien dire | Vote and say nothing", "يطلعها على عروض الآخرين | Lui montrer les autres offres | Show her the other bids"]
     hint: "هل يمكنه الحياد؟ | Peut-il être impartial ? | Can he be impartial?"
@@ -102,7 +102,7 @@ items:
   - difficulty: 5
     prompt: "«المدرسة العمومية مجانية، فإتلافها لا يكلف أحدا.» ما الخطأ؟ | « L’école publique est gratuite : l’abîmer ne coûte rien. » Où est l’erreur ? | “State school is free, so damaging it costs nothing.” What is wrong here?"
     answer: "يمولها دافعو الضرائب | Les contribuables la financent | Taxpayers fund it"
-    distractors: ["يملكها المدير شخصيا | Le directeur en est propriétaire | The head owns it", "تصلحها الشركات مجانا | Les entreprises réparent gratis | Firms repair it for free"]
+    distractors: ["يملكها المدير شخصيا | Le directeur en est propriétaire | The head owns it", "تصلحها الشركات مجانا | Les entreprises réparent gratuitement | Firms repair it for free"]
     hint: "من أين تأتي ميزانيتها؟ | D’où vient son budget ? | Where does its budget come from?"
     explanation: "ما يصرف على الإصلاح ينقص من خدمات أخرى. | L’argent des réparations manque à d’autres services. | Money spent on repairs is lost to other services."
   - difficulty: 5
