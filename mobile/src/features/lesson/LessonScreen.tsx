@@ -9,13 +9,14 @@ import { useLocalSearchParams } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import * as z from 'zod'
 
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { useCatalog, useChildProfile } from '@/hooks/useActiveChild'
 import { useActivityFile } from '@/hooks/useActivityFile'
 import { useChildValue } from '@/hooks/useChildValue'
 import { useInterfaceLanguage } from '@/i18n/useMessages'
 
 import { ExerciseRun } from './components/ExerciseRun'
-import { LessonLoading, LessonUnavailable, SoundRequired } from './components/LessonBlockers'
+import { LessonUnavailable, SoundRequired } from './components/LessonBlockers'
 import { usePlayableItems } from './usePlayableItems'
 
 /** The order in which an activity's items were last seen, by item id. */
@@ -32,7 +33,7 @@ function SkillLesson({ skill, choice }: { skill: Skill; choice: ActivityChoice }
   const file = fileQuery.data
   const title = skill.titles[language]
   if (!file || storedLastSeen === undefined)
-    return <LessonLoading title={title} query={fileQuery} />
+    return <LoadingScreen title={title} query={fileQuery} />
 
   const items = filterPlayable(file.items)
   if (!hasEnoughItems(items, grade)) return <SoundRequired title={title} language={file.language} />

@@ -2,60 +2,84 @@ import {
   countCorrectResponses,
   createSkipTest,
   type ExerciseFile,
+  findPresentedItem,
   findSkillActivity,
   hasPassedSkipTest,
   type Item,
+  type Lesson,
   listEarlierSkills,
+  resumeLesson,
   selectSkipTestItems,
   type Skill,
 } from '@fanous/domain'
 import { useLocalSearchParams, useRouter } from 'expo-router'
-import { type ReactElement, useMemo, useState } from 'react'
+import { type ReactElement, useEffect, useMemo, useState } from 'react'
 
 import { ActivitySummaryView } from '@/components/composites/ActivitySummaryView'
+import { LoadingScreen } from '@/components/composites/LoadingScreen'
 import { Button } from '@/components/foundation/Button'
 import { useCatalog, useChildProfile } from '@/hooks/useActiveChild'
 import { useActivityFiles } from '@/hooks/useActivityFile'
+import { useChildValue } from '@/hooks/useChildValue'
 import { useRuntime } from '@/hooks/useRuntime'
 import { commonMessages } from '@/i18n/messages'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 import { getSubjectGuide } from '@/lib/guides'
+import { lessonSchema } from '@/services/storedSchemas'
 
-import { LessonLoading, LessonUnavailable, SoundRequired } from './components/LessonBlockers'
+import { LessonUnavailable, SoundRequired } from './components/LessonBlockers'
 import { LessonPlayer } from './components/LessonPlayer'
 import { lessonMessages } from './messages'
 import { useLessonRun } from './useLessonRun'
 import { usePlayableItems } from './usePlayableItems'
 import { useReturnToMap } from './useReturnToMap'
 
+const storedTestSchema = lessonSchema.nullable()
+
+interface SkipTestRunProps {
+  skill: Skill
+  files: ExerciseFile[]
+  testItems: Item[]
+  /** A test that was left halfway. */
+  storedTest: Lesson | null
+  onStore: (test: Lesson | null) => void
+}
+
 function SkipTestRun({
   skill,
   files,
   testItems,
-}: {
-  skill: Skill
-  files: ExerciseFile[]
-  testItems: Item[]
-}): ReactElement {
+  storedTest,
+  onStore,
+}: SkipTestRunProps): ReactElement {
   const t = useMessages(lessonMessages)
   const tCommon = useMessages(commonMessages)
   const language = useInterfaceLanguage()
   const router = useRouter()
   const returnToMap = useReturnToMap(skill)
   const { clock, device } = useRuntime()
-  const [source] = useState({ items: testItems, lastSeenAt: {}, random: Math.random })
-  const { lesson, outcome, setLesson, advance } = useLessonRun(
-    () =>
-      createSkipTest(
-        {
-          attemptId: device.crypto.createUuid(),
-          skillId: skill.id,
-          startedAt: clock.getTimestamp(),
-        },
-        source,
-      ),
-    source,
-  )
+  const [source] = useState(() => {
+    const resumedItems = files.flatMap(
+      ({ items }) => (storedTest && findPresentedItem(storedTest, items)) ?? [],
+    )
+    return {
+      items: [...new Set([...resumedItems, ...testItems])],
+      lastSeenAt: {},
+      random: Math.random,
+    }
+  })
+
+  function startTest(): Lesson {
+    if (storedTest) return resumeLesson(storedTest, source)
+    return createSkipTest(
+      { attemptId: device.crypto.createUuid(), skillId: skill.id, startedAt: clock.getTimestamp() },
+      source,
+    )
+  }
+
+  const { lesson, outcome, setLesson, advance } = useLessonRun(startTest, source)
+  useEffect(() => onStore(lesson.step.phase === 'finished' ? null : lesson), [lesson, onStore])
+
   const guideId = getSubjectGuide(skill.subjectId)
   if (!outcome)
     return (
@@ -105,6 +129,7 @@ export function SkipTestScreen(): ReactElement {
   const language = activities[0]?.language ?? contentLanguage
 
   const filesQuery = useActivityFiles<ExerciseFile>(activities.map(({ id }) => id))
+  const [storedTest, storeTest] = useChildValue(`skipTests/${skillId}`, storedTestSchema)
   const filterPlayable = usePlayableItems(language)
   const files = filesQuery.data
   const testItems = useMemo(
@@ -118,7 +143,16 @@ export function SkipTestScreen(): ReactElement {
   )
 
   if (!skill || activities.length === 0) return <LessonUnavailable />
-  if (!files) return <LessonLoading title={t('skipTest')} query={filesQuery} />
+  if (!files || storedTest === undefined)
+    return <LoadingScreen title={t('skipTest')} query={filesQuery} />
   if (!testItems) return <SoundRequired title={t('skipTest')} language={language} />
-  return <SkipTestRun skill={skill} files={files} testItems={testItems} />
+  return (
+    <SkipTestRun
+      skill={skill}
+      files={files}
+      testItems={testItems}
+      storedTest={storedTest}
+      onStore={storeTest}
+    />
+  )
 }

@@ -218,6 +218,17 @@ describe('skip test', () => {
     expect(getCurrentItemId()).toMatch(/^percentages/)
   })
 
+  test('a test that was left halfway continues with its answers', async () => {
+    await (await setUpChild({ grade: 5 })).renderSignedIn('/path?subjectId=mathematics')
+    await pressInTurn('skill-percentages', 'start-skip-test')
+    await answerItems(3)
+
+    await pressInTurn('leave-lesson', 'skill-percentages', 'start-skip-test')
+    await answerItems(5)
+
+    expect(screen.getByTestId('correct-count')).toHaveTextContent(/8\/8/)
+  })
+
   test('six correct answers leave it locked', async () => {
     await takeSkipTest(2)
 

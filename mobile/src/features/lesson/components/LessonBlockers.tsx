@@ -4,7 +4,6 @@ import worldMap from '@iconify-icons/fluent-emoji-flat/world-map'
 import type { ReactElement } from 'react'
 
 import { SoundSwitchRow, VoiceHelp } from '@/components/composites/ListenButton'
-import { type Loadable, QueryView } from '@/components/composites/QueryView'
 import { ListGroup } from '@/components/foundation/ListRow'
 import { Screen } from '@/components/foundation/Screen'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
@@ -12,23 +11,6 @@ import { useHasVoice } from '@/hooks/useNarration'
 import { useMessages } from '@/i18n/useMessages'
 
 import { lessonMessages } from '../messages'
-
-/** Shown while a lesson's files are being read, or when they could not be. */
-export function LessonLoading({
-  title,
-  query,
-}: {
-  title: string
-  query: Loadable<unknown>
-}): ReactElement {
-  return (
-    <Screen title={title}>
-      <QueryView query={{ ...query, data: undefined }} placeholderHeights={[120, 180, 180]}>
-        {() => null}
-      </QueryView>
-    </Screen>
-  )
-}
 
 /** Shown instead of a lesson when too few of its items can be answered without sound. */
 export function SoundRequired({
