@@ -1,4 +1,4 @@
-import { isAnswerCorrect, parseNumberAnswer } from '@fanous/domain'
+import { isAnswerCorrect, parseNumberAnswer, type RichText } from '@fanous/domain'
 
 import { removeIsolates } from '../text/typography'
 import type { SampledItem } from './sample'
@@ -16,6 +16,13 @@ function describePicture(source: unknown): string {
   return `<${JSON.stringify(source, thinCurves).replaceAll('"', '')}>`
 }
 
+/** Keeps emphasis and line breaks visible, since a question can depend on them. */
+function formatText({ text, spans }: RichText): string {
+  const markedText =
+    spans?.map((span) => (span.type === 'emphasis' ? `*${span.text}*` : span.text)).join('') ?? text
+  return markedText.replaceAll('\n', ' ⏎ ')
+}
+
 /** Prints an item as a child meets it, without its key, hint or explanation. */
 export function formatQuestion({ label, item, optionOrder, pictureSources }: SampledItem): string {
   const getPicture = (pictureId?: string) => pictureId && describePicture(pictureSources[pictureId])
@@ -27,8 +34,8 @@ export function formatQuestion({ label, item, optionOrder, pictureSources }: Sam
       .join(' ')
   })
   const parts = [
-    `${label} ${item.kind}: ${item.prompt.text.replaceAll('\n', ' ')}`,
-    item.passage && `[text] ${item.passage.text}`,
+    `${label} ${item.kind}: ${formatText(item.prompt)}`,
+    item.passage && `[text] ${formatText(item.passage)}`,
     item.audioOnlyText && `[heard] ${item.audioOnlyText}`,
     getPicture(item.pictureId),
     item.code && `\n${item.code}\n`,
