@@ -26,6 +26,10 @@ const CONTENT_CREDITS = [
   { subject: 'icons', credit: 'Font Awesome Free, © Fonticons, Inc. CC BY 4.0 and OFL 1.1' },
   { subject: 'flags', credit: 'flag-icons, © Panayiotis Lipiridis. MIT' },
   { subject: 'formulas', credit: 'MathJax, © The MathJax Consortium. Apache 2.0' },
+  {
+    subject: 'symbols',
+    credit: 'DejaVu fonts, © Bitstream, Inc. and Tavmjong Bah. Bitstream Vera license',
+  },
 ] as const
 
 function LicenseRow({ license, terms, libraries }: (typeof LIBRARY_NOTICES)[number]): ReactElement {

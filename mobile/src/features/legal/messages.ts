@@ -46,4 +46,5 @@ export const legalMessages = defineMessages('legal', {
   icons: { ar: 'الأيقونات', fr: 'Icônes', en: 'Icons' },
   flags: { ar: 'الأعلام', fr: 'Drapeaux', en: 'Flags' },
   formulas: { ar: 'الصيغ الرياضية', fr: 'Formules', en: 'Formulas' },
+  symbols: { ar: 'رموز الأشكال', fr: 'Symboles des figures', en: 'Symbols in figures' },
 })
