@@ -26,7 +26,7 @@ tables:
         - يكبر بعيدا عن البحر. | Elle augmente loin de la mer. | It grows far from the sea.
       - - العامل المحدد | facteur limitant | limiting factor
         - العامل المحدد | Facteur limitant | Limiting factor
-        - الشرط الذي يكبح وحده نمو نوع | la condition qui freine à elle seule une espèce | the one condition that holds a species back
+        - الشرط الذي يكبح وحده نمو نوع | la condition qui freine à elle seule l’essor d’une espèce | the one condition that holds a species back
         - هو الماء في الصحراء. | Au désert, c’est l’eau. | In a desert, it is water.
       - - القيمة المثلى | optimum | optimum
         - القيمة المثلى | Optimum | Optimum

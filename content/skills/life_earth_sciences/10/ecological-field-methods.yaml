@@ -333,7 +333,7 @@ items:
     hint: يجب المرور بكل الأوساط بالترتيب. | Il faut traverser tous les milieux. | You must cross every habitat.
     explanation: يبرز المقطع الأفقي تعاقب الأنواع مع تغير الوسط. | Un transect révèle la succession horizontale des espèces. | A transect reveals how species replace one another.
   - difficulty: 5
-    prompt: يضع عمر مربعاته حيث يكثر الخزامى فقط. ما أثر ذلك على تقدير كثافته في المحطة؟ | Omar ne pose ses quadrats que là où la lavande abonde. Que vaut sa densité estimée pour la station ? | Omar places quadrats only where lavender is plentiful. What happens to his density estimate for the site?
+    prompt: يضع عمر مربعاته حيث تكثر الخزامى فقط. ما أثر ذلك على تقدير كثافتها في المحطة؟ | Omar ne pose ses quadrats que là où la lavande abonde. Que dire de la densité qu’il estime pour la station ? | Omar places quadrats only where lavender is plentiful. What happens to his density estimate for the site?
     answer: يكون أكبر من الواقع | elle est trop forte | it is too high
     distractors:
       - يكون أصغر من الواقع | elle est trop faible | it is too low

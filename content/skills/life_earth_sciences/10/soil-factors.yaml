@@ -2,7 +2,7 @@ order: 2
 title: العوامل التربوية | Les facteurs édaphiques | Soil factors
 remedial: life_earth_sciences-7-natural-habitats
 explanation: يحدد قوام التربة وبنيتها قدرتها على الاحتفاظ بالماء، ويؤثر تركيبها الكيميائي في توزيع النباتات. تحول كائنات التربة الفرش الحرجي إلى دبال ثم إلى أملاح معدنية. | La texture et la structure d’un sol déterminent sa rétention d’eau, et sa chimie influence la répartition des plantes. Les êtres vivants du sol transforment la litière en humus, puis en sels minéraux. | A soil’s texture and structure set how much water it holds, and its chemistry affects which plants grow. Soil organisms turn litter into humus and then into minerals.
-example: 'ينمو البلوط الفليني على رمال المعمورة ويغيب عن التربة الكلسية: إنه نبات كلسي النفور. | Le chêne-liège pousse sur les sables de la Maâmora et manque sur sol calcaire : il est calcifuge. | Cork oak grows on the Maamora sands and is absent from lime-rich soil: it is a calcifuge.'
+example: 'ينمو البلوط الفليني على رمال المعمورة ويغيب عن التربة الكلسية: إنه نبات نفور من الكلس. | Le chêne-liège pousse sur les sables de la Maâmora et manque sur sol calcaire : il est calcifuge. | Cork oak grows on the Maamora sands and is absent from lime-rich soil: it is a calcifuge.'
 picture: seedling
 tables:
   terms:
@@ -182,7 +182,7 @@ items:
     prompt: ينمو الساليكورن في السبخات حيث تموت أغلب النباتات. ما صفته؟ | La salicorne pousse dans les sebkhas, où la plupart des plantes meurent. Comment la qualifier ? | Glasswort grows on salt flats where most plants die. What is it called?
     answer: أليف الملوحة | halophile | a halophyte
     distractors:
-      - كلسي النفور | calcifuge | a calcifuge
+      - نفور من الكلس | calcifuge | a calcifuge
       - أليف الظل | sciaphile | a shade plant
     hint: ماذا يبقى حين يتبخر ماء السبخة؟ | Que laisse l’eau d’une sebkha en s’évaporant ? | What is left when the water there evaporates?
     explanation: يتحمل تركيزا عاليا من الملح في التربة. | Elle tolère une forte teneur en sel. | It tolerates high salt levels in the soil.

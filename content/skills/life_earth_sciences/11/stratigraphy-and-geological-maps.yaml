@@ -12,22 +12,22 @@ tables:
       - definition
       - clue
     rows:
-      - - مبدأ التراكب | superposition | superposition
-        - مبدأ التراكب | Superposition | Superposition
+      - - مبدأ التراكب | principe de superposition | principle of superposition
+        - مبدأ التراكب | Principe de superposition | Principle of superposition
         - كون الطبقة أحدث من التي تحتها | une couche est plus jeune que celle du dessous | a bed is younger than the one below
         - كما في كومة جرائد. | C’est comme une pile de journaux. | It is like a pile of newspapers.
-      - - مبدأ التقاطع | recoupement | cross-cutting
-        - مبدأ التقاطع | Recoupement | Cross-cutting
+      - - مبدأ التقاطع | principe de recoupement | cross-cutting principle
+        - مبدأ التقاطع | Principe de recoupement | Cross-cutting principle
         - كون البنية أحدث مما تخترقه | une structure est plus jeune que ce qu’elle traverse | a structure is younger than what it passes through
         - يطبق على الفوالق والعروق. | Il s’applique aux failles et aux filons. | It applies to faults and dykes.
-      - - مبدأ التضمن | inclusion | inclusion
-        - مبدأ التضمن | Inclusion | Inclusion
+      - - مبدأ التضمن | principe d’inclusion | principle of inclusion
+        - مبدأ التضمن | Principe d’inclusion | Principle of inclusion
         - كون القطعة أقدم من الصخرة المحيطة بها | un fragment est plus vieux que la roche autour | a fragment is older than the rock around it
-        - يطبق على حصى الرصيص. | Elle concerne les galets d’un conglomérat. | It applies to pebbles in a conglomerate.
-      - - مبدأ الاستمرارية | continuité | lateral continuity
-        - مبدأ الاستمرارية | Continuité | Lateral continuity
+        - يطبق على حصى الرصيص. | Il concerne les galets d’un conglomérat. | It applies to pebbles in a conglomerate.
+      - - مبدأ الاستمرارية | principe de continuité | principle of continuity
+        - مبدأ الاستمرارية | Principe de continuité | Principle of continuity
         - كون الطبقة بنفس العمر في كل امتدادها | une couche a le même âge sur toute son étendue | a bed has the same age all along
-        - يربط بين ضفتي واد. | Elle relie les deux versants d’une vallée. | It links the two sides of a valley.
+        - يربط بين ضفتي واد. | Il relie les deux versants d’une vallée. | It links the two sides of a valley.
       - - الثغرة الطبقاتية | lacune | hiatus
         - الثغرة الطبقاتية | Lacune | Hiatus
         - غياب طبقات فترة زمنية معينة | l’absence des couches d’une période | the absence of the beds of one period
@@ -42,7 +42,7 @@ tables:
         - يقاس بالدرجات. | Il se mesure en degrés. | It is measured in degrees.
       - - المستحاثة الطبقاتية | fossile stratigraphique | index fossil
         - المستحاثة الطبقاتية | Fossile stratigraphique | Index fossil
-        - بقايا نوع قصير العمر واسع الانتشار | le reste d’une espèce brève et très répandue | the remains of a short-lived, widespread species
+        - بقايا نوع قصير العمر واسع الانتشار | le reste d’une espèce très répandue et vite éteinte | the remains of a short-lived, widespread species
         - الأمونيت مثال جيد. | Les ammonites en sont de bons exemples. | Ammonites are good examples.
 items:
   - table: terms

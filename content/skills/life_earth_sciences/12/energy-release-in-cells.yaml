@@ -263,7 +263,7 @@ items:
     hint: ماذا يحتاج انحلال الكليكوز ليستمر؟ | Que faut-il pour que la glycolyse continue ? | What does glycolysis need to keep going?
     explanation: تُعاد أكسدة NADH فيستمر انحلال الكليكوز دون أكسجين. | Le NADH est réoxydé, et la glycolyse continue sans dioxygène. | NADH is reoxidised, so glycolysis continues without oxygen.
   - difficulty: 5
-    prompt: تنتج خلية 190 ATP. كم كليكوزا إضافيا يلزمها بالتخمر (2 ATP) مقارنة بالتنفس (38 ATP)؟ | Pour 190 ATP, combien de glucoses de plus faut-il par fermentation (2 ATP) que par respiration (38 ATP) ? | To make 190 ATP, how many more glucose molecules does fermentation (2 ATP) need than respiration (38 ATP)?
+    prompt: تنتج خلية 190 ATP. كم جزيئة كليكوز إضافية تلزمها بالتخمر (2 ATP) مقارنة بالتنفس (38 ATP)؟ | Pour 190 ATP, combien de molécules de glucose de plus faut-il par fermentation (2 ATP) que par respiration (38 ATP) ? | To make 190 ATP, how many more glucose molecules does fermentation (2 ATP) need than respiration (38 ATP)?
     number: 90
     hint: أحسب حاجة كل مسلك. | Calcule le besoin de chaque voie. | Work out what each pathway needs.
     explanation: $190 ÷ 2 - 190 ÷ 38 = 95 - 5 = 90$

@@ -19,7 +19,7 @@ tables:
       - - الحليل | allèle | allele
         - الحليل | Allèle | Allele
         - إحدى النسخ المختلفة لنفس المورثة | l’une des versions d’un même gène | one of the versions of a gene
-        - مثل A و B و O في الفصائل الدموية. | A, B et O en sont pour le groupe sanguin. | A, B and O are examples for blood group.
+        - مثل A و B و O في الفصائل الدموية. | A, B et O en sont des exemples, pour le groupe sanguin. | A, B and O are examples for blood group.
       - - النيكليوتيد | nucléotide | nucleotide
         - النيكليوتيد | Nucléotide | Nucleotide
         - وحدة من سكر وفوسفاط وقاعدة آزوتية | une unité faite de sucre, phosphate et base | a unit of sugar, phosphate and base
@@ -120,7 +120,7 @@ items:
     hint: لا يوجد الأوراسيل في ADN. | L’ADN n’a pas d’uracile. | DNA has no uracil.
     explanation: ترتبط A مع T و G مع C. | A s’apparie à T, et G à C. | A pairs with T, and G with C.
   - difficulty: 4
-    prompt: ما ARNm الناتج عن اللولب المستنسَخ $TAC GGA$؟ | Quel ARNm donne le brin transcrit $TAC GGA$ ? | Which mRNA comes from the template strand $TAC GGA$?
+    prompt: ما ARNm الناتج عن اللولب المستنسَخ $TAC GGA$؟ | Quel ARNm obtient-on à partir du brin transcrit $TAC GGA$ ? | Which mRNA comes from the template strand $TAC GGA$?
     answer: $AUG CCU$
     distractors:
       - $ATG CCT$
@@ -201,7 +201,7 @@ items:
         - - UAA
           - قف | stop | stop
   - difficulty: 5
-    prompt: ما الببتيد الناتج عن اللولب المستنسَخ $CAC CTT ATG$، مقروءا من اليسار؟ | Quel peptide donne le brin transcrit $CAC CTT ATG$, lu depuis la gauche ? | Which peptide comes from the template strand $CAC CTT ATG$, read from the left?
+    prompt: ما الببتيد الناتج عن اللولب المستنسَخ $CAC CTT ATG$، مقروءا من اليسار؟ | Quel peptide obtient-on à partir du brin transcrit $CAC CTT ATG$, lu depuis la gauche ? | Which peptide comes from the template strand $CAC CTT ATG$, read from the left?
     answer: $Val–Glu–Tyr$
     distractors:
       - $Tyr–Glu–Val$

@@ -116,13 +116,13 @@ items:
           - جيولوجي | géologique | rock evidence
           - أفكر في قطع لعبة التركيب. | Pense aux pièces d’un puzzle. | Think of jigsaw pieces.
           - يعتمد الدليل على شكل القارات. | L’argument repose sur la forme des continents. | It rests on the outline of the continents.
-        - - وجود بقايا الميزوزور في القارتين | des restes de Mesosaurus sur deux continents | Mesosaurus remains on two continents
+        - - وجود بقايا الميزوزور في إفريقيا وأمريكا الجنوبية | des restes de Mesosaurus en Afrique et en Amérique du Sud | Mesosaurus remains in Africa and South America
           - مستحاثي | paléontologique | fossil evidence
           - جيولوجي | géologique | rock evidence
           - مرفولوجي | morphologique | shape evidence
           - الميزوزور زاحف منقرض. | C’est un reptile disparu. | It is an extinct reptile.
           - لم يكن هذا الزاحف قادرا على عبور محيط. | Ce reptile ne pouvait pas traverser un océan. | This reptile could not have crossed an ocean.
-        - - امتداد نفس الكتل الغرانيتية على الضفتين | les mêmes granites anciens de part et d’autre de l’océan | the same old granites on both sides of the ocean
+        - - امتداد نفس الكتل الغرانيتية على ضفتي الأطلسي | les mêmes granites anciens de part et d’autre de l’océan | the same old granites on both sides of the ocean
           - جيولوجي | géologique | rock evidence
           - مرفولوجي | morphologique | shape evidence
           - مستحاثي | paléontologique | fossil evidence

@@ -22,7 +22,7 @@ tables:
         - تجويف سفلي دمه فقير بالأكسجين. | Cette cavité du bas contient un sang pauvre en dioxygène. | This lower chamber holds oxygen-poor blood.
       - - الأذينة اليسرى | oreillette gauche | left atrium
         - الأذينة اليسرى | Oreillette gauche | Left atrium
-        - التجويف الذي يستقبل دم الأوردة الرئوية | la cavité qui reçoit les veines pulmonaires | the chamber fed by the pulmonary veins
+        - التجويف الذي يستقبل دم الأوردة الرئوية | la cavité qui reçoit le sang des veines pulmonaires | the chamber fed by the pulmonary veins
         - تجويف علوي دمه غني بالأكسجين. | Cette cavité du haut contient un sang riche en dioxygène. | This upper chamber holds oxygen-rich blood.
       - - البطين الأيسر | ventricule gauche | left ventricle
         - البطين الأيسر | Ventricule gauche | Left ventricle
@@ -79,7 +79,7 @@ items:
           - تجويف سفلي دمه فقير بالأكسجين. | Cette cavité du bas contient un sang pauvre en dioxygène. | This lower chamber holds oxygen-poor blood.
         - - 3
           - الأذينة اليسرى | oreillette gauche | left atrium
-          - التجويف الذي يستقبل دم الأوردة الرئوية | la cavité qui reçoit les veines pulmonaires | the chamber fed by the pulmonary veins
+          - التجويف الذي يستقبل دم الأوردة الرئوية | la cavité qui reçoit le sang des veines pulmonaires | the chamber fed by the pulmonary veins
           - تجويف علوي دمه غني بالأكسجين. | Cette cavité du haut contient un sang riche en dioxygène. | This upper chamber holds oxygen-rich blood.
         - - 4
           - البطين الأيسر | ventricule gauche | left ventricle
@@ -110,7 +110,7 @@ items:
         - clue
         - fact
       rows:
-        - - شاحب ويلهث لأقل مجهود | pâle et vite essoufflé | is pale and quickly out of breath
+        - - شاحب يلهث لأقل مجهود | pâle et vite essoufflé | is pale and quickly out of breath
           - الكريات الحمراء | les globules rouges | red blood cells
           - الكريات البيضاء | les globules blancs | white blood cells
           - الصفيحات | les plaquettes | platelets

@@ -35,7 +35,7 @@ tables:
       - - الأنزيم | enzyme | enzyme
         - الأنزيم | Enzyme | Enzyme
         - بروتين يسرع تفاعلا محددا | une protéine qui accélère une réaction | a protein that speeds up a reaction
-        - مثل النشواز والببسين. | L’amylase et la pepsine en sont. | Amylase and pepsin are examples.
+        - مثل النشواز والببسين. | L’amylase et la pepsine en sont des exemples. | Amylase and pepsin are examples.
       - - الخملة | villosité | villus
         - الخملة | Villosité | Villus
         - نتوء دقيق في الجدار المعوي | un minuscule repli de la paroi intestinale | a tiny projection of the gut lining
@@ -128,7 +128,7 @@ items:
           - يعطي بياض البيض نفس النتيجة. | Le blanc d’œuf réagit ainsi. | Egg white reacts this way.
           - اختبار بيوري يكشف البروتينات. | Le test du biuret révèle les protéines. | The biuret test detects proteins.
     difficulty: 4
-    prompt: ماذا يحتوي غذاء يعطي {case}؟ | Que contient un aliment qui donne {case} ? | What does a food contain if it gives {case}?
+    prompt: على ماذا يحتوي غذاء يعطي {case}؟ | Que contient un aliment qui donne {case} ? | What does a food contain if it gives {case}?
     answer: '{answer}'
     distractors:
       - '{distractor1}'
