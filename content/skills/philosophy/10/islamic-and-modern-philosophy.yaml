@@ -95,9 +95,9 @@ items:
           - يبحث ابن رشد فيه صلة الحكمة بالشريعة. | Ibn Rushd y examine le lien entre sagesse et Loi. | In it Ibn Rushd examines how wisdom relates to the Law.
         - - مقال في المنهج | Le Discours de la méthode | Discourse on Method
           - ديكارت | Descartes | Descartes
-          - الفارابي | al-Farabi | al-Farabi
-          - الغزالي | al-Ghazali | al-Ghazali
-          - ابن رشد | Ibn Rushd | Ibn Rushd
+          - كانط | Kant | Kant
+          - لوك | Locke | Locke
+          - سبينوزا | Spinoza | Spinoza
           - صدر بالفرنسية سنة 1637. | Il paraît en français en 1637. | It appeared in French in 1637.
           - يعرض ديكارت فيه أربع قواعد لتوجيه العقل. | Descartes y donne quatre règles pour conduire sa raison. | In it Descartes gives four rules for guiding reason.
     difficulty: 3

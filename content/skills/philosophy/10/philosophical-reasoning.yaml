@@ -30,7 +30,7 @@ tables:
         - مثل «العدالة» في مقابل حكم عادل بعينه. | « La justice » en est un, pas tel jugement. | “Justice” is one; a particular verdict is not.
       - - الاستنباط | déduction | deduction
         - الاستنباط | Déduction | Deduction
-        - استخلاص نتيجة ضرورية من مقدمات | le passage de prémisses à une suite nécessaire | drawing a necessary result from premises
+        - استخلاص نتيجة ضرورية من مقدمات | le passage de prémisses à une conclusion nécessaire | drawing a necessary result from premises
         - يعتمده الرياضي في براهينه. | Le mathématicien l’emploie dans ses preuves. | Mathematicians use it in proofs.
       - - الاستقراء | induction | induction
         - الاستقراء | Induction | Induction
@@ -163,8 +163,8 @@ items:
     answer: هل كل قانون عادل؟ | toute loi est-elle juste ? | is every law just?
     distractors:
       - متى صدر هذا القانون؟ | de quand date cette loi ? | when was this law passed?
-      - كم نائبا صوت عليه؟ | qui a voté cette loi ? | who voted for this law?
-    hint: أي سؤال لا تحسمه وثيقة؟ | Laquelle aucun document ne tranche-t-il ? | Which cannot be settled by a record?
+      - من صوّت على هذا القانون؟ | qui a voté cette loi ? | who voted for this law?
+    hint: أي سؤال لا تحسمه وثيقة؟ | Laquelle ne se règle pas en consultant un document ? | Which cannot be settled by a record?
     explanation: يتطلب تحليل مفهومي القانون والعدل، لا مجرد معلومة. | Elle demande d’analyser les concepts de loi et de justice. | It calls for analysing the concepts of law and justice.
   - difficulty: 5
     prompt: كل فيلسوف يطرح أسئلة. ليلى تطرح أسئلة. ماذا يلزم منطقيا؟ | Tout philosophe pose des questions. Leïla pose des questions. Que s’ensuit-il ? | All philosophers ask questions. Leila asks questions. What follows?

@@ -197,7 +197,7 @@ items:
     passage: 'بتصرف عن برغسون: حين نتعلم حركة نعي كل جزء منها، لأن علينا أن نختار. وكلما صارت آلية تراجع وعينا بها. ويبلغ الوعي أشده حين نتردد بين طريقين. | D’après Bergson : en apprenant un geste, nous avons conscience de chaque mouvement, car il faut choisir. À mesure qu’il devient automatique, la conscience s’en retire. Elle est la plus vive quand nous hésitons entre deux partis. | Adapted from Bergson: when learning a skill we are aware of each movement, because we must choose. As it becomes automatic, awareness withdraws. It is keenest when we hesitate between two courses.'
   - difficulty: 5
     prompt: في أي حالة يكون الوعي أشد حسب برغسون؟ | Dans quel cas la conscience est-elle la plus vive, selon Bergson ? | In which case is consciousness keenest, for Bergson?
-    answer: المفاضلة بين شعبتين | hésiter entre deux filières | choosing between two courses
+    answer: المفاضلة بين شعبتين | hésiter entre deux filières | picking a field of study
     distractors:
       - سلوك الطريق اليومي | suivre son trajet quotidien | walking one’s daily route
       - ربط الحذاء كالمعتاد | lacer ses souliers comme toujours | tying one’s shoes as usual

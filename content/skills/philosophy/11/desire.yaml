@@ -81,9 +81,9 @@ items:
           - الرغبة عند أفلاطون تشهد على نقص. | Chez Platon, le désir témoigne d’un manque. | For Plato, desire bears witness to a lack.
         - - الرغبة هي ماهية الإنسان | le désir est l’essence de l’homme | desire is the essence of man
           - سبينوزا | Spinoza | Spinoza
-          - شوبنهاور | Schopenhauer | Schopenhauer
+          - أبيقور | Épicure | Epicurus
           - ديكارت | Descartes | Descartes
-          - هيغل | Hegel | Hegel
+          - أفلاطون | Platon | Plato
           - وردت في كتاب الإيتيقا. | On la lit dans l’Éthique. | It appears in the Ethics.
           - الرغبة عند سبينوزا جهد للوجود مصحوب بالوعي. | Chez Spinoza, c’est l’effort d’exister, devenu conscient. | For Spinoza, it is the striving to exist, made conscious.
         - - تتأرجح الحياة بين الألم والملل | la vie oscille entre la souffrance et l’ennui | life swings between pain and boredom

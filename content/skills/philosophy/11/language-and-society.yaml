@@ -23,7 +23,7 @@ tables:
       - - اللسان | langue | language system
         - اللسان | Langue | Language system
         - نسق القواعد والكلمات المشترك بين جماعة | le code commun à une communauté | the code shared by a community
-        - مثل العربية والأمازيغية. | L’arabe et l’amazighe en sont. | Arabic and Amazigh are examples.
+        - مثل العربية والأمازيغية. | L’arabe et l’amazighe en sont des exemples. | Arabic and Amazigh are examples.
       - - الكلام | parole | speech
         - الكلام | Parole | Speech
         - الاستعمال الفردي للنسق اللغوي | l’usage individuel du code | an individual’s use of the code
@@ -74,7 +74,7 @@ items:
       rows:
         - - الإنسان حيوان سياسي، غايته العيش في المدينة | l’homme est un animal politique, fait pour la cité | man is a political animal, made for the city-state
           - أرسطو | Aristote | Aristotle
-          - ابن خلدون | Ibn Khaldoun | Ibn Khaldun
+          - روسو | Rousseau | Rousseau
           - هوبز | Hobbes | Hobbes
           - دوركايم | Durkheim | Durkheim
           - هو مؤسس مدرسة اللوقيون. | Il a fondé le Lycée. | He founded the Lyceum.
@@ -168,9 +168,9 @@ items:
     explanation: 'تثير الرسالة سلوكا لا جوابا، فهي شفرة إشارات. | Le message déclenche une conduite, pas une réponse : c’est un code de signaux. | The message triggers behaviour, not a reply: it is a signal code.'
   - difficulty: 5
     prompt: ما حد اللغة حسب النص؟ | Quelle est la limite du langage, selon ce texte ? | What is the limit of language in this text?
-    answer: تعجز عن قول الفريد | il manque le singulier | it misses what is unique
+    answer: تعجز عن قول الفريد | il ne saisit pas le singulier | it misses what is unique
     distractors:
-      - تعجز عن قول العام | il manque le général | it misses what is general
+      - تعجز عن قول العام | il ne saisit pas le général | it misses what is general
       - تعجز عن خدمة التواصل | il empêche tout échange | it prevents all exchange
     hint: ماذا تفعل البطاقة الواحدة بأشياء مختلفة؟ | Que fait une même étiquette à des choses différentes ? | What does one label do to different things?
     explanation: الكلمة مشتركة، والتجربة الباطنية فردية. | Le mot est commun, alors que le vécu est individuel. | A word is shared, whereas experience is individual.

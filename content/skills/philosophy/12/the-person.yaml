@@ -103,7 +103,7 @@ items:
         - - يظن الناس أنهم أحرار لأنهم يجهلون أسباب أفعالهم | les hommes se croient libres parce qu’ils ignorent les causes qui les déterminent | people think themselves free because they do not know what causes their acts
           - سبينوزا | Spinoza | Spinoza
           - لوك | Locke | Locke
-          - شوبنهاور | Schopenhauer | Schopenhauer
+          - سارتر | Sartre | Sartre
           - كانط | Kant | Kant
           - عاش في هولندا في القرن السابع عشر. | Il vivait en Hollande au XVIIe siècle. | He lived in seventeenth-century Holland.
           - حرية الاختيار عند سبينوزا وهم مصدره الجهل. | Pour Spinoza, le libre arbitre est une illusion due à l’ignorance. | For Spinoza, free will is an illusion born of ignorance.
@@ -167,7 +167,7 @@ items:
       - في الاكتفاء بالذات | dans l’autosuffisance | in self-sufficiency
       - في تراكم الممتلكات | dans la possession | in owning things
     hint: ما نقيض الانغلاق؟ | Quel est le contraire du repli ? | What is the opposite of withdrawal?
-    explanation: يتكون الشخص الأخلاقي بالانفتاح على الآخرين. | La personne morale se forme en s’ouvrant aux autres. | A moral person is formed by openness to others.
+    explanation: يتكون الشخص الأخلاقي بالانفتاح على الآخرين. | Le sujet moral se forme en s’ouvrant aux autres. | A moral person is formed by openness to others.
   - difficulty: 5
     prompt: ماذا تثبت هذه التجربة الذهنية عند لوك؟ | Que montre cette expérience de pensée, pour Locke ? | What does this thought experiment show, for Locke?
     answer: الهوية تتبع الوعي | l’identité suit la conscience | identity follows consciousness
@@ -206,9 +206,9 @@ items:
     passage: 'بتصرف عن كانط: ما له سعر يمكن تعويضه بما يكافئه. أما ما يسمو على كل سعر فله كرامة. لذلك عامل الإنسانية، في شخصك وفي غيرك، دائما كغاية، لا كمجرد وسيلة. | D’après Kant : ce qui a un prix peut être remplacé par un équivalent. Ce qui est au-dessus de tout prix a une dignité. Traite donc l’humanité, en toi et en autrui, toujours aussi comme une fin, jamais simplement comme un moyen. | Adapted from Kant: what has a price can be replaced by an equivalent. What is above all price has dignity. So treat humanity, in yourself and others, always also as an end, never merely as a means.'
   - difficulty: 5
     prompt: ما وجه الشبه بين الحجر والإنسان؟ | Qu’ont en commun cette pierre et l’homme ? | What do this stone and a human have in common?
-    answer: وعي بالفعل وجهل بسببه | ils savent l’acte, pas sa cause | they know the act, not its cause
+    answer: وعي بالفعل وجهل بسببه | ils connaissent l’acte, pas sa cause | they know the act, not its cause
     distractors:
-      - علم بالسبب وجهل بالفعل | ils savent la cause, pas l’acte | they know the cause, not the act
+      - علم بالسبب وجهل بالفعل | ils connaissent la cause, pas l’acte | they know the cause, not the act
       - قدرة على الفعل دون سبب | ils agissent sans aucune cause | they act without any cause
     hint: ما الذي غاب عن الحجر؟ | Qu’est-ce qui échappe à la pierre ? | What escapes the stone?
     explanation: ينشأ وهم الحرية من وعي ناقص. | L’illusion de liberté naît d’une conscience incomplète. | The illusion of freedom comes from incomplete awareness.
@@ -232,9 +232,9 @@ items:
     explanation: لا طبيعة مسبقة عند سارتر، فيمكن دائما الاختيار من جديد. | Sans nature préalable, on peut toujours choisir autrement. | With no prior nature, one can always choose differently.
   - difficulty: 5
     prompt: يصف مونيي حرية الشخص بأنها مشروطة. أي حالة توضح ذلك؟ | Mounier parle d’une liberté sous conditions. Quel cas l’illustre ? | Mounier speaks of freedom under conditions. Which case illustrates it?
-    answer: مصابة تبني مسارا يراعي إصابتها | une blessée bâtit un projet adapté | an injured woman builds a plan to suit
+    answer: مصابة تبني مسارا يراعي إصابتها | une femme blessée bâtit un projet adapté | an injured woman builds a plan to suit
     distractors:
-      - مصابة تنكر وجود أي حدود | une blessée nie avoir la moindre limite | an injured woman denies any limits
-      - مصابة ترى كل اختيار مستحيلا | une blessée croit tout choix impossible | an injured woman thinks choice impossible
+      - مصابة تنكر وجود أي حدود | une femme blessée nie avoir la moindre limite | an injured woman denies any limits
+      - مصابة ترى كل اختيار مستحيلا | une femme blessée croit tout choix impossible | an injured woman thinks choice impossible
     hint: يجب الجمع بين الوضع والاختيار. | Il faut à la fois la situation et le choix. | Both the situation and choice must be present.
     explanation: تنطلق الحرية من وضع واقعي وتتخذ عوائقه سندا. | La liberté part d’une situation réelle et prend appui sur l’obstacle. | Freedom starts from a real situation and builds on its obstacles.

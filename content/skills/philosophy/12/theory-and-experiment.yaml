@@ -39,7 +39,7 @@ tables:
       - - البراديغم | paradigme | paradigm
         - البراديغم | Paradigme | Paradigm
         - نموذج تشترك فيه جماعة علمية في عصر ما | le modèle partagé par les savants d’une époque | the model shared by the scientists of an era
-        - تغيره ثورة عند كون. | Pour Kuhn, en changer est une révolution. | For Kuhn, changing it is a revolution.
+        - تغييره ثورة علمية عند توماس كون. | Pour Kuhn, en changer est une révolution. | For Kuhn, changing it is a revolution.
       - - الاستقراء | induction | induction
         - الاستقراء | Induction | Induction
         - الانتقال من حالات خاصة إلى قانون عام | le passage de cas particuliers à une loi | the move from particular cases to a law
@@ -197,7 +197,7 @@ items:
     distractors:
       - جمع الأمثلة المؤيدة وحدها | ne réunir que des exemples favorables | gather only the examples that support it
       - صياغة نظرية توافق كل نتيجة | rendre sa théorie compatible avec tout | make the theory fit every possible result
-    hint: أي البجعتين أكثر إفادة؟ | Quel cygne apprend le plus ? | Which swan teaches more?
+    hint: أي البجعتين أكثر إفادة؟ | Quel cygne nous apprend le plus ? | Which swan teaches more?
     explanation: يتقدم العلم بحذف الأخطاء عبر اختبارات صارمة. | La science avance en éliminant ses erreurs par des tests sévères. | Science advances by removing errors through severe tests.
     passage: يرى بوبر أن رؤية بجعات بيضاء، مهما كثرت، لا تثبت أن كل البجع أبيض، بينما تكفي بجعة سوداء واحدة لنفي ذلك. فالنظرية التي تصمد أمام الاختبارات تُقبل مؤقتا فقط. | Pour Popper, voir des cygnes blancs, si nombreux soient-ils, ne prouve pas que tous le sont, alors qu’un seul cygne noir prouve le contraire. Une théorie qui résiste aux tests n’est donc admise que provisoirement. | For Popper, seeing any number of white swans does not prove that all swans are white, while one black swan disproves it. So a theory that survives tests is accepted only provisionally.
   - difficulty: 5
