@@ -168,7 +168,7 @@ items:
   - difficulty: 5
     prompt: "عداد على بايت واحد بلا إشارة يساوي 250. نضيف 10، ويضيع كل بت زائد. ما قيمته الآن؟ | Un compteur sur un octet non signé vaut 250. On ajoute 10, et tout bit en trop est perdu. Que vaut-il ? | A counter in one unsigned byte is 250. You add 10, and any extra bit is lost. What is it now?"
     number: 4
-    hint: "ماذا يأتي بعد أكبر قيمة يحملها بايت؟ | Que vient-il après la plus grande valeur d’un octet ? | What comes after the largest value a byte can hold?"
+    hint: "ماذا يأتي بعد أكبر قيمة يحملها بايت؟ | Qu’y a-t-il après la plus grande valeur d’un octet ? | What comes after the largest value a byte can hold?"
     explanation: "يضيع البت التاسع الذي قيمته 256: $260 - 256 = 4$. | Le neuvième bit, qui vaut 256, est perdu : $260 - 256 = 4$. | The ninth bit, worth 256, is lost: $260 - 256 = 4$."
   - difficulty: 3
     prompt: "أرتب دورة تنفيذ تعليمة في المعالج. | Ordonne le cycle d’une instruction dans le processeur. | Order the cycle of an instruction in the processor."

@@ -155,7 +155,7 @@ items:
     hint: "المهم هو الخطأ على أمثلة لم يتعلم منها. | Ce qui compte est l’erreur sur les exemples non appris. | What matters is the error on examples it did not learn from."
     explanation: "خطأ التحقق أدنى عند الدورة {result}، وبعدها يبدأ الإفراط في التعلم. | L’erreur de validation est minimale à l’époque {result} ; ensuite, le modèle surapprend. | Validation error is lowest at epoch {result}; after that, the model overfits."
   - difficulty: 4
-    prompt: "الملف مرتب: 800 صورة قطط ثم 200 صورة كلاب. ندرب على أول 800. ماذا كان يجب أن نفعل؟ | Un fichier contient 800 chats, puis 200 chiens. On entraîne sur les 800 premières photos. Qu’aurait-il fallu faire ? | A file has 800 cats, then 200 dogs. The first 800 photos are used for training. What should have been done?"
+    prompt: "الملف مرتب: 800 صورة قطط ثم 200 صورة كلاب. ندرب على أول 800. ماذا كان يجب أن نفعل؟ | Un fichier contient 800 photos de chats, puis 200 de chiens. On entraîne sur les 800 premières photos. Qu’aurait-il fallu faire ? | A file has 800 cat photos, then 200 dog photos. The first 800 photos are used for training. What should have been done?"
     answer: "خلط الصور قبل التقسيم | mélanger avant de partager | shuffle before splitting"
     distractors:
       - "التدريب على أول 700 | entraîner sur les 700 premières | train on the first 700"

@@ -55,7 +55,7 @@ items:
         - [2, 3, 7, 2, 9, 4, 3, "B", "A", "B", "A", "B", "A ; B ; A", "A", "B"]
         - [3, 5, 2, 5, 1, 7, 6, "A", "B", "A", "B", "B", "A ; A ; B ; B ; B", "B", "A"]
     difficulty: "{level}"
-    prompt: "هذه مسافات مثال جديد إلى أمثلة معروفة. ما فئته بخوارزمية أقرب الجيران مع $k = {k}$؟ | Voici les distances d’un nouvel exemple aux exemples connus. Quelle classe lui donnent les plus proches voisins, avec $k = {k}$ ? | These are the distances from a new example to known ones. Which class does nearest neighbours give it, with $k = {k}$?"
+    prompt: "هذه مسافات مثال جديد إلى أمثلة معروفة. ما فئته بخوارزمية أقرب الجيران مع $k = {k}$؟ | Voici les distances d’un nouvel exemple aux exemples connus. Quelle classe lui donnent les plus proches voisins, avec $k = {k}$ ? | These are the distances from a new example to known ones. Which class do its nearest neighbours give it, with $k = {k}$?"
     picture: { type: "table", rows: [["المسافة | Distance | Distance", "{d1}", "{d2}", "{d3}", "{d4}", "{d5}"], ["الفئة | Classe | Class", "{c1}", "{c2}", "{c3}", "{c4}", "{c5}"]] }
     answer: "{right}"
     distractors: ["{wrong}"]
@@ -127,7 +127,7 @@ items:
     prompt: "ما معدل مربعات أخطاء هذا النموذج؟ | Quelle est l’erreur quadratique moyenne (moyenne des carrés) de ce modèle ? | What is this model’s mean squared error?"
     picture: { type: "table", rows: [["الحقيقة | Réel | True", "{y1}", "{y2}", "{y3}"], ["التنبؤ | Prédit | Predicted", "{p1}", "{p2}", "{p3}"]] }
     number: "{result}"
-    hint: "أربع كل فرق، ثم أحسب المعدل. | Élève chaque écart au carré, puis fais la moyenne. | Square each gap, then take the mean."
+    hint: "أحسب مربع كل فرق، ثم أحسب المعدل. | Élève chaque écart au carré, puis fais la moyenne. | Square each gap, then take the mean."
     explanation: "$({squares}) ÷ 3 = {result}$"
   - difficulty: 4
     prompt: "لماذا نربع الأخطاء قبل حساب معدلها؟ | Pourquoi élever les erreurs au carré avant d’en faire la moyenne ? | Why are the errors squared before they are averaged?"
@@ -164,7 +164,7 @@ items:
     explanation: "المجموع 1 للمستقيم $2x + 1$، و4 للمستقيم $3x$، و8 للمستقيم $x + 2$. | La somme vaut 1 pour $2x + 1$, 4 pour $3x$ et 8 pour $x + 2$. | The sum is 1 for $2x + 1$, 4 for $3x$ and 8 for $x + 2$."
   - difficulty: 5
     prompt: "نموذج خطي تعلم الطول من أطفال بين 2 و10 سنوات، يتنبأ بطول 3 m لشخص في الأربعين. ما الخطأ؟ | Ajusté sur des enfants de 2 à 10 ans, un modèle linéaire prédit une taille de 3 m à 40 ans. Quelle est l’erreur ? | Fitted to children aged 2 to 10, a linear model predicts a height of 3 m at age 40. What went wrong?"
-    answer: "استعمل خارج مجال معطياته | il sert hors de son domaine | it was used outside its range"
+    answer: "استُعمل خارج مجال معطياته | il sert hors de son domaine | it was used outside its range"
     distractors:
       - "فيه وسائط كثيرة جدا | il a trop de paramètres | it has too many parameters"
       - "رأى أمثلة كثيرة جدا | il a vu trop d’exemples | it saw too many examples"
@@ -185,7 +185,7 @@ items:
     hint: "أبحث عن متغير ثالث. | Cherche une troisième variable. | Look for a third variable."
     explanation: "للظاهرتين سبب مشترك: الارتباط لا يثبت السببية. | Les deux ont une cause commune : une corrélation ne prouve pas une causalité. | The two share a cause: correlation does not prove causation."
   - difficulty: 5
-    prompt: "في التدريب 70 مثالا من A و30 من B. بماذا تتنبأ خوارزمية الجيران مع $k = 100$؟ | L’entraînement compte 70 exemples A et 30 exemples B. Que prédisent les plus proches voisins avec $k = 100$ ? | The training set has 70 A examples and 30 B. What does nearest neighbours predict with $k = 100$?"
+    prompt: "في التدريب 70 مثالا من A و30 من B. بماذا تتنبأ خوارزمية الجيران مع $k = 100$؟ | L’entraînement compte 70 exemples A et 30 exemples B. Que prédisent les plus proches voisins avec $k = 100$ ? | The training set has 70 A examples and 30 B. What does the nearest-neighbours method predict with $k = 100$?"
     answer: "دائما A | toujours A | always A"
     distractors: ["دائما B | toujours B | always B", "حسب موضع المثال | cela dépend du point | it depends on the point"]
     hint: "من يشارك في التصويت؟ | Qui participe au vote ? | Who takes part in the vote?"

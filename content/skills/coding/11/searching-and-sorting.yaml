@@ -221,7 +221,7 @@ items:
     hint: "كل تبديل يصحح زوجا واحدا من العناصر المعكوسة. | Chaque échange corrige une seule paire mal ordonnée. | Each swap fixes exactly one pair that is out of order."
     explanation: "الأزواج المعكوسة: ${pairs}$. | Paires mal ordonnées : ${pairs}$. | Pairs out of order: ${pairs}$."
   - difficulty: 5
-    prompt: "نبحث مرة واحدة فقط عن اسم في لائحة طويلة غير مرتبة. ما الأسرع والصحيح؟ | On cherche une seule fois un nom dans une longue liste non triée. Quelle méthode correcte est la plus rapide ? | A name is looked up just once in a long unsorted list. Which correct method is fastest?"
+    prompt: "نبحث مرة واحدة فقط عن اسم في لائحة طويلة غير مرتبة. ما أسرع طريقة صحيحة؟ | On cherche une seule fois un nom dans une longue liste non triée. Quelle méthode correcte est la plus rapide ? | A name is looked up just once in a long unsorted list. Which correct method is fastest?"
     answer: "بحث تسلسلي مباشرة | une recherche séquentielle | a linear search straight away"
     distractors:
       - "ترتيب ثم بحث ثنائي | un tri, puis une dichotomie | a sort, then a binary search"

@@ -151,7 +151,7 @@ items:
     answer: "$O(n²)$"
     distractors: ["$O(n)$", "$O(n log n)$"]
     hint: "أجمع عدد الدورات الداخلية لكل `i`. | Additionne les tours intérieurs pour chaque `i`. | Add up the inner passes for each `i`."
-    explanation: "المجموع $n(n - 1)/2$، وحده المهيمن تربيعي. | La somme vaut $n(n - 1)/2$, dont le terme dominant est quadratique. | The total is $n(n - 1)/2$, whose dominant term is quadratic."
+    explanation: "المجموع $n(n - 1)/2$، وحدّه المهيمن تربيعي. | La somme vaut $n(n - 1)/2$, dont le terme dominant est quadratique. | The total is $n(n - 1)/2$, whose dominant term is quadratic."
   - difficulty: 4
     prompt: "هذا عدد عمليات خوارزمية. أي تعقيد يصفه بدقة أكبر؟ | Voici le nombre d’opérations d’un algorithme. Quelle complexité le décrit le mieux ? | These are an algorithm’s operation counts. Which complexity fits best?"
     picture: { type: "table", rows: [["n", "العمليات | Opérations | Operations"], [1000, 10], [2000, 11], [4000, 12], [8000, 13]] }

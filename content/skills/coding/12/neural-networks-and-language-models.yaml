@@ -106,7 +106,7 @@ items:
     hint: "لكل رابط بين مدخل وعصبون وزن. | Chaque lien entre une entrée et un neurone a un poids. | Every link from an input to a neuron has a weight."
     explanation: "${inputs} × {neurons} = {weights}$\n${weights} + {neurons} = {result}$"
   - difficulty: 3
-    prompt: "أرتب مراحل خطوة تدريب واحدة. | Ordonne une étape d’entraînement. | Order one training step."
+    prompt: "أرتب مراحل خطوة تدريب واحدة. | Ordonne les calculs d’une étape d’entraînement. | Order the calculations in one training step."
     sequence:
       - "حساب التنبؤ | calculer la prédiction | compute the prediction"
       - "قياس الخسارة | mesurer la perte | measure the loss"
@@ -152,7 +152,7 @@ items:
     explanation: "$0,5 × 0,4 = 0,2$ | $0,5 × 0,4 = 0,2$ | $0.5 × 0.4 = 0.2$"
   - difficulty: 4
     prompt: "يذكر نموذج لغوي مرجعا مقنعا لا وجود له. لماذا؟ | Un modèle de langue cite un livre crédible qui n’existe pas. Pourquoi ? | A language model cites a convincing book that does not exist. Why?"
-    answer: "ولد نصا مرجحا دون تحقق | il a généré un texte plausible | it generated plausible text"
+    answer: "ولّد نصا مرجحا دون تحقق | il a généré un texte plausible | it generated plausible text"
     distractors:
       - "اطلع على كتاب سري | il a consulté un livre secret | it consulted a secret book"
       - "كان الاتصال بطيئا | la connexion était trop lente | the connection was too slow"

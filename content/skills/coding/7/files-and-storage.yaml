@@ -90,7 +90,7 @@ items:
     hint: "أنطلق من القرص وأنزل نحو `{file}` مستوى بعد مستوى. | Pars du disque et descends vers `{file}`, niveau par niveau. | Start at the drive and go down to `{file}`, one level at a time."
     explanation: "يذكر المسار المجلدات من الجذر إلى الملف: `{right}`. | Le chemin cite les dossiers de la racine au fichier : `{right}`. | A path lists the folders from the root to the file: `{right}`."
   - difficulty: 3
-    prompt: "كم ملفا في المجلد `2027` ومجلداته الفرعية؟ | Combien de fichiers contiennent `2027` et ses sous-dossiers ? | How many files are in `2027` and its subfolders?"
+    prompt: "كم ملفا في المجلد `2027` ومجلداته الفرعية؟ | Combien de fichiers y a-t-il dans `2027` et ses sous-dossiers ? | How many files are in `2027` and its subfolders?"
     code: |-
       D:
         2027

@@ -109,7 +109,7 @@ items:
     hint: "أحسب عدد الأجوبة الصحيحة أولا. | Compte d’abord les bonnes réponses. | First count the right answers."
     explanation: "${total} - {errors} = {correct}$\n${correct} ÷ {total} × 100 = {result}$"
   - difficulty: 3
-    prompt: "أرتب مراحل إنشاء نموذج يفرز التمور. | Ordonne la création d’un modèle qui trie des dattes. | Order the steps to build a model that sorts dates."
+    prompt: "أرتب مراحل إنشاء نموذج يفرز التمور. | Ordonne les étapes de la création d’un modèle qui trie des dattes. | Order the steps to build a model that sorts dates."
     sequence:
       - "جمع الصور | réunir des photos | collect photos"
       - "وسم كل صورة | étiqueter chaque photo | label each photo"
@@ -209,7 +209,7 @@ items:
     prompt: "تعلن شركة أن نموذجها «لا يخطئ»، بعد تجريبه على 5 صور. ما الخلل؟ | Une entreprise dit que son modèle « ne se trompe jamais », après un essai sur 5 photos. Quel est le problème ? | A company says its model “is never wrong”, after a trial on 5 photos. What is the problem?"
     answer: "الاختبار صغير جدا | le test est trop petit | the test is too small"
     distractors:
-      - "النموذج سريع جدا | le modèle est trop rapide | the model is too fast"
-      - "الصور كثيرة جدا | les photos sont trop nombreuses | there are too many photos"
+      - "لا خلل، فالتجربة تكفي | aucun, cet essai suffit | none, the trial is enough"
+      - "يجب اختباره بصور التدريب | il fallait les photos d’entraînement | it needed the training photos"
     hint: "هل يمكن أن ينجح نموذج متوسط بالحظ؟ | Un modèle moyen pourrait-il réussir par chance ? | Could an average model pass by luck?"
     explanation: "خمس حالات لا تمثل الواقع. يلزم اختبار كبير ومتنوع. | Cinq cas ne représentent pas la réalité : il faut un test large et varié. | Five cases do not represent reality: a large, varied test is needed."

@@ -186,7 +186,7 @@ items:
     hint: "أقارن السطرين الثالث والخامس. | Compare le troisième fruit et le cinquième. | Compare the third fruit with the fifth."
     explanation: "لكليمونتين وبرتقالة القطر نفسه 6 cm، فتعطيهما القاعدة الجواب نفسه. | Une clémentine et une orange font 6 cm : toute règle leur donne la même réponse. | A clementine and an orange are both 6 cm, so any rule gives them the same answer."
   - difficulty: 5
-    prompt: "وسم متطوع ثلث صور القطط «كلب» خطأ. ما أفضل علاج؟ | Un bénévole a étiqueté « chien » un tiers des photos de chats. Quel est le meilleur remède ? | A volunteer labelled a third of the cat photos “dog”. What is the best remedy?"
+    prompt: "وضع متطوع الوسم «كلب» خطأً على ثلث صور القطط. ما أفضل علاج؟ | Un bénévole a étiqueté « chien » un tiers des photos de chats. Quel est le meilleur remède ? | A volunteer labelled a third of the cat photos “dog”. What is the best remedy?"
     answer: "تصحيح الوسوم وإعادة التدريب | corriger, puis réentraîner | fix the labels and retrain"
     distractors:
       - "إطالة التدريب على الصور نفسها | entraîner plus longtemps | train for longer on the same data"

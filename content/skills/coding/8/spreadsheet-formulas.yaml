@@ -135,7 +135,7 @@ items:
     hint: "ما الانتقال من `{source}` إلى `{target}`؟ | Quel est le déplacement de `{source}` à `{target}` ? | What is the move from `{source}` to `{target}`?"
     explanation: "{fact}"
   - difficulty: 4
-    prompt: "أي مبيان يبين أفضل تطور درجة الحرارة خلال شهر؟ | Quel graphique montre le mieux l’évolution de la température sur un mois ? | Which chart best shows how the temperature changes over a month?"
+    prompt: "ما أنسب مبيان لتمثيل تطور درجة الحرارة خلال شهر؟ | Quel graphique montre le mieux l’évolution de la température sur un mois ? | Which chart best shows how the temperature changes over a month?"
     answer: "منحنى | une courbe | a line chart"
     distractors: ["مبيان دائري | un diagramme circulaire | a pie chart"]
     hint: "هل نتتبع تغيرا في الزمن أم أجزاء من كل؟ | Suit-on un changement dans le temps, ou les parts d’un tout ? | Is this a change over time, or parts of a whole?"

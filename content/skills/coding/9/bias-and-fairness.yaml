@@ -29,7 +29,7 @@ items:
           - "روايات مطبوعة | des romans imprimés | printed novels"
           - "مقالات صحفية | des articles de presse | press articles"
     difficulty: "{level}"
-    prompt: "{case} مع ماذا سيخطئ أكثر؟ | {case} Avec quoi risque-t-on le plus d’erreurs ? | {case} Where are mistakes most likely?"
+    prompt: "{case} في أي حالة نتوقع أخطاء أكثر؟ | {case} Avec quoi risque-t-on le plus d’erreurs ? | {case} Where are mistakes most likely?"
     answer: "{right}"
     distractors: ["{wrong1}", "{wrong2}"]
     hint: "أبحث عما غاب عن أمثلة التدريب. | Cherche ce qui manquait aux exemples d’entraînement. | Look for what the training examples lacked."
@@ -40,7 +40,7 @@ items:
         - [1, 94, 91, 62, "C", "A", "B"]
         - [1, 88, 55, 90, "B", "A", "C"]
     difficulty: "{level}"
-    prompt: "يبين المبيان نسبة الأجوبة الصحيحة لكل مجموعة. أي مجموعة يخدمها النموذج أسوأ؟ | Voici le pourcentage de bonnes réponses par groupe. Quel groupe est le moins bien servi ? | The chart shows the percentage of right answers per group. Which group is served worst?"
+    prompt: "يبين المبيان نسبة الأجوبة الصحيحة لكل مجموعة. مع أي مجموعة يحقق النموذج أضعف نتيجة؟ | Voici le pourcentage de bonnes réponses par groupe. Quel groupe est le moins bien servi ? | The chart shows the percentage of right answers per group. Which group is served worst?"
     picture: { type: "barChart", bars: [["A", "{a}"], ["B", "{b}"], ["C", "{c}"]] }
     answer: "{right}"
     distractors: ["{wrong1}", "{wrong2}"]
@@ -69,7 +69,7 @@ items:
     hint: "أقسم الجزء على الكل. | Divise la partie par le total. | Divide the part by the whole."
     explanation: "${part} ÷ {total} × 100 = {result}$. المجموعة قليلة التمثيل يتعلمها النموذج بصعوبة. | ${part} ÷ {total} × 100 = {result}$. Un groupe peu représenté est moins bien appris. | ${part} ÷ {total} × 100 = {result}$. An under-represented group is learned less well."
   - difficulty: 2
-    prompt: "أي عينة تمثل تلاميذ المغرب أفضل؟ | Quel échantillon représente le mieux les élèves du Maroc ? | Which sample best represents Morocco’s pupils?"
+    prompt: "أي عينة تمثل تلاميذ المغرب أفضل تمثيل؟ | Quel échantillon représente le mieux les élèves du Maroc ? | Which sample best represents Morocco’s pupils?"
     answer: "قرعة في كل الجهات | un tirage dans toutes les régions | a random draw in every region"
     distractors:
       - "كل تلاميذ ثانوية كبيرة | tous les élèves d’un grand lycée | every pupil of one big school"
@@ -185,7 +185,7 @@ items:
     hint: "المجموع يزداد أيضا. متى تمثل كل فئة النصف؟ | Le total augmente aussi. Quand chaque groupe en fait-il la moitié ? | The total grows too. When is each group half of it?"
     explanation: "يجب أن يتساوى العددان: ${a} - {b} = {result}$. | Les deux effectifs doivent être égaux : ${a} - {b} = {result}$. | The two counts must be equal: ${a} - {b} = {result}$."
   - difficulty: 5
-    prompt: "تبلغ الهواتف الذكية تلقائيا عن حفر الطرق. وصلت بلاغات قليلة من حي هواتفه الذكية نادرة. ماذا نستنتج؟ | Des smartphones signalent les trous des routes. Un quartier où ils sont rares envoie peu de signalements. Que conclure ? | Smartphones report potholes automatically. A district with few smartphones sends few reports. What follows?"
+    prompt: "تبلغ الهواتف الذكية تلقائيا عن حفر الطرق. وصلت بلاغات قليلة من حي هواتفه الذكية نادرة. ماذا نستنتج؟ | Des smartphones signalent les trous des routes. Un quartier qui a peu de smartphones envoie peu de signalements. Que conclure ? | Smartphones report potholes automatically. A district with few smartphones sends few reports. What follows?"
     answer: "حالة طرقه غير معروفة | l’état de ses routes est inconnu | the state of its roads is unknown"
     distractors:
       - "طرقه في حالة أفضل | ses routes sont en meilleur état | its roads are in better shape"

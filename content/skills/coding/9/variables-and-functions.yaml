@@ -114,8 +114,7 @@ items:
     prompt: "ماذا يعرض هذا البرنامج؟ | Qu’affiche ce programme ? | What does this program print?"
     code: |-
       minutes = {total}
-      print(minutes // 60)
-      print(minutes % 60)
+      print(minutes // 60, minutes % 60)
     runs: python
     answer: "`{result}`"
     distractors: ["`{wrong1}`", "`{wrong2}`"]
