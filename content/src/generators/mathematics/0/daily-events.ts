@@ -38,14 +38,14 @@ const ROUTINES = [
   defineRoutine('نُحَضِّرُ الْغَداءَ. | On prépare le repas. | We make lunch.', {
     'shopping-cart': 'نَشْتَري الْخُضَرَ | on achète les légumes | we buy the vegetables',
     'kitchen-knife': 'نُقَطِّعُ الْخُضَرَ | on coupe les légumes | we cut the vegetables',
-    'pot-of-food': 'نَطْبُخُ | on les fait cuire | we cook them',
+    'pot-of-food': 'نَطْبُخُ | on fait cuire les légumes | we cook the vegetables',
     'fork-and-knife-with-plate': 'نَأْكُلُ | on mange | we eat',
   }),
   defineRoutine('أَرْسُمُ لَوْحَةً. | Je fais un tableau. | I make a painting.', {
     'page-facing-up': 'آخُذُ وَرَقَةً | je prends une feuille | I take some paper',
     pencil: 'أَرْسُمُ | je dessine | I draw',
     'artist-palette': 'أُلَوِّنُ رَسْمي | je peins mon dessin | I paint my drawing',
-    'framed-picture': 'أُعَلِّقُ اللَّوْحَةَ | j’accroche le tableau | I hang it up',
+    'framed-picture': 'أُعَلِّقُ اللَّوْحَةَ | j’accroche le tableau | I hang up the painting',
   }),
   defineRoutine('نَذْهَبُ إِلى الْبَحْرِ. | On va à la mer. | We go to the seaside.', {
     luggage: 'نُحَضِّرُ الْحَقيبَةَ | on fait la valise | we pack the suitcase',

@@ -82,7 +82,7 @@ export default defineSkill({
       const position = random.integer(2, 7)
       const [day, days] = [WEEKDAYS[position - 1], listDays(WEEKDAYS.slice(0, position))]
       return {
-        prompt: `يَوْمُ الِاثْنَيْنِ هُوَ الْيَوْمُ رَقْمُ 1. ما رَقْمُ يَوْمِ ${day}ِ؟ | Lundi est le jour 1. Quel est le numéro de ${day} ? | Monday is day 1. What number is ${day}?`,
+        prompt: `يَوْمُ الِاثْنَيْنِ هُوَ الْيَوْمُ رَقْمُ 1. ما رَقْمُ يَوْمِ ${day}ِ؟ | Lundi est le jour 1. Quel est le numéro du ${day} ? | Monday is day 1. What number is ${day}?`,
         picture: createRange(7, 1),
         number: position,
         hint: 'أَقولُ الْأَيّامَ، وَأَلْمِسُ بِطاقَةً لِكُلِّ يَوْمٍ. | Récite les jours en touchant une carte pour chacun. | Say the days, touching one card for each.',

@@ -17,7 +17,7 @@ export default defineSkill({
   title: 'الْأَطْوالُ وَالْكُتَلُ | Longueurs et masses | Length and mass',
   remedial: 'mathematics-1-shapes-and-lengths',
   explanation:
-    'نَقيسُ الطّولَ بِالسَّنْتيمِتْرِ (cm) وَالْمِتْرِ (m). نَقيسُ الْكُتْلَةَ بِالْغْرامِ (g) وَالْكيلوغْرامِ (kg). في الْمِتْرِ 100 cm. | On mesure une longueur en centimètres (cm) ou en mètres (m), et une masse en grammes (g) ou en kilogrammes (kg). Un mètre vaut 100 cm. | We measure length in centimetres (cm) or metres (m), and mass in grams (g) or kilograms (kg). One metre is 100 cm.',
+    'نَقيسُ الطّولَ بِالسَّنْتيمِتْرِ (cm) وَالْمِتْرِ (m). نَقيسُ الْكُتْلَةَ بِالْغِرامِ (g) وَالْكيلوغْرامِ (kg). في الْمِتْرِ 100 cm. | On mesure une longueur en centimètres (cm) ou en mètres (m), et une masse en grammes (g) ou en kilogrammes (kg). Un mètre vaut 100 cm. | We measure length in centimetres (cm) or metres (m), and mass in grams (g) or kilograms (kg). One metre is 100 cm.',
   example:
     'يَبْدَأُ الْقَلَمُ عِنْدَ 0 وَيَنْتَهي عِنْدَ 6: طولُهُ 6 cm. | Le crayon commence à 0 et finit à 6 : il mesure 6 cm. | The pencil starts at 0 and ends at 6: it is 6 cm long.',
   picture: { type: 'ruler', to: 6 },

@@ -78,7 +78,7 @@ export default defineSkill({
     date: defineForm([3, 5], (random, difficulty) => {
       const [day, weeks] = [random.integer(1, 9), difficulty === 3 ? 1 : random.integer(2, 3)]
       return {
-        prompt: `الْيَوْمَ ${day} مارِس. تَبْدَأُ الْعُطْلَةُ بَعْدَ ${count(weeks, WEEK, 'genitive')}. في أَيِّ يَوْمٍ مِنْ مارِس؟ | Nous sommes le ${day === 1 ? '1er' : day} mars. Les vacances commencent dans ${count(weeks, WEEK)}. Quel jour de mars est-ce ? | Today is ${day} March. The holidays start in ${count(weeks, WEEK)}. On which date in March?`,
+        prompt: `الْيَوْمُ هُوَ ${day} مارِس. تَبْدَأُ الْعُطْلَةُ بَعْدَ ${count(weeks, WEEK, 'genitive')}. في أَيِّ يَوْمٍ مِنْ مارِس تَبْدَأُ؟ | Nous sommes le ${day === 1 ? '1er' : day} mars. Les vacances commencent dans ${count(weeks, WEEK)}. Quel jour de mars commencent-elles ? | Today is ${day} March. The holidays start in ${count(weeks, WEEK)}. On which date in March do they start?`,
         number: day + 7 * weeks,
         hint: `أُضيفُ إِلى ${day} سَبْعَةَ أَيّامٍ لِكُلِّ أُسْبوعٍ. | Ajoute à ${day} sept jours par semaine. | Add seven days to ${day} for each week.`,
         explanation: appendFormula(

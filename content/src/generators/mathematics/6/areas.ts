@@ -103,7 +103,7 @@ export default defineSkill({
             `${long} × ${short} ÷ 2`,
             (long * short) / 2,
           ),
-          prompt: `طولا قطري معين ${long} cm و ${short} cm. ما مساحته؟ | Les diagonales d’un losange mesurent ${long} cm et ${short} cm. Quelle est son aire ? | The diagonals of a rhombus are ${long} cm and ${short} cm long. What is its area?`,
+          prompt: `لمعين قطران طولاهما ${long} cm و ${short} cm. ما مساحته؟ | Les diagonales d’un losange mesurent ${long} cm et ${short} cm. Quelle est son aire ? | The diagonals of a rhombus are ${long} cm and ${short} cm long. What is its area?`,
         },
         [long * short, long + short, 2 * (long + short)],
       )

@@ -164,6 +164,9 @@ export function estimateResult(
   const [roundFirst = 0, roundSecond = 0] = [first, second].map((value) =>
     value < size / 2 ? value : Math.round(value / size) * size,
   )
+  const [hintOperand, roundedOperand] =
+    first === roundFirst ? [second, roundSecond] : [first, roundFirst]
+  if (hintOperand === roundedOperand) return undefined
   const estimate = applyOperator(roundFirst, operator, roundSecond)
   if (estimate <= 0 || Math.abs(applyOperator(first, operator, second) / estimate - 1) > 0.15)
     return undefined
@@ -174,7 +177,7 @@ export function estimateResult(
         `${first} ${operator} ${second}`,
       ),
       number: estimate,
-      hint: `${first} قَريبٌ مِنْ ${roundFirst}. أَحْسُبُ بِأَعْدادٍ سَهْلَةٍ. | ${first} est proche de ${roundFirst}. Calcule avec des nombres ronds. | ${first} is close to ${roundFirst}. Work with round numbers.`,
+      hint: `${hintOperand} قَريبٌ مِنْ ${roundedOperand}. أَحْسُبُ بِأَعْدادٍ سَهْلَةٍ. | ${hintOperand} est proche de ${roundedOperand}. Calcule avec des nombres ronds. | ${hintOperand} is close to ${roundedOperand}. Work with round numbers.`,
       explanation: appendFormula(
         'أُقَرِّبُ ثُمَّ أَحْسُبُ: | On arrondit, puis on calcule : | Round, then work it out:',
         `${roundFirst} ${operator} ${roundSecond} = ${estimate}`,

@@ -228,7 +228,7 @@ export const QUADRILATERALS = [
   ),
   defineQuadrilateral(
     'مُتَوازي أَضْلاعٍ | un parallélogramme | a parallelogram',
-    'كُلُّ ضِلْعَيْنِ مُتَقابِلَيْنِ فيهِ مُتَوازِيانِ، بِلا زاوِيَةٍ قائِمَةٍ، وَأَضْلاعُهُ لَيْسَتْ كُلُّها مُتَقايِسَةً. | Ses côtés opposés sont parallèles, sans angle droit, et ses côtés ne sont pas tous égaux. | Its opposite sides are parallel, it has no right angle, and its sides are not all equal.',
+    'كُلُّ ضِلْعَيْنِ مُتَقابِلَيْنِ فيهِ مُتَوازِيانِ، بِلا زاوِيَةٍ قائِمَةٍ، وَأَضْلاعُهُ لَيْسَتْ كُلُّها مُتَقايِسَةً. | Ses côtés opposés sont parallèles, il n’a pas d’angle droit, et ses côtés ne sont pas tous égaux. | Its opposite sides are parallel, it has no right angle, and its sides are not all equal.',
     [
       [0, 0],
       [5, 0],

@@ -117,7 +117,7 @@ export function tellAddition(random: Random, a: number, b: number): Story {
       reason: JOIN,
     },
     {
-      prompt: `بَعْدَ بَيْعِ ${a} kg مِنَ الزَّيْتونِ، بَقِيَ في الْمَخْزَنِ ${b} kg. كَمْ كانَ فيهِ؟ | Un dépôt vend ${a} kg d’olives. Il lui en reste ${b} kg. Combien en avait-il ? | A store sells ${a} kg of olives and has ${b} kg left. How much did it have at first?`,
+      prompt: `بَعْدَ بَيْعِ ${a} kg مِنَ الزَّيْتونِ، بَقِيَ في الْمَخْزَنِ ${b} kg. كَمْ كانَ فيهِ؟ | Un dépôt vend ${a} kg d’olives. Il lui en reste ${b} kg. Combien en avait-il au départ ? | A store sells ${a} kg of olives and has ${b} kg left. How much did it have at first?`,
       unit: 'kg',
       hint: 'كانَ فيهِ ما بيعَ وَما بَقِيَ. | Il avait ce qui est vendu et ce qui reste. | It had what was sold and what is left.',
       reason: JOIN,

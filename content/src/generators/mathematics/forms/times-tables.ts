@@ -109,7 +109,9 @@ export function multiplyByRoundNumber(value: number, digit: number, zeroCount: n
     explanation:
       digit === 1
         ? appendFormula(
-            `نَكْتُبُ أَصْفارَ ${size} عَلى يَمينِ الْعَدَدِ: | On écrit les zéros de ${size} à droite du nombre : | Write the zeros of ${size} on the right of the number:`,
+            zeroCount === 1
+              ? 'نَكْتُبُ صِفْرًا عَلى يَمينِ الْعَدَدِ: | On écrit un zéro à droite du nombre : | Write a zero on the right of the number:'
+              : `نَكْتُبُ أَصْفارَ ${size} عَلى يَمينِ الْعَدَدِ: | On écrit les zéros de ${size} à droite du nombre : | Write the zeros of ${size} on the right of the number:`,
             `${value} × ${size} = ${value * size}`,
           )
         : `$${value} × ${digit} = ${partial}$\n$${partial} × ${size} = ${partial * size}$`,
