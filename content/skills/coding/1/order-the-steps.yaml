@@ -22,7 +22,7 @@ tables:
         - "أَنامُ | je me couche | I go to bed"
         - bathtub
         - "أَسْتَحِمُّ | je prends un bain | I have a bath"
-      - - "أَزْرَعُ زَهْرَةً | Je fais pousser une fleur | I grow a flower"
+      - - "أَزْرَعُ زَهْرَةً لِأُهْدِيَها | Je fais pousser une fleur pour l’offrir | I grow a flower to give as a gift"
         - beans
         - "أَزْرَعُ الْبَذْرَةَ | je sème la graine | I sow the seed"
         - seedling
@@ -37,7 +37,7 @@ tables:
         - "أَرْميها | je la jette | I throw it away"
         - scissors
         - "أَقُصُّها | je la coupe | I cut it up"
-      - - "أُحَضِّرُ بَيْضَةً | Je prépare un œuf | I prepare an egg"
+      - - "أَتَناوَلُ بَيْضَةً في الْفَطورِ | J’ai un œuf pour le petit-déjeuner | I have an egg for breakfast"
         - egg
         - "آخُذُ الْبَيْضَةَ | je prends l’œuf | I take the egg"
         - cooking
@@ -67,7 +67,7 @@ tables:
         - "أَرْمي الرِّسالَةَ | je jette la lettre | I throw the letter away"
         - scissors
         - "أَقُصُّ الرِّسالَةَ | je découpe la lettre | I cut the letter up"
-      - - "أَدْخُلُ بَيْتاً مُقْفَلاً | J’entre dans une maison fermée à clé | I go into a locked house"
+      - - "أَعودُ إِلى الْبَيْتِ لِأَسْتَريحَ | Je rentre me reposer à la maison | I come home to rest"
         - key
         - "أُديرُ الْمِفْتاحَ | je tourne la clé | I turn the key"
         - door

@@ -143,7 +143,7 @@ items:
     code: "{code}"
   - table: runs
     difficulty: 5
-    prompt: "لِلِاخْتِصارِ نَعُدُّ مِنَ الْيَسارِ: الْبيضَ، ثُمَّ الْمُلَوَّنَةَ، ثُمَّ الْبيضَ. ما رَمْزُ السَّطْرِ؟ | Pour abréger, on compte depuis la gauche : les blancs, les colorés, puis les blancs. Quel est le code ? | To save space we count from the left: white, coloured, then white pixels. What is the code?"
+    prompt: "لِلِاخْتِصارِ نَعُدُّ مِنَ الْيَسارِ الْبِكْسِلاتِ الْبَيْضاءَ، ثُمَّ الْمُلَوَّنَةَ، ثُمَّ الْبَيْضاءَ. ما رَمْزُ السَّطْرِ؟ | Pour abréger, on compte depuis la gauche les pixels blancs, les colorés, puis les blancs. Quel est le code ? | To save space we count from the left: white, coloured, then white pixels. What is the code?"
     answer: "`{code}`"
     distractors: ["`{wrong1}`", "`{wrong2}`"]
     hint: "أَعُدُّ كُلَّ مَجْموعَةٍ حَتّى يَتَغَيَّرَ اللَّوْنُ. | Compte jusqu’à chaque changement de couleur. | Count until the colour changes each time."

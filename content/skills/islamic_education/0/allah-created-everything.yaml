@@ -121,7 +121,7 @@ items:
     hint: "أَيْنَ كانَ قَبْلَ أَنْ يَخْرُجَ؟ | Où était-il avant de sortir ? | Where was it before it came out?"
     explanation: "يَخْرُجُ مِنَ الْبَيْضَةِ، ثُمَّ يَكْبُرُ بِقُدْرَةِ اللهِ. | Il sort de l’œuf, puis Allah le fait grandir. | It hatches from the egg, then Allah makes it grow."
   - difficulty: 4
-    prompt: "أُرَتِّبُ ما خَلَقَ اللهُ مِنَ الْأَقْصَرِ إِلى الْأَعْلى. | Range ces créations d’Allah de la plus basse à la plus haute. | Order these creations of Allah from lowest to highest."
+    prompt: "أُرَتِّبُ ما خَلَقَ اللهُ مِنَ الْأَقَلِّ ارْتِفاعاً إِلى الْأَكْثَرِ ارْتِفاعاً. | Range ces créations d’Allah de la plus basse à la plus haute. | Order these creations of Allah from lowest to highest."
     sequence: [":rose: الْوَرْدَةُ | la rose | the rose", ":palm-tree: النَّخْلَةُ | le palmier | the palm tree", ":mountain: الْجَبَلُ | la montagne | the mountain"]
     hideOptionText: true
     hint: "أَبْدَأُ بِما أَحْمِلُهُ في يَدي. | Commence par ce qui tient dans ta main. | Start with what you can hold in your hand."

@@ -108,14 +108,14 @@ items:
     explanation: "أَخْتِمُ بِقَوْلِ: السَّلامُ عَلَيْكُمْ. | On finit par « assalamou alaykoum ». | We end with “assalamu alaykum”."
   - difficulty: 3
     prompt: "مَتى نُصَلّي الصُّبْحَ؟ | Quand prie-t-on le sobh ? | When do we pray Subh?"
-    answer: ":sunrise: الْفَجْرُ | l’aube | dawn"
-    distractors: [":sunset: الْغُروبُ | le coucher du soleil | sunset", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday"]
+    answer: ":sunrise: عِنْدَ الْفَجْرِ | à l’aube | at dawn"
+    distractors: [":sunset: عِنْدَ الْغُروبِ | au coucher du soleil | at sunset", ":sun: في وَسَطِ النَّهارِ | au milieu de la journée | at midday"]
     hint: "هِيَ أَوَّلُ صَلاةٍ بَعْدَ النَّوْمِ. | C’est la première prière après le sommeil. | It is the first prayer after sleep."
     explanation: "نُصَلّي الصُّبْحَ في الْفَجْرِ قَبْلَ الشُّروقِ. | Le sobh se prie à l’aube, avant le lever du soleil. | Subh is prayed at dawn, before sunrise."
   - difficulty: 3
     prompt: "مَتى نُصَلّي الْعِشاءَ؟ | Quand prie-t-on l’icha ? | When do we pray Isha?"
-    answer: ":night-with-stars: اللَّيْلُ | la nuit | night"
-    distractors: [":sunrise: الْفَجْرُ | l’aube | dawn", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday"]
+    answer: ":night-with-stars: في اللَّيْلِ | la nuit | at night"
+    distractors: [":sunrise: عِنْدَ الْفَجْرِ | à l’aube | at dawn", ":sun: في وَسَطِ النَّهارِ | au milieu de la journée | at midday"]
     hideOptionText: true
     hint: "هِيَ آخِرُ الصَّلَواتِ الْخَمْسِ. | C’est la dernière des cinq prières. | It is the last of the five prayers."
     explanation: "نُصَلّي الْعِشاءَ حينَ يَحُلُّ الظَّلامُ. | L’icha se prie quand il fait noir. | Isha is prayed once it is dark."
@@ -128,14 +128,14 @@ items:
     explanation: "وَقْتَ الظُّهْرِ تَكونُ الشَّمْسُ عالِيَةً. | Au dohr, le soleil est haut. | At Dhuhr the sun is high."
   - difficulty: 3
     prompt: "مَتى يَبْدَأُ وَقْتُ صَلاةِ الْمَغْرِبِ؟ | Quand commence l’heure du maghrib ? | When does Maghrib time begin?"
-    answer: ":sunset: الْغُروبُ | le coucher du soleil | sunset"
-    distractors: [":sunrise: الْفَجْرُ | l’aube | dawn", ":sun: وَسَطُ النَّهارِ | le milieu de la journée | midday"]
+    answer: ":sunset: عِنْدَ الْغُروبِ | au coucher du soleil | at sunset"
+    distractors: [":sunrise: عِنْدَ الْفَجْرِ | à l’aube | at dawn", ":sun: في وَسَطِ النَّهارِ | au milieu de la journée | at midday"]
     hint: "في هَذا الْوَقْتِ نُفْطِرُ في رَمَضانَ. | C’est l’heure du ftour pendant le ramadan. | It is when we break the fast in Ramadan."
     explanation: "نُصَلّي الْمَغْرِبَ بَعْدَ أَنْ تَغيبَ الشَّمْسُ. | Le maghrib se prie quand le soleil a disparu. | Maghrib is prayed once the sun has gone down."
   - difficulty: 3
     prompt: "كَيْفَ يَكونُ الْمُصَلّي حينَ يَبْدَأُ صَلاتَهُ؟ | Comment se tient-on pour commencer la prière ? | How do we start the prayer?"
-    answer: ":person-standing: الْوُقوفُ | debout | standing"
-    distractors: [":person-running: الْجَرْيُ | en courant | running", ":person-in-bed: النَّوْمُ | en dormant | sleeping"]
+    answer: ":person-standing: واقِفاً | debout | standing"
+    distractors: [":person-running: راكِضاً | en courant | running", ":person-in-bed: نائِماً | en dormant | sleeping"]
     hideOptionText: true
     hint: "يَكونُ ثابِتاً عَلى قَدَمَيْهِ. | On reste immobile sur ses pieds. | We keep still on our feet."
     explanation: "يَبْدَأُ الْقادِرُ صَلاتَهُ واقِفاً. | Celui qui le peut commence debout. | Anyone who is able starts standing."

@@ -118,7 +118,7 @@ items:
   - difficulty: 5
     prompt: "تَصَدَّقَتْ نورُ سِرّاً وَلَمْ يَشْكُرْها أَحَدٌ. هَلْ ضاعَ عَمَلُها؟ | Nour fait l’aumône en secret, et personne ne la remercie. Est-ce perdu ? | Nour gives charity in secret, and nobody thanks her. Is it wasted?"
     answer: "لا، فَاللهُ يَعْلَمُهُ | Non, Allah le sait | No, Allah knows of it"
-    distractors: ["نَعَمْ، فَلَمْ يَرَهُ النّاسُ | Oui, personne ne l’a vu | Yes, nobody saw it", "نَعَمْ، حَتّى تُخْبِرَ بِهِ | Oui, sauf si elle en parle | Yes, unless she tells someone"]
+    distractors: ["نَعَمْ، فَلَمْ يَرَهُ النّاسُ | Oui, personne n’a vu son geste | Yes, nobody saw it", "نَعَمْ، حَتّى تُخْبِرَ بِهِ | Oui, sauf si elle en parle | Yes, unless she tells someone"]
     hint: "مِمَّنْ تَنْتَظِرُ الْأَجْرَ؟ | De qui attend-elle la récompense ? | From whom does she expect a reward?"
     explanation: "الْعَليمُ لا يَضيعُ عِنْدَهُ خَيْرٌ. | Auprès d’Al-Alim, aucun bien ne se perd. | With Al-Alim, no good deed is lost."
   - difficulty: 5

@@ -104,7 +104,7 @@ tables:
     columns: [objectIcon, action, icon, verdict, fact, difficulty1]
     rows:
       - - potable-water
-        - "سَلْمى تُغْلِقُ الصُّنْبورَ جَيِّداً. | Salma ferme bien le robinet. | Salma turns the tap off tightly."
+        - "سَلْمى تُغْلِقُ الصُّنْبورَ بَعْدَ غَسْلِ يَدَيْها. | Salma ferme le robinet après s’être lavé les mains. | Salma turns the tap off after washing her hands."
         - thumbs-up
         - "نَعَمْ | oui | yes"
         - "هَكَذا لا تَضيعُ قَطْرَةٌ. | Aucune goutte n’est perdue. | Not a drop is lost."

@@ -42,7 +42,7 @@ tables:
     columns: [icon, action, verdict, clue, fact]
     rows:
       - - bread
-        - "أَمْضَغُ طَعامي جَيِّداً. | Je mâche bien. | I chew well."
+        - "أَمْضَغُ طَعامي طَويلاً. | Je mâche longtemps. | I chew my food for a long time."
         - "نَعَمْ | oui | yes"
         - "هَلْ تَصْغُرُ الْقِطَعُ؟ | Les morceaux deviennent-ils plus petits ? | Do the pieces get smaller?"
         - "الْقِطَعُ الصَّغيرَةُ أَسْهَلُ هَضْماً. | Les petits morceaux se digèrent mieux. | Small pieces are easier to digest."
