@@ -90,7 +90,7 @@ export const BELONGINGS = [
   defineNoun('بالون/بالوناتٍ', 'ballon', 'balloon', 'balloon'),
   defineNoun('صَدَفَة/صَدَفاتٍ', 'coquillage', 'shell', 'spiral-shell'),
   defineNoun('زَهْرَة/زَهَراتٍ', 'fleur', 'flower', 'tulip'),
-  defineNoun('كَعْكَة/كَعْكاتٍ', 'biscuit', 'biscuit', 'cookie'),
+  defineNoun('كَعْكَة/كَعَكاتٍ', 'biscuit', 'biscuit', 'cookie'),
 ]
 
 export const ANIMALS = [
@@ -98,7 +98,7 @@ export const ANIMALS = [
   defineNoun('فَراشَة/فَراشاتٍ', 'papillon', 'butterfly/butterflies', 'butterfly'),
   defineNoun('كَتْكوت/كَتاكيتَ', 'poussin', 'chick', 'baby-chick'),
   defineNoun('جَمَل/جِمالٍ', 'dromadaire', 'camel', 'camel'),
-  defineNoun('نَحْلَة/نَحْلاتٍ', 'abeille', 'bee', 'honeybee'),
+  defineNoun('نَحْلَة/نَحَلاتٍ', 'abeille', 'bee', 'honeybee'),
   defineNoun('أَرْنَب/أَرانِبَ', 'lapin', 'rabbit', 'rabbit'),
 ]
 

@@ -13,9 +13,9 @@ import { askDigit, composeNumber, getPlaceName } from '../forms/place-value'
 import { appendFormula, offerChoices } from '../forms/prompts'
 
 function describeDecimalFraction(numerator: number, denominator: number): string {
-  const place = getPlaceName(denominator === 10 ? -1 : -2)
+  const placeName = getPlaceName(denominator === 10 ? -1 : -2)
   return appendFormula(
-    `آخِرُ رَقْمٍ في ${numerator} يوضَعُ في رُتْبَةِ ${place}: | Le dernier chiffre de ${numerator} se place au rang des ${place} : | The last digit of ${numerator} goes in the ${place} column:`,
+    `آخِرُ رَقْمٍ في ${numerator} يوضَعُ في رُتْبَةِ ${placeName}: | Le dernier chiffre de ${numerator} se place au rang des ${placeName} : | The last digit of ${numerator} goes in the ${placeName} column:`,
     tex(`${fraction(numerator, denominator)} = ${numerator / denominator}`),
   )
 }

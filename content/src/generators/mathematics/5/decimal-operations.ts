@@ -3,7 +3,7 @@ import { calculateInColumns, chooseResult } from '../forms/columns'
 import {
   divideDecimal,
   multiplyDecimals,
-  placeDecimalPoint,
+  askDecimalPoint,
   priceByMass,
   shiftDecimal,
 } from '../forms/decimal-arithmetic'
@@ -42,7 +42,7 @@ export default defineSkill({
       multiplyDecimals(random.decimal(1, 9, difficulty - 1), random.integer(3, 9)),
     ),
     placePoint: defineForm([3, 4, 5], (random, difficulty) =>
-      placeDecimalPoint(
+      askDecimalPoint(
         random.decimal(1, 9, difficulty === 5 ? 2 : 1),
         difficulty === 3 ? random.integer(12, 29) : random.decimal(1, 5, 1),
       ),

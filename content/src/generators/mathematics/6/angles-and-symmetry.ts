@@ -112,17 +112,17 @@ export default defineSkill({
         random.integer(2, 4),
         difficulty < 4 || random.boolean(),
       ]
-      const place = (across: number, along: number): Point =>
+      const getPoint = (across: number, along: number): Point =>
         isVertical ? [4 + across, along + 1] : [along + 1, 4 + across]
       const [answer, ...others] = random.sample(['B', 'C', 'D', 'E'], 4)
       const points = {
-        A: place(-distance, offset),
-        p: place(0, -1),
-        q: place(0, 7),
-        [answer]: place(distance, offset),
-        [others[0]]: place(distance - 1, offset),
-        [others[1]]: place(distance, offset + 2),
-        [others[2]]: place(distance + 1, offset - 2),
+        A: getPoint(-distance, offset),
+        p: getPoint(0, -1),
+        q: getPoint(0, 7),
+        [answer]: getPoint(distance, offset),
+        [others[0]]: getPoint(distance - 1, offset),
+        [others[1]]: getPoint(distance, offset + 2),
+        [others[2]]: getPoint(distance + 1, offset - 2),
       }
       const picture = {
         type: 'figure',

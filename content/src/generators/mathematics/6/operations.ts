@@ -4,7 +4,7 @@ import { averageSales, drawSalesChart, totalSales } from '../forms/data'
 import {
   divideDecimal,
   multiplyDecimals,
-  placeDecimalPoint,
+  askDecimalPoint,
   shiftDecimal,
 } from '../forms/decimal-arithmetic'
 import { askResult } from '../forms/prompts'
@@ -41,7 +41,7 @@ export default defineSkill({
         : averageSales(drawSalesChart(random, 50)),
     ),
     placePoint: defineForm([2, 4], (random, difficulty) =>
-      placeDecimalPoint(random.decimal(1, 9, difficulty / 2), random.decimal(1, 8, 1)),
+      askDecimalPoint(random.decimal(1, 9, difficulty / 2), random.decimal(1, 8, 1)),
     ),
     multiply: defineForm([3, 4, 5], (random, difficulty) =>
       multiplyDecimals(

@@ -57,10 +57,10 @@ export function countCarries(first: number, operator: Operator, second: number):
 function describeSteps(first: number, operator: Operator, second: number): string {
   const steps = listColumnSteps(first, operator, second)
   const lines = steps.map(({ power, formula, carry }, index) => {
-    const place = getPlaceName(power)
+    const placeName = getPlaceName(power)
     return carry && index < steps.length - 1
-      ? `رُتْبَةُ ${place}: $${formula}$، أَحْتَفِظُ بِـ ${carry}. | Aux ${place} : $${formula}$, je retiens ${carry}. | In the ${place}: $${formula}$, carry ${carry}.`
-      : `رُتْبَةُ ${place}: $${formula}$. | Aux ${place} : $${formula}$. | In the ${place}: $${formula}$.`
+      ? `رُتْبَةُ ${placeName}: $${formula}$، أَحْتَفِظُ بِـ ${carry}. | Aux ${placeName} : $${formula}$, je retiens ${carry}. | In the ${placeName}: $${formula}$, carry ${carry}.`
+      : `رُتْبَةُ ${placeName}: $${formula}$. | Aux ${placeName} : $${formula}$. | In the ${placeName}: $${formula}$.`
   })
   return joinTexts(
     [...lines, `$${first} ${operator} ${second} = ${applyOperator(first, operator, second)}$`],
@@ -71,16 +71,16 @@ function describeSteps(first: number, operator: Operator, second: number): strin
 function getColumnHint(first: number, operator: Operator, second: number): string {
   const steps = listColumnSteps(first, operator, second)
   const { power = 0, carry = 0 } = steps.find((step) => step.carry > 0) ?? steps[0] ?? {}
-  const [place, top, bottom] = [
+  const [placeName, top, bottom] = [
     getPlaceName(power),
     getDigit(first, power),
     operator === '×' ? second : getDigit(second, power),
   ]
   if (carry === 0)
-    return `أَبْدَأُ بِرُتْبَةِ ${place}: $${top} ${operator} ${bottom}$. | Commence par les ${place} : $${top} ${operator} ${bottom}$. | Start with the ${place}: $${top} ${operator} ${bottom}$.`
+    return `أَبْدَأُ بِرُتْبَةِ ${placeName}: $${top} ${operator} ${bottom}$. | Commence par les ${placeName} : $${top} ${operator} ${bottom}$. | Start with the ${placeName}: $${top} ${operator} ${bottom}$.`
   return operator === '−'
-    ? `في رُتْبَةِ ${place}، ${top} أَصْغَرُ مِنْ ${bottom}: أَحْسُبُ $${top + 10} − ${bottom}$ وَأَحْتَفِظُ بِـ 1. | Aux ${place}, ${top} est plus petit que ${bottom} : calcule $${top + 10} − ${bottom}$ et retiens 1. | In the ${place}, ${top} is less than ${bottom}: work out $${top + 10} − ${bottom}$ and carry 1.`
-    : `في رُتْبَةِ ${place}، $${top} ${operator} ${bottom}$ أَكْبَرُ مِنْ 9: لا أَنْسى الِاحْتِفاظَ. | Aux ${place}, $${top} ${operator} ${bottom}$ dépasse 9 : pense à la retenue. | In the ${place}, $${top} ${operator} ${bottom}$ is more than 9: remember to carry.`
+    ? `في رُتْبَةِ ${placeName}، ${top} أَصْغَرُ مِنْ ${bottom}: أَحْسُبُ $${top + 10} − ${bottom}$ وَأَحْتَفِظُ بِـ 1. | Aux ${placeName}, ${top} est plus petit que ${bottom} : calcule $${top + 10} − ${bottom}$ et retiens 1. | In the ${placeName}, ${top} is less than ${bottom}: work out $${top + 10} − ${bottom}$ and carry 1.`
+    : `في رُتْبَةِ ${placeName}، $${top} ${operator} ${bottom}$ أَكْبَرُ مِنْ 9: لا أَنْسى الِاحْتِفاظَ. | Aux ${placeName}, $${top} ${operator} ${bottom}$ dépasse 9 : pense à la retenue. | In the ${placeName}, $${top} ${operator} ${bottom}$ is more than 9: remember to carry.`
 }
 
 /** The results of forgetting the carries, of taking the smaller digit from the larger, and of slips. */

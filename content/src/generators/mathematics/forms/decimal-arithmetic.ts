@@ -5,11 +5,11 @@ import { appendFormula, askResult, type NumberItem, offerChoices } from './promp
 export function shiftDecimal(value: number, power: number, isMultiplied: boolean): NumberItem {
   const [factor, sign] = [10 ** power, isMultiplied ? '×' : '÷']
   const number = roundFloat(isMultiplied ? value * factor : value / factor)
-  const place = getPlaceName(isMultiplied ? power : -power)
+  const placeName = getPlaceName(isMultiplied ? power : -power)
   return {
     prompt: askResult(`${value} ${sign} ${factor}`),
     number,
-    hint: `رَقْمُ الْوَحَداتِ يُصْبِحُ رَقْمَ ${place}. | Le chiffre des unités devient le chiffre des ${place}. | The ones digit becomes the ${place} digit.`,
+    hint: `رَقْمُ الْوَحَداتِ يُصْبِحُ رَقْمَ ${placeName}. | Le chiffre des unités devient le chiffre des ${placeName}. | The ones digit becomes the ${placeName} digit.`,
     explanation: appendFormula(
       isMultiplied
         ? `قيمَةُ كُلِّ رَقْمٍ تُضْرَبُ في ${factor}، فَيَتَحَرَّكُ نَحْوَ الْيَسارِ. | Chaque chiffre vaut ${factor} fois plus : il glisse vers la gauche. | Each digit is worth ${factor} times more, so it moves left.`
@@ -49,7 +49,7 @@ export function multiplyDecimals(first: number, second: number): NumberItem {
   }
 }
 
-export function placeDecimalPoint(first: number, second: number): GeneratedItem {
+export function askDecimalPoint(first: number, second: number): GeneratedItem {
   const [left, right, item] = [
     removePoint(first),
     removePoint(second),

@@ -20,8 +20,8 @@ function findDecidingPower(values: number[]): number {
 function getComparisonHint(values: number[]): string {
   if (Math.max(...values) <= 10 && values.every(Number.isInteger))
     return 'أَعُدُّ مِنْ 0: الْعَدَدُ الَّذي أَقولُهُ أَوَّلًا هُوَ الْأَصْغَرُ. | Compte depuis 0 : le nombre que tu dis en premier est le plus petit. | Count from 0: the number you say first is the smallest.'
-  const place = getPlaceName(listPowers(...values)[0] ?? 0)
-  return `أُقارِنُ أَرْقامَ ${place} أَوَّلًا، ثُمَّ أَتَّجِهُ يَمينًا. | Compare d’abord les chiffres des ${place}, puis va vers la droite. | Compare the ${place} digits first, then move right.`
+  const placeName = getPlaceName(listPowers(...values)[0] ?? 0)
+  return `أُقارِنُ أَرْقامَ ${placeName} أَوَّلًا، ثُمَّ أَتَّجِهُ يَمينًا. | Compare d’abord les chiffres des ${placeName}, puis va vers la droite. | Compare the ${placeName} digits first, then move right.`
 }
 
 /** Returns distinct numbers with `digitCount` digits whose first `sharedCount` digits are equal. */
@@ -39,7 +39,7 @@ export function drawCloseNumbers(
 
 export function compareNumbers([left = 0, right = 0]: number[]): GeneratedItem {
   const power = findDecidingPower([left, right])
-  const place = getPlaceName(power)
+  const placeName = getPlaceName(power)
   const sign = getSign(left - right)
   const digits = `$${getDigit(left, power)} ${sign} ${getDigit(right, power)}$`
   const result = `$${left} ${sign} ${right}$`
@@ -52,7 +52,7 @@ export function compareNumbers([left = 0, right = 0]: number[]): GeneratedItem {
             'الرَّمْزُ يَنْفَتِحُ نَحْوَ الْعَدَدِ الْأَكْبَرِ. | Le signe s’ouvre vers le plus grand nombre. | The sign opens towards the larger number.',
             result,
           )
-        : `أَوَّلُ اخْتِلافٍ في رُتْبَةِ ${place}: ${digits}. إِذَنْ ${result}. | La première différence est au rang des ${place} : ${digits}. Donc ${result}. | The first difference is in the ${place}: ${digits}. So ${result}.`,
+        : `أَوَّلُ اخْتِلافٍ في رُتْبَةِ ${placeName}: ${digits}. إِذَنْ ${result}. | La première différence est au rang des ${placeName} : ${digits}. Donc ${result}. | The first difference is in the ${placeName}: ${digits}. So ${result}.`,
   }
 }
 

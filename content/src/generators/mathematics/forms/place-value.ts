@@ -58,7 +58,7 @@ function describeDecomposition(value: number): string {
 
 export function askDigit(random: Random, value: number): GeneratedItem | undefined {
   const power = random.pick(listPowers(value))
-  const [place, digit] = [getPlaceName(power), getDigit(value, power)]
+  const [placeName, digit] = [getPlaceName(power), getDigit(value, power)]
   const [first, second] =
     power < 0 ? [getPlaceName(-1), getPlaceName(-2)] : [getPlaceName(0), getPlaceName(1)]
   if (decompose(value).length < 2) return undefined
@@ -68,7 +68,7 @@ export function askDigit(random: Random, value: number): GeneratedItem | undefin
       : 'الَّذي قَبْلَ الْفاصِلَةِ | juste avant la virgule | just before the point',
   )
   return {
-    prompt: `ما رَقْمُ *${place}* في الْعَدَدِ $${value}$؟ | Quel est le chiffre des *${place}* dans $${value}$ ? | What is the *${place}* digit in $${value}$?`,
+    prompt: `ما رَقْمُ *${placeName}* في الْعَدَدِ $${value}$؟ | Quel est le chiffre des *${placeName}* dans $${value}$ ? | What is the *${placeName}* digit in $${value}$?`,
     answer: digit,
     distractors: [-power, power - 1, power + 1, power + 2, power - 2]
       .filter((other) => listPowers(value).includes(other))
@@ -78,7 +78,7 @@ export function askDigit(random: Random, value: number): GeneratedItem | undefin
         ? `بَعْدَ الْفاصِلَةِ نَجِدُ رَقْمَ ${first} ثُمَّ رَقْمَ ${second}. | Après la virgule viennent les ${first}, puis les ${second}. | After the point come the ${first}, then the ${second}.`
         : `رَقْمُ ${first} هُوَ ${ending}. أَتَّجِهُ مِنْهُ يَسارًا إِلى رَقْمِ ${second}. | Le chiffre des ${first} est ${ending}. À sa gauche vient celui des ${second}. | The ${first} digit is ${ending}. To its left comes the ${second} digit.`,
     explanation: appendFormula(
-      `رَقْمُ ${place} هُوَ ${digit}. | Le chiffre des ${place} est ${digit}. | The ${place} digit is ${digit}.`,
+      `رَقْمُ ${placeName} هُوَ ${digit}. | Le chiffre des ${placeName} est ${digit}. | The ${placeName} digit is ${digit}.`,
       describeDecomposition(value),
     ),
     check: `floor(${value} / 10^${power}) mod 10`,
@@ -87,7 +87,7 @@ export function askDigit(random: Random, value: number): GeneratedItem | undefin
 
 export function askDigitValue(random: Random, value: number): GeneratedItem | undefined {
   const power = random.pick(listPowers(value))
-  const [place, digit] = [getPlaceName(power), getDigit(value, power)]
+  const [placeName, digit] = [getPlaceName(power), getDigit(value, power)]
   if (digit === 0 || String(value).split(String(digit)).length > 2) return undefined
   const worth = roundFloat(digit * 10 ** power)
   const otherPowers = [power + 1, power - 1, 0, power + 2, power - 2].filter(
@@ -98,7 +98,7 @@ export function askDigitValue(random: Random, value: number): GeneratedItem | un
       prompt: `ما قيمَةُ الرَّقْمِ ${digit} في الْعَدَدِ $${value}$؟ | Que vaut le chiffre ${digit} dans $${value}$ ? | What is the digit ${digit} worth in $${value}$?`,
       number: worth,
       hint: `أَبْحَثُ عَنْ رُتْبَةِ الرَّقْمِ ${digit} في جَدْوَلِ الْعَدِّ. | Cherche le rang du ${digit} dans le tableau de numération. | Find the column of the ${digit} in a place-value chart.`,
-      explanation: `${digit} هُوَ رَقْمُ ${place}، فَقيمَتُهُ ${worth}. | ${digit} est le chiffre des ${place} : il vaut ${worth}. | ${digit} is the ${place} digit, so it is worth ${worth}.`,
+      explanation: `${digit} هُوَ رَقْمُ ${placeName}، فَقيمَتُهُ ${worth}. | ${digit} est le chiffre des ${placeName} : il vaut ${worth}. | ${digit} is the ${placeName} digit, so it is worth ${worth}.`,
       check: `(floor(${value} / 10^${power}) mod 10) * 10^${power}`,
     },
     otherPowers.map((other) => digit * 10 ** other),
@@ -109,8 +109,10 @@ function describeDigits(value: number): string {
   const [ar, fr, en] = [0, 1, 2].map((index) =>
     listPowers(value)
       .map((power) => {
-        const [place, digit] = [getPlaceName(power), getDigit(value, power)]
-        return [`رَقْمُ ${place}: ${digit}`, `${place} : ${digit}`, `${place}: ${digit}`][index]
+        const [placeName, digit] = [getPlaceName(power), getDigit(value, power)]
+        return [`رَقْمُ ${placeName}: ${digit}`, `${placeName} : ${digit}`, `${placeName}: ${digit}`][
+          index
+        ]
       })
       .join(index === 0 ? '، ' : ', '),
   )
@@ -134,7 +136,7 @@ export function completeDecomposition(random: Random, value: number): NumberItem
   if (terms.length < 2) return undefined
   const missing = random.pick(terms)
   const rest = roundFloat(sumValues(terms) - missing)
-  const place = getPlaceName(Math.floor(Math.log10(missing) + 1e-9))
+  const placeName = getPlaceName(Math.floor(Math.log10(missing) + 1e-9))
   return {
     prompt: askMissing(
       `${value} = ${terms.map((term) => (term === missing ? '___' : term)).join(' + ')}`,
@@ -142,7 +144,7 @@ export function completeDecomposition(random: Random, value: number): NumberItem
     number: missing,
     hint: `أُقارِنُ ${value} وَ ${rest}: أَيُّ رَقْمٍ يَنْقُصُ؟ | Compare ${value} et ${rest} : quel chiffre manque ? | Compare ${value} with ${rest}: which digit is missing?`,
     explanation: appendFormula(
-      `تَنْقُصُ قيمَةُ رَقْمِ ${place}. | Il manquait la valeur des ${place}. | The value of the ${place} was missing.`,
+      `تَنْقُصُ قيمَةُ رَقْمِ ${placeName}. | Il manquait la valeur des ${placeName}. | The value of the ${placeName} was missing.`,
       describeDecomposition(value),
     ),
   }
@@ -182,14 +184,14 @@ export function reverseDigits(value: number): number {
 }
 
 export function countGroups(value: number, power: number): NumberItem {
-  const [place, size] = [getPlaceName(power), 10 ** power]
+  const [placeName, size] = [getPlaceName(power), 10 ** power]
   const groupCount = Math.floor(value / size)
   return {
-    prompt: `ما *عَدَدُ* ${place} الْكامِلَةِ في $${value}$؟ | Combien de ${place} y a-t-il *en tout* dans $${value}$ ? | How many whole ${place} are there *in all* in $${value}$?`,
+    prompt: `ما *عَدَدُ* ${placeName} الْكامِلَةِ في $${value}$؟ | Combien de ${placeName} y a-t-il *en tout* dans $${value}$ ? | How many whole ${placeName} are there *in all* in $${value}$?`,
     number: groupCount,
-    hint: `أَقْرَأُ الْعَدَدَ مِنَ الْيَسارِ إِلى رَقْمِ ${place}. | Lis le nombre depuis la gauche, jusqu’au chiffre des ${place}. | Read the number from the left as far as the ${place} digit.`,
+    hint: `أَقْرَأُ الْعَدَدَ مِنَ الْيَسارِ إِلى رَقْمِ ${placeName}. | Lis le nombre depuis la gauche, jusqu’au chiffre des ${placeName}. | Read the number from the left as far as the ${placeName} digit.`,
     explanation: appendFormula(
-      `عَدَدُ ${place} هُوَ ${groupCount}. | Le nombre de ${place} est ${groupCount}. | The number of ${place} is ${groupCount}.`,
+      `عَدَدُ ${placeName} هُوَ ${groupCount}. | Le nombre de ${placeName} est ${groupCount}. | The number of ${placeName} is ${groupCount}.`,
       `${value} = ${groupCount} × ${size} + ${value % size}`,
     ),
     check: `floor(${value} / ${size})`,
@@ -202,7 +204,7 @@ export function arrangeDigits(random: Random, digitCount: number): NumberItem {
   const number = Number(
     digits.toSorted((first, second) => (isLargest ? second - first : first - second)).join(''),
   )
-  const [extreme, place] = [
+  const [extreme, placeName] = [
     phrase(isLargest ? 'أَكْبَر | grand | largest' : 'أَصْغَر | petit | smallest'),
     getPlaceName(digitCount - 1),
   ]
@@ -210,8 +212,8 @@ export function arrangeDigits(random: Random, digitCount: number): NumberItem {
     prompt: `أَكْتُبُ *${extreme}َ* عَدَدٍ بِاسْتِعْمالِ كُلِّ بِطاقَةٍ مَرَّةً واحِدَةً. | Écris le plus *${extreme}* nombre en utilisant chaque carte une fois. | Write the *${extreme}* number that uses each card once.`,
     picture: digits,
     number,
-    hint: `أَخْتارُ أَوَّلًا رَقْمَ ${place}. | Choisis d’abord le chiffre des ${place}. | Choose the ${place} digit first.`,
-    explanation: `أَضَعُ ${extreme}َ رَقْمٍ في رُتْبَةِ ${place}، ثُمَّ الَّذي يَليهِ: ${number}. | On met le plus ${extreme} chiffre au rang des ${place}, et ainsi de suite : ${number}. | The ${extreme} digit goes in the ${place} column, and so on: ${number}.`,
+    hint: `أَخْتارُ أَوَّلًا رَقْمَ ${placeName}. | Choisis d’abord le chiffre des ${placeName}. | Choose the ${placeName} digit first.`,
+    explanation: `أَضَعُ ${extreme}َ رَقْمٍ في رُتْبَةِ ${placeName}، ثُمَّ الَّذي يَليهِ: ${number}. | On met le plus ${extreme} chiffre au rang des ${placeName}, et ainsi de suite : ${number}. | The ${extreme} digit goes in the ${placeName} column, and so on: ${number}.`,
     check: `dot(sort([${digits.join(',')}], "${isLargest ? 'desc' : 'asc'}"), [${listPowers(number)
       .map((power) => 10 ** power)
       .join(',')}])`,

@@ -32,13 +32,13 @@ import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { getDirection } from '@/lib/textDirection'
 
 import { type GameBoardProps, toChoiceItem, useSingleAnswer, useTimeout } from '../gameBoard'
-import { FallingLantern, LANTERN_HEIGHT } from './FallingLantern'
+import { FallingOption, OPTION_HEIGHT } from './FallingOption'
 
 /** Once Atlas is let go, the lanterns drop within this time, during which he can still move. */
 const DROP_MS = 600
 /** The lanterns glide to each new reading of the stopwatch over this time. */
 const GLIDE_MS = 220
-const MAX_LANTERN_WIDTH = 150
+const MAX_OPTION_WIDTH = 150
 
 /**
  * The answers fall in lanes, and Atlas catches the one above him. In the relaxed mode they wait
@@ -71,22 +71,22 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
   const [fieldHeight, setFieldHeight] = useState(0)
   const guideSize = isShort ? 120 : 156
   const laneWidth = contentWidth / lanes.length
-  const fallDistance = Math.max(0, fieldHeight - LANTERN_HEIGHT - guideSize * 0.8)
+  const fallDistance = Math.max(0, fieldHeight - OPTION_HEIGHT - guideSize * 0.8)
   const targetY = isMotionReduced ? 0 : fallDistance * (isDropping ? 1 : fallenRatio * 0.85)
-  const lanternY = useSharedValue(0)
+  const optionY = useSharedValue(0)
   const guideX = useSharedValue(lane * laneWidth)
   useEffect(
     () =>
-      lanternY.set(
+      optionY.set(
         withTiming(targetY, { duration: isDropping ? DROP_MS : GLIDE_MS, easing: Easing.linear }),
       ),
-    [lanternY, targetY, isDropping],
+    [optionY, targetY, isDropping],
   )
   useEffect(
     () => guideX.set(withTiming(lane * laneWidth, { duration: motion.blink })),
     [guideX, lane, laneWidth],
   )
-  const lanternStyle = useAnimatedStyle(() => ({ transform: [{ translateY: lanternY.get() }] }))
+  const optionStyle = useAnimatedStyle(() => ({ transform: [{ translateY: optionY.get() }] }))
   const guideStyle = useAnimatedStyle(() => ({ transform: [{ translateX: guideX.get() }] }))
 
   const drag = Gesture.Pan()
@@ -163,13 +163,13 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
                     pressedStyle={{ backgroundColor: '#FFFFFF22' }}
                     onPress={() => selectLane(index)}
                   >
-                    <Animated.View style={lanternStyle}>
+                    <Animated.View style={optionStyle}>
                       <DirectionView direction={getDirection(question.language)}>
-                        <FallingLantern
+                        <FallingOption
                           item={item}
                           option={option}
                           lane={index}
-                          width={Math.min(laneWidth - 10, MAX_LANTERN_WIDTH)}
+                          width={Math.min(laneWidth - 10, MAX_OPTION_WIDTH)}
                           state={getOptionState(
                             item,
                             String(index),

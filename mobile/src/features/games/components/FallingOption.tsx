@@ -13,7 +13,7 @@ import { RichTextView } from '@/components/composites/item/RichTextView'
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
 import { SvgImage } from '@/components/primitives/SvgImage'
 
-export const LANTERN_HEIGHT = 140
+export const OPTION_HEIGHT = 140
 const FRAME_COLORS = [colors.warning.fill, colors.subject.arabic.fill, colors.accent.edge]
 
 function drawDome(color: string): string {
@@ -23,7 +23,7 @@ function drawDome(color: string): string {
   return `<svg viewBox="0 0 100 36"><circle cx="50" cy="6" r="4.5" fill="none" stroke="${color}" stroke-width="2.5"/><path d="M50 9C56 20 84 16 86 36H14C16 16 44 20 50 9Z" fill="${color}"/>${holes.join('')}</svg>`
 }
 
-export interface FallingLanternProps {
+export interface FallingOptionProps {
   item: Item
   option: ItemOption
   lane: number
@@ -32,13 +32,13 @@ export interface FallingLanternProps {
 }
 
 /** One answer, shown on the glass of a lantern. */
-export function FallingLantern({
+export function FallingOption({
   item,
   option,
   lane,
   state,
   width,
-}: FallingLanternProps): ReactElement {
+}: FallingOptionProps): ReactElement {
   const direction = useDirection()
   const frameColor = FRAME_COLORS[lane] ?? colors.accent.edge
   const { surface, color } = OPTION_APPEARANCES[state]
