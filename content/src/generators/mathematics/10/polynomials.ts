@@ -73,7 +73,7 @@ export default defineSecondarySkill({
       const expression = formatPolynomial([1, -root, k, -k * root])
       return {
         prompt: [
-          'أي عدد هو جذر لهذه الحدودية؟ | Quel nombre est une racine de ce polynôme ? | Which number is a root of this polynomial?',
+          'أي هذه الأعداد جذر لهذه الحدودية؟ | Quel nombre est une racine de ce polynôme ? | Which number is a root of this polynomial?',
           `P(x) = ${expression}`,
         ],
         answer: root,
@@ -97,7 +97,7 @@ export default defineSecondarySkill({
         number: evaluatePolynomial(coefficients, x),
         distractors: [evaluatePolynomial(coefficients, -x), evaluatePolynomial(coefficients, 0), 0],
         check: substituteValue(expression, x),
-        hint: `ما قيمة $x$ التي تعدم $${formatLinear(1, -x)}$؟ | Quelle valeur de $x$ annule $${formatLinear(1, -x)}$ ? | Which value of $x$ makes $${formatLinear(1, -x)}$ zero?`,
+        hint: `ما قيمة $x$ التي ينعدم عندها $${formatLinear(1, -x)}$؟ | Quelle valeur de $x$ annule $${formatLinear(1, -x)}$ ? | Which value of $x$ makes $${formatLinear(1, -x)}$ zero?`,
         calculation: `R = P(${x}) = ${formatSum(...coefficients.map((coefficient, index) => coefficient * x ** (3 - index)))}`,
       }
     }),

@@ -99,7 +99,7 @@ export default defineSecondarySkill({
       const c = -a * x - b * y
       if (getGreatestCommonDivisor(a, b) > 1 || a === Math.abs(b) || c === 0) return undefined
       return {
-        prompt: `ما معادلة المستقيم المار من $A${formatTuple(x, y)}$ والموجه بالمتجهة $${U + formatTuple(-b, a)}$؟ | Quelle équation a la droite passant par $A${formatTuple(x, y)}$ et dirigée par $${U + formatTuple(-b, a)}$ ? | Which equation gives the line through $A${formatTuple(x, y)}$ with direction $${U + formatTuple(-b, a)}$?`,
+        prompt: `ما معادلة المستقيم المار من $A${formatTuple(x, y)}$ والموجه بالمتجهة $${U + formatTuple(-b, a)}$؟ | Quelle est une équation de la droite passant par $A${formatTuple(x, y)}$ et dirigée par $${U + formatTuple(-b, a)}$ ? | Which equation gives the line through $A${formatTuple(x, y)}$ with direction $${U + formatTuple(-b, a)}$?`,
         answer: formatLine(a, b, c),
         distractors: [
           formatLine(a, b, -c),

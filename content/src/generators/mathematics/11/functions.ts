@@ -27,7 +27,7 @@ export default defineSecondarySkill({
   title: 'عموميات حول الدوال | Généralités sur les fonctions | Properties of functions',
   remedial: 'mathematics-10-functions',
   explanation:
-    'لحساب $(g ∘ f)(x)$ نطبق $f$ أولا ثم $g$. تكون الدالة محدودة إذا بقيت قيمها بين عددين ثابتين، وتقرأ مطارفها في جدول التغيرات. | Pour calculer $(g ∘ f)(x)$, on applique d’abord $f$, puis $g$. Une fonction est bornée si ses valeurs restent entre deux réels fixes ; ses extremums se lisent dans son tableau de variations. | To find $(g ∘ f)(x)$, apply $f$ first and then $g$. A function is bounded when its values stay between two fixed numbers; its variation table shows its extrema.',
+    'لحساب $(g ∘ f)(x)$ نطبق $f$ أولا ثم $g$. تكون الدالة محدودة إذا بقيت قيمها بين عددين ثابتين، وتقرأ مطاريفها في جدول التغيرات. | Pour calculer $(g ∘ f)(x)$, on applique d’abord $f$, puis $g$. Une fonction est bornée si ses valeurs restent entre deux réels fixes ; ses extremums se lisent dans son tableau de variations. | To find $(g ∘ f)(x)$, apply $f$ first and then $g$. A function is bounded when its values stay between two fixed numbers; its variation table shows its extrema.',
   example: [joinFormulas('f(x) = x + 1', 'g(x) = x^2'), '(g ∘ f)(2) = g(3) = 9'],
   forms: {
     quotientDomain: defineQuestion([1], askQuotientDomain),
@@ -76,7 +76,7 @@ export default defineSecondarySkill({
       return {
         prompt: [
           `f(x) = ${expression}`,
-          'ما أصغر عدد يكبر $f$ على $ℝ$؟ | Quel est le plus petit majorant de $f$ sur $ℝ$ ? | What is the least upper bound of $f$ on $ℝ$?',
+          'ما أصغر عدد تكون $f$ مكبورة به على $ℝ$؟ | Quel est le plus petit majorant de $f$ sur $ℝ$ ? | What is the least upper bound of $f$ on $ℝ$?',
         ],
         number: b + Math.abs(a),
         check: `max(map((0:3) * pi / 2, image(x) = ${expression}))`,

@@ -23,7 +23,7 @@ export default defineSecondarySkill({
   title: 'نهاية دالة عددية | Limites d’une fonction | Limits',
   remedial: 'mathematics-10-polynomials',
   explanation:
-    'نبدأ بالتعويض. إذا حصلنا على شكل غير محدد، نعمل أو نستعمل المرافق. عند اللانهاية، تتصرف الحدودية مثل حدها الأعلى درجة. | On commence par remplacer. Face à une forme indéterminée, on factorise ou on utilise le conjugué. À l’infini, un polynôme se comporte comme son terme de plus haut degré. | Start by substituting. For an indeterminate form, factorise or use the conjugate. At infinity, a polynomial behaves like its leading term.',
+    'نبدأ بالتعويض. إذا حصلنا على شكل غير محدد، نستعمل التعميل أو المرافق. عند اللانهاية، تتصرف الحدودية مثل حدها الأعلى درجة. | On commence par remplacer. Face à une forme indéterminée, on factorise ou on utilise le conjugué. À l’infini, un polynôme se comporte comme son terme de plus haut degré. | Start by substituting. For an indeterminate form, factorise or use the conjugate. At infinity, a polynomial behaves like its leading term.',
   example: `${formatLimit(2, fraction('x^2 - 4', 'x - 2'))} = ${formatLimit(2, '(x + 2)')} = 4`,
   forms: {
     substitution: defineQuestion([1, 2], (random) => {

@@ -18,7 +18,8 @@ const RELATIONS = [
 ]
 const ASK_NEGATION =
   'ما نفي هذه العبارة؟ | Quelle est la négation de cette proposition ? | What is the negation of this statement?'
-const ASK_TRUE = 'أي عبارة صحيحة؟ | Quelle proposition est vraie ? | Which statement is true?'
+const ASK_TRUE =
+  'أي هذه العبارات صحيحة؟ | Quelle proposition est vraie ? | Which statement is true?'
 
 function describeNegation(statement: string, negation: string): string {
   return `نفي $${statement}$ هو $${negation}$. | La négation de $${statement}$ est $${negation}$. | The negation of $${statement}$ is $${negation}$.`
@@ -145,7 +146,7 @@ export default defineSecondarySkill({
       ]
       return {
         prompt: [
-          'ما الاستلزام المضاد للعكس؟ | Quelle est la contraposée de cette implication ? | What is the contrapositive of this implication?',
+          'ما الاستلزام المضاد للعكس لهذا الاستلزام؟ | Quelle est la contraposée de cette implication ? | What is the contrapositive of this implication?',
           `${p} ⇒ ${q}`,
         ],
         answer: `${notQ} ⇒ ${notP}`,

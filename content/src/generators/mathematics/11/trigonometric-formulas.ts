@@ -44,7 +44,7 @@ export default defineSecondarySkill({
   title: 'الحساب المثلثي: صيغ التحويل | Formules de trigonométrie | Trigonometric formulas',
   remedial: 'mathematics-10-trigonometry',
   explanation:
-    'تعطي صيغ التحويل جيب وجيب تمام مجموع زاويتين أو فرقهما. بأخذ $a = b$ نجد $\\sin(2a) = 2\\sin(a)\\cos(a)$ و $\\cos(2a) = 2\\cos^2(a) - 1$. | Les formules d’addition donnent le sinus et le cosinus d’une somme ou d’une différence. Avec $a = b$, on obtient $\\sin(2a) = 2\\sin(a)\\cos(a)$ et $\\cos(2a) = 2\\cos^2(a) - 1$. | The addition formulas give the sine and cosine of a sum or difference. With $a = b$ they give $\\sin(2a) = 2\\sin(a)\\cos(a)$ and $\\cos(2a) = 2\\cos^2(a) - 1$.',
+    'تعطي صيغ التحويل الجيب وجيب التمام لمجموع زاويتين أو لفرقهما. بأخذ $a = b$ نجد $\\sin(2a) = 2\\sin(a)\\cos(a)$ و $\\cos(2a) = 2\\cos^2(a) - 1$. | Les formules d’addition donnent le sinus et le cosinus d’une somme ou d’une différence. Avec $a = b$, on obtient $\\sin(2a) = 2\\sin(a)\\cos(a)$ et $\\cos(2a) = 2\\cos^2(a) - 1$. | The addition formulas give the sine and cosine of a sum or difference. With $a = b$ they give $\\sin(2a) = 2\\sin(a)\\cos(a)$ and $\\cos(2a) = 2\\cos^2(a) - 1$.',
   example: [
     `\\cos(a + b) = ${ADDITION_FORMULAS[0].rule}`,
     `\\sin(a + b) = ${ADDITION_FORMULAS[2].rule}`,

@@ -119,15 +119,12 @@ export default defineSecondarySkill({
       return {
         prompt: [
           `z = ${z}`,
-          'أي عدد هو عمدة للعدد $z$؟ | Quel réel est un argument de $z$ ? | Which number is an argument of $z$?',
+          'أي هذه الأعداد عمدة للعدد $z$؟ | Quel réel est un argument de $z$ ? | Which number is an argument of $z$?',
         ],
         answer: formatRadians(degrees, 180),
-        distractors: [
-          -degrees,
-          90 - degrees,
-          Math.sign(degrees) * 180 - degrees,
-          degrees - 180,
-        ].map((angle) => formatRadians(angle, 180)),
+        distractors: [-degrees, 90 - degrees, Math.sign(degrees) * 180 - degrees, degrees - 180]
+          .filter((angle) => (angle - degrees) % 360 !== 0)
+          .map((angle) => formatRadians(angle, 180)),
         check: `arg(${z})`,
         hint: suggestFirstStep('|z|'),
         explanation: [
@@ -148,7 +145,7 @@ export default defineSecondarySkill({
       const expression = formatPolynomial([1, -2 * a, a * a + b * b], 'z')
       return {
         prompt: [
-          'أي عدد هو حل لهذه المعادلة؟ | Quel nombre est solution de cette équation ? | Which number is a solution of this equation?',
+          'أي هذه الأعداد حل لهذه المعادلة؟ | Quel nombre est solution de cette équation ? | Which number is a solution of this equation?',
           `${expression} = 0`,
         ],
         answer: formatComplex(a, b),

@@ -44,7 +44,7 @@ export default defineSecondarySkill({
   title:
     'التكامل والمعادلات التفاضلية | Intégrales et équations différentielles | Integrals and differential equations',
   remedial: 'mathematics-12-derivatives',
-  explanation: `إذا كانت $F$ أصلية للدالة $f$ فإن $${formatIntegral('f(x)', 'a', 'b')} = F(b) - F(a)$. تكامل دالة موجبة هو المساحة تحت منحناها. حلول المعادلة $y' = ay$ هي الدوال $ke^{ax}$. | Si $F$ est une primitive de $f$, alors $${formatIntegral('f(x)', 'a', 'b')} = F(b) - F(a)$. L’intégrale d’une fonction positive est l’aire sous sa courbe. Les solutions de $y' = ay$ sont les fonctions $ke^{ax}$. | If $F$ is an antiderivative of $f$, then $${formatIntegral('f(x)', 'a', 'b')} = F(b) - F(a)$. The integral of a positive function is the area under its graph. The solutions of $y' = ay$ are the functions $ke^{ax}$.`,
+  explanation: `إذا كانت $F$ دالة أصلية للدالة $f$ فإن $${formatIntegral('f(x)', 'a', 'b')} = F(b) - F(a)$. تكامل دالة موجبة هو المساحة تحت منحناها. حلول المعادلة $y' = ay$ هي الدوال $ke^{ax}$. | Si $F$ est une primitive de $f$, alors $${formatIntegral('f(x)', 'a', 'b')} = F(b) - F(a)$. L’intégrale d’une fonction positive est l’aire sous sa courbe. Les solutions de $y' = ay$ sont les fonctions $ke^{ax}$. | If $F$ is an antiderivative of $f$, then $${formatIntegral('f(x)', 'a', 'b')} = F(b) - F(a)$. The integral of a positive function is the area under its graph. The solutions of $y' = ay$ are the functions $ke^{ax}$.`,
   example: `${formatIntegral('2x', 1, 3)} = ${formatBracket('x^2', 1, 3)} = 9 - 1 = 8`,
   forms: {
     primitive: defineQuestion([1, 2], (random, difficulty) => {
@@ -54,7 +54,7 @@ export default defineSecondarySkill({
       const expression = formatTerms([n * a, formatPower('x', n - 1)], [b, ''])
       return {
         prompt: [
-          'أي دالة هي أصلية للدالة $f$؟ | Quelle fonction est une primitive de $f$ ? | Which function is an antiderivative of $f$?',
+          'أي دالة مما يلي أصلية للدالة $f$؟ | Quelle fonction est une primitive de $f$ ? | Which function is an antiderivative of $f$?',
           `f(x) = ${expression}`,
         ],
         answer: formatOption(a, n, b),
@@ -149,7 +149,7 @@ export default defineSecondarySkill({
           formatCall('ln', reduceFraction(b, top)),
         ],
         check: createIntegralCheck(expression, 0, to),
-        hint: `أتعرف الشكل $${fraction("u'", 'u')}$ حيث $u = x^2 + ${b}$. | Reconnais la forme $${fraction("u'", 'u')}$ avec $u = x^2 + ${b}$. | Recognise the form $${fraction("u'", 'u')}$ with $u = x^2 + ${b}$.`,
+        hint: `ألاحظ الشكل $${fraction("u'", 'u')}$ حيث $u = x^2 + ${b}$. | Reconnais la forme $${fraction("u'", 'u')}$ avec $u = x^2 + ${b}$. | Recognise the form $${fraction("u'", 'u')}$ with $u = x^2 + ${b}$.`,
         calculation: `${formatBracket(`\\ln(x^2 + ${b})`, 0, to)} = \\ln(${top}) - \\ln(${b})`,
       }
     }),

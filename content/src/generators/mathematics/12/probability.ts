@@ -150,7 +150,7 @@ export default defineSecondarySkill({
       const [a, b, c, d] = random.integers(4, 3, 12)
       return {
         prompt:
-          'نختار عشوائيا فردا من هذا القسم. علما أنه فتاة، ما احتمال أن تأتي بالحافلة؟ | On choisit au hasard un élève de cette classe. Sachant que c’est une fille, quelle est la probabilité qu’elle vienne en bus ? | A student is chosen at random from this class. Given that she is a girl, what is the probability that she comes by bus?',
+          'نختار عشوائيا أحد تلاميذ هذا القسم. علما أن الاختيار وقع على فتاة، ما احتمال أن تكون ممن يأتون بالحافلة؟ | On choisit au hasard un élève de cette classe. Sachant que c’est une fille, quelle est la probabilité qu’elle vienne en bus ? | A student is chosen at random from this class. Given that the student is a girl, what is the probability that she comes by bus?',
         picture: {
           type: 'table',
           rows: [

@@ -88,7 +88,7 @@ export default defineSecondarySkill({
         prompt: [
           ORTHONORMAL,
           formatPlane([a, b, c], d),
-          'أي متجهة منظمية على هذا المستوى؟ | Quel vecteur est normal à ce plan ? | Which vector is normal to this plane?',
+          'أي هذه المتجهات منظمية على هذا المستوى؟ | Quel vecteur est normal à ce plan ? | Which vector is normal to this plane?',
         ],
         answer: formatTuple(a, b, c),
         distractors: [formatTuple(b, c, d), formatTuple(a, -b, c), formatTuple(-b, a, 0)],

@@ -34,7 +34,7 @@ export default defineSecondarySkill({
       if (a >= b) return undefined
       const [total, part] = [b * share, fraction(a, b)]
       return {
-        prompt: `جنى فلاح ${total} kg من الزيتون، وباع $${part}$ المحصول. كم بقي له؟ | Un agriculteur récolte ${total} kg d’olives et vend une fraction égale à $${part}$ de sa récolte. Combien lui en reste-t-il ? | A farmer harvests ${total} kg of olives and sells $${part}$ of them. How much is left?`,
+        prompt: `جنى فلاح ${total} kg من الزيتون، وباع $${part}$ المحصول. كم بقي له؟ | Un agriculteur récolte ${total} kg d’olives et en vend $${part}$. Combien lui en reste-t-il ? | A farmer harvests ${total} kg of olives and sells $${part}$ of them. How much is left?`,
         number: total - a * share,
         unit: 'kg',
         hint: suggestFirstStep(`${part} × ${total}`),

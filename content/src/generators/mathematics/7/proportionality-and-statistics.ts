@@ -72,7 +72,7 @@ export default defineSecondarySkill({
     scale: defineQuestion([4, 5], (random) => {
       const [scale, length] = [random.pick([50000, 200000, 250000, 500000]), random.integer(3, 14)]
       return {
-        prompt: `على خريطة سلمها $${fraction(1, scale)}$، المسافة بين قريتين ${length} cm. ما المسافة الحقيقية بالكيلومتر؟ | Sur une carte à l’échelle $${fraction(1, scale)}$, deux villages sont à ${length} cm. Quelle est la distance réelle en kilomètres ? | On a map with scale $${fraction(1, scale)}$, two villages are ${length} cm apart. What is the real distance in kilometres?`,
+        prompt: `على خريطة سلمها $${fraction(1, scale)}$، المسافة بين قريتين ${length} cm. ما المسافة الحقيقية بالكيلومتر؟ | Sur une carte à l’échelle $${fraction(1, scale)}$, deux villages sont distants de ${length} cm. Quelle est la distance réelle en kilomètres ? | On a map with scale $${fraction(1, scale)}$, two villages are ${length} cm apart. What is the real distance in kilometres?`,
         number: (length * scale) / 100000,
         unit: 'km',
         hint: `كل 1 cm على الخريطة يمثل ${scale} cm في الواقع. | 1 cm sur la carte représente ${scale} cm en réalité. | 1 cm on the map stands for ${scale} cm on the ground.`,

@@ -35,7 +35,7 @@ export default defineSecondarySkill({
         prompt: SORT_ASCENDING,
         sequence: values,
         check: 'ascending',
-        hint: 'أصغر عددين سالبين هو أبعدهما عن الصفر. | De deux nombres négatifs, le plus petit est le plus éloigné de zéro. | Of two negative numbers, the smaller is further from zero.',
+        hint: 'الأصغر من بين عددين سالبين هو أبعدهما عن الصفر. | De deux nombres négatifs, le plus petit est le plus éloigné de zéro. | Of two negative numbers, the smaller is further from zero.',
         explanation: values.join(' < '),
       }
     }),
@@ -93,7 +93,7 @@ export default defineSecondarySkill({
     temperature: defineQuestion([3, 5], (random) => {
       const [low, high] = [random.integer(-9, -2), random.integer(1, 14)]
       return {
-        prompt: `في إفران كانت الحرارة $${low} °C$ فجرا و $${high} °C$ زوالا. بكم درجة ارتفعت؟ | À Ifrane, il fait $${low} °C$ à l’aube et $${high} °C$ à midi. De combien de degrés la température a-t-elle monté ? | In Ifrane it is $${low} °C$ at dawn and $${high} °C$ at noon. By how many degrees has it risen?`,
+        prompt: `في إفران كانت الحرارة $${low} °C$ فجرا و $${high} °C$ زوالا. بكم درجة ارتفعت؟ | À Ifrane, il fait $${low} °C$ à l’aube et $${high} °C$ à midi. De combien de degrés la température a-t-elle monté ? | In Ifrane it is $${low} °C$ at dawn and $${high} °C$ at noon. By how many degrees has the temperature risen?`,
         number: high - low,
         distractors: [high + low, low - high, high],
         hint: `أصعد من $${low}$ إلى 0، ثم من 0 إلى ${high}. | Monte de $${low}$ à 0, puis de 0 à ${high}. | Go up from $${low}$ to 0, then from 0 to ${high}.`,

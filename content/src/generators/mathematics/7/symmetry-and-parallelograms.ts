@@ -177,7 +177,7 @@ export default defineSecondarySkill({
           PARALLELOGRAM,
           isEquiangular && equalAngles,
           isEquilateral && equalSides,
-          'ما أدق وصف مؤكد له؟ | Quelle est sa nature la plus précise dont on soit sûr ? | What is the most precise name that it is sure to have?',
+          'حسب هذه المعطيات وحدها، ما أدق وصف لهذا الرباعي؟ | D’après ces seules données, quelle est sa nature précise ? | From these facts alone, what is the most precise name for it?',
         ],
         answer:
           isEquiangular && isEquilateral

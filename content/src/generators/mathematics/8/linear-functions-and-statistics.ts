@@ -64,7 +64,7 @@ export default defineSecondarySkill({
       const change = phrase(sign > 0 ? 'ارتفع | augmente | rises' : 'انخفض | baisse | falls')
       const formatOption = (percent: number) => `${percent / 100}x`
       return {
-        prompt: `${change} ثمن $x$ بنسبة $${rate} %$. ما الثمن الجديد؟ | Un prix $x$ ${change} de $${rate} %$. Quel est le nouveau prix ? | A price $x$ ${change} by $${rate} %$. What is the new price?`,
+        prompt: `${change} ثمن قدره $x$ بنسبة $${rate} %$. ما الثمن الجديد؟ | Un prix $x$ ${change} de $${rate} %$. Quel est le nouveau prix ? | A price $x$ ${change} by $${rate} %$. What is the new price?`,
         answer: formatOption(100 + sign * rate),
         distractors: [
           formatOption(rate),

@@ -31,7 +31,7 @@ export default defineSecondarySkill({
       return {
         prompt: [
           describeRightTriangle([a, b, c]),
-          'أي متساوية صحيحة؟ | Quelle égalité est vraie ? | Which equality is true?',
+          'أي هذه المتساويات صحيحة؟ | Quelle égalité est vraie ? | Which equality is true?',
         ],
         picture: createRightTriangle([a, b, c], 5, 3),
         answer: `${b + c}^2 = ${a + b}^2 + ${a + c}^2`,

@@ -56,7 +56,7 @@ export default defineSecondarySkill({
   title: 'المتجهات والإزاحة | Vecteurs et translation | Vectors and translation',
   remedial: 'mathematics-7-symmetry-and-parallelograms',
   explanation:
-    'تتساوى متجهتان إذا كان لهما الاتجاه والمنحى والطول نفسها. الإزاحة تنقل كل النقط بالمتجهة نفسها. لجمع متجهتين نضع الواحدة في نهاية الأخرى: إنها علاقة شال. | Deux vecteurs sont égaux s’ils ont même direction, même sens et même longueur. Une translation déplace tous les points selon le même vecteur. Pour additionner deux vecteurs, on les met bout à bout : c’est la relation de Chasles. | Two vectors are equal when they have the same direction and length. A translation moves every point by the same vector. To add two vectors, put them end to end: this is Chasles’s relation.',
+    'تتساوى متجهتان إذا كان لهما نفس الاتجاه ونفس المنحى ونفس الطول. الإزاحة تنقل كل النقط بالمتجهة نفسها. لجمع متجهتين نضع الواحدة في نهاية الأخرى: إنها علاقة شال. | Deux vecteurs sont égaux s’ils ont même direction, même sens et même longueur. Une translation déplace tous les points selon le même vecteur. Pour additionner deux vecteurs, on les met bout à bout : c’est la relation de Chasles. | Two vectors are equal when they have the same direction and length. A translation moves every point by the same vector. To add two vectors, put them end to end: this is Chasles’s relation.',
   example: `${formatVector('AB')} + ${formatVector('BC')} = ${formatVector('AC')}`,
   picture: {
     type: 'figure',
@@ -88,7 +88,7 @@ export default defineSecondarySkill({
         answer: formatVector(source + image),
         distractors: [image + source, ...mistakes.map((name) => source + name)].map(formatVector),
         hint: suggestMove(vector, source),
-        explanation: `للمتجهتين $${formatVector(vector)}$ و $${formatVector(source + image)}$ الاتجاه والمنحى والطول نفسها. | $${formatVector(vector)}$ et $${formatVector(source + image)}$ ont même direction, même sens et même longueur. | $${formatVector(vector)}$ and $${formatVector(source + image)}$ have the same direction and length.`,
+        explanation: `للمتجهتين $${formatVector(vector)}$ و $${formatVector(source + image)}$ نفس الاتجاه ونفس المنحى ونفس الطول. | $${formatVector(vector)}$ et $${formatVector(source + image)}$ ont même direction, même sens et même longueur. | $${formatVector(vector)}$ and $${formatVector(source + image)}$ have the same direction and length.`,
       }
     }),
     chasles: defineQuestion([1, 3, 4, 5], (random, difficulty) =>

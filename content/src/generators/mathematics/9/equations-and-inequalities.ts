@@ -22,7 +22,7 @@ export default defineSecondarySkill({
   title: 'المعادلات والمتراجحات | Équations et inéquations | Equations and inequalities',
   remedial: 'mathematics-8-equations-and-order',
   explanation:
-    'ينعدم جداء إذا انعدم أحد عوامله، ولهذا نعمل لحل بعض المعادلات. تحل المتراجحة مثل المعادلة، لكن الضرب أو القسمة على عدد سالب يعكس الترتيب. | Un produit est nul si l’un de ses facteurs est nul : c’est pourquoi on factorise certaines équations. Une inéquation se résout comme une équation, mais multiplier ou diviser par un nombre négatif en change le sens. | A product is zero when one of its factors is zero, which is why some equations are factorised. Solve an inequality like an equation, but reverse the sign when you multiply or divide by a negative number.',
+    'ينعدم جداء إذا انعدم أحد عوامله، ولهذا نستعمل التعميل لحل بعض المعادلات. تحل المتراجحة مثل المعادلة، لكن الضرب أو القسمة على عدد سالب يعكس الترتيب. | Un produit est nul si l’un de ses facteurs est nul : c’est pourquoi on factorise certaines équations. Une inéquation se résout comme une équation, mais multiplier ou diviser par un nombre négatif en change le sens. | A product is zero when one of its factors is zero, which is why some equations are factorised. Solve an inequality like an equation, but reverse the sign when you multiply or divide by a negative number.',
   example: ['-2x + 1 < 7', '-2x < 6', 'x > -3'],
   forms: {
     linear: defineQuestion([1, 2], (random, difficulty) =>
@@ -99,7 +99,7 @@ export default defineSecondarySkill({
       ]
       const number = Math.floor(fee / saving) + 1
       return {
-        prompt: `تذكرة المسبح ثمنها ${reduced + saving} DH، أو ${reduced} DH مع بطاقة ثمنها ${fee} DH. ما أصغر عدد من الزيارات يجعل البطاقة أقل كلفة؟ | L’entrée à la piscine coûte ${reduced + saving} DH, ou ${reduced} DH avec une carte à ${fee} DH. À partir de combien d’entrées la carte revient-elle strictement moins cher ? | A swim costs ${reduced + saving} DH, or ${reduced} DH with a card that costs ${fee} DH. What is the fewest swims that makes the card strictly cheaper?`,
+        prompt: `تذكرة المسبح ثمنها ${reduced + saving} DH، أو ${reduced} DH مع بطاقة ثمنها ${fee} DH. ما أصغر عدد من الزيارات يجعل البطاقة أقل كلفة؟ | L’entrée à la piscine coûte ${reduced + saving} DH, ou ${reduced} DH avec une carte à ${fee} DH. À partir de combien d’entrées la carte revient-elle strictement moins cher ? | A swim costs ${reduced + saving} DH, or ${reduced} DH with a card that costs ${fee} DH. What is the smallest number of swims that makes the card strictly cheaper?`,
         number,
         check: `${fee} + ${reduced} * option < ${reduced + saving} * option and ${fee} + ${reduced} * (option - 1) >= ${reduced + saving} * (option - 1)`,
         hint: [SOLVE_INEQUALITY, `${fee} + ${reduced}x < ${reduced + saving}x`],

@@ -1,4 +1,4 @@
-import { formatPolynomial } from '../../../generation'
+import { formatPolynomial, getGreatestCommonDivisor } from '../../../generation'
 import { askDifferenceOfSquares, askSquareExpansion } from '../forms/secondary-expressions'
 import { formatLinear, formatScaled } from '../forms/secondary-notation'
 import { askCombinedPowers, askPowerRule, askScientificProduct } from '../forms/secondary-powers'
@@ -58,6 +58,7 @@ export default defineSecondarySkill({
     ),
     perfectSquare: defineQuestion([3, 5], (random, difficulty) => {
       const [a, b] = [difficulty === 3 ? 1 : random.integer(2, 5), random.nonZero(-9, 9)]
+      if (getGreatestCommonDivisor(a, b) > 1) return undefined
       const [expression, term] = [formatPolynomial([a * a, 2 * a * b, b * b]), formatScaled(a, 'x')]
       return {
         prompt: [FACTORISE, expression],
@@ -68,7 +69,7 @@ export default defineSecondarySkill({
           `(${formatLinear(a, 2 * b)})^2`,
         ],
         check: expression,
-        hint: `أتعرف المربعين $${formatScaled(a * a, 'x^2')}$ و ${b * b}، ثم أنظر إلى إشارة الحد الأوسط. | Repère les carrés $${formatScaled(a * a, 'x^2')}$ et ${b * b}, puis le signe du double produit. | Spot the squares $${formatScaled(a * a, 'x^2')}$ and ${b * b}, then the sign of the middle term.`,
+        hint: `أحدد المربعين $${formatScaled(a * a, 'x^2')}$ و ${b * b}، ثم أنظر إلى إشارة الحد الأوسط. | Repère les carrés $${formatScaled(a * a, 'x^2')}$ et ${b * b}, puis le signe du double produit. | Spot the squares $${formatScaled(a * a, 'x^2')}$ and ${b * b}, then the sign of the middle term.`,
         calculation: `${a === 1 ? 'x' : `(${term})`}^2 ${b > 0 ? '+' : '-'} 2 × ${term} × ${Math.abs(b)} + ${Math.abs(b)}^2`,
       }
     }),

@@ -83,7 +83,7 @@ export function askExpressionValue(random: Random, coefficients: number[], x: nu
   const evaluate = (value: number) => evaluatePolynomial(coefficients, value)
   return {
     prompt: [
-      `أحسب $A$ من أجل $x = ${x}$: | Calcule $A$ pour $x = ${x}$ : | Find $A$ when $x = ${x}$:`,
+      `أحسب قيمة $A$ من أجل $x = ${x}$: | Calcule $A$ pour $x = ${x}$ : | Find $A$ when $x = ${x}$:`,
       `A = ${expression}`,
     ],
     number: evaluate(x),
@@ -154,7 +154,7 @@ export function askDifferenceOfSquares(random: Random, a: number): Question | un
       formatConjugates(a, b * b),
       `(${formatLinear(a, b)})^2`,
     ],
-    hint: `العدد ${b * b} مربع أي عدد؟ أفكر في $a^2 - b^2$. | De quel nombre ${b * b} est-il le carré ? Pense à $a^2 - b^2$. | ${b * b} is the square of which number? Think of $a^2 - b^2$.`,
+    hint: `ما العدد الذي مربعه ${b * b}؟ أفكر في $a^2 - b^2$. | De quel nombre ${b * b} est-il le carré ? Pense à $a^2 - b^2$. | ${b * b} is the square of which number? Think of $a^2 - b^2$.`,
     calculation: `${expression} = ${a === 1 ? 'x' : `(${a}x)`}^2 - ${b}^2`,
   }
 }

@@ -2,7 +2,7 @@ export const CALCULATE = 'أحسب: | Calcule : | Work out:'
 export const COMPLETE = 'أتمم: | Complète : | Complete:'
 export const SIMPLIFY = 'أبسط: | Simplifie : | Simplify:'
 export const EXPAND = 'أنشر وأبسط: | Développe et réduis : | Expand and simplify:'
-export const FACTORISE = 'أعمل التعبير التالي: | Factorise : | Factorise:'
+export const FACTORISE = 'أنجز تعميل التعبير التالي: | Factorise : | Factorise:'
 export const SOLVE_EQUATION = 'أحل المعادلة: | Résous l’équation : | Solve the equation:'
 export const SOLVE_INEQUALITY = 'أحل المتراجحة: | Résous l’inéquation : | Solve the inequality:'
 export const CALCULATE_LIMIT = 'أحسب النهاية: | Calcule la limite : | Find the limit:'
@@ -34,7 +34,7 @@ export function suggestSubstitution(value: number | string, variable = 'x'): str
 }
 
 export function suggestFactor(factor: number | string): string {
-  return `أعمل بالعامل $${factor}$. | Mets $${factor}$ en facteur. | Take out the factor $${factor}$.`
+  return `أستعمل التعميل بالعامل $${factor}$. | Mets $${factor}$ en facteur. | Take out the factor $${factor}$.`
 }
 
 /** Joins two formulas with "and". */

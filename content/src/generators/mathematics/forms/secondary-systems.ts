@@ -33,7 +33,7 @@ export function askSystem(
   return {
     prompt: [
       isPair
-        ? 'ما الزوج $(x ; y)$ حل النظمة؟ | Quel couple $(x ; y)$ est solution du système ? | Which pair $(x ; y)$ solves the system?'
+        ? 'ما الزوج $(x ; y)$ الذي يحقق النظمة؟ | Quel couple $(x ; y)$ est solution du système ? | Which pair $(x ; y)$ solves the system?'
         : 'أحدد $x$ في هذه النظمة: | Détermine $x$ dans ce système : | Find $x$ in this system:',
       system,
     ],

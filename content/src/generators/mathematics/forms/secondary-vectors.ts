@@ -111,7 +111,7 @@ export function askVectorMultiple(random: Random, isSigned: boolean): Question |
     },
     number: k,
     distractors: [-k, k - 1, offset, k + 1],
-    hint: 'أقارن $AM$ و $AB$ بعد المربعات، ثم أقارن المنحيين. | Compare $AM$ et $AB$ en carreaux, puis compare les sens. | Compare $AM$ with $AB$ in squares, then compare their directions.',
+    hint: 'أقارن $AM$ و $AB$ بحساب عدد المربعات، ثم أقارن المنحيين. | Compare $AM$ et $AB$ en carreaux, puis compare les sens. | Compare $AM$ with $AB$ in squares, then compare their directions.',
     explanation: [
       joinFormulas(`AM = ${Math.abs(offset)}`, `AB = ${unit}`),
       k > 0
