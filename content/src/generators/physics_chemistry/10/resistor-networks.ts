@@ -50,7 +50,7 @@ export default defineSkill({
           'تنتقل الإلكترونات الحرة في الفلزات، والأيونات في المحاليل. | Les électrons libres circulent dans les métaux, et les ions dans les solutions. | Free electrons move in metals, and ions move in solutions.',
         ],
         [
-          'نضيف موصلا أوميا على التوازي مع آخر. ماذا يحدث للمقاومة المكافئة؟ | On ajoute un conducteur ohmique en dérivation sur un autre. Que fait la résistance équivalente ? | A resistor is added in parallel with another. What does the equivalent resistance do?',
+          'نضيف موصلا أوميا على التوازي مع آخر. ماذا يحدث للمقاومة المكافئة؟ | On ajoute un conducteur ohmique en dérivation sur un autre. Comment évolue la résistance équivalente ? | A resistor is added in parallel with another. What happens to the equivalent resistance?',
           [
             'تنقص | elle diminue | it decreases',
             'تزداد | elle augmente | it increases',

@@ -36,15 +36,15 @@ export default defineSkill({
         [
           'تسقط كرة سقوطا حرا. أي طاقة تبقى ثابتة؟ | Une balle est en chute libre. Quelle énergie reste constante ? | A ball is in free fall. Which energy stays constant?',
           [
-            'الميكانيكية | mécanique | mechanical',
-            'الحركية | cinétique | kinetic',
+            'الطاقة الميكانيكية | mécanique | mechanical',
+            'الطاقة الحركية | cinétique | kinetic',
             'طاقة الوضع | potentielle | potential',
           ],
           'السرعة تزداد والارتفاع ينقص. | La vitesse augmente et l’altitude diminue. | The speed rises and the height falls.',
           'تتحول طاقة الوضع إلى طاقة حركية، ويبقى مجموعهما ثابتا. | L’énergie potentielle devient de l’énergie cinétique ; leur somme reste constante. | Potential energy turns into kinetic energy, and their sum stays constant.',
         ],
         [
-          'ينزل مظلي بسرعة ثابتة. ماذا يحدث لطاقته الميكانيكية؟ | Un parachutiste descend à vitesse constante. Que fait son énergie mécanique ? | A parachutist descends at constant speed. What does the mechanical energy do?',
+          'ينزل مظلي بسرعة ثابتة. ماذا يحدث لطاقته الميكانيكية؟ | Un parachutiste descend à vitesse constante. Comment évolue son énergie mécanique ? | A parachutist descends at constant speed. What happens to the mechanical energy?',
           [
             'تنقص | elle diminue | it decreases',
             'تنحفظ | elle se conserve | it is conserved',
@@ -59,7 +59,7 @@ export default defineSkill({
       const [mass, speed] = [random.integer(40, 80, 10), random.integer(2, 9)]
       return askValue({
         prompt: `ما الطاقة الحركية لعداء كتلته ${mass} kg وسرعته ${speed} m/s؟ | Quelle est l’énergie cinétique d’un coureur de ${mass} kg à ${speed} m/s ? | What is the kinetic energy of a ${mass} kg runner at ${speed} m/s?`,
-        hint: 'أربع السرعة وحدها، لا الكتلة. | Seule la vitesse est au carré, pas la masse. | Only the speed is squared, not the mass.',
+        hint: 'أحسب مربع السرعة وحدها، لا مربع الكتلة. | Seule la vitesse est au carré, pas la masse. | Only the speed is squared, not the mass.',
         law: 'E_c = \\frac{1}{2} m v^2',
         expression: `0.5 × ${mass} × ${speed}²`,
         value: (mass * speed ** 2) / 2,

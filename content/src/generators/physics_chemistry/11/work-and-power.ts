@@ -116,7 +116,7 @@ export default defineSkill({
     tractionPower: defineForm([5], (random) => {
       const [force, speed] = [random.integer(400, 1200, 200), random.integer(10, 30, 5)]
       return askValue({
-        prompt: `تسير سيارة على طريق أفقي مستقيم بسرعة ثابتة ${speed * 3.6} km/h، ضد احتكاكات شدتها $${force} N$. ما قدرة القوة المحركة بالكيلوواط؟ | Une voiture roule à ${speed * 3.6} km/h constants sur une route droite et horizontale, contre $${force} N$ de frottements. Quelle est la puissance de la force motrice, en kW ? | A car holds ${speed * 3.6} km/h on a straight, level road against $${force} N$ of friction. What is the power of the driving force, in kW?`,
+        prompt: `تسير سيارة على طريق أفقي مستقيم بسرعة ثابتة ${speed * 3.6} km/h، ضد احتكاكات شدتها $${force} N$. ما قدرة القوة المحركة بالكيلوواط؟ | Une voiture roule à la vitesse constante de ${speed * 3.6} km/h sur une route droite et horizontale, contre $${force} N$ de frottements. Quelle est la puissance de la force motrice, en kW ? | A car holds ${speed * 3.6} km/h on a straight, level road against $${force} N$ of friction. What is the power of the driving force, in kW?`,
         hint: 'عندما تكون السرعة ثابتة توازن القوة المحركة الاحتكاكات. | À vitesse constante, la force motrice compense les frottements. | At constant speed, the driving force balances friction.',
         law: 'P = F \\times v',
         steps: [`$${speed * 3.6} km/h = ${speed} m/s$`],

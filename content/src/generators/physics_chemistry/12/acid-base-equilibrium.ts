@@ -28,7 +28,7 @@ export default defineSkill({
     oxoniumConcentration: defineForm([1], (random) => {
       const pH = random.pick([2, 3, 4, 5, 6, 8, 9, 10])
       return {
-        prompt: `لمحلول $pH = ${pH}$. ما تركيز أيونات $H₃O⁺$ بالوحدة $mol/L$؟ | Une solution a un $pH = ${pH}$. Quelle est sa concentration en ions $H₃O⁺$, en mol/L ? | A solution has $pH = ${pH}$. What is its $H₃O⁺$ concentration, in mol/L?`,
+        prompt: `محلول له $pH = ${pH}$. ما تركيز أيونات $H₃O⁺$ بالوحدة $mol/L$؟ | Une solution a un $pH = ${pH}$. Quelle est sa concentration en ions $H₃O⁺$, en mol/L ? | A solution has $pH = ${pH}$. What is its $H₃O⁺$ concentration, in mol/L?`,
         answer: formatPower(-pH),
         distractors: [pH, pH - 14, -pH - 1].map(formatPower),
         hint: 'أعكس اللوغاريتم العشري مع مراعاة الإشارة. | Inverse le logarithme décimal, en tenant compte du signe. | Undo the base-10 logarithm, and mind the sign.',
@@ -46,7 +46,7 @@ export default defineSkill({
           [`pKa = ${pKa}`, `pH = ${pH}`],
         ),
         answer: `$${answer}$`,
-        distractors: [`$${other}$`, 'لا أحد منهما | aucune | neither'],
+        distractors: [`$${other}$`, 'لا يهيمن أي منهما | aucune | neither'],
         hint: 'كلما صغر pH كثرت البروتونات في المحلول. | Plus le pH est bas, plus la solution est riche en protons. | The lower the pH, the more protons the solution holds.',
         explanation:
           pH < pKa
@@ -144,7 +144,7 @@ export default defineSkill({
       [3, 5],
       [
         [
-          'نخفف محلول حمض ضعيف عند درجة حرارة ثابتة. ماذا يحدث لثابتة الحمضية؟ | On dilue un acide faible à température constante. Que fait la constante d’acidité ? | A weak acid is diluted at constant temperature. What does the acidity constant do?',
+          'نخفف محلول حمض ضعيف عند درجة حرارة ثابتة. ماذا يحدث لثابتة الحمضية؟ | On dilue un acide faible à température constante. Comment évolue la constante d’acidité ? | A weak acid is diluted at constant temperature. What happens to the acidity constant?',
           [
             'لا تتغير | elle ne varie pas | it stays the same',
             'تزداد | elle augmente | it increases',

@@ -158,7 +158,7 @@ export default defineSkill({
             sampleCurve((time) => 6 * Math.cos((2 * Math.PI * time) / period), 0, 2 * period),
           ],
         },
-        hint: 'أقرأ الدور الخاص، ثم أربع تعبيره. | Lis la période propre, puis élève son expression au carré. | Read the natural period, then square its formula.',
+        hint: 'أقرأ الدور الخاص، ثم أحسب مربع تعبيره. | Lis la période propre, puis élève son expression au carré. | Read the natural period, then square its formula.',
         law: 'L = \\frac{T_0^2}{4\\pi^2 C}',
         steps: [`$T₀ = ${period} ms$`, '$(1 ms)² ÷ 1 µF = 1 H$'],
         expression: `${period}² ÷ (40 × ${capacitance})`,

@@ -29,7 +29,7 @@ export default defineSkill({
       [1, 2],
       [
         [
-          'أي موجة طولية؟ | Quelle onde est longitudinale ? | Which wave is longitudinal?',
+          'أي هذه الموجات طولية؟ | Quelle onde est longitudinale ? | Which wave is longitudinal?',
           [
             'الصوت في الهواء | le son dans l’air | sound in air',
             'موجة طول حبل | l’onde sur une corde | a wave on a rope',

@@ -28,7 +28,8 @@ export default defineSkill({
     homogeneous: defineForm([1], (random) => {
       const answer = random.pick(HOMOGENEOUS_MIXTURES)
       return {
-        prompt: 'أي خليط متجانس؟ | Quel mélange est homogène ? | Which mixture is homogeneous?',
+        prompt:
+          'أي هذه الخلائط متجانس؟ | Quel mélange est homogène ? | Which mixture is homogeneous?',
         answer,
         distractors: random.sample(HETEROGENEOUS_MIXTURES, 2),
         hint: 'أتخيل كل خليط بعد تحريكه وتركه يسكن. | Imagine chaque mélange agité, puis laissé au repos. | Picture each mixture stirred, then left to stand.',
@@ -39,7 +40,7 @@ export default defineSkill({
       const answer = random.pick(HETEROGENEOUS_MIXTURES)
       return {
         prompt:
-          'أي خليط غير متجانس؟ | Quel mélange est hétérogène ? | Which mixture is heterogeneous?',
+          'أي هذه الخلائط غير متجانس؟ | Quel mélange est hétérogène ? | Which mixture is heterogeneous?',
         answer,
         distractors: random.sample(HOMOGENEOUS_MIXTURES, 2),
         hint: 'في أي خليط يبقى المكونان ظاهرين؟ | Dans quel mélange voit-on encore deux constituants ? | In which mixture can both parts still be seen?',

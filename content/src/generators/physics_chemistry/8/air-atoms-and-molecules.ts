@@ -3,14 +3,14 @@ import { formatMolecule, listAtoms } from '../forms/chemistry'
 import { askValue, defineQuestions } from '../forms/items'
 
 const ELEMENTS = [
-  { symbol: 'C', name: phrase('الكربون | de carbone | carbon'), distractors: ['Ca', 'Co', 'Cl'] },
+  { symbol: 'C', name: phrase('الكربون | de carbone | carbon'), distractors: ['Ca', 'K', 'Co'] },
   {
     symbol: 'H',
     name: phrase('الهيدروجين | d’hydrogène | hydrogen'),
     distractors: ['He', 'Hg', 'N'],
   },
   { symbol: 'O', name: phrase('الأوكسجين | d’oxygène | oxygen'), distractors: ['Os', 'N', 'C'] },
-  { symbol: 'N', name: phrase('الأزوت | d’azote | nitrogen'), distractors: ['Ar', 'Ni', 'Na'] },
+  { symbol: 'N', name: phrase('الأزوت | d’azote | nitrogen'), distractors: ['A', 'Ni', 'Na'] },
 ]
 const MOLECULES = ['H2O', 'CO2', 'CH4', 'NH3', 'C3H8', 'C4H10', 'C2H4O2', 'C6H12O6']
 

@@ -52,7 +52,7 @@ export default defineSkill({
           'البوتان هو المحروق، وثنائي الأوكسجين هو المحرق. | Le butane est le combustible, et le dioxygène le comburant. | Butane is the fuel, and oxygen is the oxidiser.',
         ],
         [
-          'أي تحول كيميائي؟ | Quelle transformation est chimique ? | Which change is chemical?',
+          'أي هذه التحولات كيميائي؟ | Quelle transformation est chimique ? | Which change is chemical?',
           [
             'احتراق الخشب | le bois brûle | wood burns',
             'انصهار الجليد | la glace fond | ice melts',

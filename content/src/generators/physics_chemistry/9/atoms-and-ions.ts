@@ -67,7 +67,7 @@ export default defineSkill({
           'يحمل كل إلكترون شحنة ابتدائية سالبة واحدة. | Chaque électron porte une charge élémentaire négative. | Each electron carries one negative elementary charge.',
         ],
         [
-          'أي نوع هو أنيون متعدد الذرات؟ | Quelle espèce est un anion polyatomique ? | Which species is a polyatomic anion?',
+          'أي هذه الأنواع أنيون متعدد الذرات؟ | Quelle espèce est un anion polyatomique ? | Which species is a polyatomic anion?',
           ['$SO₄²⁻$', '$NH₄⁺$', '$Cl⁻$', '$CO₂$'],
           'أفحص إشارة الشحنة وعدد الذرات. | Regarde le signe de la charge et le nombre d’atomes. | Check the sign of the charge and the number of atoms.',
           'أيون الكبريتات سالب ومكون من خمس ذرات. | L’ion sulfate est négatif et formé de cinq atomes. | The sulfate ion is negative and made of five atoms.',

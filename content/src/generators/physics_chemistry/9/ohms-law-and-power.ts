@@ -44,7 +44,7 @@ export default defineSkill({
           'الكيلوواط ساعة جداء قدرة في مدة، فهو وحدة للطاقة. | Le kilowattheure est une puissance multipliée par une durée : c’est une énergie. | A kilowatt-hour is a power multiplied by a time, which is an energy.',
         ],
         [
-          'نضاعف التوتر بين مربطي موصل أومي. ماذا يحدث لشدة التيار؟ | On double la tension aux bornes d’un conducteur ohmique. Que fait l’intensité ? | The voltage across a resistor is doubled. What does the current do?',
+          'نضاعف التوتر بين مربطي موصل أومي. ماذا يحدث لشدة التيار؟ | On double la tension aux bornes d’un conducteur ohmique. Comment évolue l’intensité ? | The voltage across a resistor is doubled. What happens to the current?',
           [
             'تتضاعف | elle double | it doubles',
             'تنقص إلى النصف | elle baisse de moitié | it halves',
