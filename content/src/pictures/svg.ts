@@ -131,8 +131,15 @@ export function drawArrow(from: Point, to: Point, color: string = INK, width = 2
   return drawLine([from, to], color, width) + drawLine(head, color, width)
 }
 
+/** Throws when `body`, the content of a root element, has an `<svg>` element of its own. */
+export function assertNoNestedSvg(body: string): void {
+  if (/<svg\b/.test(body))
+    throw new Error('picture has a nested <svg>, which react-native-svg misplaces: use <g>')
+}
+
 /** Wraps `drawing` in a root element, and scales its natural size down to the maximum. */
 export function createPicture({ body, width, height }: Drawing): Picture {
+  assertNoNestedSvg(body)
   const scale = Math.min(1, MAX_PICTURE_WIDTH / width, MAX_PICTURE_HEIGHT / height)
   const viewBox = `0 0 ${roundCoordinate(width)} ${roundCoordinate(height)}`
   return {

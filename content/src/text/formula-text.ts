@@ -7,6 +7,8 @@ import { FUNCTION_WORDS } from './vocabulary'
 
 const INVISIBLE_OPERATORS = /[\u2061-\u2064]/g
 const SPACED_OPERATOR = /^[+−×÷=≠≈<>≤≥⩽⩾∈∉⇒⇔→∪∩]$/
+/** The charge of an ion, or the side of a limit. */
+const SIGNED_SUPERSCRIPT = /^\d?\s*[+−]$/
 const ACCENT_WORDS = { '→': 'vector', '⃗': 'vector', '^': 'angle', ˆ: 'angle', '̂': 'angle' } as const
 
 function getTokenText(node: MmlNode): string {
@@ -87,6 +89,7 @@ function convertToSpeech(node: MmlNode | undefined, language: Language): string 
     case 'mroot':
       return ` ${getWord('root')} ${second}, ${first}, `
     case 'msup':
+      if (SIGNED_SUPERSCRIPT.test(second)) return ` ${first} ${second}, `
       return ` ${first}${{ 2: '²', 3: '³', '′': '′', '″': '″', '∘': '°' }[second] ?? ` ${getWord('power')} ${second},`} `
     case 'msub':
     case 'munder':

@@ -2,7 +2,7 @@ import { FORMULA_FONT_SIZE, type Picture } from '@fanous/domain'
 import type { MmlNode } from '@mathjax/src/js/core/MmlTree/MmlNode.js'
 
 import { requirePackage } from '../paths'
-import { MAX_PICTURE_WIDTH, roundCoordinate } from '../pictures/svg'
+import { assertNoNestedSvg, MAX_PICTURE_WIDTH, roundCoordinate } from '../pictures/svg'
 import { createLazy, memoize } from '../utilities'
 
 export interface Formula {
@@ -45,20 +45,20 @@ const getMathJax = createLazy(() => {
 })
 
 /**
- * MathJax draws the middle of a stretched arrow or bar 1.5 times too long and clips it with a nested
+ * MathJax draws the middle of a stretched arrow or brace 1.5 times too long and clips it with a nested
  * `<svg>`, which react-native-svg lays out as a separate view. Scaling it to fit needs no clipping.
  */
 function flattenNestedSvg(markup: string): string {
-  return markup.replace(
-    /<svg [^>]*x="([^"]+)" y="([^"]+)" viewBox="([^"]+)">(.*?)<\/svg>/g,
-    (_, x: string, y: string, viewBox: string, body: string) => {
-      const [left = 0, top = 0, width = 0, height = 0] = viewBox.split(' ').map(Number)
-      const scale = body.includes('scale(1,') ? '1 0.667' : '0.667 1'
-      const target = [Number(x) + width / 2, Number(y) + height / 2].map(Math.round)
-      const center = [-left - width / 2, -top - height / 2].map(Math.round)
-      return `<g transform="translate(${target.join(' ')}) scale(${scale}) translate(${center.join(' ')})">${body}</g>`
-    },
-  )
+  return markup.replace(/<svg( [^>]*)>(.*?)<\/svg>/g, (_, attributes: string, body: string) => {
+    const readNumbers = (name: string): number[] =>
+      new RegExp(` ${name}="([^"]+)"`).exec(attributes)?.[1]?.split(' ').map(Number) ?? []
+    const [[x = 0], [y = 0]] = [readNumbers('x'), readNumbers('y')]
+    const [left = 0, top = 0, width = 0, height = 0] = readNumbers('viewBox')
+    const scale = body.includes('scale(1,') ? '1 0.667' : '0.667 1'
+    const target = [x + width / 2, y + height / 2].map(Math.round)
+    const center = [-left - width / 2, -top - height / 2].map(Math.round)
+    return `<g transform="translate(${target.join(' ')}) scale(${scale}) translate(${center.join(' ')})">${body}</g>`
+  })
 }
 
 /** Pads the picture so that its vertical center is the math axis, which aligns it with text. */
@@ -86,6 +86,7 @@ function createFormulaPicture(markup: string): Picture {
     .replace(/<path d=""[^>]*><\/path>/g, '')
     .replace(/><\/(?:path|rect)>/g, '/>')
     .replace(/<g( transform="[^"]*")?><path (d="[^"]*")\/><\/g>/g, '<path$1 $2/>')
+  assertNoNestedSvg(body)
   return {
     svg: `<svg xmlns="http://www.w3.org/2000/svg" viewBox="${box.join(' ')}">${body}</svg>`,
     width: roundCoordinate(naturalWidth * scale),

@@ -43,6 +43,17 @@ describe('compileText', () => {
     ['It weighs 1 kg, not 2.5 kg', 'en', 'It weighs 1 kilogram, not 2.5 kilograms'],
     ['$$\\frac{3}{4}$$', 'ar', '3 أرباع'],
     ['$$\\sqrt{x} + x^2$$', 'en', 'square root of x, plus x squared'],
+    ['$O²⁻$', 'fr', 'O 2 moins'],
+    ['$Al³⁺$', 'ar', 'Al 3 زائد'],
+    ['$e⁻$', 'en', 'e minus'],
+    ['$$Cu^{2+}$$', 'en', 'C u 2 plus'],
+    ['$10⁻³$', 'en', '10 to the power minus 3'],
+    ['$C + O₂ → CO₂$', 'fr', 'C plus O 2 donne CO 2'],
+    ['$A → B → C$', 'en', 'A, B, C'],
+    ['$2 N₂ + 4 H⁺$', 'en', '2 N 2 plus 4 H plus'],
+    ['$C = 22 µF$', 'en', 'C equals 22 microfarads'],
+    ['$L = 0,5 H$', 'fr', 'L égale 0,5 henry'],
+    ['$q = 1.6 × 10⁻¹⁹ C$', 'en', 'q equals 1.6 times 10 to the power minus 19 coulombs'],
     ['Louis [[XIV::quatorze]]', 'fr', 'Louis quatorze'],
     ['Le 6/11/1975, dans les années 1990', 'fr', undefined],
   ])('speaks "%s"', (text, language, expected) => {
@@ -72,9 +83,12 @@ describe('compileText', () => {
     expect(compile('$$]-2 ; 3]$$', 'fr').spokenText).toBe('intervalle de moins 2 exclu à 3 inclus')
   })
 
-  it('typesets a stretched arrow without a nested svg element', () => {
+  it.each([
+    ['arrow', '\\overrightarrow{ABC}'],
+    ['brace', '\\begin{cases}x = 1 \\\\ y = 2 \\\\ z = 3\\end{cases}'],
+  ])('typesets a stretched %s without a nested svg element', (_, tex) => {
     const context: TextContext = { language: 'fr', pictures: {} }
-    compileText('$$\\overrightarrow{ABC}$$', context)
+    compileText(`$$${tex}$$`, context)
     expect(Object.values(context.pictures)[0]?.svg.match(/<svg/g)).toHaveLength(1)
   })
 

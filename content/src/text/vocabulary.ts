@@ -158,6 +158,22 @@ export const UNIT_WORDS: Record<string, string> = {
   V: 'فولط | volt(s) | volt(s)',
   A: 'أمبير | ampère(s) | amp(s)',
   Ω: 'أوم | ohm(s) | ohm(s)',
+  kΩ: 'كيلوأوم | kilo-ohm(s) | kilohm(s)',
+  Wh: 'واط ساعة | wattheure(s) | watt-hour(s)',
+  mJ: 'مليجول | millijoule(s) | millijoule(s)',
+  mF: 'مليفاراد | millifarad(s) | millifarad(s)',
+  µF: 'ميكروفاراد | microfarad(s) | microfarad(s)',
+  µC: 'ميكروكولوم | microcoulomb(s) | microcoulomb(s)',
+  µm: 'ميكرومتر | micromètre(s) | micrometre(s)',
+  µs: 'ميكروثانية | microseconde(s) | microsecond(s)',
+  'L/mol': 'لتر للمول | litre(s) par mole | litre(s) per mole',
+  δ: 'ديوبتري | dioptrie(s) | dioptre(s)',
+}
+
+/** Units whose symbols also name chemical elements. They are units only at the end of a formula. */
+export const AMBIGUOUS_UNIT_WORDS: Record<string, string> = {
+  H: 'هنري | henry(s) | henry(s)',
+  C: 'كولوم | coulomb(s) | coulomb(s)',
 }
 
 /** A regular expression alternation in which a symbol precedes its own prefixes. */
