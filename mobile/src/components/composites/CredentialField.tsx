@@ -8,9 +8,9 @@ import { useMessages } from '@/i18n/useMessages'
 import { credentialMessages } from './credentialMessages'
 
 const INPUT_PROPS = {
-  email: { inputMode: 'email', autoComplete: 'email' },
-  currentPassword: { secureTextEntry: true, autoComplete: 'current-password' },
-  newPassword: { secureTextEntry: true, autoComplete: 'new-password' },
+  email: { icon: 'envelope', inputMode: 'email', autoComplete: 'email' },
+  currentPassword: { icon: 'lock', secureTextEntry: true, autoComplete: 'current-password' },
+  newPassword: { icon: 'lock', secureTextEntry: true, autoComplete: 'new-password' },
 } satisfies Record<string, Partial<TextFieldProps>>
 
 export interface CredentialFieldProps<Values extends FieldValues> extends Pick<

@@ -6,6 +6,7 @@ import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
 import { LanguagePicker } from '@/components/composites/LanguagePicker'
+import { StarPattern } from '@/components/composites/StarPattern'
 import { ConfirmSheet } from '@/components/foundation/ConfirmSheet'
 import { ListGroup, ListRow } from '@/components/foundation/ListRow'
 import { Notice } from '@/components/foundation/Notice'
@@ -32,7 +33,8 @@ export function AccountScreen(): ReactElement {
 
   return (
     <Screen title={t('title')}>
-      <View className="flex-row items-center gap-3 rounded-large bg-surfaceInverse p-4">
+      <View className="flex-row items-center gap-3 overflow-hidden rounded-large bg-surfaceInverse p-4">
+        <StarPattern opacity={0.08} />
         <View className="h-14 w-14 items-center justify-center rounded-full bg-accent-tint">
           <Emoji icon={guardian.role === 'parent' ? house : school} size={36} />
         </View>
@@ -40,7 +42,13 @@ export function AccountScreen(): ReactElement {
           <LocalizedText variant="bodyLarge" weight={800} color={colors.accent.fill}>
             {t(guardian.role)}
           </LocalizedText>
-          <LocalizedText variant="label" weight={600} color={colors.text.inverse}>
+          <LocalizedText
+            variant="label"
+            weight={600}
+            color={colors.text.inverse}
+            numberOfLines={1}
+            ellipsizeMode="middle"
+          >
             {guardian.email}
           </LocalizedText>
         </View>

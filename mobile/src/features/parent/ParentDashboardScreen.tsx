@@ -16,6 +16,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
 import { ChildCard } from './components/ChildCard'
+import { TodayBanner } from './components/TodayBanner'
 import { parentMessages } from './messages'
 import { useChildren } from './queries'
 
@@ -72,7 +73,10 @@ export function ParentDashboardScreen(): ReactElement {
       <QueryView query={query}>
         {(children) =>
           children.length > 0 ? (
-            <ChildGrid profiles={children} />
+            <>
+              <TodayBanner profiles={children} />
+              <ChildGrid profiles={children} />
+            </>
           ) : (
             <StatusPanel
               illustration={

@@ -19,6 +19,22 @@ export const parentMessages = defineMessages('parent', {
     fr: 'Un compte peut avoir {{limit}} enfants au maximum.',
     en: 'An account can have at most {{limit}} children.',
   },
+  todayTitle: { ar: 'حصيلة اليوم', fr: 'Le point du jour', en: 'Today at a glance' },
+  noneActiveToday: {
+    ar: 'لا نشاط حتى الآن. درس واحد يكفي لإضاءة الفانوس.',
+    fr: 'Rien pour l’instant. Une leçon suffit pour allumer la lanterne.',
+    en: 'Nothing yet. One lesson is enough to light the lantern.',
+  },
+  someActiveToday: {
+    ar: 'من تعلّم اليوم من أطفالكم: {{active}} من {{total}}.',
+    fr: 'Enfants qui ont appris aujourd’hui : {{active}} sur {{total}}.',
+    en: '{{active}} of your {{total}} children learned today.',
+  },
+  allActiveToday: {
+    ar: 'أُضيء فانوس اليوم. كلمة تشجيع منكم تصنع الفرق!',
+    fr: 'La lanterne du jour est allumée. Un bravo fera plaisir !',
+    en: 'Today’s lantern is lit. A word of praise goes a long way!',
+  },
   activeToday: { ar: 'آخر نشاط: اليوم', fr: 'Activité aujourd’hui', en: 'Active today' },
   activeYesterday: {
     ar: 'آخر نشاط: أمس',
@@ -30,7 +46,7 @@ export const parentMessages = defineMessages('parent', {
     fr: 'Dernière activité le {{date}}',
     en: 'Last active {{date}}',
   },
-  averageMastery: { ar: 'نسبة التمكّن', fr: 'Maîtrise', en: 'Mastery' },
+  averageMastery: { ar: 'نسبة الإتقان', fr: 'Maîtrise', en: 'Mastery' },
   streak: {
     ar: {
       zero: 'أيام متتالية',
