@@ -8,7 +8,7 @@ export const badgeMessages = defineMessages('badges', {
     en: '{{count}} of {{total}}',
   },
   nextBadge: { ar: 'الوسام الأقرب', fr: 'Bientôt à toi', en: 'Almost yours' },
-  earned: { ar: 'تم الحصول عليه', fr: 'Obtenu', en: 'Earned' },
+  earned: { ar: 'مكتسَب', fr: 'Obtenu', en: 'Earned' },
   points: { ar: 'النقاط', fr: 'Points', en: 'Points' },
   streak: { ar: 'الأيام المتتالية', fr: 'Jours de suite', en: 'Streaks' },
   mastered_skills: { ar: 'الفوانيس المضاءة', fr: 'Lanternes allumées', en: 'Lanterns lit' },

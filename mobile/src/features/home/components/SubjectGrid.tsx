@@ -48,6 +48,9 @@ function TileTag({ tag }: { tag: string }): ReactElement {
 }
 
 function ArchTile({ testID, name, scale, renderIcon, tag, onPress }: TileProps): ReactElement {
+  const { isTablet } = useWindowLayout()
+  const artScale = isTablet ? 1.4 : 1
+  const phoneVariant = name.length > 9 ? 'label' : 'body'
   return (
     <RaisedSurface
       testID={testID}
@@ -58,12 +61,12 @@ function ArchTile({ testID, name, scale, renderIcon, tag, onPress }: TileProps):
       onPress={onPress}
     >
       <View className="items-center justify-center">
-        <SvgImage svg={ARCH_SVG} width={72} height={76} />
-        <View className="absolute pt-3">{renderIcon(44)}</View>
+        <SvgImage svg={ARCH_SVG} width={72 * artScale} height={76 * artScale} />
+        <View className="absolute pt-3">{renderIcon(44 * artScale)}</View>
       </View>
       <View className="min-h-9 grow justify-center">
         <LocalizedText
-          variant={name.length > 9 ? 'label' : 'body'}
+          variant={isTablet ? 'bodyLarge' : phoneVariant}
           weight={800}
           align="center"
           maxFontSizeMultiplier={1.25}
@@ -86,6 +89,7 @@ function MasteryTile({
   onPress,
 }: TileProps): ReactElement {
   const language = useInterfaceLanguage()
+  const { isTablet } = useWindowLayout()
   const masteryText = mastery ? formatPercent(mastery, language) : undefined
   return (
     <RaisedSurface
@@ -94,9 +98,13 @@ function MasteryTile({
       className="min-h-16 grow flex-row items-center gap-2.5 px-2.5 py-2"
       onPress={onPress}
     >
-      {renderIcon(32)}
+      {renderIcon(isTablet ? 56 : 32)}
       <View className="flex-1 gap-1">
-        <LocalizedText variant="label" maxFontSizeMultiplier={1.25}>
+        <LocalizedText
+          variant={isTablet ? 'bodyLarge' : 'label'}
+          weight={700}
+          maxFontSizeMultiplier={1.25}
+        >
           {name}
         </LocalizedText>
         {mastery !== undefined && <ProgressBar value={mastery} color={scale.fill} height={6} />}
@@ -113,7 +121,6 @@ export function SubjectGrid({ isCompact }: { isCompact: boolean }): ReactElement
   const catalog = useCatalog()
   const progress = useChildProgress()
   const { grade, quranEnabled } = useChildProfile()
-  const { isTablet } = useWindowLayout()
 
   const tiles = listSubjectsForGrade(catalog.subjects, grade).flatMap((subject): TileProps[] => {
     const skills = listSkills(catalog.skills, subject.id, grade)
@@ -143,7 +150,7 @@ export function SubjectGrid({ isCompact }: { isCompact: boolean }): ReactElement
 
   const Tile = isCompact ? MasteryTile : ArchTile
   return (
-    <ColumnGrid columnCount={(isCompact ? 2 : 3) + (isTablet ? 1 : 0)}>
+    <ColumnGrid columnCount={isCompact ? 2 : 3}>
       {tiles.map((tile) => (
         <Tile key={tile.testID} {...tile} />
       ))}
