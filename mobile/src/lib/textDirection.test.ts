@@ -1,4 +1,4 @@
-import { getDirectionMark, getScript, isolateForeignText } from './textDirection'
+import { getDirectionMark, getInputDirection, getScript, isolateForeignText } from './textDirection'
 
 test.each([
   ['Bonjour', 'latin'],
@@ -17,4 +17,13 @@ test('only a name in the other script is isolated', () => {
     '\u2068Sami\u2069',
     'سلمى',
   ])
+})
+
+test.each([
+  ['4 A', 'rtl', 'ltr'],
+  ['سلمى و.', 'ltr', 'rtl'],
+  ['12', 'rtl', 'rtl'],
+  ['', 'ltr', 'ltr'],
+] as const)('an input holding "%s" in a %s layout is %s', (text, layoutDirection, expected) => {
+  expect(getInputDirection(text, layoutDirection)).toBe(expected)
 })

@@ -32,6 +32,12 @@ export function getDirectionMark(text: string, direction: Direction): string {
   return startsInArabic && /[A-Za-z]/.test(text) ? '\u200E' : ''
 }
 
+/** Typed text cannot hold isolates, so it takes the direction of its first letter, if it has one. */
+export function getInputDirection(text: string, defaultDirection: Direction): Direction {
+  if (FIRST_LETTER_IS_ARABIC.test(text)) return 'rtl'
+  return /[A-Za-zÀ-ÿ]/.test(text) ? 'ltr' : defaultDirection
+}
+
 /** Wraps text of the other direction in Unicode isolates, so that it cannot reorder its sentence. */
 export function isolateForeignText(text: string, direction: Direction): string {
   const isForeign = direction === 'rtl' ? /[A-Za-z]/.test(text) : containsArabic(text)

@@ -9,6 +9,7 @@ import { TouchTarget } from '@/components/primitives/TouchTarget'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
+import { getInputDirection } from '@/lib/textDirection'
 
 export interface TextFieldProps extends TextInputProps {
   label: string
@@ -36,7 +37,8 @@ export function TextField({
   ...inputProps
 }: TextFieldProps): ReactElement {
   const t = useMessages(commonMessages)
-  const isRightToLeft = useDirection() === 'rtl' && !isLeftToRight
+  const layoutDirection = useDirection()
+  const direction = isLeftToRight ? 'ltr' : layoutDirection
   const [isFocused, setIsFocused] = useState(false)
   const [isRevealed, setIsRevealed] = useState(false)
   const validBorderColor = isFocused ? colors.brand.fill : colors.borderStrong
@@ -82,9 +84,9 @@ export function TextField({
               fontFamily: fontFamilies[600],
               fontSize: textStyles.bodyLarge.fontSize,
               // An input's alignment is physical, unlike that of text.
-              textAlign: isRightToLeft ? 'right' : 'left',
+              textAlign: direction === 'rtl' ? 'right' : 'left',
               textAlignVertical: inputProps.multiline ? 'top' : 'center',
-              writingDirection: isRightToLeft ? 'rtl' : 'ltr',
+              writingDirection: getInputDirection(inputProps.value ?? '', direction),
             },
             style,
           ]}
