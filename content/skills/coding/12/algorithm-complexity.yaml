@@ -204,10 +204,10 @@ items:
   - table:
       columns: [level, a, b, result]
       rows:
-        - [5, 200, 1, 200]
+        - [5, 400, 2, 200]
         - [5, 600, 4, 150]
     difficulty: "{level}"
-    prompt: "كلفة الخوارزمية A هي ${a}n$، وكلفة B هي ${b} × n²$. عند أي حجم موجب قطعا تتساوى الكلفتان؟ | L’algorithme A coûte ${a}n$, et B coûte ${b} × n²$. Pour quelle taille non nulle les coûts sont-ils égaux ? | Algorithm A costs ${a}n$, and B costs ${b} × n²$. At what non-zero size are the costs equal?"
+    prompt: "كلفة الخوارزمية A هي ${a}n$، وكلفة B هي ${b}n²$. عند أي حجم موجب قطعا تتساوى الكلفتان؟ | L’algorithme A coûte ${a}n$, et B coûte ${b}n²$. Pour quelle taille non nulle les coûts sont-ils égaux ? | Algorithm A costs ${a}n$, and B costs ${b}n²$. At what non-zero size are the costs equal?"
     number: "{result}"
     hint: "أكتب المعادلة وأختزل بالعدد $n$. | Écris l’équation et simplifie par $n$. | Write the equation and divide by $n$."
     explanation: "$n = {a} ÷ {b} = {result}$. بعد هذا الحجم تصير A أسرع. | $n = {a} ÷ {b} = {result}$. Au-delà, A est plus rapide. | $n = {a} ÷ {b} = {result}$. Beyond that, A is faster."

@@ -179,7 +179,7 @@ items:
     passage: 'بتصرف عن لوك: لو انتقلت نفس أمير، ومعها وعيه بحياته الماضية، إلى جسد إسكافي، لرأى الناس أمامهم الإسكافي. لكنه سيكون نفس شخص الأمير، مسؤولا عن أفعال الأمير وحدها. | D’après Locke : si l’âme d’un prince, avec la conscience de sa vie passée, entrait dans le corps d’un savetier, chacun verrait le savetier. Il serait pourtant la même personne que le prince, responsable des seuls actes du prince. | Adapted from Locke: if a prince’s soul, with the consciousness of his past life, entered a cobbler’s body, everyone would see the cobbler. Yet he would be the same person as the prince, answerable only for the prince’s acts.'
   - difficulty: 5
     prompt: أي حالة تمثل أقوى اعتراض على لوك؟ | Quel cas fait la plus forte objection à Locke ? | Which case is the strongest objection to Locke?
-    answer: لا أذكر طفولتي مع أنها طفولتي | j’ai oublié une enfance qui reste la mienne | I forget a childhood that is still mine
+    answer: لا أذكر طفولتي مع أنها طفولتي | j’ai oublié une enfance qui reste la mienne | my forgotten childhood is still mine
     distractors:
       - تغير وجهي وما زلت أذكر ماضيّ | mon visage a changé, mais je me souviens | my face changed but I still remember
       - غيرت مهنتي وما زلت أذكر ماضيّ | j’ai changé de métier, mais je me souviens | I changed jobs but I still remember
@@ -199,7 +199,7 @@ items:
     prompt: ماذا يلزم عن النص بشأن شخص لم يعد قادرا على العمل؟ | Que s’ensuit-il pour une personne qui ne peut plus travailler ? | What follows for a person who can no longer work?
     answer: تبقى كرامته كاملة | sa dignité reste entière | their dignity remains whole
     distractors:
-      - تنقص كرامته بنقص نفعه | sa dignité baisse avec son utilité | their dignity falls with their use
+      - تنقص كرامته بنقص نفعه | sa dignité baisse avec son utilité | their dignity falls with their usefulness
       - تتوقف كرامته على ثروته | sa dignité dépend de sa fortune | their dignity depends on wealth
     hint: هل المنفعة من باب السعر أم الكرامة؟ | L’utilité relève-t-elle du prix ou de la dignité ? | Is usefulness a matter of price or dignity?
     explanation: للمهارة سعر، أما قيمة الشخص فمطلقة. | Une compétence a un prix ; la valeur de la personne est absolue. | A skill has a price; a person’s worth is absolute.
@@ -232,9 +232,9 @@ items:
     explanation: لا طبيعة مسبقة عند سارتر، فيمكن دائما الاختيار من جديد. | Sans nature préalable, on peut toujours choisir autrement. | With no prior nature, one can always choose differently.
   - difficulty: 5
     prompt: يصف مونيي حرية الشخص بأنها مشروطة. أي حالة توضح ذلك؟ | Mounier parle d’une liberté sous conditions. Quel cas l’illustre ? | Mounier speaks of freedom under conditions. Which case illustrates it?
-    answer: مصابة تبني مسارا يراعي إصابتها | une femme blessée bâtit un projet adapté | an injured woman builds a plan to suit
+    answer: مصابة تبني مسارا يراعي إصابتها | une femme blessée bâtit un projet adapté | an injured woman adapts her plans
     distractors:
-      - مصابة تنكر وجود أي حدود | une femme blessée nie avoir la moindre limite | an injured woman denies any limits
-      - مصابة ترى كل اختيار مستحيلا | une femme blessée croit tout choix impossible | an injured woman thinks choice impossible
+      - مصابة تنكر وجود أي حدود | une femme blessée nie avoir la moindre limite | an injured woman denies having limits
+      - مصابة ترى كل اختيار مستحيلا | une femme blessée croit tout choix impossible | an injured woman thinks she has no choice
     hint: يجب الجمع بين الوضع والاختيار. | Il faut à la fois la situation et le choix. | Both the situation and choice must be present.
     explanation: تنطلق الحرية من وضع واقعي وتتخذ عوائقه سندا. | La liberté part d’une situation réelle et prend appui sur l’obstacle. | Freedom starts from a real situation and builds on its obstacles.

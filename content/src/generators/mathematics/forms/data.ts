@@ -162,7 +162,7 @@ export function averageSales(sales: Sales): NumberItem | undefined {
     ...totalSales(sales),
     prompt: ask(
       sales,
-      'لو باع المجموع نفسه موزعا بالتساوي على هذه الأيام، كم يبيع كل يوم؟ | Avec le même total, réparti également sur ces jours, combien en vendrait-il par jour ? | If the same total were spread equally over these days, how many would he sell each day?',
+      'لو باع المجموع نفسه موزعا بالتساوي على هذه الأيام، فكم كان سيبيع كل يوم؟ | Avec le même total, réparti également sur ces jours, combien en vendrait-il par jour ? | If the same total were spread equally over these days, how many would he sell each day?',
     ),
     number: total / dayCount,
     hint: `أحسب المجموع، ثم أقسمه على ${dayCount}. | Calcule le total, puis divise-le par ${dayCount}. | Find the total, then divide it by ${dayCount}.`,

@@ -108,9 +108,9 @@ export default defineSkill({
         [
           'نضغط هواء محجوزا في محقن. ماذا يحدث لجزيئاته؟ | On comprime l’air enfermé dans une seringue. Que font ses molécules ? | The air sealed in a syringe is compressed. What happens to its molecules?',
           [
-            'تتقارب | elles se rapprochent | they get closer',
+            'تتقارب | elles se rapprochent | they move closer',
             'يصغر حجمها | elles rapetissent | they get smaller',
-            'ينقص عددها | leur nombre diminue | they get fewer',
+            'ينقص عددها | leur nombre diminue | their number falls',
           ],
           'ماذا يوجد بين جزيئات الغاز؟ | Qu’y a-t-il entre les molécules d’un gaz ? | What lies between the molecules of a gas?',
           'ينقص الفراغ بين الجزيئات، ولا يتغير عددها ولا حجمها. | Le vide entre les molécules diminue ; leur nombre et leur taille ne changent pas. | The space between the molecules shrinks; their number and size do not change.',
