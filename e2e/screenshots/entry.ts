@@ -18,3 +18,24 @@ scenario('welcome and code entry', async ({ device, capture }) => {
   await device.getByTestId('lockout').waitFor()
   await capture('code-entry-lockout')
 })
+
+scenario('adult PIN', async ({ api, device, language, capture }) => {
+  const parent = await api.createAdult('parent', { locale: language })
+  const child = await api.createChild(parent)
+  const enterPin = (pin: string): Promise<void> =>
+    device.tap(...[...pin].map((digit) => `pin-key-${digit}`))
+  await device.signInAdult(parent)
+  await device.tap(`hand-over-${child.id}`)
+  for (const pin of ['2580', '2581']) await enterPin(pin)
+  await capture('parent-hand-over-mismatch')
+  for (const pin of ['2580', '2580']) await enterPin(pin)
+  await device.waitForChildHome()
+
+  await device.tap('tab-profile', 'switch-child', 'role-parent', 'pin-key-1')
+  await capture('unlock')
+  await enterPin('111')
+  await capture('unlock-error')
+  for (const pin of ['2222', '3333', '4444', '5555']) await enterPin(pin)
+  await device.getByTestId('lockout').waitFor()
+  await capture('unlock-lockout')
+})
