@@ -46,6 +46,11 @@ export function defineMessages<Key extends string>(
   return { namespace, messages }
 }
 
+/** Contracts `de` and `que` before an interpolated name that starts with a vowel: `d’Adam`. */
+export function addFrenchElision(text: string): string {
+  return text.replace(/ (d|qu)e (?=[AEIOUÂÉÈÎ])/g, ' $1’')
+}
+
 /** French keeps these marks on the line of the word that they belong to. */
 export function addFrenchSpacing(text: string): string {
   return text.replace(/ ([!?:;»%])/g, '\u00A0$1').replace(/« /g, '«\u00A0')
@@ -73,7 +78,7 @@ export function createTranslate<Key extends string>(
       replace,
       interpolation: { escapeValue: false },
     })
-    return language === 'fr' ? addFrenchSpacing(text) : text
+    return language === 'fr' ? addFrenchSpacing(addFrenchElision(text)) : text
   }
   return (key, values) => {
     if (values) return translate(key, values)

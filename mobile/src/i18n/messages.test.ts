@@ -3,7 +3,12 @@ import path from 'node:path'
 
 import { LANGUAGES } from '@fanous/domain'
 
-import { createTranslate, type Message, type MessageCatalog } from './defineMessages'
+import {
+  addFrenchElision,
+  createTranslate,
+  type Message,
+  type MessageCatalog,
+} from './defineMessages'
 import { GUIDE_LINES, pickGuideLine } from './guideLines'
 import { COMMON_GUIDE_EVENTS } from './guideLines/types'
 import { commonMessages } from './messages'
@@ -88,4 +93,13 @@ describe.each(Object.keys(GUIDE_LINES) as (keyof typeof GUIDE_LINES)[])('%s', (g
 
     expect(lines.filter((line, index) => line === lines[index - 1])).toEqual([])
   })
+})
+
+test.each([
+  ['Le code de Adam', 'Le code d’Adam'],
+  ['dès que Imane', 'dès qu’Imane'],
+  ['Le code de Sami', 'Le code de Sami'],
+  ['Le code Amal', 'Le code Amal'],
+])('French elision turns "%s" into "%s"', (text, expected) => {
+  expect(addFrenchElision(text)).toBe(expected)
 })
