@@ -2,6 +2,7 @@ import { sizes } from '@fanous/design-tokens'
 import { useWindowDimensions } from 'react-native'
 
 const SHORT_WINDOW_HEIGHT = 720
+const TALL_WINDOW_HEIGHT = 1000
 
 export interface WindowLayout {
   width: number
@@ -11,6 +12,8 @@ export interface WindowLayout {
   isTablet: boolean
   /** A small phone, or any phone held sideways. */
   isShort: boolean
+  /** A tablet held upright. */
+  isTall: boolean
 }
 
 export function useWindowLayout(): WindowLayout {
@@ -21,5 +24,6 @@ export function useWindowLayout(): WindowLayout {
     contentWidth: Math.min(width, sizes.columnWidth) - 2 * sizes.screenMargin,
     isTablet: width >= sizes.tabletBreakpoint,
     isShort: height < SHORT_WINDOW_HEIGHT,
+    isTall: height >= TALL_WINDOW_HEIGHT,
   }
 }

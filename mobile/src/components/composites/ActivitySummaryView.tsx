@@ -83,11 +83,12 @@ export function ActivitySummaryView({
   const t = useMessages(compositeMessages)
   const { clock, playEffect } = useRuntime()
   const insets = useSafeAreaInsets()
-  const { isShort } = useWindowLayout()
+  const { isShort, isTall } = useWindowLayout()
   const isSecondary = getAgeBand(useChildProfile().grade) === 'secondary'
   const streak = getDisplayedStreak(outcome.progress, clock.getToday())
   const hasNewBadge = outcome.newBadges.length > 0
-  const figureSize = (isShort ? 140 : 230) - (hasNewBadge ? 30 : 0)
+  const fullFigureSize = isTall ? 340 : 230
+  const figureSize = (isShort ? 140 : fullFigureSize) - (hasNewBadge ? 30 : 0)
   useLightStatusBar()
   useAnnouncement(`${title} ${message}`)
   useEffect(() => playEffect(hasNewBadge ? 'badge' : 'finish'), [playEffect, hasNewBadge])

@@ -57,7 +57,7 @@ export function GradePicker({ value, onChange, errorMessage }: GradePickerProps)
       />
       <View role="radiogroup" accessibilityLabel={t(stage)} className="flex-row gap-1.5">
         {GRADES_BY_STAGE[stage].map((grade, index) => (
-          <View key={grade} className="flex-1">
+          <View key={grade} className={yearNames[grade] ? 'flex-auto' : 'flex-1'}>
             <Chip
               testID={`grade-${grade}`}
               label={yearNames[grade] ?? String(index + 1)}

@@ -1,4 +1,5 @@
-import { colors } from '@fanous/design-tokens'
+import { colors, sizes } from '@fanous/design-tokens'
+import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -39,12 +40,13 @@ export function SegmentedControl<Value extends string>({
   testID,
 }: SegmentedControlProps<Value>): ReactElement {
   const palette = PALETTES[background]
+  const isDense = options.length > 3
   return (
     <View
       role="radiogroup"
       accessibilityLabel={accessibilityLabel}
-      className="flex-row rounded-full"
-      style={{ backgroundColor: palette.track }}
+      className="flex-row flex-wrap"
+      style={{ backgroundColor: palette.track, borderRadius: sizes.touchTarget / 2 }}
     >
       {options.map((option) => {
         const isSelected = option.value === value
@@ -59,11 +61,11 @@ export function SegmentedControl<Value extends string>({
             onPress={() => onChange(option.value)}
           >
             <View
-              className="grow justify-center rounded-full px-2"
+              className={clsx('grow justify-center rounded-full', isDense ? 'px-0.5' : 'px-2')}
               style={isSelected && { backgroundColor: palette.thumb }}
             >
               <LocalizedText
-                variant={options.length > 3 ? 'label' : 'body'}
+                variant={isDense ? 'label' : 'body'}
                 weight={700}
                 align="center"
                 color={isSelected ? palette.thumbText : palette.text}

@@ -22,7 +22,7 @@ export function StatTile({ value, label, emoji, tone, testID }: StatTileProps): 
     <View
       testID={testID}
       accessible
-      className="flex-1 items-center justify-center rounded-medium border-2 px-1 py-2"
+      className="flex-1 items-center rounded-medium border-2 px-1 py-2"
       style={{
         backgroundColor: tintedScale?.tint ?? colors.surface,
         borderColor: tintedScale?.tint ?? colors.border,

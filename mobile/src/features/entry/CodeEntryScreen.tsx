@@ -49,7 +49,8 @@ export function CodeEntryScreen(): ReactElement {
   const tCommon = useMessages(commonMessages)
   const { childSessions } = useRuntime()
   const showToast = useShowToast()
-  const { isShort } = useWindowLayout()
+  const { isShort, isTall } = useWindowLayout()
+  const fullGuideSize = isTall ? 240 : 140
   const [code, setCode] = useState('')
   const [status, setStatus] = useState<Status>('typing')
   const [remainingSeconds, startCountdown] = useLockoutCountdown(childSessions.codeLockout)
@@ -109,7 +110,7 @@ export function CodeEntryScreen(): ReactElement {
         <Guide
           guideId={isLocked ? 'zahra' : 'nour'}
           pose={status === 'typing' ? 'idle' : 'think'}
-          size={isShort ? 92 : 140}
+          size={isShort ? 92 : fullGuideSize}
         />
         <SpeechBubble>
           <LocalizedText

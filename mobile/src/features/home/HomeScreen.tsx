@@ -51,7 +51,7 @@ function HomeContent(): ReactElement {
           ) : (
             <Notice tone="accent" icon="cloud-arrow-down" message={t('nothingDownloaded')} />
           )}
-          <View className="-mb-1 flex-row items-center justify-between gap-2">
+          <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-2">
             <LocalizedText role="heading" variant="heading">
               {t('subjects')}
             </LocalizedText>

@@ -10,7 +10,7 @@ export const parentMessages = defineMessages('parent', {
   },
   emptyBody: {
     ar: 'يكفي الاسم والمستوى. الدخول برمز سري، دون بريد إلكتروني ولا رقم هاتف.',
-    fr: 'Un prénom et un niveau suffisent. Votre enfant entre avec un code secret, sans e-mail ni téléphone.',
+    fr: 'Un prénom et un niveau suffisent. Votre enfant entre avec un code secret, sans téléphone ni e-mail.',
     en: 'A name and a level are enough. Your child signs in with a secret code, with no e-mail or phone number.',
   },
   addChild: { ar: 'إضافة طفل', fr: 'Ajouter un enfant', en: 'Add child' },
@@ -19,7 +19,7 @@ export const parentMessages = defineMessages('parent', {
     fr: 'Un compte peut avoir {{limit}} enfants au maximum.',
     en: 'An account can have at most {{limit}} children.',
   },
-  todayTitle: { ar: 'حصيلة اليوم', fr: 'Le point du jour', en: 'Today at a glance' },
+  todayTitle: { ar: 'حصيلة اليوم', fr: 'Le bilan du jour', en: 'Today at a glance' },
   noneActiveToday: {
     ar: 'لا نشاط حتى الآن. درس واحد يكفي لإضاءة الفانوس.',
     fr: 'Rien pour l’instant. Une leçon suffit pour allumer la lanterne.',
@@ -27,7 +27,7 @@ export const parentMessages = defineMessages('parent', {
   },
   someActiveToday: {
     ar: 'من تعلّم اليوم من أطفالكم: {{active}} من {{total}}.',
-    fr: 'Enfants qui ont appris aujourd’hui : {{active}} sur {{total}}.',
+    fr: 'La lanterne est allumée pour {{active}} de vos {{total}} enfants.',
     en: '{{active}} of your {{total}} children learned today.',
   },
   allActiveToday: {

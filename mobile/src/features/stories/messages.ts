@@ -4,7 +4,7 @@ export const storyMessages = defineMessages('stories', {
   title: { ar: 'قصص', fr: 'Histoires', en: 'Stories' },
   greeting: {
     ar: 'في حقيبتي حكاية من كل مدينة. بأيها نبدأ؟',
-    fr: 'Ma sacoche est pleine d’histoires. Laquelle veux-tu ?',
+    fr: 'Ma sacoche est pleine d’histoires. Choisis-en une !',
     en: 'My satchel is full of stories. Which one shall we read?',
   },
   language: { ar: 'لغة القصة', fr: 'Langue de l’histoire', en: 'Story language' },

@@ -3,7 +3,7 @@ import { defineMessages } from '@/i18n/defineMessages'
 export const mapMessages = defineMessages('subjectMap', {
   masteredCount: {
     ar: 'الفوانيس: {{count}} من {{total}}',
-    fr: 'Lanternes : {{count}} sur {{total}}',
+    fr: '{{count}}/{{total}} lanternes',
     en: '{{count}} of {{total}} lanterns',
   },
   changePath: { ar: 'اختيار المسار', fr: 'Choisir un parcours', en: 'Choose a path' },

@@ -110,7 +110,7 @@ export function CompactHeader({ nextActivity }: HomeHeaderProps): ReactElement {
           variant={title.length > 14 ? 'body' : 'heading'}
           weight={800}
           numberOfLines={2}
-          className="flex-1"
+          className="min-w-0 flex-1"
         >
           {title}
         </LocalizedText>

@@ -85,9 +85,10 @@ export function NextActivityBanner({ nextActivity }: { nextActivity: NextActivit
           {mastery === undefined ? caption : `${caption} · ${formatPercent(mastery, language)}`}
         </LocalizedText>
         <LocalizedText
-          variant={title.length > 36 ? 'heading' : 'title'}
+          variant={title.length > 24 ? 'heading' : 'title'}
           color={colors.text.inverse}
-          className="pb-2"
+          className="max-w-full pb-2"
+          maxFontSizeMultiplier={1.25}
         >
           {title}
         </LocalizedText>
@@ -101,9 +102,9 @@ export function NextActivityBanner({ nextActivity }: { nextActivity: NextActivit
           onPress={open}
         />
       </View>
-      <View className="h-28 w-28 items-center justify-center">
-        <View className="absolute h-28 w-28 rounded-full bg-accent-fill opacity-15" />
-        <LogoMark height={112} />
+      <View className="h-24 w-24 items-center justify-center">
+        <View className="absolute h-24 w-24 rounded-full bg-accent-fill opacity-15" />
+        <LogoMark height={96} />
       </View>
     </View>
   )

@@ -126,11 +126,15 @@ export function ClassScreen(): ReactElement {
   )
 }
 
+/** In a narrower window, icons would wrap the French labels of the two roster buttons. */
+const MIN_WIDTH_FOR_ICONS = 380
+
 /** An empty class is usually filled from a list, so pasting is then the main action. */
 function RosterButtons({ isClassEmpty }: { isClassEmpty: boolean }): ReactElement {
   const t = useMessages(classMessages)
   const router = useRouter()
   const path = `/school/classes/${useClassId()}/add`
+  const hasIcons = useWindowLayout().width >= MIN_WIDTH_FOR_ICONS
   return (
     <View className="flex-row gap-2">
       <Button
@@ -138,7 +142,7 @@ function RosterButtons({ isClassEmpty }: { isClassEmpty: boolean }): ReactElemen
         className="flex-auto"
         size="small"
         variant={isClassEmpty ? 'brand' : 'outline'}
-        icon="paste"
+        icon={hasIcons ? 'paste' : undefined}
         label={t('pasteList')}
         onPress={() => router.push(path)}
       />
@@ -147,7 +151,7 @@ function RosterButtons({ isClassEmpty }: { isClassEmpty: boolean }): ReactElemen
         variant={isClassEmpty ? 'outline' : 'brand'}
         className="flex-auto"
         size="small"
-        icon="plus"
+        icon={hasIcons ? 'plus' : undefined}
         label={t('addStudent')}
         onPress={() => router.push(`${path}?mode=single`)}
       />
