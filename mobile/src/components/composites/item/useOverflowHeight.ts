@@ -13,25 +13,26 @@ export interface OverflowMeasurement {
 /** Measures by how much a scroll view's content exceeds it, so that a picture can shrink by as much. */
 export function useOverflowHeight(): OverflowMeasurement {
   const windowHeight = useWindowLayout().height
-  const viewportHeight = useRef(0)
-  const contentHeight = useRef(0)
+  const viewport = useRef({ windowHeight: 0, height: 0 })
+  const content = useRef({ windowHeight: 0, height: 0 })
   const [overflow, setOverflow] = useState({ windowHeight, height: 0 })
   const overflowHeight = overflow.windowHeight === windowHeight ? overflow.height : 0
 
   function measure(): void {
-    const excess = contentHeight.current - viewportHeight.current
-    if (viewportHeight.current > 0 && excess > 1)
-      setOverflow({ windowHeight, height: overflowHeight + excess })
+    // After a rotation the two heights arrive separately, and the older one must not be compared.
+    if (viewport.current.windowHeight !== content.current.windowHeight) return
+    const excess = content.current.height - viewport.current.height
+    if (excess > 1) setOverflow({ windowHeight, height: overflowHeight + excess })
   }
 
   return {
     overflowHeight,
     onLayout({ nativeEvent }) {
-      viewportHeight.current = nativeEvent.layout.height
+      viewport.current = { windowHeight, height: nativeEvent.layout.height }
       measure()
     },
     onContentSizeChange(_width, height) {
-      contentHeight.current = height
+      content.current = { windowHeight, height }
       measure()
     },
   }
