@@ -38,7 +38,7 @@ export const homeMessages = defineMessages('home', {
   },
   stories: { ar: 'قصص', fr: 'Histoires', en: 'Stories' },
   games: { ar: 'ألعاب', fr: 'Jeux', en: 'Games' },
-  coloring: { ar: 'تلوين', fr: 'Coloriage', en: 'Coloring' },
+  coloring: { ar: 'تلوين', fr: 'Coloriage', en: 'Colouring' },
   calm: { ar: 'هدوء', fr: 'Calme', en: 'Calm' },
   badges: { ar: 'أوسمة', fr: 'Badges', en: 'Badges' },
   quran: { ar: 'القرآن الكريم', fr: 'Coran', en: 'Quran' },
