@@ -24,7 +24,7 @@ const messages = defineMessages('recentActivity', {
   exercise: { ar: 'درس', fr: 'Leçon', en: 'Lesson' },
   story: { ar: 'قصة', fr: 'Histoire', en: 'Story' },
   game: { ar: 'لعبة', fr: 'Jeu', en: 'Game' },
-  coloring: { ar: 'تلوين', fr: 'Coloriage', en: 'Coloring' },
+  coloring: { ar: 'تلوين', fr: 'Coloriage', en: 'Colouring' },
   calm: { ar: 'ركن الهدوء', fr: 'Coin calme', en: 'Calm corner' },
   quran: { ar: 'قراءة القرآن', fr: 'Lecture du Coran', en: 'Quran reading' },
 })
