@@ -1,5 +1,5 @@
 import { colors } from '@fanous/design-tokens'
-import { memo, type ReactElement, useDeferredValue } from 'react'
+import { memo, type ReactElement, useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
@@ -88,10 +88,12 @@ export const Guide = memo(function Guide({
   const isMirrored = (useDirection() === 'rtl') !== isFacingStart
   const motion = useGuideMotion(pose, isAnimated)
   // A drawing has over a hundred shapes, so the text and buttons around it are painted first.
-  const { layers, pivots } = useDeferredValue<GuideDrawing>(
-    GUIDE_DRAWINGS[guideId][pose],
-    EMPTY_DRAWING,
-  )
+  // `useDeferredValue` would be starved by a game's timer.
+  const [{ layers, pivots }, setDrawing] = useState(EMPTY_DRAWING)
+  useEffect(() => {
+    const frame = requestAnimationFrame(() => setDrawing(GUIDE_DRAWINGS[guideId][pose]))
+    return () => cancelAnimationFrame(frame)
+  }, [guideId, pose])
   return (
     <View
       testID={`guide-${guideId}`}

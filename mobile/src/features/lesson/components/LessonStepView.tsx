@@ -144,13 +144,7 @@ export function LessonStepView({
         title={t('hint')}
         onClose={closeHint}
         footer={
-          <Button
-            testID="close-hint"
-            label={t('thanks')}
-            variant="accent"
-            emoji={lightBulb}
-            onPress={closeHint}
-          />
+          <Button testID="close-hint" label={t('thanks')} variant="accent" onPress={closeHint} />
         }
       >
         <ExplanationCard testID="hint-text" source={file} content={item.hint} />
