@@ -1,6 +1,6 @@
 import FontAwesome6 from '@expo/vector-icons/FontAwesome6'
 import { colors } from '@fanous/design-tokens'
-import type { ReactElement } from 'react'
+import { memo } from 'react'
 
 import { useDirection } from './DirectionView'
 
@@ -15,7 +15,11 @@ export interface IconProps {
   color?: string
 }
 
-export function Icon({ name, size = 18, color = colors.text.default }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  name,
+  size = 18,
+  color = colors.text.default,
+}: IconProps) {
   const isMirrored = useDirection() === 'rtl' && DIRECTIONAL_ICON.test(name)
   return (
     <FontAwesome6
@@ -27,4 +31,4 @@ export function Icon({ name, size = 18, color = colors.text.default }: IconProps
       style={isMirrored && { transform: [{ scaleX: -1 }] }}
     />
   )
-}
+})

@@ -1,10 +1,11 @@
 import { colors } from '@fanous/design-tokens'
-import { memo, type ReactElement, useEffect, useState } from 'react'
+import { memo, type ReactElement } from 'react'
 import { StyleSheet, View } from 'react-native'
 import Animated, { useAnimatedStyle } from 'react-native-reanimated'
 
 import { useDirection } from '@/components/primitives/DirectionView'
 import { SvgImage } from '@/components/primitives/SvgImage'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import type { GuideId, GuidePose } from '@/lib/guides'
 
 import { GUIDE_DRAWINGS } from './guideDrawings.gen'
@@ -88,12 +89,10 @@ export const Guide = memo(function Guide({
   const isMirrored = (useDirection() === 'rtl') !== isFacingStart
   const motion = useGuideMotion(pose, isAnimated)
   // A drawing has over a hundred shapes, so the text and buttons around it are painted first.
-  // `useDeferredValue` would be starved by a game's timer.
-  const [{ layers, pivots }, setDrawing] = useState(EMPTY_DRAWING)
-  useEffect(() => {
-    const frame = requestAnimationFrame(() => setDrawing(GUIDE_DRAWINGS[guideId][pose]))
-    return () => cancelAnimationFrame(frame)
-  }, [guideId, pose])
+  const { layers, pivots } = useAfterPaint<GuideDrawing>(
+    GUIDE_DRAWINGS[guideId][pose],
+    EMPTY_DRAWING,
+  )
   return (
     <View
       testID={`guide-${guideId}`}

@@ -69,6 +69,7 @@ export function ExplanationCard({
               maxWidth={contentWidth - 36}
               maxHeight={isShort ? 120 : 160}
               maxScale={1}
+              isDeferred
             />
           </View>
         )}

@@ -1,6 +1,6 @@
 import { colors } from '@fanous/design-tokens'
 import { getAgeBand, type Item } from '@fanous/domain'
-import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from 'react'
+import { type ReactElement, type ReactNode, useEffect } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -8,6 +8,7 @@ import { Button } from '@/components/foundation/Button'
 import { ContentColumn } from '@/components/foundation/Screen'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useGuideLine } from '@/hooks/useGuideLine'
 import { useAutomaticNarration } from '@/hooks/useNarration'
@@ -68,8 +69,8 @@ export function FeedbackPanel({
     ? []
     : [toSpokenPart(item.simpleExplanation, source.language), ...(extraHelp?.spokenParts ?? [])]
 
-  // Starting a sound blocks the thread briefly, so the panel is painted first.
-  const isPainted = useDeferredValue(true, false)
+  // The verdict and the explanation are painted first; sound and the extra help follow.
+  const isPainted = useAfterPaint(true, false)
   useEffect(() => {
     if (isPainted) playEffect(event === 'levelDown' ? 'incorrect' : event)
   }, [isPainted, playEffect, event])
@@ -120,7 +121,7 @@ export function FeedbackPanel({
               pictureId={item.explanationPictureId}
             />
           )}
-          {extraHelp?.content}
+          {isPainted && extraHelp?.content}
         </ContentColumn>
       </ScrollView>
       <ContentColumn className="pt-2">
