@@ -1,6 +1,6 @@
 order: 1
 title: "الاشتقاق والاقتراض والنحت | Dérivation, emprunt et mots-valises | Derivation, borrowing and blending"
-remedial: arabic-9-participles-and-intensive-forms
+remedial: arabic-11-advertising-press-political-discourse
 explanation: "تنمي العربية معجمها بطرق منها *الاشتقاق*: توليد كلمة من جذر عربي على وزن معروف، *والاقتراض*: أخذ لفظ من لغة أخرى، *والنحت*: دمج كلمتين أو أكثر في كلمة واحدة. وقد تنقل لفظا قديما إلى معنى جديد بالمجاز."
 example: "*حاسوب* مشتق من (ح س ب). *تلفزيون* مقترض. *برمائي* منحوت من «بر» و«ماء»."
 picture: deciduous-tree

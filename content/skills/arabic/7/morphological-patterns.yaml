@@ -1,6 +1,6 @@
 order: 1
 title: "الميزان الصرفي والمجرد والمزيد | Les schèmes, verbes simples et augmentés | Word patterns, base and augmented verbs"
-remedial: arabic-5-base-and-augmented-verbs
+remedial: arabic-6-adjective-emphasis-apposition
 explanation: "نزن الكلمة بمقابلة أصولها بالفاء والعين واللام، مع حفظ الحركات والحروف الزائدة، وما حُذف منها يُحذف من الميزان. الفعل *المجرد* كل حروفه أصلية، *والمزيد* أضيف إلى أصوله حرف أو أكثر."
 example: "اِسْتَخْرَجَ: أصوله (خ ر ج)، ووزنه *اِسْتَفْعَلَ*، فهو ثلاثي مزيد بثلاثة أحرف."
 picture: balance-scale

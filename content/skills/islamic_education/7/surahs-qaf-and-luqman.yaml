@@ -1,6 +1,6 @@
 order: 1
 title: "معاني سورتي ق ولقمان | Le sens des sourates Qaf et Louqman | Meanings of surahs Qaf and Luqman"
-remedial: islamic_education-5-angels-and-resurrection
+remedial: islamic_education-6-islam-iman-ihsan
 explanation: "تستدل *سورة ق* على البعث بخلق السماء وإحياء الأرض، وتذكّر بأن أقوال الإنسان محفوظة. وتعرض *سورة لقمان* وصايا أب حكيم لابنه في العقيدة والعبادة والأخلاق. والسورتان مكيتان. | La *sourate Qaf* prouve la résurrection par la création du ciel et la terre qui revit, et rappelle que nos paroles sont consignées. La *sourate Louqman* rapporte les conseils d’un père sage à son fils sur la foi, le culte et la morale. Toutes deux sont mecquoises. | *Surah Qaf* argues for the resurrection from the creation of the sky and the revival of the earth, and recalls that our words are recorded. *Surah Luqman* gives a wise father’s advice to his son on faith, worship and character. Both are Meccan."
 example: "أرض يابسة تخضر بعد المطر: من أحياها قادر على إحياء الموتى. | Une terre sèche reverdit après la pluie : Celui qui la fait revivre peut ressusciter les morts. | Dry land turns green after rain: the One who revives it can raise the dead."
 picture: open-book
