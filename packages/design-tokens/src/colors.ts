@@ -75,3 +75,25 @@ export const sceneColors = {
   mountains: { ground: '#A5E3A4', path: '#FFF0CC', pathEdge: '#7CCB86' },
   medina: { ground: '#F6CFA0', path: '#FFF0CC', pathEdge: '#E2B279' },
 } as const
+
+/** The colors that a child draws with, as rows of name and value. */
+export const drawingPalette = [
+  [
+    ['red', '#EE4B4B'],
+    ['orange', '#FF9F3D'],
+    ['yellow', '#FFD53D'],
+    ['lightGreen', '#A5DE62'],
+    ['green', '#27A567'],
+    ['turquoise', '#2FCFC0'],
+    ['lightBlue', '#9AD6FF'],
+  ],
+  [
+    ['blue', '#4A63E7'],
+    ['purple', '#A56BE8'],
+    ['pink', '#FF9DB8'],
+    ['sand', '#FBD9A8'],
+    ['brown', '#A8653A'],
+    ['grey', '#B5AEC9'],
+    ['black', '#463C5E'],
+  ],
+] as const

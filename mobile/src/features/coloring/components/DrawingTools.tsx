@@ -1,4 +1,4 @@
-import { colors } from '@fanous/design-tokens'
+import { colors, drawingPalette } from '@fanous/design-tokens'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -17,26 +17,6 @@ import { coloringMessages } from '../messages'
 const TOOL_ICONS = { fill: 'fill-drip', brush: 'paintbrush', eraser: 'eraser' }
 /** In page units, when the whole page is shown. */
 const BRUSH_WIDTHS = [6, 16, 40]
-const PALETTE = [
-  [
-    ['red', '#EE4B4B'],
-    ['orange', '#FF9F3D'],
-    ['yellow', '#FFD53D'],
-    ['lightGreen', '#A5DE62'],
-    ['green', '#27A567'],
-    ['turquoise', '#2FCFC0'],
-    ['lightBlue', '#9AD6FF'],
-  ],
-  [
-    ['blue', '#4A63E7'],
-    ['purple', '#A56BE8'],
-    ['pink', '#FF9DB8'],
-    ['sand', '#FBD9A8'],
-    ['brown', '#A8653A'],
-    ['grey', '#B5AEC9'],
-    ['black', '#463C5E'],
-  ],
-] as const
 
 type Tool = keyof typeof TOOL_ICONS
 
@@ -48,7 +28,7 @@ export interface ToolSettings {
 
 export const DEFAULT_TOOL_SETTINGS: ToolSettings = {
   tool: 'fill',
-  color: PALETTE[0][0][1],
+  color: drawingPalette[0][0][1],
   brushWidth: 16,
 }
 
@@ -133,7 +113,7 @@ export function DrawingTools({
         </RaisedSurface>
       </View>
       <View role="radiogroup" accessibilityLabel={t('palette')}>
-        {PALETTE.map((row, rowIndex) => (
+        {drawingPalette.map((row, rowIndex) => (
           <View key={rowIndex} className="flex-row">
             {row.map(([name, value]) => {
               const isSelected = value === color && tool !== 'eraser'
