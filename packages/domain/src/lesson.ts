@@ -201,13 +201,17 @@ export function hasPassedSkipTest(lesson: Lesson): boolean {
 }
 
 /** A skip test is scored as a game, so it earns points and changes no mastery. */
+export function getLessonScoring(lesson: Lesson): Pick<ScoredAttempt, 'type' | 'skillId'> {
+  return lesson.kind === 'exercise'
+    ? { type: 'exercise', skillId: lesson.skillId }
+    : { type: 'game' }
+}
+
 export function toScoredAttempt(lesson: Lesson, finishedAt: string): ScoredAttempt {
   return {
     id: lesson.attemptId,
     activityId: lesson.activityId,
-    ...(lesson.kind === 'exercise'
-      ? { type: 'exercise', skillId: lesson.skillId }
-      : { type: 'game' }),
+    ...getLessonScoring(lesson),
     finishedAt,
     difficultyServed: lesson.difficultyServed,
     answerOutcomes: lesson.responses.map(({ isCorrect }) => isCorrect),

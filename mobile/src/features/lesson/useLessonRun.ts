@@ -1,4 +1,4 @@
-import { advanceLesson, type ItemSource, type Lesson } from '@fanous/domain'
+import { advanceLesson, getLessonScoring, type ItemSource, type Lesson } from '@fanous/domain'
 import { useEffect, useEffectEvent, useState } from 'react'
 
 import { type AttemptOutcome, useRecordAttempt } from '@/hooks/useRecordAttempt'
@@ -19,20 +19,8 @@ export function useLessonRun(startLesson: () => Lesson, source: ItemSource): Les
   const isFinished = lesson.step.phase === 'finished'
 
   const recordLesson = useEffectEvent(() => {
-    const {
-      activityId: id,
-      kind,
-      skillId,
-      attemptId,
-      startedAt,
-      difficultyServed,
-      responses,
-    } = lesson
-    // A skip test counts as a game: it earns points and changes no mastery.
-    const activity =
-      kind === 'exercise'
-        ? ({ id, type: 'exercise', skillId } as const)
-        : ({ id, type: 'game' } as const)
+    const { activityId, attemptId, startedAt, difficultyServed, responses } = lesson
+    const activity = { id: activityId, ...getLessonScoring(lesson) }
     void recordAttempt({ activity, attemptId, startedAt, difficultyServed, responses }).then(
       setOutcome,
     )

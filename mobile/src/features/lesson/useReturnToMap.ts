@@ -10,6 +10,6 @@ export function useReturnToMap(skill: Skill): () => void {
   return () =>
     router.dismissTo({
       pathname: '/path',
-      params: { subjectId: skill.subjectId, grade: skill.grade <= grade ? skill.grade : grade },
+      params: { subjectId: skill.subjectId, grade: Math.min(skill.grade, grade) },
     })
 }
