@@ -7,8 +7,9 @@ import { useEffect, useState } from 'react'
 export function useAfterPaint<Value>(value: Value, initialValue: Value): Value {
   const [shownValue, setShownValue] = useState(initialValue)
   useEffect(() => {
+    if (value === shownValue) return undefined
     const frame = requestAnimationFrame(() => setShownValue(value))
     return () => cancelAnimationFrame(frame)
-  }, [value])
+  }, [value, shownValue])
   return shownValue
 }
