@@ -38,7 +38,7 @@ function getHopHeight(seconds: number): number {
 /** Nour crosses the dark square and lights three lanterns, and then the whole city lights up. */
 function drawLanternsFrame(seconds: number): string {
   const nourX = Math.round(-120 + 780 * getProgress(seconds, 0, 5))
-  const lanterns = [170, 330, 490].map(
+  const fadingSprites = [170, 330, 490].map(
     (x) =>
       drawSprite(`lantern-dark ${x} 520 180`) +
       fade(getProgress(nourX, x - 90, x - 40), drawSprite(`lantern-lit ${x} 520 180`)),
@@ -52,7 +52,7 @@ function drawLanternsFrame(seconds: number): string {
       readArtMarkup('scenes/medina'),
       fade(1 - getProgress(seconds, 4.8, 6), drawNightLandscape('medina')),
     ),
-    ...lanterns,
+    ...fadingSprites,
     drawSprite(`atlas-celebrate ${friendOffset - 210} ${595 - getHopHeight(seconds + 0.25)} 240`),
     drawSprite(
       `nour-${seconds < 5 ? 'idle' : 'celebrate'} ${nourX} ${595 - getHopHeight(seconds)} 280`,
