@@ -1,10 +1,15 @@
-/** `npm run screenshots -- [--name <pattern>] [--language ar,fr] [--size 390x844] [file…]` */
+/** `npm run screenshots -- [--name <pattern>] [--language ar,fr] [--size 390x844] [--font-scale 2] [file…]` */
 import { spawnSync } from 'node:child_process'
 import { parseArgs } from 'node:util'
 
 const { values, positionals } = parseArgs({
   allowPositionals: true,
-  options: { name: { type: 'string' }, language: { type: 'string' }, size: { type: 'string' } },
+  options: {
+    name: { type: 'string' },
+    language: { type: 'string' },
+    size: { type: 'string' },
+    'font-scale': { type: 'string' },
+  },
 })
 
 const nameArguments = values.name ? ['--grep', values.name] : []
@@ -13,7 +18,12 @@ const { status } = spawnSync(
   ['test', '--config', 'screenshots.config.ts', ...nameArguments, ...positionals],
   {
     stdio: 'inherit',
-    env: { ...process.env, SCREENSHOT_LANGUAGES: values.language, SCREENSHOT_SIZES: values.size },
+    env: {
+      ...process.env,
+      SCREENSHOT_LANGUAGES: values.language,
+      SCREENSHOT_SIZES: values.size,
+      SCREENSHOT_FONT_SCALE: values['font-scale'],
+    },
   },
 )
 process.exitCode = status ?? 1

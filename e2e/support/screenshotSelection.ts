@@ -25,3 +25,8 @@ export const SELECTED_LANGUAGES = selectValues(
   LANGUAGES,
   process.env.SCREENSHOT_LANGUAGES,
 )
+
+export const FONT_SCALE = Number(process.env.SCREENSHOT_FONT_SCALE ?? 1)
+if (!(FONT_SCALE > 0)) {
+  throw new Error(`--font-scale "${process.env.SCREENSHOT_FONT_SCALE}" is not a positive number`)
+}
