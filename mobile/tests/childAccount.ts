@@ -2,6 +2,7 @@ import type { CatalogManifest } from '@fanous/domain'
 import { screen } from 'expo-router/testing-library'
 
 import type { DeviceServices } from '@/services/deviceServices'
+import type { AppRuntime } from '@/services/runtime'
 
 import { createInMemoryApi } from '../../dev/src/inMemoryApi'
 import {
@@ -55,6 +56,28 @@ export async function setUpChild(
       },
     })
   return { api, parent, child, services, routes, renderSignedIn }
+}
+
+/** Queues `count` finished games without starting an upload, and returns their ids. */
+export async function enqueueGames(
+  { childDataStore, clock, device }: AppRuntime,
+  childId: string,
+  count: number,
+): Promise<string[]> {
+  const ids = Array.from({ length: count }, () => device.crypto.createUuid())
+  for (const id of ids) {
+    await childDataStore.getState().enqueueAttempt(childId, {
+      id,
+      type: 'game',
+      activityId: 'skip-test',
+      startedAt: clock.getTimestamp(),
+      finishedAt: clock.getTimestamp(),
+      difficultyServed: 1,
+      responses: [],
+      answerOutcomes: [],
+    })
+  }
+  return ids
 }
 
 /** Answers `count` choice items of the test catalog, and moves past each one's feedback. */

@@ -18,6 +18,13 @@ export async function advanceTime(durationMs = 500): Promise<void> {
   await act(() => jest.advanceTimersByTimeAsync(durationMs))
 }
 
+/** Starts the stores and services without any screen, on whatever is stored. */
+export async function loadRuntime(services: DeviceServices): Promise<AppRuntime> {
+  const runtime = createRuntime(services)
+  await runtime.load()
+  return runtime
+}
+
 /** Starts the real app, with all its routes, on `services`. */
 export async function renderApp(
   services: DeviceServices,
@@ -25,11 +32,7 @@ export async function renderApp(
 ): Promise<ReturnType<typeof renderRouter> & { runtime: AppRuntime }> {
   jest.useFakeTimers()
   if (!isRestart) await AsyncStorage.clear()
-  if (prepare) {
-    const earlierRuntime = createRuntime(services)
-    await earlierRuntime.load()
-    await prepare(earlierRuntime)
-  }
+  if (prepare) await prepare(await loadRuntime(services))
   const runtime = createRuntime(services)
   const result = renderRouter('./app', {
     initialUrl,

@@ -1,5 +1,6 @@
 import {
   type ApiClient,
+  ApiError,
   getBody,
   hasErrorCode,
   isTransientError,
@@ -15,6 +16,8 @@ import type { RuntimeCore } from './runtimeCore'
 import type { QueuedAttempt } from './storedSchemas'
 
 const RETRY_DELAYS_MS = [2_000, 5_000, 15_000, 60_000, 180_000]
+/** The API rejects an attempt inside a 200, so these statuses settle no attempt. */
+const BATCH_REFUSAL_STATUSES = [400, 413]
 
 /** Uploads each child's queue in order, then refreshes the profile, progress and assignments. */
 export interface ChildSync {
@@ -30,13 +33,20 @@ function toRequestAttempt(attempt: QueuedAttempt): Schemas['Attempt'] {
   return { id, activityId, startedAt, finishedAt, difficultyServed, responses }
 }
 
+/** True when the API or a proxy refused the request for its size or its content. */
+function isBatchRefusal(error: unknown): boolean {
+  return error instanceof ApiError && BATCH_REFUSAL_STATUSES.includes(error.status)
+}
+
 export function createChildSync(core: RuntimeCore, childSessions: ChildSessions): ChildSync {
   const { childDataStore, sessionStore, toastStore } = core
   const { applyServerState, savePendingReports, setSyncStatus } = childDataStore.getState()
   const runningSyncs = new Map<string, Promise<void>>()
   const failureCounts = new Map<string, number>()
   const retryTimers = new Map<string, ReturnType<typeof setTimeout>>()
-  /** Halved after each timeout, since a slow connection may never carry a full batch in time. */
+  /** The ids of attempts that were refused alone, least recently refused first. */
+  const refusedIds = new Set<string>()
+  /** Halved after a timeout or a refusal, since a full batch may never get through. */
   let batchSize: number = LIMITS.attemptsPerBatch
   let isStopped = false
 
@@ -49,28 +59,52 @@ export function createChildSync(core: RuntimeCore, childSessions: ChildSessions)
   const isActive = (childId: string): boolean =>
     selectActiveChildId(sessionStore.getState()) === childId
 
-  async function uploadAttempts(childId: string, api: ApiClient): Promise<void> {
+  /** Refused attempts go last and one at a time, so that they block no other attempt. */
+  function selectBatch(childId: string): QueuedAttempt[] {
+    const queue = getQueue(childId)
+    const batch = queue.filter(({ id }) => !refusedIds.has(id)).slice(0, batchSize)
+    if (batch.length > 0) return batch
+    return [...refusedIds].flatMap((id) => queue.filter((attempt) => attempt.id === id)).slice(0, 1)
+  }
+
+  async function uploadBatch(
+    childId: string,
+    api: ApiClient,
+    batch: QueuedAttempt[],
+  ): Promise<void> {
+    // The uncorrected clock, so that the server can shift the attempts that it stamped.
+    const sentAt = formatLocalTimestamp(new Date())
+    const { results, progress } = await getBody(
+      api.POST('/attempts/batch', { body: { sentAt, attempts: batch.map(toRequestAttempt) } }),
+    )
+    await applyServerState(
+      childId,
+      { progress },
+      batch.map(({ id }) => id),
+    )
+    if (isActive(childId) && results.some(({ status }) => status === 'rejected')) {
+      toastStore.getState().showToast({ message: systemMessages.attemptRejected, tone: 'warning' })
+    }
+  }
+
+  /** Stops at the first attempt that is refused alone, which bounds the requests of one sync. */
+  async function uploadAttempts(childId: string, api: ApiClient): Promise<'drained' | 'refused'> {
     while (getQueue(childId).length > 0) {
-      const attempts = getQueue(childId).slice(0, batchSize).map(toRequestAttempt)
-      // The uncorrected clock, so that the server can shift the attempts that it stamped.
-      const sentAt = formatLocalTimestamp(new Date())
-      const { results, progress } = await getBody(
-        api.POST('/attempts/batch', { body: { sentAt, attempts } }),
-      ).catch((error: unknown) => {
-        if (hasErrorCode(error, 'timeout')) batchSize = Math.ceil(attempts.length / 2)
-        throw error
-      })
-      await applyServerState(
-        childId,
-        { progress },
-        attempts.map(({ id }) => id),
-      )
-      if (isActive(childId) && results.some(({ status }) => status === 'rejected')) {
-        toastStore
-          .getState()
-          .showToast({ message: systemMessages.attemptRejected, tone: 'warning' })
+      const batch = selectBatch(childId)
+      try {
+        await uploadBatch(childId, api, batch)
+      } catch (error) {
+        const isRefused = isBatchRefusal(error)
+        if (isRefused || hasErrorCode(error, 'timeout')) batchSize = Math.ceil(batch.length / 2)
+        if (!isRefused) throw error
+        if (batch.length > 1) continue
+        const { id } = batch[0]!
+        refusedIds.delete(id)
+        refusedIds.add(id)
+        return 'refused'
       }
     }
+    return 'drained'
   }
 
   async function uploadReports(childId: string, api: ApiClient): Promise<void> {
@@ -85,7 +119,7 @@ export function createChildSync(core: RuntimeCore, childSessions: ChildSessions)
     }
   }
 
-  function scheduleRetry(childId: string, error: unknown): void {
+  function scheduleRetry(childId: string, error?: unknown): void {
     const failureCount = failureCounts.get(childId) ?? 0
     failureCounts.set(childId, failureCount + 1)
     if (isStopped || !hasPendingWork(childId)) return
@@ -109,13 +143,15 @@ export function createChildSync(core: RuntimeCore, childSessions: ChildSessions)
     const api = childSessions.getApi(childId)
     setSyncStatus(childId, 'syncing')
     try {
+      let uploadResult: 'drained' | 'refused'
       // An activity can finish while the refresh is in flight.
       do {
-        await uploadAttempts(childId, api)
+        uploadResult = await uploadAttempts(childId, api)
         await uploadReports(childId, api)
         await applyServerState(childId, await getBody(api.GET('/me/child')))
-      } while (hasPendingWork(childId))
-      failureCounts.delete(childId)
+      } while (uploadResult === 'drained' && hasPendingWork(childId))
+      if (uploadResult === 'refused') scheduleRetry(childId)
+      else failureCounts.delete(childId)
       batchSize = LIMITS.attemptsPerBatch
       setSyncStatus(childId, 'idle')
     } catch (error) {

@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 
-import { type ChildSetup, setUpChild } from '../../tests/childAccount'
+import { type ChildSetup, enqueueGames, setUpChild } from '../../tests/childAccount'
 import { type AppRuntime, createRuntime } from './runtime'
 
 beforeEach(() => AsyncStorage.clear())
@@ -45,27 +45,16 @@ test('a sign-in that finishes late leaves the child who is playing active', asyn
 test('the queue drains on a connection that times out on more than two attempts', async () => {
   const setup = await setUpChild()
   const childId = setup.child.id
-  const { childSessions, childSync, childDataStore, clock, device } = await createSlowRuntime(
+  const runtime = await createSlowRuntime(
     setup,
     async (request) =>
       request.url.endsWith('/attempts/batch') && (await request.json()).attempts.length > 2,
   )
-  await childSessions.signInWithCode(setup.child.code)
-  for (let count = 0; count < 8; count++) {
-    await childDataStore.getState().enqueueAttempt(childId, {
-      id: device.crypto.createUuid(),
-      type: 'game',
-      activityId: 'skip-test',
-      startedAt: clock.getTimestamp(),
-      finishedAt: clock.getTimestamp(),
-      difficultyServed: 1,
-      responses: [],
-      answerOutcomes: [],
-    })
-  }
+  await runtime.childSessions.signInWithCode(setup.child.code)
+  await enqueueGames(runtime, childId, 8)
 
-  void childSync.syncChild(childId)
+  void runtime.childSync.syncChild(childId)
   await jest.advanceTimersByTimeAsync(60_000)
 
-  expect(childDataStore.getState().children[childId]?.queue).toEqual([])
+  expect(runtime.childDataStore.getState().children[childId]?.queue).toEqual([])
 })
