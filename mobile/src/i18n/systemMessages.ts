@@ -1,6 +1,8 @@
 import { ApiError, type ApiErrorCode } from '@fanous/api-client'
 import type { LocalizedString } from '@fanous/domain'
 
+import { isStorageFullError } from '@/lib/storageErrors'
+
 /** Messages that services raise outside any screen. Children and adults both read them. */
 export const systemMessages = {
   storageFull: {
@@ -116,7 +118,8 @@ const ERROR_MESSAGES: Partial<Record<ApiErrorCode, LocalizedString>> = {
 }
 
 export function getErrorMessage(error: unknown): LocalizedString {
-  if (!(error instanceof ApiError)) return UNEXPECTED_FAILURE
+  if (!(error instanceof ApiError))
+    return isStorageFullError(error) ? systemMessages.storageFull : UNEXPECTED_FAILURE
   if (error.code === 'limit_exceeded' && error.limit) {
     const { limit } = error
     return {

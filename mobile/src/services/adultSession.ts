@@ -26,34 +26,40 @@ export interface AdultSession {
 }
 
 export function createAdultSession(core: RuntimeCore, queryCache: AdultQueryCache): AdultSession {
-  const { credentials, sessionStore, settingsStore } = core
+  const { credentials, pendingCodeStore, sessionStore, settingsStore } = core
   const { updateSessions } = sessionStore.getState()
   const pinLockout = createLockout(core, 'pin')
   const getGuardianId = (): string | undefined => sessionStore.getState().guardian?.id
 
-  async function signOut(): Promise<void> {
-    const { guardian, active } = sessionStore.getState()
-    if (!guardian) return
+  async function openStoredData(guardianId: string): Promise<void> {
+    await Promise.all([queryCache.open(guardianId), pendingCodeStore.getState().load(guardianId)])
+  }
+
+  /** Keeps the unconfirmed access codes, of which the server has no copy. */
+  async function endSession(guardian: Schemas['Guardian']): Promise<void> {
+    const { active } = sessionStore.getState()
     settingsStore.getState().updateSettings({ language: guardian.locale })
     await updateSessions({
       guardian: null,
       hasAdultPin: false,
       active: active.type === 'adult' ? { type: 'none' } : active,
     })
-    await Promise.all([
-      credentials.removeAll(guardian.id),
-      queryCache.erase(guardian.id),
-      core.pendingCodeStore.getState().erase(guardian.id),
-    ])
+    await Promise.all([credentials.removeAll(guardian.id), queryCache.erase(guardian.id)])
+  }
+
+  async function signOut(): Promise<void> {
+    const { guardian } = sessionStore.getState()
+    if (!guardian) return
+    await endSession(guardian)
+    await pendingCodeStore.getState().erase(guardian.id)
   }
 
   return {
     async load() {
-      const guardianId = getGuardianId()
-      if (!guardianId) return
-      await core.pendingCodeStore.getState().load(guardianId)
-      if (await credentials.loadToken(guardianId)) await queryCache.open(guardianId)
-      else await signOut()
+      const { guardian } = sessionStore.getState()
+      if (!guardian) return
+      if (await credentials.loadToken(guardian.id)) await openStoredData(guardian.id)
+      else await endSession(guardian)
     },
     api: createAccountApi(core, getGuardianId, () => {
       core.toastStore.getState().showToast({ message: systemMessages.sessionExpired })
@@ -63,7 +69,7 @@ export function createAdultSession(core: RuntimeCore, queryCache: AdultQueryCach
     async start({ token, guardian }) {
       if (getGuardianId() !== guardian.id) {
         await signOut()
-        await queryCache.open(guardian.id)
+        await openStoredData(guardian.id)
       }
       // Signing in with the password is the way back from a forgotten PIN, so it removes the PIN.
       await Promise.all([

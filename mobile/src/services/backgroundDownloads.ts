@@ -99,7 +99,7 @@ export function createBackgroundDownloads(
   }
 
   async function runDownloads(): Promise<void> {
-    const { index } = catalogStore.getState()
+    const { index, refreshError } = catalogStore.getState()
     const child =
       childDataStore.getState().children[selectActiveChildId(sessionStore.getState()) ?? '']
     if (!index || !child) return
@@ -107,6 +107,8 @@ export function createBackgroundDownloads(
       const activities = listOfflineActivities(index, child)
       await downloadActivities(activities)
       await downloadRecordings(activities)
+      // Without the stored index, the files cannot be opened after a restart offline.
+      if (refreshError && !(refreshError instanceof ApiError)) throw refreshError
       updateState({ status: 'complete' })
     } catch (error) {
       updateState({ status: error instanceof ApiError ? 'interrupted' : 'storage_full' })

@@ -1,6 +1,7 @@
 import { type ApiClient, ApiError } from '@fanous/api-client'
 import type { ActivitySummary } from '@fanous/domain'
 
+import { isStorageFullError } from '@/lib/storageErrors'
 import type { CatalogResources } from '@/stores/catalogStore'
 
 import type { RuntimeCore } from './runtimeCore'
@@ -13,7 +14,7 @@ const REFRESH_INTERVAL_MS = 10 * 60_000
 
 type ResourceName = keyof CatalogResources
 
-/** The device's copy of the catalog. A damaged file is dropped and downloaded again. */
+/** The device's copy of the catalog. A damaged file is reported, dropped and downloaded again. */
 export interface CatalogFiles {
   load(): Promise<void>
   /** Revalidates the index and the lists of recordings, at most every 10 minutes. A failure sets `refreshError`. */
@@ -40,7 +41,7 @@ function parseDownload(text: string): unknown {
 }
 
 export function createCatalogFiles(
-  { device, catalogStore }: RuntimeCore,
+  { device, catalogStore, reportStorageFailure }: RuntimeCore,
   api: ApiClient,
 ): CatalogFiles {
   const { files } = device
@@ -65,6 +66,7 @@ export function createCatalogFiles(
     try {
       return JSON.parse((await files.readText(path)) ?? 'null')
     } catch {
+      reportStorageFailure('read')
       await files.remove(path).catch(() => undefined)
       return null
     }
@@ -78,13 +80,15 @@ export function createCatalogFiles(
   }
 
   async function refreshResource(name: ResourceName): Promise<void> {
-    const { data, response } = await api.GET(`/catalog/${name}`, {
+    const { data: text, response } = await api.GET(`/catalog/${name}`, {
       headers: { 'If-None-Match': etags.get(name) },
+      parseAs: 'text',
     })
-    if (!data) return
+    if (!text) return
+    const body = parseDownload(text)
     const etag = response.headers.get('ETag') ?? ''
-    catalogStore.setState({ [name]: data })
-    await files.write(`catalog/${name}.json`, JSON.stringify({ etag, body: data }))
+    catalogStore.setState({ [name]: body })
+    await files.write(`catalog/${name}.json`, JSON.stringify({ etag, body }))
     etags.set(name, etag)
   }
 
@@ -162,6 +166,7 @@ export function createCatalogFiles(
     async downloadMedia(url) {
       if (await files.getUri(getMediaPath(url))) return
       await files.download(getMediaUrl(url), getMediaPath(url)).catch((error: unknown) => {
+        if (isStorageFullError(error)) throw error
         throw new ApiError(0, {
           code: 'network',
           message: `Media download failed: ${String(error)}`,

@@ -7,7 +7,7 @@ import {
 } from '@fanous/api-client'
 
 import { systemMessages } from '@/i18n/systemMessages'
-import { getChildKey } from '@/stores/childDataStore'
+import { getChildKey, listStoredChildIds } from '@/stores/childDataStore'
 import { selectActiveChildId } from '@/stores/sessionStore'
 
 import { createAccountApi } from './accountApi'
@@ -129,8 +129,17 @@ export function createChildSessions(core: RuntimeCore, publicApi: ApiClient): Ch
     }
   }
 
+  /** After the loss of the stored sessions, a child who still has a token is still signed in. */
+  async function recoverSignedInChildIds(): Promise<void> {
+    const childIds = await listStoredChildIds(core.storage)
+    const hasTokens = await Promise.all(childIds.map(credentials.loadToken))
+    const signedInChildIds = childIds.filter((_, index) => hasTokens[index])
+    if (signedInChildIds.length > 0) await updateSessions({ signedInChildIds })
+  }
+
   return {
     async load() {
+      if (sessionStore.getState().signedInChildIds.length === 0) await recoverSignedInChildIds()
       await Promise.all(
         sessionStore.getState().signedInChildIds.map(async (childId) => {
           const [hasToken] = await Promise.all([

@@ -49,6 +49,22 @@ test('on a full disk a lesson says so and still reaches the server', async () =>
   expect((await api.signInChild(child)).progress.points).toBe(100)
 })
 
+test('on a full disk the introduction still leads to Home', async () => {
+  const { services, child } = await setUpChild()
+  await renderApp(services, {
+    prepare: ({ childSessions }) => childSessions.signInWithCode(child.code),
+  })
+  const setItem = jest.mocked(AsyncStorage.setItem)
+  const storeItem = setItem.getMockImplementation()
+  setItem.mockRejectedValue(new Error('database or disk is full'))
+
+  await pressInTurn('skip-introduction')
+  await advanceTime()
+  setItem.mockImplementation(storeItem)
+
+  expect(screen.getByTestId('next-activity')).toBeOnTheScreen()
+})
+
 test('a full disk during the download is shown, and lessons still play online', async () => {
   const { services, renderSignedIn } = await setUpChild()
   services.files.write = () => Promise.reject(new Error('ENOSPC'))

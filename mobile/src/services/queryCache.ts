@@ -62,7 +62,21 @@ export function createAdultQueryCache(core: RuntimeCore): AdultQueryCache {
   const client = createQueryClient(core)
   const getPath = (guardianId: string): string => `adults/${guardianId}.json`
   let openPath: string | null = null
+  let hasWriteFailed = false
   let unsubscribe = (): void => undefined
+
+  /** Reports only the first failure of a series, since a live dashboard is stored every second. */
+  async function writeCache(path: string, text: string): Promise<void> {
+    // Writes are throttled, so one can still be due after the adult has signed out.
+    if (path !== openPath) return
+    try {
+      await files.write(path, text)
+      hasWriteFailed = false
+    } catch {
+      if (!hasWriteFailed) core.reportStorageFailure('write')
+      hasWriteFailed = true
+    }
+  }
 
   return {
     client,
@@ -70,12 +84,7 @@ export function createAdultQueryCache(core: RuntimeCore): AdultQueryCache {
       openPath = getPath(guardianId)
       const persister = createAsyncStoragePersister({
         key: openPath,
-        storage: {
-          getItem: files.readText,
-          // Writes are throttled, so one can still be due after the adult has signed out.
-          setItem: async (path, text) => path === openPath && files.write(path, text),
-          removeItem: files.remove,
-        },
+        storage: { getItem: files.readText, setItem: writeCache, removeItem: files.remove },
       })
       const [stopPersisting, restored] = persistQueryClient({
         queryClient: client,
@@ -86,7 +95,7 @@ export function createAdultQueryCache(core: RuntimeCore): AdultQueryCache {
       })
       unsubscribe = stopPersisting
       // An unreadable cache has been discarded by now, and the server still has its data.
-      await restored.catch(() => undefined)
+      await restored.catch(() => core.reportStorageFailure('read'))
     },
     async erase(guardianId) {
       unsubscribe()

@@ -56,6 +56,8 @@ export function createRuntime(device: DeviceServices): AppRuntime {
   function startBackgroundWork(): () => void {
     const appStateSubscription = AppState.addEventListener('change', (state) => {
       focusManager.setFocused(state === 'active')
+      // The user may have freed space, or the system may be about to end the app.
+      void core.storage.flush()
       if (state !== 'active') return narrator.stop()
       // The adult may be coming back from installing a voice.
       void narrator.refreshVoices()

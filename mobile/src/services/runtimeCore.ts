@@ -18,6 +18,8 @@ export interface RuntimeCore {
   device: DeviceServices
   storage: ValueStorage
   credentials: CredentialStorage
+  /** Tells the user that stored data could not be read or written. */
+  reportStorageFailure(failure: StorageFailure): void
   clock: Clock
   toastStore: ToastStore
   settingsStore: SettingsStore
@@ -44,6 +46,7 @@ export function createRuntimeCore(device: DeviceServices): RuntimeCore {
     device,
     storage,
     credentials: createCredentialStorage(device, reportFailure),
+    reportStorageFailure: reportFailure,
     clock: createClock(storage),
     toastStore,
     settingsStore: createSettingsStore(device, storage),

@@ -51,6 +51,12 @@ export function getChildKey(childId: string, name = ''): string {
   return `children/${childId}/${name}`
 }
 
+/** Returns the id of every child who has a value on the device, signed in or not. */
+export async function listStoredChildIds(storage: ValueStorage): Promise<string[]> {
+  const keys = await storage.listKeys('children/')
+  return [...new Set(keys.flatMap((key) => key.split('/')[1] ?? []))]
+}
+
 async function readQueue(storage: ValueStorage, childId: string): Promise<QueuedAttempt[]> {
   const keys = await storage.listKeys(getChildKey(childId, 'queue/'))
   const attempts = await Promise.all(keys.map((key) => storage.read(key, queuedAttemptSchema)))

@@ -57,3 +57,12 @@ test('reports a failed write and still holds the code', async () => {
   expect(onFailure).toHaveBeenCalledWith('write')
   expect(getState().codes).toHaveLength(1)
 })
+
+test('reports a corrupt page and restores the codes of the others', async () => {
+  const { storedSecrets, onFailure, openStore } = setUpStorage()
+  const codes = createCodes(45)
+  await (await openStore())().addCodes(codes)
+  storedSecrets.set([...storedSecrets.keys()][0]!, '[{"childId":')
+  expect((await openStore())().codes).toEqual(codes.slice(20))
+  expect(onFailure).toHaveBeenCalledWith('read')
+})

@@ -46,6 +46,15 @@ export function createPendingCodeStore(
     }
   }
 
+  function parsePage(page: string): PendingCode[] {
+    try {
+      return pageSchema.parse(JSON.parse(page))
+    } catch {
+      onFailure('read')
+      return []
+    }
+  }
+
   async function writePages(guardianId: string, codes: PendingCode[]): Promise<void> {
     const pageCount = Math.ceil(codes.length / CODES_PER_PAGE)
     for (let index = 0; index < pageCount; index++) {
@@ -73,12 +82,11 @@ export function createPendingCodeStore(
     return {
       codes: [],
       async load(guardianId) {
-        try {
-          const pages = await readPages(guardianId)
-          set({ codes: pages.flatMap((page) => pageSchema.parse(JSON.parse(page))) })
-        } catch {
+        const pages = await readPages(guardianId).catch(() => {
           onFailure('read')
-        }
+          return []
+        })
+        set({ codes: pages.flatMap(parsePage) })
       },
       addCodes: (codes) =>
         saveCodes(getGuardianId(), [
