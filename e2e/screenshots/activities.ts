@@ -16,6 +16,7 @@ scenario('stories', async ({ api, device, language, capture }) => {
   await openActivity(api, device, 'open-stories', { grade: 1, contentLanguage: language })
   await device.getByTestId('story-zahra-in-the-snow').locator('img').waitFor()
   await capture('stories-list')
+  await capture('stories-list-end', device.getByTestId('story-zahra-in-the-snow'))
   await device.tap('story-first-lantern', 'next-page', 'next-page')
   await capture('stories-reader')
   await turnToStoryEnd(device)
@@ -23,7 +24,10 @@ scenario('stories', async ({ api, device, language, capture }) => {
   await capture('stories-clip')
   await device.tap('start-quiz', 'hint')
   await capture('stories-quiz')
-  await finishQuiz(device, 3)
+  await device.answerItem('incorrect')
+  await capture('stories-quiz-incorrect')
+  await device.continueLesson()
+  await finishQuiz(device, 2)
   await capture('stories-summary')
   await device.tap('close-summary', 'story-level-secondary', 'story-cape-spartel')
   await device.getByTestId('page-text').waitFor()
@@ -112,14 +116,24 @@ scenario('coloring', async ({ api, device, language, capture }) => {
   await capture('coloring-delete')
   await device.tap('close-sheet', 'back', 'tab-myDrawings')
   await capture('coloring-drawings')
+  await device.open('/coloring/drawings/removed-drawing')
+  await device.getByTestId('drawing-details').waitFor()
+  await capture('coloring-drawing-missing')
 })
 
 scenario('calm corner', async ({ api, device, language, capture }) => {
+  await device.page.clock.install()
   await openActivity(api, device, 'open-calm', { contentLanguage: language })
   await device.tap('calm-long-exhale')
   await capture('calm-setup')
   await device.tap('start-breathing')
   await capture('calm-breathing')
+  await device.tap('pause')
+  await capture('calm-paused')
+  await device.tap('pause')
+  await device.page.clock.runFor('01:10')
+  await device.getByTestId('finish-breathing').waitFor()
+  await capture('calm-summary')
 })
 
 scenario('quran', async ({ api, device, language, capture }) => {
@@ -133,6 +147,9 @@ scenario('quran', async ({ api, device, language, capture }) => {
   await capture('quran-list')
   await device.tap('surah-1', 'next-verse')
   await capture('quran-reader')
+  await device.tap('verse-7', 'next-verse')
+  await device.getByTestId('surah-finished').waitFor()
+  await capture('quran-finished')
   await device.tap('back', 'surah-108', 'verse-2', 'repeat-verse')
   await capture('quran-recitation')
 })
@@ -171,4 +188,19 @@ scenario('activities while they load', async ({ api, device, language, capture }
   await capture('games-loading')
   await device.tap('back', 'back', 'open-coloring')
   await capture('coloring-loading')
+})
+
+scenario('activities missing from the catalog', async ({ api, device, language, capture }) => {
+  const catalog = await api.getCatalog()
+  const activities = catalog.activities.filter(
+    ({ type }) => type !== 'story' && type !== 'exercise',
+  )
+  await device.page.route(/\/catalog\/index/, async (route) =>
+    route.fulfill({ response: await route.fetch(), json: { ...catalog, activities } }),
+  )
+  await openActivity(api, device, 'open-stories', { contentLanguage: language })
+  await capture('stories-empty')
+  await device.tap('back', 'open-games', 'game-sprint')
+  await device.getByTestId('no-questions').waitFor()
+  await capture('games-empty')
 })

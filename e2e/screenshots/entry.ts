@@ -1,4 +1,4 @@
-import { scenario } from '../support/screenshots'
+import { LONG_NAMES, scenario } from '../support/screenshots'
 
 scenario('welcome and code entry', async ({ device, capture }) => {
   await device.openWelcome()
@@ -38,4 +38,30 @@ scenario('adult PIN', async ({ api, device, language, capture }) => {
   for (const pin of ['2222', '3333', '4444', '5555']) await enterPin(pin)
   await device.getByTestId('lockout').waitFor()
   await capture('unlock-lockout')
+})
+
+scenario('code entry while the server fails', async ({ device, capture }) => {
+  await device.openWelcome()
+  await device.tap('role-child')
+  await device.network.fail()
+  await device.enterCode('K7M4RXYZ')
+  await device.page.getByRole('alert').waitFor()
+  await capture('code-entry-error')
+  await device.open('/code')
+  await device.network.hold()
+  await device.enterCode('K7M4RXYZ')
+  await capture('code-entry-loading')
+})
+
+scenario('remembered children', async ({ api, device, language, capture }) => {
+  const parent = await api.createAdult('parent', { locale: language })
+  await device.openWelcome()
+  for (const displayName of [LONG_NAMES[language], 'Sami', 'سلمى', 'Yasmine']) {
+    const child = await api.createChild(parent, { displayName })
+    await device.tap('role-child')
+    await device.enterCode(child.code)
+    await device.waitForChildHome()
+    await device.tap('tab-profile', 'remember-me', 'switch-child')
+  }
+  await capture('welcome-remembered')
 })

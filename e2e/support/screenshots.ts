@@ -1,7 +1,7 @@
 import path from 'node:path'
 
 import { AxeBuilder } from '@axe-core/playwright'
-import type { Page } from '@playwright/test'
+import type { Locator, Page } from '@playwright/test'
 
 import { expect, test } from './fixtures'
 import { emulateFontScale } from './screenshotFontScale'
@@ -21,8 +21,8 @@ export const LONG_NAMES = {
   en: 'Mohammed-Abderrahmane Bennouna',
 }
 
-/** Writes the screen at every selected size. Pass another `page` to capture a second device. */
-type Capture = (name: string, page?: Page) => Promise<void>
+/** Writes the screen at every selected size, scrolled to `scrollTarget` when it is given. */
+type Capture = (name: string, scrollTarget?: Locator) => Promise<void>
 
 async function findSeriousViolations(page: Page): Promise<string[]> {
   const { violations } = await new AxeBuilder({ page })
@@ -62,14 +62,15 @@ export const scenario = test.extend<{ capture: Capture }>({
     await provide(page)
   },
 
-  capture: async ({ page: defaultPage, language }, provide) => {
-    await provide(async (name, page = defaultPage) => {
+  capture: async ({ page, language }, provide) => {
+    await provide(async (name, scrollTarget) => {
       const initialViewport = page.viewportSize()
       await page.evaluate(() => document.fonts.ready)
       for (const size of SELECTED_SIZES) {
         const [width, height] = size.split('x').map(Number) as [number, number]
         await page.setViewportSize({ width, height })
         await page.waitForTimeout(LAYOUT_DELAY_MS)
+        await scrollTarget?.scrollIntoViewIfNeeded()
         const sizeDirectory = FONT_SCALE === 1 ? size : `${size}-font-${FONT_SCALE}`
         await page.screenshot({
           path: path.join(SCREENSHOT_DIRECTORY, sizeDirectory, language, `${name}.png`),
