@@ -14,9 +14,10 @@ jest.mock('expo-video', () => ({
   }),
   VideoView: require('react-native').View,
 }))
-// Reanimated's own mock, which expo-router's testing library installs, lacks this hook.
+// Reanimated's own mock, which expo-router's testing library installs, lacks these exports.
 jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
+  css: { keyframes: (keyframes) => keyframes },
   useReducedMotion: () => true,
 }))
 globalThis.WebSocket = require('./fakeWebSocket').FakeWebSocket
