@@ -1,12 +1,9 @@
 import { colors, motion } from '@fanous/design-tokens'
-import { type ReactElement, useEffect } from 'react'
+import type { ReactElement } from 'react'
 import { View } from 'react-native'
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withDelay,
-  withTiming,
-} from 'react-native-reanimated'
+import Animated, { useReducedMotion } from 'react-native-reanimated'
+
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 
 export interface ProgressBarProps {
   /** From 0 to 1. */
@@ -26,12 +23,8 @@ export function ProgressBar({
   height = 10,
   accessibilityLabel,
 }: ProgressBarProps): ReactElement {
-  const shownValue = useSharedValue(initialValue ?? value)
-  const delay = initialValue === undefined ? 0 : motion.progress
-  useEffect(() => {
-    shownValue.set(withDelay(delay, withTiming(value, { duration: motion.progress })))
-  }, [shownValue, value, delay])
-  const fillStyle = useAnimatedStyle(() => ({ width: `${Math.min(shownValue.get(), 1) * 100}%` }))
+  const shownValue = useAfterPaint(value, initialValue ?? value)
+  const transitionDuration = useReducedMotion() ? 0 : motion.progress
 
   const accessibilityProps = accessibilityLabel
     ? ({
@@ -49,7 +42,16 @@ export function ProgressBar({
       className="flex-row overflow-hidden rounded-full bg-border"
       style={{ height }}
     >
-      <Animated.View style={[{ backgroundColor: color, borderRadius: height }, fillStyle]} />
+      <Animated.View
+        style={{
+          width: `${Math.min(shownValue, 1) * 100}%`,
+          backgroundColor: color,
+          borderRadius: height,
+          transitionProperty: 'width',
+          transitionDuration,
+          transitionDelay: initialValue === undefined ? 0 : transitionDuration,
+        }}
+      />
     </View>
   )
 }

@@ -7,7 +7,7 @@ import {
 } from '@fanous/domain'
 import star from '@iconify-icons/fluent-emoji-flat/star'
 import { clsx } from 'clsx'
-import type { ReactElement } from 'react'
+import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { IconButton } from '@/components/foundation/IconButton'
@@ -15,6 +15,7 @@ import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { ContentColumn, useGoBack } from '@/components/foundation/Screen'
 import { Emoji } from '@/components/primitives/Emoji'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useAfterPaint } from '@/hooks/useAfterPaint'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -38,16 +39,9 @@ function DifficultyMeter({ difficulty }: { difficulty: number }): ReactElement {
   )
 }
 
-export function LessonHeader({
-  lesson,
-  onOpenMenu,
-}: {
-  lesson: Lesson
-  onOpenMenu: () => void
-}): ReactElement {
+const LessonStatus = memo(function LessonStatus({ lesson }: { lesson: Lesson }) {
   const t = useMessages(lessonMessages)
   const tCommon = useMessages(commonMessages)
-  const goBack = useGoBack()
   const { difficulty } = lesson.difficultyState
   const points = countCorrectResponses(lesson) * POINTS_PER_CORRECT_ITEM
   const isRetry = lesson.step.phase !== 'finished' && lesson.step.presented.isRetry
@@ -59,6 +53,49 @@ export function LessonHeader({
         : t('level', { level: difficulty })
 
   return (
+    <View className="flex-1 gap-0.5">
+      <View className="flex-row items-center gap-1.5">
+        <DifficultyMeter difficulty={difficulty} />
+        <LocalizedText
+          testID="lesson-stage"
+          variant="label"
+          color={colors.brand.text}
+          numberOfLines={1}
+          className="flex-1"
+        >
+          {stageLabel}
+        </LocalizedText>
+        <Emoji icon={star} size={20} />
+        <LocalizedText
+          testID="lesson-points"
+          weight={800}
+          accessibilityLabel={tCommon('pointCount', { count: points })}
+        >
+          {points}
+        </LocalizedText>
+      </View>
+      <ProgressBar
+        value={computeCompletion(lesson)}
+        height={14}
+        accessibilityLabel={t('progress')}
+      />
+    </View>
+  )
+})
+
+export function LessonHeader({
+  lesson,
+  onOpenMenu,
+}: {
+  lesson: Lesson
+  onOpenMenu: () => void
+}): ReactElement {
+  const t = useMessages(lessonMessages)
+  const goBack = useGoBack()
+  // An answer's feedback is painted before its points and progress.
+  const shownLesson = useAfterPaint(lesson, lesson)
+
+  return (
     <ContentColumn className="flex-row items-center gap-3 pb-1 pt-3">
       <IconButton
         testID="leave-lesson"
@@ -66,33 +103,7 @@ export function LessonHeader({
         accessibilityLabel={t('leave')}
         onPress={goBack}
       />
-      <View className="flex-1 gap-0.5">
-        <View className="flex-row items-center gap-1.5">
-          <DifficultyMeter difficulty={difficulty} />
-          <LocalizedText
-            testID="lesson-stage"
-            variant="label"
-            color={colors.brand.text}
-            numberOfLines={1}
-            className="flex-1"
-          >
-            {stageLabel}
-          </LocalizedText>
-          <Emoji icon={star} size={20} />
-          <LocalizedText
-            testID="lesson-points"
-            weight={800}
-            accessibilityLabel={tCommon('pointCount', { count: points })}
-          >
-            {points}
-          </LocalizedText>
-        </View>
-        <ProgressBar
-          value={computeCompletion(lesson)}
-          height={14}
-          accessibilityLabel={t('progress')}
-        />
-      </View>
+      <LessonStatus lesson={shownLesson} />
       <IconButton
         testID="lesson-menu"
         icon="ellipsis"
