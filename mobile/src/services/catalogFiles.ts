@@ -29,17 +29,6 @@ export interface CatalogFiles {
   getMediaUri(url: string): Promise<string>
 }
 
-function parseDownload(text: string): unknown {
-  try {
-    return JSON.parse(text)
-  } catch {
-    throw new ApiError(0, {
-      code: 'network',
-      message: `Download of ${text.length} characters is incomplete`,
-    })
-  }
-}
-
 export function createCatalogFiles(
   { device, catalogStore, reportStorageFailure }: RuntimeCore,
   api: ApiClient,
@@ -80,12 +69,10 @@ export function createCatalogFiles(
   }
 
   async function refreshResource(name: ResourceName): Promise<void> {
-    const { data: text, response } = await api.GET(`/catalog/${name}`, {
+    const { data: body, response } = await api.GET(`/catalog/${name}`, {
       headers: { 'If-None-Match': etags.get(name) },
-      parseAs: 'text',
     })
-    if (!text) return
-    const body = parseDownload(text)
+    if (!body) return
     const etag = response.headers.get('ETag') ?? ''
     catalogStore.setState({ [name]: body })
     await files.write(`catalog/${name}.json`, JSON.stringify({ etag, body }))
@@ -102,12 +89,12 @@ export function createCatalogFiles(
     }
   }
 
-  async function fetchActivity(activityId: string): Promise<{ text: string; file: unknown }> {
+  async function fetchActivityText(activityId: string): Promise<string> {
     const { data: text = '' } = await api.GET('/catalog/activities/{activityId}', {
       params: { path: { activityId } },
       parseAs: 'text',
     })
-    return { text, file: parseDownload(text) }
+    return text
   }
 
   async function storeActivity(
@@ -128,10 +115,10 @@ export function createCatalogFiles(
       if (storedFile) return storedFile
       setDownloadedHash(activity.id, null)
     }
-    const { text, file } = await fetchActivity(activity.id)
+    const text = await fetchActivityText(activity.id)
     // On a full disk the activity still plays, and the background download reports the cause.
     await storeActivity(activity, text).catch(() => undefined)
-    return file
+    return JSON.parse(text)
   }
 
   return {
@@ -155,7 +142,7 @@ export function createCatalogFiles(
       return lastRefresh.completion
     },
     async downloadActivity(activity) {
-      await storeActivity(activity, (await fetchActivity(activity.id)).text)
+      await storeActivity(activity, await fetchActivityText(activity.id))
     },
     async readActivity<File>(activity: ActivitySummary) {
       const file = parsedFiles.get(activity.id) ?? (await readOrFetchActivity(activity))

@@ -62,3 +62,25 @@ test.each([200, 401, 502])(
     expect(onResponse).not.toHaveBeenCalled()
   },
 )
+
+test.each(['{"email":', ''])('treats the incomplete body %j as a network failure', async (text) => {
+  const answerPartly = async (): Promise<Response> =>
+    new Response(text, { headers: { 'Content-Type': 'application/json' } })
+
+  await expect(createClient(answerPartly).GET('/me')).rejects.toMatchObject({
+    code: 'network',
+    isTransient: true,
+  })
+})
+
+test('times out on a body that stalls, even if the read never rejects', async () => {
+  vi.useFakeTimers()
+  const stallBody = async (): Promise<Response> => new Response(new ReadableStream())
+
+  const assertion = expect(createClient(stallBody).GET('/me')).rejects.toMatchObject({
+    code: 'timeout',
+  })
+  await vi.advanceTimersByTimeAsync(REQUEST_TIMEOUT_MS)
+
+  await assertion
+})

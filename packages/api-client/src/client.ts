@@ -16,16 +16,34 @@ export interface ApiClientOptions {
   onResponse?: (response: { headers: Headers; token?: string; error?: ApiError }) => void
 }
 
-/** Reads the whole body before the timeout ends, since a weak connection can stall halfway. */
+function hasJsonBody(response: Response): boolean {
+  return response.headers.get('Content-Type')?.includes('json') ?? false
+}
+
+/** On Android, Expo's `fetch` resolves `text()` with the partial body of a dropped connection. */
+async function fetchWholeBody(
+  fetchFunction: typeof fetch,
+  request: Request,
+  signal: AbortSignal,
+): Promise<{ response: Response; text: string }> {
+  const response = await fetchFunction(request, { signal })
+  const text = await response.text()
+  if (response.ok && hasJsonBody(response)) JSON.parse(text)
+  return { response, text }
+}
+
+/** The timeout covers the body too, since a weak connection can stall halfway. */
 async function fetchWithTimeout(
   fetchFunction: typeof fetch,
   request: Request,
-): Promise<{ response: Response; text: string }> {
+): ReturnType<typeof fetchWholeBody> {
   const controller = new AbortController()
   const timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS)
+  const timeout = new Promise<never>((_resolve, reject) =>
+    controller.signal.addEventListener('abort', () => reject(new Error('timeout'))),
+  )
   try {
-    const response = await fetchFunction(request, { signal: controller.signal })
-    return { response, text: await response.text() }
+    return await Promise.race([timeout, fetchWholeBody(fetchFunction, request, controller.signal)])
   } catch (error) {
     const code = controller.signal.aborted ? 'timeout' : 'network'
     throw new ApiError(0, { code, message: `${request.method} request failed: ${String(error)}` })
@@ -42,8 +60,7 @@ function findError(response: Response, text: string): ApiError | undefined {
     code: 'unavailable',
     message: `Response with status ${status} is not from the API`,
   } as const
-  if (!response.headers.get('Content-Type')?.includes('json'))
-    return new ApiError(status, unexpectedResponse)
+  if (!hasJsonBody(response)) return new ApiError(status, unexpectedResponse)
   if (response.ok) return undefined
   try {
     return new ApiError(status, { ...unexpectedResponse, ...JSON.parse(text) })
