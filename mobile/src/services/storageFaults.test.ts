@@ -199,6 +199,9 @@ describe('a corrupt value', () => {
       const { services, parent, attemptIds, listQueuedIds } = await setUpPhone()
       const path = pathPattern.replace('<id>', parent.guardian.id)
       services.storedFiles.set(path, TRUNCATED_JSON)
+      // TanStack Query logs a cache that it discards.
+      for (const level of ['error', 'warn'] as const)
+        jest.spyOn(console, level).mockImplementation()
 
       const runtime = await loadRuntime(services)
 

@@ -21,12 +21,19 @@ async function writeAtomically(
   }
 }
 
+function writeContent(file: File, content: string | Uint8Array): void {
+  file.write(content)
+  // On Android, a write of bytes that fills the disk is cut short without an error.
+  if (typeof content !== 'string' && file.size !== content.length)
+    throw new Error(`Wrote ${file.size} of ${content.length} bytes to ${file.name}`)
+}
+
 export const phoneFiles: FileStorage = {
   async readText(path) {
     const file = new File(Paths.document, path)
     return file.exists ? file.text() : null
   },
-  write: (path, content) => writeAtomically(path, (file) => file.write(content)),
+  write: (path, content) => writeAtomically(path, (file) => writeContent(file, content)),
   download: (url, path) => writeAtomically(path, (file) => File.downloadFileAsync(url, file)),
   async getUri(path) {
     const file = new File(Paths.document, path)
