@@ -9,6 +9,7 @@ import {
   isGenderCell,
   isLabelCell,
   removeChatPrefix,
+  replaceWordedDates,
 } from './rosterCells'
 
 /** The earlier one wins a tie: a cell may contain a comma, as in a mark of 14,5. */
@@ -37,6 +38,7 @@ function splitRows(text: string): string[][] {
   const lines = text
     .split(/\r\n|[\n\r\u2028]/)
     .map(removeChatPrefix)
+    .map(replaceWordedDates)
     .filter((line) => normalizeName(line) !== '' && !/^\W?sep=.$/.test(line))
   const delimiter = selectDelimiter(lines)
   const parseRows = (input: string) => Papa.parse<string[]>(input, { delimiter })
@@ -68,7 +70,7 @@ function isEnumeration(rows: string[][]): boolean {
 
 function readNames(rows: string[][]): string[] {
   const headerIndex = rows.findIndex((row) => findNameColumns(row).length > 0)
-  if (headerIndex === -1) return rows.map(readHeaderlessName)
+  if (headerIndex === -1) return removeTitleRows(rows).map(readHeaderlessName)
 
   let nameColumns: number[] = []
   return rows.slice(headerIndex).map((row) => {
@@ -97,6 +99,13 @@ function findNameColumns(row: string[]): number[] {
     findColumns('familyName'),
   ]
   return candidates.find((columns) => columns.length > 0) ?? []
+}
+
+/** Above a table whose first column holds no name, a row with only that column filled is a title. */
+function removeTitleRows(rows: string[][]): string[][] {
+  const tableStart = rows.findIndex((row) => row.slice(1).some(Boolean))
+  const tableRows = rows.slice(Math.max(tableStart, 0))
+  return tableRows.some(([firstCell = '']) => extractName(firstCell)) ? rows : tableRows
 }
 
 /** Keeps the first one or two adjacent text cells. Text right after a date is the birthplace. */

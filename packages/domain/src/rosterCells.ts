@@ -25,6 +25,19 @@ const GENDER_PATTERN = /^(m|f|g|h|garcon|fille|masculin|feminin|male|female|boy|
 const TITLE_PATTERN =
   /^(liste? (des|de|d|of)|class list|classe?|total|effectif|annee scolaire|لايحة|القسم|المجموع|السنة الدراسية)( |$)/
 const DATE_PATTERN = /^(\d{1,4}[-/.]\d{1,2}[-/.]\d{1,4}.*|\d{5})$/
+const MONTH_NAME = [
+  'jan(v|vier|uary)?|f[eé]vr?(ier)?|feb(ruary)?|mar(s|ch)?|a[vp]r(il)?|ma[iy]|juin|june?|juil(let)?|july?',
+  'ao[uû]t|aug(ust)?|sept?(embre|ember)?|oct(obre|ober)?|nov(embre|ember)?|d[eé]c(embre|ember)?',
+  'يناير|فبراير|مارس|[أا]بريل|مايو?|يونيو|يوليوز?|غشت|أغسطس|شتنبر|سبتمبر|[أا]كتوبر|نونبر|نوفمبر|دجنبر|ديسمبر',
+].join('|')
+/** `14 mars 2017`, `14-Mar-17` or `Mar 14, 2017`, whose month would pass for a name. */
+const WORDED_DATE_PATTERN = new RegExp(
+  `\\b\\d{1,2}(er)?[ -](${MONTH_NAME})\\.?[ -]\\d{2,4}|\\b(${MONTH_NAME})\\.? \\d{1,2},? \\d{4}`,
+  'gi',
+)
+const EMOJI_PATTERN =
+  /[\p{Extended_Pictographic}\u{1F1E6}-\u{1F1FF}\u{1F3FB}-\u{1F3FF}]|\uFE0F|\u20E3/gu
+const EMPHASIS_PATTERN = /^[*_~]+|[*_~]+$/g
 const CHAT_PREFIX_PATTERN = /^\[?\d[\d/.,: ]{4,22}([ap]m)?(\]| -) [^:]{1,40}: /i
 const LIST_MARKER_PATTERN = /^(\(?\d{1,3} ?[-–.)/:]|\d{1,3} |[-–—*•·▪●◦]) ?/
 
@@ -48,9 +61,14 @@ export function isGenderCell(cell: string): boolean {
   return GENDER_PATTERN.test(toCellKey(cell))
 }
 
-/** True for a title, a total or a label such as `Classe : 3APG-1`. */
+/** True for a title, a total, a Markdown heading or fence, or a label such as `Classe : 3APG-1`. */
 export function isLabelCell(cell: string): boolean {
-  return /^:|:$/.test(cell) || TITLE_PATTERN.test(toCellKey(cell))
+  return /^:|:$|^#+ |^```/.test(cell) || TITLE_PATTERN.test(toCellKey(cell))
+}
+
+/** Replaces each date that has a month name with an arbitrary numeric date. */
+export function replaceWordedDates(line: string): string {
+  return normalizeDigits(line).replace(WORDED_DATE_PATTERN, '1/1/2000')
 }
 
 /** Removes the timestamp and sender that a copied chat message starts with. */
@@ -59,13 +77,16 @@ export function removeChatPrefix(line: string): string {
 }
 
 /**
- * Returns `cell` without its list marker and without any word that has a digit or an @: codes,
+ * Returns `cell` without its list marker, emoji and emphasis marks, and without any word that has a digit or an @: codes,
  * dates, phone numbers and addresses. Returns an empty string when no letter is left.
  */
 export function extractName(cell: string): string {
-  const words = normalizeDigits(normalizeName(cell)).replace(LIST_MARKER_PATTERN, '').split(' ')
+  const text = normalizeName(cell.replace(EMOJI_PATTERN, ' '))
+  const words = normalizeDigits(text).replace(LIST_MARKER_PATTERN, '').split(' ')
   const name = words
     .filter((word) => !/\d|.@/.test(word))
+    .map((word) => word.replace(EMPHASIS_PATTERN, ''))
+    .filter(Boolean)
     .join(' ')
     .replace(/^[\s,;:–-]+|[\s,;:،(–-]+$/g, '')
   return /\p{L}/u.test(name) ? name : ''
