@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto'
 
+import { compareStrings } from '@fanous/domain'
 import { ZodError } from 'zod'
 
 export function hashSha256(data: string | Buffer): string {
@@ -17,11 +18,6 @@ export function sortByHash<T>(values: readonly T[], seed: unknown): T[] {
     .map((value) => ({ value, hash: hashValue([seed, value]) }))
     .sort((first, second) => compareStrings(first.hash, second.hash))
     .map(({ value }) => value)
-}
-
-/** Compares by code unit, so that the order is independent of the locale. */
-export function compareStrings(first: string, second: string): number {
-  return first < second ? -1 : Number(first > second)
 }
 
 export function memoize<T>(compute: (key: string) => T): (key: string) => T {

@@ -3,7 +3,7 @@ import { writeFileSync } from 'node:fs'
 import { parseArgs } from 'node:util'
 
 import { colors } from '@fanous/design-tokens'
-import { LANGUAGES, type Picture } from '@fanous/domain'
+import { LANGUAGES, type Picture, splitIntoChunks } from '@fanous/domain'
 import { Resvg } from '@resvg/resvg-js'
 import { z } from 'zod'
 
@@ -14,7 +14,6 @@ import {
   INK,
   joinHorizontally,
   joinVertically,
-  splitIntoChunks,
 } from '../pictures/svg'
 import { filterSkillFiles, listSkillFiles, loadSkillSource } from '../source/skill-files'
 import { isRecord } from '../utilities'

@@ -5,8 +5,6 @@ import { compileColoringTemplates } from './coloring'
 import { compileSurahs } from './quran'
 import { compileStories } from './stories'
 
-export type { ExtraActivity }
-
 /** Compiles every activity that is not an exercise. Games and breathing patterns have no file. */
 export async function compileExtraActivities(): Promise<ExtraActivity[]> {
   return [

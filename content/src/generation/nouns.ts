@@ -62,7 +62,6 @@ export const BOX = defineNoun('عُلْبَة/عُلَبٍ', 'boîte', 'box/boxe
 export const CRATE = defineNoun('صُنْدوق/صَناديقَ', 'caisse', 'crate')
 export const DAY = defineNoun('يَوْم/أَيّامٍ', 'jour', 'day')
 export const WEEK = defineNoun('أُسْبوع/أَسابيعَ', 'semaine', 'week')
-export const YEAR = defineNoun('سَنَة/سَنَواتٍ', 'an', 'year')
 export const HOUR = defineNoun('ساعَة/ساعاتٍ', 'heure', 'hour')
 export const MINUTE = defineNoun('دَقيقَة/دَقائِقَ', 'minute', 'minute')
 export const BOOK = defineNoun('كِتاب/كُتُبٍ', 'livre', 'book', 'closed-book')
@@ -116,12 +115,4 @@ export const BOYS = [
   'رِضا | Réda | Reda',
   'سامي | Sami | Sami',
   'زَكَرِيّا | Zakaria | Zakaria',
-].map(phrase)
-export const CITIES = [
-  'فاس | Fès | Fez',
-  'طَنْجَة | Tanger | Tangier',
-  'وَجْدَة | Oujda | Oujda',
-  'أَكادير | Agadir | Agadir',
-  'مُرّاكُش | Marrakech | Marrakesh',
-  'مَكْناس | Meknès | Meknes',
 ].map(phrase)

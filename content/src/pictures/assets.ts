@@ -22,7 +22,7 @@ const getEmojiSet = createLazy(
     requirePackage('@iconify-json/fluent-emoji-flat/icons.json').icons,
 )
 
-export function isEmojiName(name: string): boolean {
+function isEmojiName(name: string): boolean {
   return getAllowlist().has(name)
 }
 

@@ -19,7 +19,7 @@ import {
 } from './svg'
 
 /** Colors that children name; they are subject matter, not part of the app's theme. */
-export const NAMED_COLORS: Record<string, string> = {
+const NAMED_COLORS: Record<string, string> = {
   red: '#E5312F',
   blue: '#2B74E8',
   yellow: '#FFD92E',

@@ -3,7 +3,7 @@ import type { Language, Picture } from '@fanous/domain'
 import { z } from 'zod'
 
 export const MAX_PICTURE_WIDTH = 320
-export const MAX_PICTURE_HEIGHT = 280
+const MAX_PICTURE_HEIGHT = 280
 export const INK = colors.text.default
 
 /** Distinguishes the series, groups or shapes of one picture. */
@@ -94,7 +94,7 @@ export function drawCircle([cx, cy]: Point, r: number, attributes: Attributes): 
   return createElement('circle', { cx, cy, r, ...attributes })
 }
 
-export function formatPoints(points: readonly Point[]): string {
+function formatPoints(points: readonly Point[]): string {
   return points.map((point) => point.map(roundCoordinate).join(' ')).join('L')
 }
 
@@ -171,10 +171,4 @@ export function joinVertically(drawings: Drawing[], gap: number): Drawing {
     return translate(drawing.body, (width - drawing.width) / 2, y)
   })
   return { body: body.join(''), width, height }
-}
-
-export function splitIntoChunks<T>(values: readonly T[], size: number): T[][] {
-  return Array.from({ length: Math.ceil(values.length / size) }, (_, index) =>
-    values.slice(index * size, (index + 1) * size),
-  )
 }

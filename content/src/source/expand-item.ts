@@ -37,7 +37,7 @@ const templateSchema = z.looseObject({
   rows: z.tuple([z.int().min(1), z.int().min(1)]).optional(),
 })
 
-export function hasWords(text: string): boolean {
+function hasWords(text: string): boolean {
   return WORD.test(text.replace(PICTURE_PREFIX, '').replace(NEUTRAL_MARKUP, ''))
 }
 

@@ -26,6 +26,7 @@ export interface ChildSessions {
   load(): Promise<void>
   codeLockout: Lockout
   getApi(childId: string): ApiClient
+  isActive(childId: string): boolean
   /** Without a connection, accepts a code that has already been used on this device. */
   signInWithCode(code: string): Promise<CodeSignInResult>
   /** Stores a session and gives the app to that child. */
@@ -166,6 +167,7 @@ export function createChildSessions(core: RuntimeCore, publicApi: ApiClient): Ch
           void (isDeleted ? erase(childId) : signOut(childId))
         },
       ),
+    isActive,
     signInWithCode,
     start,
     switchTo,

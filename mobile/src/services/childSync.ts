@@ -9,7 +9,6 @@ import {
 import { formatLocalTimestamp, LIMITS } from '@fanous/domain'
 
 import { getErrorMessage, systemMessages } from '@/i18n/systemMessages'
-import { selectActiveChildId } from '@/stores/sessionStore'
 
 import type { ChildSessions } from './childSessions'
 import type { RuntimeCore } from './runtimeCore'
@@ -40,6 +39,7 @@ function isBatchRefusal(error: unknown): boolean {
 
 export function createChildSync(core: RuntimeCore, childSessions: ChildSessions): ChildSync {
   const { childDataStore, sessionStore, toastStore } = core
+  const { isActive } = childSessions
   const { applyServerState, savePendingReports, setSyncStatus } = childDataStore.getState()
   const runningSyncs = new Map<string, Promise<void>>()
   const failureCounts = new Map<string, number>()
@@ -56,8 +56,6 @@ export function createChildSync(core: RuntimeCore, childSessions: ChildSessions)
     childDataStore.getState().children[childId]?.pendingReports ?? []
   const hasPendingWork = (childId: string): boolean =>
     getQueue(childId).length + getReports(childId).length > 0
-  const isActive = (childId: string): boolean =>
-    selectActiveChildId(sessionStore.getState()) === childId
 
   /** Refused attempts go last and one at a time, so that they block no other attempt. */
   function selectBatch(childId: string): QueuedAttempt[] {

@@ -2,7 +2,7 @@ import type { components } from './schema.gen'
 
 export * from './apiError'
 export * from './client'
-export type { components, operations, paths } from './schema.gen'
+export type { paths } from './schema.gen'
 
 /** The API's named types, such as `Schemas['Child']`. */
 export type Schemas = components['schemas']

@@ -43,7 +43,7 @@ export interface ActivityChoice {
 }
 
 /** Chooses among the translations of one activity: `language`, or else Arabic, French, English. */
-export function selectTranslation(
+function selectTranslation(
   translations: readonly ActivitySummary[],
   language: Language,
 ): ActivityChoice | null {

@@ -21,8 +21,8 @@ import {
 } from './itemSelection'
 import type { ScoredAttempt } from './progress'
 
-export const LESSON_FORMAT_VERSION = 1
-export const SKIP_TEST_PASS_COUNT = 7
+const LESSON_FORMAT_VERSION = 1
+const SKIP_TEST_PASS_COUNT = 7
 
 export interface LessonResponse {
   itemId: string

@@ -4,7 +4,7 @@ import type { Skill } from './catalog'
 export const MASTERY_SCALE = 10_000
 export const MASTERED_THRESHOLD = 0.8
 export const UNLOCK_THRESHOLD = 0.6
-export const SUPPORT_THRESHOLD = 0.5
+const SUPPORT_THRESHOLD = 0.5
 const MASTERED_MIN_ATTEMPTS = 3
 const SUPPORT_MIN_ATTEMPTS = 6
 const MAX_AVERAGE_WEIGHT = 5

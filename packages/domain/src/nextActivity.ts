@@ -1,4 +1,5 @@
 import type { CatalogIndex, Skill } from './catalog'
+import { compareStrings } from './collections'
 import { listSkills, listSubjectsForGrade } from './curriculum'
 import { countDaysBetween } from './dates'
 import {
@@ -60,10 +61,6 @@ export function selectNextActivity(input: NextActivityInput): NextActivity | nul
 
 function findSkill({ catalog }: SelectionInput, skillId: string): Skill | undefined {
   return catalog.skills.find(({ id }) => id === skillId)
-}
-
-function compareStrings(a: string, b: string): number {
-  return Number(a > b) - Number(a < b)
 }
 
 function listRemedialSkillIds(input: SelectionInput): string[] {

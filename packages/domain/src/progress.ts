@@ -6,9 +6,9 @@ import { computeMastery, findSkillProgress, isMastered, type SkillProgress } fro
 import { addActiveDate, type StreakState } from './streak'
 
 export const POINTS_PER_CORRECT_ITEM = 10
-export const POINTS_PER_FINISH = 20
+const POINTS_PER_FINISH = 20
 /** Awarded once per story or template per local date. */
-export const DAILY_REWARD_POINTS: Partial<Record<ActivityType, number>> = { story: 15, coloring: 5 }
+const DAILY_REWARD_POINTS: Partial<Record<ActivityType, number>> = { story: 15, coloring: 5 }
 
 /** UTC offsets span 26 hours, so a later attempt's local date is at most 2 days earlier. */
 const DAILY_REWARD_RETENTION_DAYS = 2
@@ -103,7 +103,7 @@ export function replayAttempts(
 }
 
 /** Returns the points that `attempt` adds to `progress`. */
-export function computePoints(progress: Progress, attempt: ScoredAttempt): number {
+function computePoints(progress: Progress, attempt: ScoredAttempt): number {
   if (attempt.type === 'exercise' || attempt.type === 'game') {
     return countCorrect(attempt) * POINTS_PER_CORRECT_ITEM + POINTS_PER_FINISH
   }

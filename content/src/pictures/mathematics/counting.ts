@@ -1,4 +1,5 @@
 import { colors } from '@fanous/design-tokens'
+import { splitIntoChunks } from '@fanous/domain'
 import { z } from 'zod'
 
 import { createRange, sumValues } from '../../utilities'
@@ -14,7 +15,6 @@ import {
   getSeriesColor,
   joinHorizontally,
   joinVertically,
-  splitIntoChunks,
   translate,
 } from '../svg'
 

@@ -1,4 +1,5 @@
 import type { ExerciseFile, Skill } from '../catalog'
+import { compareStrings } from '../collections'
 import { getAgeBand } from '../curriculum'
 import type { LessonResponse } from '../lesson'
 import { LIMITS } from '../limits'
@@ -22,8 +23,8 @@ export type GameMode = 'challenge' | 'relaxed'
 
 export const SPRINT_DURATION_MS = 60_000
 export const CATCH_LIFE_COUNT = 3
-export const CATCH_LANE_COUNT = 3
-export const PAIR_MISTAKE_PENALTY_MS = 5_000
+const CATCH_LANE_COUNT = 3
+const PAIR_MISTAKE_PENALTY_MS = 5_000
 const PAIR_BOARD_COUNT = 3
 const RELAXED_QUESTION_COUNT = 10
 const SKILLS_PER_SUBJECT = 3
@@ -133,7 +134,7 @@ export function listGameSkills(
         skill.subjectId !== 'islamic_education' &&
         getSkillStatus(progress, skill) !== 'locked',
     )
-    .sort((a, b) => getPracticeDate(b).localeCompare(getPracticeDate(a)))
+    .sort((a, b) => compareStrings(getPracticeDate(b), getPracticeDate(a)))
   return reachedSkills.filter(
     (skill) =>
       reachedSkills.filter(({ subjectId }) => subjectId === skill.subjectId).indexOf(skill) <
