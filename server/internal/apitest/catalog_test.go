@@ -1,8 +1,6 @@
 package apitest
 
 import (
-	"bytes"
-	"mime/multipart"
 	"net/http"
 	"testing"
 	"testing/fstest"
@@ -93,15 +91,9 @@ func TestItemReportsCountEachChildOnce(t *testing.T) {
 
 func (c client) upload(targetID string, content []byte) response {
 	c.t.Helper()
-	var body bytes.Buffer
-	form := multipart.NewWriter(&body)
-	file, err := form.CreateFormFile("file", "recording.mp3")
+	body, contentType, err := testsupport.EncodeUpload(targetID, content)
 	require.NoError(c.t, err)
-	_, err = file.Write(content)
-	require.NoError(c.t, err)
-	require.NoError(c.t, form.WriteField("targetId", targetID))
-	require.NoError(c.t, form.Close())
-	return c.withHeader("Content-Type", form.FormDataContentType()).post("/catalog/recordings", &body)
+	return c.withHeader("Content-Type", contentType).post("/catalog/recordings", body)
 }
 
 func TestUploadReplacesARecordingAndIsServedInRanges(t *testing.T) {

@@ -4,9 +4,11 @@ import (
 	"bytes"
 	"context"
 	"encoding/json"
+	"errors"
 	"fmt"
 	"io"
 	"maps"
+	"mime/multipart"
 	"net/http"
 	"time"
 )
@@ -66,6 +68,18 @@ func (c Client) Call(ctx context.Context, method, path string, body, result any)
 	default:
 		return json.Unmarshal(response.Content, result)
 	}
+}
+
+// EncodeUpload returns the body of POST /catalog/recordings.
+func EncodeUpload(targetID string, content []byte) (body *bytes.Buffer, contentType string, err error) {
+	body = &bytes.Buffer{}
+	form := multipart.NewWriter(body)
+	file, err := form.CreateFormFile("file", "recording.mp3")
+	if err != nil {
+		return nil, "", err
+	}
+	_, err = file.Write(content)
+	return body, form.FormDataContentType(), errors.Join(err, form.WriteField("targetId", targetID), form.Close())
 }
 
 // CloseIdleConnections spares a stopping server its wait for connections that sent no request.
