@@ -20,22 +20,29 @@ import (
 // SendTimeout bounds a whole SMTP conversation.
 const SendTimeout = 20 * time.Second
 
-var defaultPorts = map[string]string{"smtp": "587", "smtps": "465"}
+var (
+	defaultPorts   = map[string]string{"smtp": "587", "smtps": "465"}
+	errUnencrypted = errors.New("SMTP_URL has a password, but the server does not offer STARTTLS")
+)
 
 // Sender sends through one SMTP server.
 type Sender struct {
-	server *url.URL
-	from   mail.Address
+	server    *url.URL
+	from      mail.Address
+	tlsConfig *tls.Config
 }
 
 // NewSender accepts smtp://[user:password@]host[:port], which uses STARTTLS when the server offers
-// it, and smtps://, which uses TLS from the start.
+// it, and smtps://, which uses TLS from the start. A password is sent only over TLS.
 func NewSender(smtpURL, fromName, fromAddress string) (*Sender, error) {
 	server, err := url.Parse(smtpURL)
 	if err != nil || server.Hostname() == "" || defaultPorts[server.Scheme] == "" {
 		return nil, errors.New("SMTP_URL must have the form smtp://[user:password@]host[:port] or smtps://…")
 	}
-	return &Sender{server: server, from: mail.Address{Name: fromName, Address: fromAddress}}, nil
+	return &Sender{
+		server: server, from: mail.Address{Name: fromName, Address: fromAddress},
+		tlsConfig: &tls.Config{ServerName: server.Hostname(), MinVersion: tls.VersionTLS12},
+	}, nil
 }
 
 // Send delivers one message. Its error is safe to log.
@@ -66,15 +73,14 @@ func (s *Sender) deliver(ctx context.Context, recipient string, content []byte) 
 	if err := connection.SetDeadline(deadline); err != nil {
 		return err
 	}
-	tlsConfig := &tls.Config{ServerName: host, MinVersion: tls.VersionTLS12}
 	if s.server.Scheme == "smtps" {
-		connection = tls.Client(connection, tlsConfig)
+		connection = tls.Client(connection, s.tlsConfig)
 	}
 	client, err := smtp.NewClient(connection, host)
 	if err != nil {
 		return err
 	}
-	if err := s.authenticate(client, tlsConfig); err != nil {
+	if err := s.authenticate(client); err != nil {
 		return err
 	}
 	if err := client.Mail(s.from.Address); err != nil {
@@ -98,16 +104,19 @@ func (s *Sender) deliver(ctx context.Context, recipient string, content []byte) 
 	return nil
 }
 
-func (s *Sender) authenticate(client *smtp.Client, tlsConfig *tls.Config) error {
+func (s *Sender) authenticate(client *smtp.Client) error {
 	if supportsTLS, _ := client.Extension("STARTTLS"); supportsTLS && s.server.Scheme == "smtp" {
-		if err := client.StartTLS(tlsConfig); err != nil {
+		if err := client.StartTLS(s.tlsConfig); err != nil {
 			return err
 		}
 	}
 	if s.server.User == nil {
 		return nil
 	}
-	// PlainAuth refuses to send the password without TLS, except to localhost.
+	// PlainAuth has this check too, but exempts localhost, which can be the end of a relay or tunnel.
+	if _, isEncrypted := client.TLSConnectionState(); !isEncrypted {
+		return errUnencrypted
+	}
 	password, _ := s.server.User.Password()
 	return client.Auth(smtp.PlainAuth("", s.server.User.Username(), password, s.server.Hostname()))
 }
