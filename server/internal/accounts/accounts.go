@@ -196,6 +196,10 @@ func (s *Service) hashPassword(field, password string) (string, error) {
 	if utf8.RuneCountInString(password) < MinPasswordLength {
 		return "", api.NewInvalidFieldError(field, "must have at least 8 characters")
 	}
+	// The reset form is not JSON, so it can hold bytes that the sign-in route refuses.
+	if !api.IsStorableText(password) {
+		return "", api.NewInvalidFieldError(field, "must be valid UTF-8 without NUL")
+	}
 	return s.Hasher.Hash(password)
 }
 

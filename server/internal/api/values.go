@@ -53,3 +53,8 @@ func ValueOr[T any](optional *T, defaultValue T) T {
 	}
 	return *optional
 }
+
+// IsStorableText reports whether PostgreSQL accepts text.
+func IsStorableText(text string) bool {
+	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
+}

@@ -2,6 +2,7 @@ package apitest
 
 import (
 	"net/http"
+	"strings"
 	"testing"
 	"testing/fstest"
 	"time"
@@ -115,7 +116,7 @@ func TestUploadChecksItsTarget(t *testing.T) {
 	for _, targetID := range []string{"story.fr/1", "story.fr/6", "quran/hafs/112/4", "quran/warsh/1/0"} {
 		operator.upload(targetID, testsupport.NewTone(100)).requireSuccess()
 	}
-	for _, targetID := range []string{"", "\x00", "unknown", "story.fr/0", "story.fr/01", "story.fr/7", "game/1", "quran/hafs/112/5", "quran/hafs/1/0", "quran/hafs/2/1"} {
+	for _, targetID := range []string{"", "\x00", "a\xffb", strings.Repeat("9", 10000), "story.fr/99999999999999999999", "unknown", "story.fr/0", "story.fr/01", "story.fr/7", "game/1", "quran/hafs/112/5", "quran/hafs/1/0", "quran/hafs/2/1"} {
 		assert.Equal(t, "targetId", *operator.upload(targetID, testsupport.NewTone(100)).requireError(api.ErrorCodeInvalidRequest).Field)
 	}
 }

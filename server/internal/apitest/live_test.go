@@ -1,6 +1,7 @@
 package apitest
 
 import (
+	"encoding/json"
 	"errors"
 	"net/http"
 	"strings"
@@ -119,6 +120,21 @@ func TestSocketIsScopedLikeARoute(t *testing.T) {
 	}
 	for _, testCase := range cases {
 		assert.Equal(t, testCase.expected, s.openSocket(testCase.message).readCloseCode(), testCase.name)
+	}
+}
+
+func TestSocketRefusesBadValues(t *testing.T) {
+	s := startServer(t)
+	token := s.createSchool().Token
+	for message, expected := range map[string]int{
+		`{"token":1e400}`:                                4400,
+		`{"token":"a\u0000b"}`:                           4401,
+		"{\"token\":\"a\xffb\"}":                         4401,
+		`{"token":"` + token + `","classId":1}`:          4400,
+		`{"token":"` + token + `","classId":"a\u0000b"}`: 4400,
+		`{"token":"` + strings.Repeat("a", 5000) + `"}`:  websocket.CloseMessageTooBig,
+	} {
+		assert.Equal(t, expected, s.openSocket(json.RawMessage(message)).readCloseCode(), "%.100q", message)
 	}
 }
 

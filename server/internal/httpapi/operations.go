@@ -9,7 +9,6 @@ import (
 	"slices"
 	"strings"
 	"time"
-	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -157,7 +156,7 @@ func validateParameters(c *echo.Context, current *operation) error {
 		if len(values) == 0 {
 			continue
 		}
-		if len(values) > 1 || values[0] == "" || !isStorableText(values[0]) {
+		if len(values) > 1 || values[0] == "" || !api.IsStorableText(values[0]) {
 			return api.NewInvalidFieldError(parameter.Name, "must be one UTF-8 value, neither empty nor with NUL")
 		}
 		input := &openapi3filter.RequestValidationInput{Request: c.Request(), PathParams: map[string]string{parameter.Name: values[0]}}
@@ -170,11 +169,6 @@ func validateParameters(c *echo.Context, current *operation) error {
 		}
 	}
 	return nil
-}
-
-// isStorableText reports whether PostgreSQL accepts text.
-func isStorableText(text string) bool {
-	return utf8.ValidString(text) && !strings.ContainsRune(text, 0)
 }
 
 func getCaller(c *echo.Context) auth.Principal {
