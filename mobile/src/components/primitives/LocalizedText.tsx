@@ -7,7 +7,7 @@ import {
 } from '@fanous/design-tokens'
 import { clsx } from 'clsx'
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react'
-import { Platform, Text, type TextProps } from 'react-native'
+import { Platform, Text, type TextProps, useWindowDimensions } from 'react-native'
 
 import { getDirectionMark, getScript, needsIsolation } from '@/lib/textDirection'
 
@@ -25,6 +25,11 @@ export interface LocalizedTextProps extends TextProps {
 
 // On a phone, `left` and `right` alignment mean start and end.
 const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'text-right' }
+
+/** Returns the factor by which the system's font size setting enlarges a `LocalizedText`. */
+export function useTextScale(): number {
+  return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
+}
 
 function collectText(children: ReactNode): string {
   return Children.toArray(children)

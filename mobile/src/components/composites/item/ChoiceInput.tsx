@@ -2,6 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
+import { useTextScale } from '@/components/primitives/LocalizedText'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 
 import type { AnswerInputProps } from './answerDraft'
@@ -24,13 +25,14 @@ export function ChoiceInput({
   const { pictures } = useContentSource()
   const direction = useDirection()
   const { contentWidth, isShort } = useWindowLayout()
+  const textScale = useTextScale()
 
   const pictureWidth = Math.max(
     ...item.options.map(({ pictureId }) => pictures[pictureId ?? '']?.width ?? 0),
   )
   const textWidth = item.hideOptionText
     ? 0
-    : Math.max(...item.options.map((option) => estimateTextWidth(option, pictures)))
+    : Math.max(...item.options.map((option) => estimateTextWidth(option, pictures, textScale)))
   const hasPictures = pictureWidth > 0
   // A caption is set smaller than a text option, and may take two lines.
   const columnCount =

@@ -4,6 +4,7 @@ import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { Card } from '@/components/foundation/Card'
+import { useTextScale } from '@/components/primitives/LocalizedText'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 import type { GuideId, GuidePose } from '@/lib/guides'
@@ -55,12 +56,14 @@ function PromptHeader({
 }: ItemPromptProps & { lead: RichText }): ReactElement {
   const { pictures } = useContentSource()
   const { isShort, contentWidth } = useWindowLayout()
-  const textWidth = estimateTextWidth(lead, pictures)
+  const textScale = useTextScale()
+  const textWidth = estimateTextWidth(lead, pictures, textScale)
   const isLong = textWidth > LONG_PROMPT_WIDTH
   const hasFigure = Boolean(item.pictureId ?? item.passage ?? item.code)
   const isLarge = ageBand === 'early' && !isShort && !hasFigure
   const guideSize = isLarge ? 136 : isShort ? 84 : 108
-  const runRatio = estimateLongestRunWidth(lead) / (contentWidth - guideSize - BUBBLE_INSET)
+  const runRatio =
+    estimateLongestRunWidth(lead, textScale) / (contentWidth - guideSize - BUBBLE_INSET)
   const listenButton = (
     <ListenButton parts={spokenParts} variant={ageBand === 'secondary' ? 'outline' : 'brand'} />
   )
@@ -129,7 +132,7 @@ function PromptHeader({
 function TextCard({ content }: { content: RichText }): ReactElement {
   const { pictures } = useContentSource()
   const availableWidth = useWindowLayout().contentWidth - BUBBLE_INSET
-  const width = estimateTextWidth(content, pictures)
+  const width = estimateTextWidth(content, pictures, useTextScale())
   const isBrief = width <= 2 * availableWidth
   const wrappingVariant = width <= 8 * availableWidth ? 'bodyLarge' : 'body'
   return (

@@ -69,6 +69,7 @@ export function ItemView({
     <ItemContent testID={`item-${item.id}`} source={source} className="flex-1">
       <ScrollView
         ref={scrollView}
+        persistentScrollbar
         tabIndex={0}
         contentContainerStyle={{ flexGrow: 1 }}
         onLayout={isChecked ? revealAnswers : onLayout}

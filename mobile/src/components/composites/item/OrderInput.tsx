@@ -5,7 +5,7 @@ import { type ReactElement, useRef } from 'react'
 import { View } from 'react-native'
 
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
-import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { LocalizedText, useTextScale } from '@/components/primitives/LocalizedText'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -37,12 +37,13 @@ export function OrderInput({
   const t = useMessages(compositeMessages)
   const { pictures } = useContentSource()
   const { contentWidth } = useWindowLayout()
+  const textScale = useTextScale()
   const contentDirection = useDirection()
   const slotViews = useRef<(View | null)[]>([])
 
   const isStacked =
     !item.hideOptionText &&
-    item.options.some((option) => estimateTextWidth(option, pictures) > MAX_INLINE_WIDTH)
+    item.options.some((option) => estimateTextWidth(option, pictures, textScale) > MAX_INLINE_WIDTH)
   const hasPictures = item.options.some(({ pictureId }) => pictureId)
   const tileHeight = hasPictures && !isStacked ? 76 : 52
   const layoutClasses = isStacked ? 'gap-2' : 'flex-row flex-wrap justify-center gap-2'

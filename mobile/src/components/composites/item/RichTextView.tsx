@@ -10,6 +10,7 @@ import {
   LocalizedText,
   type LocalizedTextProps,
   MONOSPACE_FONT,
+  useTextScale,
 } from '@/components/primitives/LocalizedText'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 
@@ -112,16 +113,17 @@ function FormulaText({
 /** A program, monospaced and left to right. Long lines shrink, because wrapping would change Python. */
 export function CodeBlock({ code }: { code: string }): ReactElement {
   const { contentWidth } = useWindowLayout()
+  const textScale = useTextScale()
   const longestLineLength = Math.max(...code.split('\n').map((line) => line.length))
   const fontSize = Math.max(
     11,
-    Math.min(17, (contentWidth - CARD_INSET) / (longestLineLength * 0.61)),
+    Math.min(17 * textScale, (contentWidth - CARD_INSET) / (longestLineLength * 0.61)),
   )
   return (
     <DirectionView direction="ltr" className="rounded-medium bg-text-default px-4 py-3">
       <LocalizedText
         color={colors.text.inverse}
-        maxFontSizeMultiplier={1.1}
+        allowFontScaling={false}
         style={{ fontFamily: MONOSPACE_FONT, fontSize, lineHeight: fontSize * 1.5 }}
       >
         {code.trimEnd()}

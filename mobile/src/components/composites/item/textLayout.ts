@@ -5,26 +5,30 @@ const INVISIBLE_CHARACTERS = /[\u064B-\u0652\u2066-\u2069]/g
 /** The average advance of a character, in dp, at the size that formulas are typeset for. */
 const CHARACTER_WIDTH = 11
 
-function estimatePlainWidth(text: string): number {
-  return text.replace(INVISIBLE_CHARACTERS, '').length * CHARACTER_WIDTH
+function estimatePlainWidth(text: string, textScale: number): number {
+  return text.replace(INVISIBLE_CHARACTERS, '').length * CHARACTER_WIDTH * textScale
 }
 
 /** Estimates the width of a text on one line, in dp, to choose a layout before anything is drawn. */
-export function estimateTextWidth(content: RichText, pictures: Record<string, Picture>): number {
+export function estimateTextWidth(
+  content: RichText,
+  pictures: Record<string, Picture>,
+  textScale: number,
+): number {
   const spans = content.spans ?? [{ type: 'text', text: content.text }]
   return spans.reduce(
     (width, span) =>
       width +
       (span.type === 'formula'
         ? (pictures[span.pictureId]?.width ?? 0)
-        : estimatePlainWidth(span.text)),
+        : estimatePlainWidth(span.text, textScale)),
     0,
   )
 }
 
 /** Estimates the width of the longest run that cannot wrap, such as a sum held by no-break spaces. */
-export function estimateLongestRunWidth({ text }: RichText): number {
-  return Math.max(...text.split(/[ \n]/).map(estimatePlainWidth))
+export function estimateLongestRunWidth({ text }: RichText, textScale: number): number {
+  return Math.max(...text.split(/[ \n]/).map((run) => estimatePlainWidth(run, textScale)))
 }
 
 export function hasFormula({ spans }: RichText): boolean {
