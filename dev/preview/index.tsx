@@ -5,7 +5,10 @@ import './preview.css'
 import { LoadSkiaWeb } from '@shopify/react-native-skia/lib/module/web'
 import { registerRootComponent } from 'expo'
 
+import { overrideFontScale } from './fontScale'
 import { createBrowserServices } from './services/createBrowserServices'
+
+overrideFontScale()
 
 // CanvasKit must load before any module that imports Skia.
 void LoadSkiaWeb({ locateFile: () => '/canvaskit.wasm' }).then(async () => {

@@ -13,6 +13,8 @@ interface Fiber {
  */
 export async function emulateFontScale(page: Page, fontScale: number): Promise<void> {
   await page.context().addInitScript((systemScale) => {
+    Object.assign(window, { FANOUS_FONT_SCALE: systemScale })
+
     function getMultiplier(element: HTMLElement): number {
       const fiberEntry = Object.entries(element).find(([key]) => key.startsWith('__reactFiber$'))
       for (let fiber = fiberEntry?.[1] as Fiber | null; fiber; fiber = fiber.return) {
