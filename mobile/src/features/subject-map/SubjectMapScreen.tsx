@@ -14,6 +14,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import type { SceneName } from '@/components/composites/SceneImage'
 import { SubjectIcon } from '@/components/composites/SubjectIcon'
+import { Button } from '@/components/foundation/Button'
 import { IconButton } from '@/components/foundation/IconButton'
 import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { RaisedSurface } from '@/components/foundation/RaisedSurface'
@@ -34,7 +35,8 @@ import { SkillPath } from './components/SkillPath'
 import { mapMessages } from './messages'
 import { type MapNode, useMapNodes } from './useMapNodes'
 
-const HEADER_HEIGHT = 88
+/** The header's height until it is measured. */
+const INITIAL_HEADER_HEIGHT = 88
 const GUIDE_SCENES: Record<GuideId, SceneName> = {
   nour: 'mountains',
   atlas: 'desert',
@@ -76,7 +78,12 @@ function MapHeader({
         <View className="flex-row items-center gap-2">
           <SubjectIcon subjectId={subject.id} size={32} />
           <View className="flex-1">
-            <LocalizedText variant="bodyLarge" weight={800} numberOfLines={1}>
+            <LocalizedText
+              variant="bodyLarge"
+              weight={800}
+              numberOfLines={1}
+              maxFontSizeMultiplier={1.2}
+            >
               {subject.shortNames[language]}
             </LocalizedText>
             <LocalizedText variant="caption" color={colors.text.muted} maxFontSizeMultiplier={1.2}>
@@ -105,6 +112,7 @@ export function SubjectMapScreen(): ReactElement {
   const ownGrade = useChildProfile().grade
   const nextSubjectId = useNextActivity()?.skill.subjectId
   const [lockedSkill, setLockedSkill] = useState<Skill>()
+  const [headerHeight, setHeaderHeight] = useState(INITIAL_HEADER_HEIGHT)
   const [openSheet, setOpenSheet] = useState<'picker' | 'locked' | null>(null)
 
   const subject =
@@ -112,7 +120,11 @@ export function SubjectMapScreen(): ReactElement {
     listSubjectsForGrade(catalog.subjects, ownGrade)[0]
   const grade = Math.min(Number(parameters.grade ?? ownGrade), ownGrade)
   const { nodes, currentIndex } = useMapNodes(listSkills(catalog.skills, subject?.id ?? '', grade))
-  const emptyPanel = <StatusPanel illustration={worldMap} title={t('emptyTitle')} />
+  const emptyPanel = (
+    <StatusPanel illustration={worldMap} title={t('emptyTitle')}>
+      {subject && <Button label={t('changePath')} onPress={() => setOpenSheet('picker')} />}
+    </StatusPanel>
+  )
   if (!subject) return emptyPanel
 
   function selectNode({ skill, status }: MapNode): void {
@@ -140,11 +152,16 @@ export function SubjectMapScreen(): ReactElement {
           currentIndex={currentIndex}
           scene={isPlain ? null : scene}
           guideId={isPlain ? null : guideId}
-          topInset={insets.top + HEADER_HEIGHT}
+          topInset={insets.top + headerHeight}
           onSelect={selectNode}
         />
       )}
-      <View className="absolute w-full" style={{ top: insets.top + 12 }} pointerEvents="box-none">
+      <View
+        className="absolute w-full pt-3"
+        style={{ top: insets.top }}
+        pointerEvents="box-none"
+        onLayout={({ nativeEvent }) => setHeaderHeight(nativeEvent.layout.height)}
+      >
         <MapHeader
           subject={subject}
           grade={grade}

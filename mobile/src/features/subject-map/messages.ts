@@ -2,9 +2,9 @@ import { defineMessages } from '@/i18n/defineMessages'
 
 export const mapMessages = defineMessages('subjectMap', {
   masteredCount: {
-    ar: 'الفوانيس: {{count}} من {{total}}',
-    fr: '{{count}}/{{total}} lanternes',
-    en: '{{count}} of {{total}} lanterns',
+    ar: 'الفوانيس:\u00A0{{count}}\u00A0من\u00A0{{total}}',
+    fr: '{{count}}/{{total}}\u00A0lanternes',
+    en: '{{count}}\u00A0of\u00A0{{total}}\u00A0lanterns',
   },
   changePath: { ar: 'اختيار المسار', fr: 'Choisir un parcours', en: 'Choose a path' },
   subject: { ar: 'المادة', fr: 'Matière', en: 'Subject' },

@@ -26,6 +26,7 @@ export interface MapNodeViewProps {
   isCurrent: boolean
   /** Stands beside the current node. */
   guideId: GuideId | null
+  onLabelLayout: (height: number) => void
   onPress: () => void
 }
 
@@ -36,6 +37,7 @@ export function MapNodeView({
   mapWidth,
   isCurrent,
   guideId,
+  onLabelLayout,
   onPress,
 }: MapNodeViewProps): ReactElement {
   const t = useMessages(mapMessages)
@@ -65,6 +67,7 @@ export function MapNodeView({
         'shrink rounded-medium px-3 py-1.5',
         isCurrent ? 'bg-brand-fill' : 'bg-surface',
       )}
+      onLayout={({ nativeEvent }) => onLabelLayout(nativeEvent.layout.height)}
     >
       <LocalizedText
         variant={isCurrent ? 'body' : 'label'}

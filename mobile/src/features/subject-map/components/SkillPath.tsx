@@ -58,10 +58,11 @@ export function SkillPath({
   const window = useWindowLayout()
   const scrollView = useRef<ScrollView>(null)
   const [viewportHeight, setViewportHeight] = useState(0)
+  const [labelHeights, setLabelHeights] = useState<Record<string, number>>({})
   const width = Math.min(window.width, sizes.columnWidth)
   const { positions, height } = layOutNodes(
-    nodes.length,
-    currentIndex,
+    nodes.map(({ skill }) => labelHeights[skill.id] ?? 0),
+    guideId ? currentIndex : -1,
     width,
     useDirection() === 'rtl',
   )
@@ -112,7 +113,12 @@ export function SkillPath({
                   [isLabelOnRight ? 'left' : 'right']: 4,
                 }}
               >
-                {index > 0 && <Emoji icon={DECORATIONS[scene][index % 2] ?? palmTree} size={36} />}
+                {index > 0 && (
+                  <Emoji
+                    icon={DECORATIONS[scene][index % 2] ?? palmTree}
+                    size={window.isTablet ? 64 : 36}
+                  />
+                )}
               </View>
             ))}
           {nodes.map(
@@ -125,6 +131,9 @@ export function SkillPath({
                   mapWidth={width}
                   isCurrent={index === currentIndex}
                   guideId={guideId}
+                  onLabelLayout={(labelHeight) =>
+                    setLabelHeights((heights) => ({ ...heights, [node.skill.id]: labelHeight }))
+                  }
                   onPress={() => onSelect(node)}
                 />
               ),
