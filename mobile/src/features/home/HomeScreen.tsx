@@ -51,6 +51,7 @@ function HomeContent(): ReactElement {
           ) : (
             <Notice tone="accent" icon="cloud-arrow-down" message={t('nothingDownloaded')} />
           )}
+          <ShortcutRow isCompact={isCompact} />
           <View className="-mb-1 flex-row flex-wrap items-center justify-between gap-x-2">
             <LocalizedText role="heading" variant="heading">
               {t('subjects')}
@@ -58,7 +59,6 @@ function HomeContent(): ReactElement {
             <SyncIndicator />
           </View>
           <SubjectGrid isCompact={isCompact} />
-          <ShortcutRow isCompact={isCompact} />
         </ContentColumn>
       </ScrollView>
       {/* Keeps the status bar legible over the content that scrolls under it. */}

@@ -23,6 +23,8 @@ import { homeMessages } from '../messages'
 import { RewardCounters } from './RewardCounters'
 
 const GREETING_PART_KEY = 'home-greeting'
+/** A longer greeting does not fit between the avatar and the counters on a phone. */
+const MAX_INLINE_TITLE_LENGTH = 18
 
 export interface HomeHeaderProps {
   nextActivity: NextActivity | null
@@ -82,11 +84,16 @@ export function SceneHeader({ nextActivity }: HomeHeaderProps): ReactElement {
               <LocalizedText
                 variant={title.length > 18 ? 'body' : 'heading'}
                 weight={800}
-                numberOfLines={2}
+                maxFontSizeMultiplier={1.2}
               >
                 {title}
               </LocalizedText>
-              <LocalizedText variant="label" weight={600} color={colors.text.muted}>
+              <LocalizedText
+                variant="label"
+                weight={600}
+                color={colors.text.muted}
+                maxFontSizeMultiplier={1.25}
+              >
                 {line}
               </LocalizedText>
             </SpeechBubble>
@@ -101,21 +108,25 @@ export function SceneHeader({ nextActivity }: HomeHeaderProps): ReactElement {
 export function CompactHeader({ nextActivity }: HomeHeaderProps): ReactElement {
   const insets = useSafeAreaInsets()
   const { title, line } = useGreeting(nextActivity)
+  const isTitleInline = useWindowLayout().isTablet || title.length <= MAX_INLINE_TITLE_LENGTH
+  const heading = (
+    <LocalizedText
+      role="heading"
+      variant={isTitleInline && title.length > 14 ? 'body' : 'heading'}
+      weight={800}
+      maxFontSizeMultiplier={1.2}
+    >
+      {title}
+    </LocalizedText>
+  )
   return (
     <ContentColumn className="gap-1 pb-3" style={{ paddingTop: insets.top + 12 }}>
       <View className="flex-row items-center gap-2">
         <GuideAvatar guideId="nour" />
-        <LocalizedText
-          role="heading"
-          variant={title.length > 14 ? 'body' : 'heading'}
-          weight={800}
-          numberOfLines={2}
-          className="min-w-0 flex-1"
-        >
-          {title}
-        </LocalizedText>
+        <View className="flex-1">{isTitleInline && heading}</View>
         <RewardCounters />
       </View>
+      {!isTitleInline && heading}
       <LocalizedText testID="greeting" variant="label" weight={600} color={colors.text.muted}>
         {line}
       </LocalizedText>

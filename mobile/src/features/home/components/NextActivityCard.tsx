@@ -12,6 +12,7 @@ import { RaisedSurface } from '@/components/foundation/RaisedSurface'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useActiveChild, useCatalog, useChildProgress } from '@/hooks/useActiveChild'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { formatDate, formatPercent } from '@/i18n/format'
 import { commonMessages } from '@/i18n/messages'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
@@ -44,26 +45,45 @@ function useCardContent({ skill, reason }: NextActivity): CardContent {
 
 export function NextActivityCard({ nextActivity }: { nextActivity: NextActivity }): ReactElement {
   const { caption, title, mastery = 0, open } = useCardContent(nextActivity)
+  const { isShort } = useWindowLayout()
+  const playButtonSize = isShort ? 52 : 64
   const isMastered = getSkillStatus(useChildProgress(), nextActivity.skill) === 'mastered'
   return (
     <RaisedSurface
       testID="next-activity"
       accessibilityLabel={`${caption}. ${title}`}
       radius={cornerRadius.large}
-      className="flex-row items-center gap-2 py-3 pe-3 ps-1.5"
+      className="flex-row items-center gap-2 py-2.5 pe-3 ps-1.5"
       onPress={open}
     >
-      <SkillNode status={isMastered ? 'mastered' : 'in_progress'} mastery={mastery} size={68} />
+      <SkillNode
+        status={isMastered ? 'mastered' : 'in_progress'}
+        mastery={mastery}
+        size={isShort ? 56 : 68}
+      />
       <View className="flex-1 pe-1">
-        <LocalizedText variant="label" weight={600} color={colors.text.muted}>
+        <LocalizedText
+          variant={isShort ? 'caption' : 'label'}
+          weight={600}
+          color={colors.text.muted}
+          maxFontSizeMultiplier={1.25}
+        >
           {caption}
         </LocalizedText>
-        <LocalizedText variant="bodyLarge" weight={800} className="pb-1">
+        <LocalizedText
+          variant={isShort ? 'body' : 'bodyLarge'}
+          weight={800}
+          className="pb-1"
+          maxFontSizeMultiplier={1.25}
+        >
           {title}
         </LocalizedText>
         <ProgressBar value={mastery} height={12} />
       </View>
-      <View className="h-16 w-16 items-center justify-center rounded-full border-b-4 border-accent-edge bg-accent-fill">
+      <View
+        className="items-center justify-center rounded-full border-b-4 border-accent-edge bg-accent-fill"
+        style={{ width: playButtonSize, height: playButtonSize }}
+      >
         <Icon name="play" size={24} />
       </View>
     </RaisedSurface>

@@ -13,6 +13,7 @@ import { Emoji } from '@/components/primitives/Emoji'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
 import { homeMessages } from '../messages'
@@ -28,6 +29,8 @@ const SHORTCUTS = [
 export function ShortcutRow({ isCompact }: { isCompact: boolean }): ReactElement {
   const t = useMessages(homeMessages)
   const router = useRouter()
+  const { isTablet } = useWindowLayout()
+  const emojiSize = isTablet ? 56 : 38
   return (
     <View className="flex-row gap-1.5">
       {SHORTCUTS.map(({ name, emoji, icon }) => (
@@ -45,14 +48,14 @@ export function ShortcutRow({ isCompact }: { isCompact: boolean }): ReactElement
             <Icon name={icon} size={20} color={colors.brand.text} />
           ) : (
             <View
-              className="h-16 w-full items-center justify-center border-2 border-b-[5px] border-border bg-surface"
-              style={{ borderRadius: cornerRadius.large }}
+              className="w-full items-center justify-center border-2 border-b-[5px] border-border bg-surface"
+              style={{ height: emojiSize + 26, borderRadius: cornerRadius.large }}
             >
-              <Emoji icon={emoji} size={38} />
+              <Emoji icon={emoji} size={emojiSize} />
             </View>
           )}
           <LocalizedText
-            variant="caption"
+            variant={isTablet ? 'body' : 'caption'}
             weight={700}
             align="center"
             maxFontSizeMultiplier={1.15}
