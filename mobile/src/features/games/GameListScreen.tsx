@@ -41,12 +41,17 @@ export function GameListScreen(): ReactElement {
           >
             <GamePoster
               gameId={gameId}
-              height={Math.round(Math.min(Math.max((height - 330) / 3, 104), 220))}
+              height={Math.round(Math.min(Math.max((height - 330) / 3, 104), 280))}
               isAnimated={false}
             />
-            <View className="min-h-12 flex-row items-center gap-2.5 px-3 pt-1">
+            <View className="min-h-12 flex-row flex-wrap content-center items-center gap-x-2.5 px-3 py-1">
               <Icon name="play" color={onFill} />
-              <LocalizedText variant="heading" color={onFill} className="flex-1">
+              <LocalizedText
+                variant="heading"
+                color={onFill}
+                className="grow"
+                maxFontSizeMultiplier={1.25}
+              >
                 {t(gameId)}
               </LocalizedText>
               {/* Mounted on focus, so that it reads a best that was set since. */}

@@ -49,7 +49,7 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
   const [question] = questions
   const item = toChoiceItem(question)
   const lanes = item.options.map((_, index) => index)
-  const { contentWidth, isShort } = useWindowLayout()
+  const { contentWidth, isShort, isTall } = useWindowLayout()
   const isMotionReduced = useReducedMotion()
   const [chosenIndex, choose] = useSingleAnswer(question, props)
   const isChecked = chosenIndex !== null
@@ -69,7 +69,8 @@ export function CatchBoard(props: GameBoardProps): ReactElement {
   useTimeout(isLive && isDropping ? DROP_MS : null, () => choose(lane))
 
   const [fieldHeight, setFieldHeight] = useState(0)
-  const guideSize = isShort ? 120 : 156
+  const fullGuideSize = isTall ? 220 : 156
+  const guideSize = isShort ? 120 : fullGuideSize
   const laneWidth = contentWidth / lanes.length
   const fallDistance = Math.max(0, fieldHeight - OPTION_HEIGHT - guideSize * 0.8)
   const targetY = isMotionReduced ? 0 : fallDistance * (isDropping ? 1 : fallenRatio * 0.85)

@@ -1,7 +1,7 @@
 import { colors } from '@fanous/design-tokens'
-import { countLetters, type Item, type ItemOption } from '@fanous/domain'
+import type { Item, ItemOption } from '@fanous/domain'
 import type { ReactElement } from 'react'
-import { View } from 'react-native'
+import { useWindowDimensions, View } from 'react-native'
 
 import {
   OPTION_APPEARANCES,
@@ -12,6 +12,8 @@ import { PictureView } from '@/components/composites/item/PictureView'
 import { RichTextView } from '@/components/composites/item/RichTextView'
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
 import { SvgImage } from '@/components/primitives/SvgImage'
+
+import { selectFittingVariant } from '../fittingVariant'
 
 export const OPTION_HEIGHT = 140
 const FRAME_COLORS = [colors.warning.fill, colors.subject.arabic.fill, colors.accent.edge]
@@ -43,9 +45,14 @@ export function FallingOption({
   const frameColor = FRAME_COLORS[lane] ?? colors.accent.edge
   const { surface, color } = OPTION_APPEARANCES[state]
   const hasText = !(item.hideOptionText && option.pictureId)
-  const letterCount = Math.max(...item.options.map(({ text }) => countLetters(text)))
-  const textVariant =
-    option.pictureId || letterCount > 8 ? 'label' : letterCount > 5 ? 'bodyLarge' : 'title'
+  const { fontScale } = useWindowDimensions()
+  const texts = item.options.map(({ text }) => text)
+  const textVariant = selectFittingVariant(
+    texts,
+    width - 16,
+    fontScale,
+    option.pictureId ? 'label' : 'title',
+  )
   return (
     <View className="items-center" style={{ width }}>
       <SvgImage svg={drawDome(frameColor)} width={84} height={30} />

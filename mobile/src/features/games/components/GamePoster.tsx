@@ -9,6 +9,7 @@ import { View } from 'react-native'
 import { Guide } from '@/components/composites/guide/Guide'
 import { SceneImage } from '@/components/composites/SceneImage'
 import { Emoji } from '@/components/primitives/Emoji'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 
 export const GAME_APPEARANCES = {
   'game-sprint': {
@@ -37,6 +38,7 @@ export function GamePoster({
   isAnimated: boolean
 }): ReactElement {
   const { scale, emoji, scene, pose } = GAME_APPEARANCES[gameId]
+  const figureSize = Math.min(height, useWindowLayout().contentWidth * 0.55)
   return (
     <View
       className="flex-row items-center justify-between overflow-hidden rounded-[20px] px-5"
@@ -44,9 +46,17 @@ export function GamePoster({
     >
       <SceneImage scene={scene} />
       <View className="rounded-full border-4 bg-surface p-2.5" style={{ borderColor: scale.fill }}>
-        <Emoji icon={emoji} size={height * 0.38} />
+        <Emoji icon={emoji} size={figureSize * 0.38} />
       </View>
-      <Guide guideId="atlas" pose={pose} size={height} isFacingStart isAnimated={isAnimated} />
+      <View className="self-end">
+        <Guide
+          guideId="atlas"
+          pose={pose}
+          size={figureSize}
+          isFacingStart
+          isAnimated={isAnimated}
+        />
+      </View>
     </View>
   )
 }

@@ -1,13 +1,8 @@
 import { colors } from '@fanous/design-tokens'
-import {
-  countLetters,
-  type GameQuestion,
-  getAgeBand,
-  getCorrectOption,
-  scrambleValues,
-} from '@fanous/domain'
+import { type GameQuestion, getAgeBand, getCorrectOption, scrambleValues } from '@fanous/domain'
+import { clsx } from 'clsx'
 import { type ReactElement, useState } from 'react'
-import { ScrollView, View } from 'react-native'
+import { ScrollView, useWindowDimensions, View } from 'react-native'
 
 import { GuideGreeting } from '@/components/composites/guide/GuideGreeting'
 import { ItemContent } from '@/components/composites/item/ItemContent'
@@ -19,6 +14,7 @@ import { useRuntime } from '@/hooks/useRuntime'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
+import { selectFittingVariant } from '../fittingVariant'
 import { type GameBoardProps, useTimeout } from '../gameBoard'
 import { gameMessages } from '../messages'
 
@@ -47,10 +43,12 @@ export function PairBoard({
 }: GameBoardProps): ReactElement {
   const t = useMessages(gameMessages)
   const { narrator, playEffect } = useRuntime()
-  const { contentWidth, isShort, isTablet } = useWindowLayout()
+  const { contentWidth, isShort, isTablet, isTall } = useWindowLayout()
+  const { fontScale } = useWindowDimensions()
   const [answerOrder] = useState(() => scrambleValues(questions, Math.random))
   const [selection, setSelection] = useState<Selection>({})
   const [matched, setMatched] = useState<GameQuestion[]>([])
+  const answerTexts = questions.map((question) => getCorrectOption(question).content.text)
   const isMismatch = selection.prompt !== undefined && selection.answer !== undefined
   useTimeout(isMismatch ? MISMATCH_FEEDBACK_MS : null, () => setSelection({}))
   useTimeout(matched.length === questions.length && !isPaused ? CLEARED_BOARD_MS : null, onRoundEnd)
@@ -96,7 +94,14 @@ export function PairBoard({
     const content = isPrompt
       ? { ...item.prompt, pictureId: item.pictureId }
       : getCorrectOption(question).content
-    const isShortAnswer = !isPrompt && countLetters(content.text) <= 7 && !content.pictureId
+    const maxWidth = contentWidth * COLUMN_RATIOS[side] - 32
+    const captionVariant = isTablet || questions.length <= 3 ? 'bodyLarge' : 'body'
+    const answerVariant = selectFittingVariant(
+      answerTexts,
+      maxWidth,
+      fontScale,
+      content.pictureId ? captionVariant : 'title',
+    )
     return (
       <ItemContent source={question} style={{ flex: COLUMN_RATIOS[side] }}>
         <OptionTile
@@ -108,11 +113,9 @@ export function PairBoard({
           }}
           optionIndex={0}
           state={state}
-          textVariant={
-            isShortAnswer ? 'title' : isTablet || questions.length <= 3 ? 'bodyLarge' : 'body'
-          }
-          maxWidth={contentWidth * COLUMN_RATIOS[side] - 32}
-          pictureHeight={isShort && questions.length > 3 ? 56 : 80}
+          textVariant={isPrompt ? captionVariant : answerVariant}
+          maxWidth={maxWidth}
+          pictureHeight={isShort && questions.length > 3 ? 56 : isTall ? 112 : 80}
           disabled={state === 'correct'}
           className="grow"
           style={[{ minHeight: 88 }, state === 'idle' && !isPrompt && IDLE_ANSWER_STYLE]}
@@ -127,7 +130,10 @@ export function PairBoard({
       <ContentColumn className="grow justify-center gap-3 py-3">
         {!isShort && <GuideGreeting guideId="atlas" message={t('game-pairs-relaxed')} />}
         {questions.map((question, index) => (
-          <View key={question.item.id} className="max-h-44 grow flex-row gap-4">
+          <View
+            key={question.item.id}
+            className={clsx('flex-row gap-4', isTall ? 'min-h-48' : 'grow')}
+          >
             {renderCard('prompt', question)}
             {renderCard('answer', answerOrder[index] ?? question)}
           </View>
