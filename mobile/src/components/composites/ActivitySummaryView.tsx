@@ -3,7 +3,7 @@ import { type Badge, getAgeBand, getDisplayedStreak } from '@fanous/domain'
 import bullseye from '@iconify-icons/fluent-emoji-flat/bullseye'
 import fire from '@iconify-icons/fluent-emoji-flat/fire'
 import star from '@iconify-icons/fluent-emoji-flat/star'
-import { type ReactElement, type ReactNode, useEffect } from 'react'
+import { type ReactElement, type ReactNode, useEffect, useState } from 'react'
 import { ScrollView, View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
@@ -26,6 +26,9 @@ import { Guide } from './guide/Guide'
 import { compositeMessages, criteriaMessages } from './messages'
 import { LogoMark } from './SkillNode'
 import { StarPattern } from './StarPattern'
+
+const MIN_FIGURE_SIZE = 110
+const MAX_FIGURE_WIDTH_RATIO = 0.72
 
 export function NewBadgeCard({ badge }: { badge: Badge }): ReactElement {
   const t = useMessages(compositeMessages)
@@ -50,6 +53,53 @@ export function NewBadgeCard({ badge }: { badge: Badge }): ReactElement {
         </LocalizedText>
       </View>
     </Card>
+  )
+}
+
+/** Takes the height that the title and the cards leave free, up to a share of the column's width. */
+function SummaryFigure({
+  guideId,
+  pose,
+}: {
+  guideId: GuideId | null
+  pose: GuidePose
+}): ReactElement {
+  const { contentWidth } = useWindowLayout()
+  const [size, setSize] = useState(0)
+  return (
+    <View
+      className="mb-9 w-full items-center"
+      style={{
+        flexGrow: 100,
+        minHeight: MIN_FIGURE_SIZE,
+        maxHeight: contentWidth * MAX_FIGURE_WIDTH_RATIO,
+      }}
+      onLayout={({ nativeEvent }) => setSize(Math.round(nativeEvent.layout.height))}
+    >
+      {size > 0 && (
+        <View
+          className="absolute items-center justify-center"
+          style={{ width: size, height: size }}
+        >
+          <View
+            className="absolute rounded-full bg-surface opacity-20"
+            style={{ width: size + 64, height: size + 64, top: -12 }}
+          />
+          {guideId ? (
+            <>
+              <View
+                className="absolute rounded-full bg-brand-tint"
+                style={{ width: size + 32, height: size + 32, top: 4 }}
+              />
+              <Guide guideId={guideId} pose={pose} size={size} />
+              {pose === 'celebrate' && <Confetti />}
+            </>
+          ) : (
+            <LogoMark height={size * 0.85} />
+          )}
+        </View>
+      )}
+    </View>
   )
 }
 
@@ -83,12 +133,10 @@ export function ActivitySummaryView({
   const t = useMessages(compositeMessages)
   const { clock, playEffect } = useRuntime()
   const insets = useSafeAreaInsets()
-  const { isShort, isTall } = useWindowLayout()
+  const { isShort } = useWindowLayout()
   const isSecondary = getAgeBand(useChildProfile().grade) === 'secondary'
   const streak = getDisplayedStreak(outcome.progress, clock.getToday())
   const hasNewBadge = outcome.newBadges.length > 0
-  const fullFigureSize = isTall ? 340 : 230
-  const figureSize = (isShort ? 140 : fullFigureSize) - (hasNewBadge ? 30 : 0)
   useLightStatusBar()
   useAnnouncement(`${title} ${message}`)
   useEffect(() => playEffect(hasNewBadge ? 'badge' : 'finish'), [playEffect, hasNewBadge])
@@ -117,27 +165,7 @@ export function ActivitySummaryView({
               {message}
             </LocalizedText>
           </View>
-          <View
-            className="mb-9 items-center justify-center"
-            style={{ width: figureSize, height: figureSize }}
-          >
-            <View
-              className="absolute rounded-full bg-surface opacity-20"
-              style={{ width: figureSize + 64, height: figureSize + 64, top: -12 }}
-            />
-            {guideId && !isSecondary ? (
-              <>
-                <View
-                  className="absolute rounded-full bg-brand-tint"
-                  style={{ width: figureSize + 32, height: figureSize + 32, top: 4 }}
-                />
-                <Guide guideId={guideId} pose={pose} size={figureSize} />
-                {pose === 'celebrate' && <Confetti />}
-              </>
-            ) : (
-              <LogoMark height={figureSize * 0.85} />
-            )}
-          </View>
+          <SummaryFigure guideId={isSecondary ? null : guideId} pose={pose} />
         </View>
         <View className="-mt-7 rounded-t-extraLarge bg-background pb-2 pt-4">
           <ContentColumn className="gap-3">
