@@ -115,6 +115,7 @@ scenario('coloring', async ({ api, device, language, capture }) => {
   await device.tap('close-sheet', 'delete-drawing')
   await capture('coloring-delete')
   await device.tap('close-sheet', 'back', 'tab-myDrawings')
+  await device.getByTestId('saved-drawing').nth(1).locator('img').waitFor()
   await capture('coloring-drawings')
   await device.open('/coloring/drawings/removed-drawing')
   await device.getByTestId('drawing-details').waitFor()

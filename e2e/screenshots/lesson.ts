@@ -1,15 +1,13 @@
 import type { ExerciseFile } from '@fanous/domain'
 
-import { scenario } from '../support/screenshots'
+import { LONG_NAMES, scenario } from '../support/screenshots'
 import { FIRST_SKILL_ID, SECOND_SKILL_ID } from '../support/skills'
 import { installVoices } from '../support/speech'
 
 scenario('lesson', async ({ api, device, language, capture }) => {
   await installVoices(device.page)
   const parent = await api.createAdult('parent', { locale: language })
-  await device.signInChild(
-    await api.createChild(parent, { displayName: language === 'ar' ? 'سلمى' : 'Sami' }),
-  )
+  await device.signInChild(await api.createChild(parent, { displayName: LONG_NAMES[language] }))
   await device.tap('subject-mathematics', `skill-${FIRST_SKILL_ID}`)
   await device.getByTestId('start-lesson').waitFor()
   await capture('lesson-introduction')

@@ -1,5 +1,6 @@
 import { getBadgeProgress } from '@fanous/domain'
 import { Fragment, type ReactElement } from 'react'
+import { useWindowDimensions } from 'react-native'
 
 import { ColumnGrid } from '@/components/foundation/ColumnGrid'
 import { Screen } from '@/components/foundation/Screen'
@@ -17,6 +18,7 @@ export function BadgesScreen(): ReactElement {
   const t = useMessages(badgeMessages)
   const progress = useChildProgress()
   const { isTablet } = useWindowLayout()
+  const phoneColumnCount = useWindowDimensions().fontScale > 1.1 ? 2 : 3
   const entries = useCatalog().badges.map((badge) => ({
     badge,
     ...getBadgeProgress(progress, badge),
@@ -43,7 +45,7 @@ export function BadgesScreen(): ReactElement {
           <LocalizedText role="heading" variant="heading" className="-mb-1 mt-1">
             {t(type)}
           </LocalizedText>
-          <ColumnGrid columnCount={isTablet ? 4 : 3}>
+          <ColumnGrid columnCount={isTablet ? 4 : phoneColumnCount}>
             {entries
               .filter(({ badge }) => badge.criteria.type === type)
               .map((entry) => (

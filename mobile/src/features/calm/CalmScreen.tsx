@@ -63,6 +63,7 @@ function ChoiceTile({
       <LocalizedText
         variant="label"
         align="center"
+        maxFontSizeMultiplier={1.2}
         color={isSelected ? colors.brand.text : colors.text.default}
       >
         {label}
@@ -73,7 +74,7 @@ function ChoiceTile({
 
 export function CalmScreen(): ReactElement {
   const t = useMessages(calmMessages)
-  const { height } = useWindowLayout()
+  const { height, contentWidth } = useWindowLayout()
   const isMuted = useSettingsStore((settings) => settings.isMuted)
   const [patternId, setPatternId] = useState<BreathingPatternId>('calm-even')
   const [sound, setSound] = useState<CalmSound>(isMuted ? 'silence' : 'waves')
@@ -105,7 +106,11 @@ export function CalmScreen(): ReactElement {
     >
       <View className="grow items-center justify-center overflow-hidden rounded-large bg-surfaceInverse px-4 py-2">
         <StarPattern opacity={0.06} />
-        <BreathingFlower phase={null} isOpen size={Math.min(Math.max(height - 520, 120), 300)} />
+        <BreathingFlower
+          phase={null}
+          isOpen
+          size={Math.min(Math.max(height - 520, 120), contentWidth - 48)}
+        />
         <LocalizedText align="center" color={colors.text.inverse} className="min-h-12">
           {t(`${patternId}-description`)}
         </LocalizedText>

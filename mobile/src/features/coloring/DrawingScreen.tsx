@@ -1,3 +1,4 @@
+import artistPalette from '@iconify-icons/fluent-emoji-flat/artist-palette'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
@@ -10,7 +11,9 @@ import { ConfirmSheet } from '@/components/foundation/ConfirmSheet'
 import { IconButton } from '@/components/foundation/IconButton'
 import { Notice } from '@/components/foundation/Notice'
 import { Screen, useGoBack } from '@/components/foundation/Screen'
+import { StatusPanel } from '@/components/foundation/StatusPanel'
 import { useCatalog } from '@/hooks/useActiveChild'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useRuntime } from '@/hooks/useRuntime'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { commonMessages } from '@/i18n/messages'
@@ -43,6 +46,7 @@ function DrawingDetails({ storedDrawing }: { storedDrawing: StoredDrawing }): Re
   const [galleryResult, setGalleryResult] = useState<keyof typeof GALLERY_MESSAGE_KEYS>()
   const [deletion, setDeletion] = useState<'done' | 'failed'>()
   const { id, drawing } = storedDrawing
+  useAnnouncement(galleryResult === 'saved' ? t('gallerySaved') : undefined)
 
   async function saveToGallery(): Promise<void> {
     setOpenSheet(null)
@@ -93,7 +97,6 @@ function DrawingDetails({ storedDrawing }: { storedDrawing: StoredDrawing }): Re
       }
       footer={footer}
     >
-      {!drawing && <Notice tone="warning" message={t('missingDrawing')} />}
       {galleryResult && (
         <Notice
           testID={`gallery-${galleryResult}`}
@@ -101,25 +104,29 @@ function DrawingDetails({ storedDrawing }: { storedDrawing: StoredDrawing }): Re
           message={t(GALLERY_MESSAGE_KEYS[galleryResult])}
         />
       )}
-      <View className="grow justify-center gap-3">
-        <View
-          className="max-w-full self-center rounded-large border-b-4 border-accent-edge bg-accent-fill p-2"
-          style={{ width: height * 0.48 }}
-        >
-          <DrawingImage uri={uri} />
-        </View>
-        {drawing && (
+      {drawing ? (
+        <View className="grow justify-center gap-3">
+          <View
+            className="max-w-full self-center rounded-large border-b-4 border-accent-edge bg-accent-fill p-2"
+            style={{ width: height * 0.48 }}
+          >
+            <DrawingImage uri={uri} />
+          </View>
           <GuideGreeting
             guideId="zahra"
             message={
               Number(points) > 0 ? t('praiseWithPoints', { points: Number(points) }) : t('praise')
             }
           />
-        )}
-        {newBadges.map((badge) => (
-          <NewBadgeCard key={badge.key} badge={badge} />
-        ))}
-      </View>
+          {newBadges.map((badge) => (
+            <NewBadgeCard key={badge.key} badge={badge} />
+          ))}
+        </View>
+      ) : (
+        <StatusPanel illustration={artistPalette} title={t('missingDrawing')}>
+          <Button label={tCommon('back')} onPress={goBack} />
+        </StatusPanel>
+      )}
       <AdultGateSheet
         isVisible={openSheet === 'gate'}
         onClose={() => setOpenSheet(null)}

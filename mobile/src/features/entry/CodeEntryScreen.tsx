@@ -117,6 +117,7 @@ export function CodeEntryScreen(): ReactElement {
             testID="code-message"
             variant={isShort ? 'body' : 'bodyLarge'}
             weight={700}
+            maxFontSizeMultiplier={1.2}
           >
             {message}
           </LocalizedText>

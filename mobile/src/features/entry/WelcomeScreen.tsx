@@ -42,7 +42,7 @@ export function WelcomeScreen(): ReactElement {
     >
       <View className="grow bg-brand-edge" style={{ paddingTop: insets.top + 16 }}>
         <ContentColumn className="z-10 items-center gap-1">
-          <DirectionView direction="ltr" className="w-72">
+          <DirectionView direction="ltr" className="min-w-72 max-w-full">
             <SegmentedControl
               testID="language"
               background="dark"

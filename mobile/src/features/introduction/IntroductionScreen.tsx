@@ -14,6 +14,7 @@ import { Button } from '@/components/foundation/Button'
 import { ContentColumn } from '@/components/foundation/Screen'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useChildProfile } from '@/hooks/useActiveChild'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useHasSeenIntroduction } from '@/hooks/useHasSeenIntroduction'
 import { useLightStatusBar } from '@/hooks/useLightStatusBar'
@@ -40,7 +41,9 @@ function PageFigure({ name }: { name: PageName }): ReactElement {
   const { contentWidth, isShort } = useWindowLayout()
   if (name === 'opening') return <GuideGroup width={contentWidth} pose="think" />
   if (name !== 'closing')
-    return <Guide key={name} guideId={name} pose="encourage" size={isShort ? 210 : 290} />
+    return (
+      <Guide key={name} guideId={name} pose="encourage" size={isShort ? 210 : contentWidth * 0.8} />
+    )
   return (
     <View className="flex-row items-end pb-4">
       <SkillNode status="available" size={contentWidth * 0.26} />
@@ -64,6 +67,7 @@ export function IntroductionScreen(): ReactElement | null {
   const isNarration = name === 'opening' || name === 'closing'
   const spokenParts = [toGuideSpeech(isNarration ? null : name, t(name), language)]
   useAutomaticNarration(name, isEarly ? spokenParts : [])
+  useAnnouncement(isEarly ? undefined : t(name))
   useLightStatusBar(scene === 'medina')
   useHardwareBack(pageIndex > 0 ? () => setPageIndex(pageIndex - 1) : undefined)
 
@@ -74,63 +78,64 @@ export function IntroductionScreen(): ReactElement | null {
 
   const isLastPage = pageIndex === PAGES.length - 1
   return (
-    <ScrollView
-      testID="introduction"
-      bounces={false}
-      className="bg-background"
-      contentContainerStyle={{ flexGrow: 1 }}
-    >
-      <View
-        className="grow items-center justify-between pb-9"
-        style={{ paddingTop: insets.top + 12 }}
-      >
-        <SceneImage scene={scene} focus={focus} />
-        <ContentColumn className="items-end">
-          <Button
-            testID="skip-introduction"
-            label={t('skip')}
-            variant="outline"
-            size="small"
-            onPress={finish}
-          />
-        </ContentColumn>
-        <PageFigure name={name} />
-      </View>
-      <View
-        className="-mt-8 rounded-t-extraLarge bg-background pt-4"
-        style={{ paddingBottom: insets.bottom + 16 }}
-      >
-        <ContentColumn className="gap-2">
-          <View className="flex-row items-center gap-3">
-            <LocalizedText role="heading" variant="title" className="flex-1">
-              {isNarration ? t(`${name}Title`) : GUIDES[name].names[language]}
+    <View testID="introduction" className="flex-1 bg-background">
+      <ScrollView bounces={false} contentContainerStyle={{ flexGrow: 1 }}>
+        <View
+          className="grow items-center justify-between pb-9"
+          style={{ paddingTop: insets.top + 12 }}
+        >
+          <SceneImage scene={scene} focus={focus} />
+          <ContentColumn className="items-end">
+            <Button
+              testID="skip-introduction"
+              label={t('skip')}
+              variant="outline"
+              size="small"
+              onPress={finish}
+            />
+          </ContentColumn>
+          <PageFigure name={name} />
+        </View>
+        <View className="-mt-8 rounded-t-extraLarge bg-background pt-4">
+          <ContentColumn className="gap-2">
+            <View className="flex-row items-center gap-3">
+              <LocalizedText
+                role="heading"
+                variant="title"
+                className="flex-1"
+                maxFontSizeMultiplier={1.2}
+              >
+                {isNarration ? t(`${name}Title`) : GUIDES[name].names[language]}
+              </LocalizedText>
+              <ListenButton variant="outline" parts={spokenParts} />
+            </View>
+            <LocalizedText variant="bodyLarge" className="min-h-24">
+              {t(name)}
             </LocalizedText>
-            <ListenButton variant="outline" parts={spokenParts} />
-          </View>
-          <LocalizedText variant="bodyLarge" className="min-h-24">
-            {t(name)}
-          </LocalizedText>
-          <View aria-hidden className="flex-row justify-center gap-1.5 pb-2">
-            {PAGES.map((page, index) => (
-              <View
-                key={page.name}
-                className={clsx(
-                  'h-2 rounded-full',
-                  index === pageIndex ? 'w-6 bg-brand-fill' : 'w-2 bg-brandSoft',
-                )}
-              />
-            ))}
-          </View>
-          <Button
-            testID="next-page"
-            label={t(isLastPage ? 'begin' : 'next')}
-            icon={isLastPage ? 'play' : 'arrow-right'}
-            variant={isLastPage ? 'accent' : 'brand'}
-            size="large"
-            onPress={isLastPage ? finish : () => setPageIndex(pageIndex + 1)}
-          />
-        </ContentColumn>
-      </View>
-    </ScrollView>
+          </ContentColumn>
+        </View>
+      </ScrollView>
+      <ContentColumn className="gap-2 pt-2" style={{ paddingBottom: insets.bottom + 16 }}>
+        <View aria-hidden className="flex-row justify-center gap-1.5 pb-2">
+          {PAGES.map((page, index) => (
+            <View
+              key={page.name}
+              className={clsx(
+                'h-2 rounded-full',
+                index === pageIndex ? 'w-6 bg-brand-fill' : 'w-2 bg-brandSoft',
+              )}
+            />
+          ))}
+        </View>
+        <Button
+          testID="next-page"
+          label={t(isLastPage ? 'begin' : 'next')}
+          icon={isLastPage ? 'play' : 'arrow-right'}
+          variant={isLastPage ? 'accent' : 'brand'}
+          size="large"
+          onPress={isLastPage ? finish : () => setPageIndex(pageIndex + 1)}
+        />
+      </ContentColumn>
+    </View>
   )
 }

@@ -46,7 +46,7 @@ export function BadgeCard({ entry }: { entry: BadgeEntry }): ReactElement {
       className="grow items-center px-1.5 py-2"
     >
       <BadgeMedal badge={entry.badge} isEarned={isEarned} size={72} />
-      <LocalizedText variant="label" weight={800} align="center" maxFontSizeMultiplier={1.25}>
+      <LocalizedText variant="label" weight={800} align="center">
         {name}
       </LocalizedText>
       <LocalizedText

@@ -102,11 +102,11 @@ export function BreathingSession({
             accessibilityLabel={tCommon('close')}
             onPress={onClose}
           />
-          <View className="flex-1 opacity-50">
+          <View className="flex-1">
             <ProgressBar
               value={elapsedMs / durationMs}
               height={6}
-              color={colors.accent.edge}
+              color={colors.success.edge}
               accessibilityLabel={t('timePassed')}
             />
           </View>
@@ -123,6 +123,7 @@ export function BreathingSession({
             variant="numeral"
             align="center"
             color={colors.text.inverse}
+            maxFontSizeMultiplier={1.2}
           >
             {label}
           </LocalizedText>

@@ -22,12 +22,18 @@ export function LockoutCountdown({ remainingSeconds }: { remainingSeconds: numbe
       className="min-h-14 flex-row items-center gap-3 px-4"
     >
       <Emoji icon={hourglass} size={30} />
-      <LocalizedText weight={700} color={colors.accent.text} className="flex-1">
+      <LocalizedText
+        weight={700}
+        color={colors.accent.text}
+        className="flex-1"
+        maxFontSizeMultiplier={1.2}
+      >
         {t('retryIn')}
       </LocalizedText>
       <LocalizedText
         testID="lockout-countdown"
         variant="numeral"
+        maxFontSizeMultiplier={1.2}
         color={colors.accent.text}
         style={{ fontVariant: ['tabular-nums'] }}
       >

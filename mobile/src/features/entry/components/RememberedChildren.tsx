@@ -22,12 +22,17 @@ export function RememberedChildren(): ReactElement | null {
           key={id}
           testID={`remembered-${id}`}
           accessibilityLabel={displayName}
-          radius={cornerRadius.large}
-          className="w-[100px] items-center px-1.5 pb-1 pt-2"
+          radius={cornerRadius.full}
+          className="w-[48%] max-w-52 flex-row items-center gap-2 p-1.5"
           onPress={() => void childSessions.switchTo(id)}
         >
-          <NameAvatar id={id} name={displayName} size={48} />
-          <LocalizedText variant="label" align="center" numberOfLines={1}>
+          <NameAvatar id={id} name={displayName} size={40} />
+          <LocalizedText
+            weight={700}
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+            className="flex-1"
+          >
             {displayName}
           </LocalizedText>
         </RaisedSurface>

@@ -18,6 +18,7 @@ import { Screen } from '@/components/foundation/Screen'
 import { DirectionView } from '@/components/primitives/DirectionView'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
+import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -54,6 +55,7 @@ export function SurahReader({ title, surah, text, recitation }: SurahReaderProps
     recitation?.segments ?? NO_SEGMENTS,
   )
   const { firstVerse, lastVerse, hasFailed } = useStore(player.store)
+  useAnnouncement(isComplete ? t('finished') : undefined)
   useKeepAwake(undefined, { suppressDeactivateWarnings: true })
 
   const scrollView = useRef<ScrollView>(null)

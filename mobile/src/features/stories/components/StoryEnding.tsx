@@ -8,6 +8,7 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { Guide } from '@/components/composites/guide/Guide'
 import { Button } from '@/components/foundation/Button'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
 
 import lanternsClip from '../../../../assets/video/lanterns.mp4'
@@ -61,12 +62,13 @@ function StoryClip({ source }: { source: number }): ReactElement {
 
 export function StoryEnding({ story }: { story: StoryFile }): ReactElement {
   const t = useMessages(storyMessages)
+  const { isTall } = useWindowLayout()
   const clip = CLIPS[story.clipId ?? '']
   return (
     <View className="grow items-center justify-center gap-1">
       {clip === undefined ? (
         <View className="mb-3 rounded-full bg-subject-french-tint p-5">
-          <Guide guideId="bellarj" pose="encourage" size={190} />
+          <Guide guideId="bellarj" pose="encourage" size={isTall ? 340 : 190} />
         </View>
       ) : (
         <StoryClip source={clip} />

@@ -61,7 +61,7 @@ export function StoryReader({
   const tCommon = useMessages(commonMessages)
   const goBack = useGoBack()
   const { narrator } = useRuntime()
-  const { height } = useWindowLayout()
+  const { height, isTall } = useWindowLayout()
   const { language, pages } = story
   const direction = getDirection(language)
   const page = pages[pageIndex]
@@ -155,7 +155,7 @@ export function StoryReader({
   )
 
   return (
-    <Screen testID="story-reader" isScrollable={false} footer={footer}>
+    <Screen testID="story-reader" isScrollable={false} isWide={isTall} footer={footer}>
       {/* A page turn must not become iOS's back swipe. */}
       <Stack.Screen options={{ gestureEnabled: false }} />
       <View className="flex-row items-center gap-3 pt-2">
@@ -166,7 +166,12 @@ export function StoryReader({
           onPress={goBack}
         />
         <DirectionView direction={direction} className="flex-1">
-          <LocalizedText role="heading" variant="label" numberOfLines={1}>
+          <LocalizedText
+            role="heading"
+            variant="label"
+            numberOfLines={1}
+            maxFontSizeMultiplier={1.2}
+          >
             {story.title}
           </LocalizedText>
           <ProgressBar
@@ -187,7 +192,7 @@ export function StoryReader({
               <>
                 <View
                   className="max-w-full self-center overflow-hidden rounded-large bg-surfaceMuted"
-                  style={{ width: height * 0.56, aspectRatio: 4 / 3 }}
+                  style={{ width: height * (isTall ? 0.68 : 0.56), aspectRatio: 4 / 3 }}
                 >
                   <PageIllustration story={story} pageIndex={pageIndex} />
                 </View>
