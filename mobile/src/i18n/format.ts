@@ -1,4 +1,4 @@
-import { type Language, LANGUAGES, type LocalizedString } from '@fanous/domain'
+import { type Language, LANGUAGES, type LocalizedString, toMasteryPercent } from '@fanous/domain'
 
 /** `ar-MA` gives Western digits and Moroccan month names. */
 const LOCALES: LocalizedString = { ar: 'ar-MA-u-nu-latn', fr: 'fr-FR', en: 'en-GB' }
@@ -66,9 +66,9 @@ export function formatInteger(value: number | string): string {
   return String(value).replace(/\B(?=(\d{3})+$)/g, '\u00A0')
 }
 
-/** Formats a ratio from 0 to 1. Rounds down, so that 79.9% never reads as the 80% of mastery. */
+/** Formats a ratio from 0 to 1, rounded by `toMasteryPercent`. */
 export function formatPercent(ratio: number, language: Language): string {
-  const percent = Math.floor(ratio * 100 + 1e-6)
+  const percent = toMasteryPercent(ratio)
   return language === 'fr' ? `${percent}\u00A0%` : `${percent}%`
 }
 
