@@ -3,11 +3,10 @@ import { colors } from '@fanous/design-tokens'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useForm } from 'react-hook-form'
+import { FormProvider, useForm } from 'react-hook-form'
 import { View } from 'react-native'
 import * as z from 'zod'
 
-import { CredentialField } from '@/components/composites/CredentialField'
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
 import { Button } from '@/components/foundation/Button'
 import { Screen } from '@/components/foundation/Screen'
@@ -16,6 +15,7 @@ import { useRuntime } from '@/hooks/useRuntime'
 import { useMessages } from '@/i18n/useMessages'
 import { currentPasswordSchema, emailSchema } from '@/lib/credentialSchemas'
 
+import { CredentialFields } from './components/CredentialFields'
 import { RoleBanner } from './components/RoleBanner'
 import { authMessages } from './messages'
 import { useAuthParameters } from './useAuthParameters'
@@ -42,22 +42,9 @@ export function SignInScreen(): ReactElement {
   return (
     <Screen title={t('signInTitle')}>
       <RoleBanner role={role} />
-      <CredentialField
-        testID="email"
-        control={form.control}
-        name="email"
-        kind="email"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <CredentialField
-        testID="password"
-        control={form.control}
-        name="password"
-        kind="currentPassword"
-        returnKeyType="go"
-        onSubmitEditing={() => void submit()}
-      />
+      <FormProvider {...form}>
+        <CredentialFields passwordKind="currentPassword" onSubmit={() => void submit()} />
+      </FormProvider>
       <ErrorNotice error={signIn.error} />
       <View className="mt-1">
         <Button

@@ -2,10 +2,9 @@ import { hasErrorCode } from '@fanous/api-client'
 import { zodResolver } from '@hookform/resolvers/zod'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
-import { useController, useForm } from 'react-hook-form'
+import { FormProvider, useController, useForm } from 'react-hook-form'
 import * as z from 'zod'
 
-import { CredentialField } from '@/components/composites/CredentialField'
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
 import { Button } from '@/components/foundation/Button'
 import { ListGroup, ListRow } from '@/components/foundation/ListRow'
@@ -16,6 +15,7 @@ import { useRuntime } from '@/hooks/useRuntime'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 import { emailSchema, newPasswordSchema } from '@/lib/credentialSchemas'
 
+import { CredentialFields } from './components/CredentialFields'
 import { RoleBanner } from './components/RoleBanner'
 import { authMessages } from './messages'
 import { useAuthParameters } from './useAuthParameters'
@@ -76,21 +76,9 @@ export function SignUpScreen(): ReactElement {
       }
     >
       <RoleBanner role={role} />
-      <CredentialField
-        testID="email"
-        control={form.control}
-        name="email"
-        kind="email"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('password')}
-      />
-      <CredentialField
-        testID="password"
-        control={form.control}
-        name="password"
-        kind="newPassword"
-        returnKeyType="done"
-      />
+      <FormProvider {...form}>
+        <CredentialFields passwordKind="newPassword" />
+      </FormProvider>
       <ListGroup>
         <CheckboxRow
           testID="consent"
