@@ -8,7 +8,7 @@ import * as z from 'zod'
 
 import { Card } from '@/components/foundation/Card'
 import { TextField } from '@/components/foundation/TextField'
-import { SwitchRow } from '@/components/foundation/ToggleRow'
+import { SwitchRow, type ToggleRowProps } from '@/components/foundation/ToggleRow'
 import { Emoji } from '@/components/primitives/Emoji'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -82,16 +82,22 @@ export function ChildProfileFields({
         value={language.value}
         onChange={language.onChange}
       />
-      <Card isFlush>
-        <SwitchRow
-          testID="quran-enabled"
-          title={t('quran')}
-          description={t('quranHelp')}
-          leading={<Emoji icon={greenBook} size={32} />}
-          isChecked={quran.value}
-          onChange={quran.onChange}
-        />
-      </Card>
+      <QuranSwitch isChecked={quran.value} onChange={quran.onChange} />
     </View>
+  )
+}
+
+export function QuranSwitch(props: Pick<ToggleRowProps, 'isChecked' | 'onChange'>): ReactElement {
+  const t = useMessages(childProfileMessages)
+  return (
+    <Card isFlush>
+      <SwitchRow
+        {...props}
+        testID="quran-enabled"
+        title={t('quran')}
+        description={t('quranHelp')}
+        leading={<Emoji icon={greenBook} size={32} />}
+      />
+    </Card>
   )
 }

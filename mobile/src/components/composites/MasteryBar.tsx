@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { ProgressBar } from '@/components/foundation/ProgressBar'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { formatPercent } from '@/i18n/format'
 import { useInterfaceLanguage } from '@/i18n/useMessages'
@@ -31,6 +32,7 @@ export function MasteryBar({ mastery, color, height = 8 }: MasteryBarProps): Rea
         <ProgressBar value={value} color={color ?? defaultColor} height={height} />
       </View>
       <LocalizedText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         variant="label"
         weight={800}
         align="end"

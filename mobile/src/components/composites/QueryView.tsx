@@ -45,7 +45,7 @@ function LoadFailure({ error, onRetry }: { error: unknown; onRetry: () => unknow
 }
 
 /** Says how old the data is, while offline or after a failed refresh. A tap refreshes it. */
-function StaleDataNotice({ query }: { query: Loadable<unknown> }): ReactElement | null {
+export function StaleDataNotice({ query }: { query: Loadable<unknown> }): ReactElement | null {
   const t = useMessages(commonMessages)
   const language = useInterfaceLanguage()
   const isOffline = !useIsConnected() || hasErrorCode(query.error, 'network')

@@ -5,8 +5,8 @@ import { useWindowLayout } from '@/hooks/useWindowLayout'
 
 /** Stacks its children on a phone, and deals them into two columns on a tablet. */
 export function TabletColumns({ children }: { children: ReactNode }): ReactElement {
-  const columnCount = useWindowLayout().isTablet ? 2 : 1
   const cells = Children.toArray(children)
+  const columnCount = useWindowLayout().isTablet && cells.length > 1 ? 2 : 1
   return (
     <View className="flex-row items-start gap-3">
       {Array.from({ length: columnCount }, (_, column) => (

@@ -8,7 +8,8 @@ import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
-import { useRuntime } from '@/hooks/useRuntime'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
+import { useRuntime, useSessionStore } from '@/hooks/useRuntime'
 import { addFrenchSpacing } from '@/i18n/defineMessages'
 import { commonMessages } from '@/i18n/messages'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
@@ -16,12 +17,20 @@ import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 const DURATIONS_MS = { success: 3_000, info: 7_000, warning: 10_000 }
 const ICONS = { success: 'circle-check', info: 'circle-info', warning: 'triangle-exclamation' }
 
-/** Shows the current toast under the screen's header, clear of its back and main buttons. */
+const HEADER_CLEARANCE = 68
+const FOOTER_CLEARANCE = 96
+
+/**
+ * Shows the current toast, clear of the back and main buttons. It is above the footer in the
+ * portals, whose tabs are at the top, and under the header elsewhere, where keypads are at the bottom.
+ */
 export function ToastHost(): ReactElement | null {
   const t = useMessages(commonMessages)
   const language = useInterfaceLanguage()
   const insets = useSafeAreaInsets()
   const { toast, dismissToast } = useStore(useRuntime().toastStore)
+  const isAdultActive = useSessionStore(({ active }) => active.type === 'adult')
+  const bottomInset = Math.max(useKeyboardHeight(), insets.bottom)
   const tone = toast?.tone ?? 'info'
   const message =
     typeof toast?.message === 'object' ? addFrenchSpacing(toast.message[language]) : toast?.message
@@ -41,7 +50,11 @@ export function ToastHost(): ReactElement | null {
   return (
     <View
       className="absolute w-full items-center px-4"
-      style={{ top: insets.top + 68 }}
+      style={
+        isAdultActive
+          ? { bottom: bottomInset + FOOTER_CLEARANCE }
+          : { top: insets.top + HEADER_CLEARANCE }
+      }
       pointerEvents="box-none"
     >
       <View
@@ -70,6 +83,7 @@ export function ToastHost(): ReactElement | null {
           </TouchTarget>
         )}
         <TouchTarget
+          testID="close-toast"
           accessibilityLabel={t('close')}
           className="h-12 w-12 items-center justify-center"
           onPress={dismissToast}

@@ -16,7 +16,7 @@ export interface ConfirmSheetProps extends Omit<SheetProps, 'footer' | 'children
   onConfirm: () => void
   isDestructive?: boolean
   isLoading?: boolean
-  /** A toast would be hidden behind the sheet, so a failure is shown inside it. */
+  /** A toast would be hidden behind the sheet, so a failure is shown above its buttons. */
   errorMessage?: string
   children?: ReactNode
 }
@@ -37,6 +37,7 @@ export function ConfirmSheet({
       {...sheetProps}
       footer={
         <>
+          {errorMessage && <Notice tone="danger" message={errorMessage} />}
           <Button
             testID="confirm"
             label={confirmLabel}
@@ -52,7 +53,6 @@ export function ConfirmSheet({
         {message}
       </LocalizedText>
       {children}
-      {errorMessage && <Notice tone="danger" message={errorMessage} />}
     </Sheet>
   )
 }

@@ -1,4 +1,4 @@
-import { colors, sizes } from '@fanous/design-tokens'
+import { colors, sizes, type TextVariant } from '@fanous/design-tokens'
 import { clsx } from 'clsx'
 import { useRouter } from 'expo-router'
 import type { ReactElement, ReactNode } from 'react'
@@ -11,6 +11,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
+import { COMPACT_FONT_SCALE } from './fontScale'
 import { IconButton } from './IconButton'
 
 /** Keeps a focused field above the keyboard and the footer that rides on it. */
@@ -37,6 +38,12 @@ export function ContentColumn({
 export function useGoBack(): () => void {
   const router = useRouter()
   return () => (router.canGoBack() ? router.back() : router.replace('/'))
+}
+
+/** Fits a 30-character name in two lines of a small phone's header. */
+function selectTitleVariant(title: string, hasActions: boolean): TextVariant {
+  if (hasActions && title.length > 24) return 'body'
+  return title.length > 18 ? 'heading' : 'title'
 }
 
 export interface ScreenProps {
@@ -96,14 +103,17 @@ export function Screen({
           )}
           <View className="flex-1">
             <LocalizedText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               role="heading"
-              variant={title.length > 18 ? 'heading' : 'title'}
+              variant={selectTitleVariant(title, Boolean(headerActions))}
+              weight={800}
               numberOfLines={2}
             >
               {title}
             </LocalizedText>
             {subtitle && (
               <LocalizedText
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 variant="label"
                 weight={600}
                 color={colors.text.muted}

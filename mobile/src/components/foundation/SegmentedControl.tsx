@@ -6,6 +6,8 @@ import { View } from 'react-native'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
 
+import { COMPACT_FONT_SCALE } from './fontScale'
+
 const PALETTES = {
   light: {
     track: colors.surfaceMuted,
@@ -65,6 +67,7 @@ export function SegmentedControl<Value extends string>({
               style={isSelected && { backgroundColor: palette.thumb }}
             >
               <LocalizedText
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                 variant={isDense ? 'label' : 'body'}
                 weight={700}
                 align="center"

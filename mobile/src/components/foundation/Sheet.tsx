@@ -11,6 +11,7 @@ import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
+import { COMPACT_FONT_SCALE } from './fontScale'
 import { IconButton } from './IconButton'
 
 export interface SheetProps {
@@ -76,7 +77,12 @@ export function Sheet({
         onAccessibilityEscape={onClose}
       >
         <View className="flex-row items-center gap-3 px-5 pb-2 pt-4">
-          <LocalizedText role="heading" variant="heading" className="flex-1">
+          <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            role="heading"
+            variant="heading"
+            className="flex-1"
+          >
             {title}
           </LocalizedText>
           <IconButton

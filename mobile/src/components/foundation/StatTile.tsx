@@ -6,6 +6,8 @@ import { DirectionView } from '@/components/primitives/DirectionView'
 import { Emoji, type EmojiData } from '@/components/primitives/Emoji'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 
+import { COMPACT_FONT_SCALE } from './fontScale'
+
 export interface StatTileProps {
   value: string
   label: string
@@ -31,12 +33,17 @@ export function StatTile({ value, label, emoji, tone, testID }: StatTileProps): 
       <View className="flex-row flex-wrap items-center justify-center gap-x-1.5">
         {emoji && <Emoji icon={emoji} size={22} />}
         <DirectionView direction="ltr">
-          <LocalizedText variant="heading" color={tone && colors[tone].text}>
+          <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="heading"
+            color={tone && colors[tone].text}
+          >
             {value}
           </LocalizedText>
         </DirectionView>
       </View>
       <LocalizedText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         variant="caption"
         weight={700}
         align="center"
