@@ -42,13 +42,7 @@ export function AccountScreen(): ReactElement {
           <LocalizedText variant="bodyLarge" weight={800} color={colors.accent.fill}>
             {t(guardian.role)}
           </LocalizedText>
-          <LocalizedText
-            variant="label"
-            weight={600}
-            color={colors.text.inverse}
-            numberOfLines={1}
-            ellipsizeMode="middle"
-          >
+          <LocalizedText variant="label" weight={600} color={colors.text.inverse}>
             {guardian.email}
           </LocalizedText>
         </View>

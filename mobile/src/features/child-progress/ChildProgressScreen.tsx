@@ -61,7 +61,7 @@ export function ChildProgressScreen(): ReactElement {
         )
       }
     >
-      <QueryView query={report} placeholderHeights={[64, 56, 140, 220]}>
+      <QueryView query={report}>
         {(data) =>
           data.child.summary.lastActiveDate === null ? (
             <EmptyReport report={data} />
@@ -78,7 +78,7 @@ function EmptyReport({ report }: { report: Schemas['ChildReport'] }): ReactEleme
   const t = useMessages(progressMessages)
   const tCommon = useMessages(commonMessages)
   return (
-    <>
+    <View className="my-auto w-full max-w-md self-center">
       <StatusPanel
         testID="no-activity"
         illustration={seedling}
@@ -86,7 +86,7 @@ function EmptyReport({ report }: { report: Schemas['ChildReport'] }): ReactEleme
         message={t('emptyBody', { name: report.child.displayName })}
       />
       <NextStepCard report={report} />
-    </>
+    </View>
   )
 }
 
@@ -130,9 +130,9 @@ function FullReport({ report }: { report: Schemas['ChildReport'] }): ReactElemen
               <RecentActivityRow key={activity.attemptId} activity={activity} />
             ))}
           </SectionCard>
-          <BadgesCard badges={report.badges} />
         </View>
       </TabletColumns>
+      <BadgesCard badges={report.badges} />
     </>
   )
 }

@@ -6,7 +6,7 @@ import { type ReactElement, useState } from 'react'
 import { ChildProfileFields, useChildProfileForm } from '@/components/composites/ChildProfileFields'
 import { DiscardChangesSheet } from '@/components/composites/DiscardChangesSheet'
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
-import { QueryView } from '@/components/composites/QueryView'
+import { type Loadable, QueryView, StaleDataNotice } from '@/components/composites/QueryView'
 import { Button } from '@/components/foundation/Button'
 import { ListGroup, ListRow } from '@/components/foundation/ListRow'
 import { Screen } from '@/components/foundation/Screen'
@@ -20,7 +20,12 @@ import { NewCodeSheet } from './components/NewCodeSheet'
 import { parentMessages } from './messages'
 import { useChildren, useUpdateChild } from './queries'
 
-function ChildSettingsForm({ child }: { child: Schemas['Child'] }): ReactElement {
+interface ChildSettingsFormProps {
+  child: Schemas['Child']
+  query: Loadable<unknown>
+}
+
+function ChildSettingsForm({ child, query }: ChildSettingsFormProps): ReactElement {
   const t = useMessages(parentMessages)
   const translateCommon = useMessages(commonMessages)
   const showToast = useShowToast()
@@ -56,6 +61,7 @@ function ChildSettingsForm({ child }: { child: Schemas['Child'] }): ReactElement
         ) : undefined
       }
     >
+      <StaleDataNotice query={query} />
       <ChildProfileFields control={form.control} />
       <ListGroup>
         <ListRow
@@ -86,7 +92,7 @@ export function ChildSettingsScreen(): ReactElement {
   const { childId } = useLocalSearchParams<{ childId: string }>()
   const query = useChildren()
   const child = query.data?.find(({ id }) => id === childId)
-  if (child) return <ChildSettingsForm key={child.id} child={child} />
+  if (child) return <ChildSettingsForm key={child.id} child={child} query={query} />
   return (
     <Screen title={t('settingsTitle')}>
       <QueryView query={query}>

@@ -21,11 +21,11 @@ import { parentMessages } from './messages'
 import { useChildren } from './queries'
 
 function ChildGrid({ profiles }: { profiles: Schemas['Child'][] }): ReactElement {
-  const { isTablet } = useWindowLayout()
+  const hasTwoColumns = useWindowLayout().isTablet && profiles.length > 1
   return (
     <View className="-m-1.5 flex-row flex-wrap">
       {profiles.map((child) => (
-        <View key={child.id} className={isTablet ? 'w-1/2 p-1.5' : 'w-full p-1.5'}>
+        <View key={child.id} className={hasTwoColumns ? 'w-1/2 p-1.5' : 'w-full p-1.5'}>
           <ChildCard child={child} />
         </View>
       ))}
@@ -63,7 +63,7 @@ export function ParentDashboardScreen(): ReactElement {
       headerActions={
         <IconButton
           testID="open-account"
-          icon="user-gear"
+          icon="user"
           accessibilityLabel={t('account')}
           onPress={() => router.push('/account')}
         />

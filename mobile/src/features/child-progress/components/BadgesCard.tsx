@@ -1,10 +1,12 @@
 import type { Schemas } from '@fanous/api-client'
 import { colors } from '@fanous/design-tokens'
+import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { BadgeMedal } from '@/components/composites/BadgeMedal'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
 import { progressMessages } from '../messages'
@@ -13,6 +15,7 @@ import { SectionCard } from './SectionCard'
 export function BadgesCard({ badges }: { badges: Schemas['BadgeReport'][] }): ReactElement {
   const t = useMessages(progressMessages)
   const language = useInterfaceLanguage()
+  const widthClass = useWindowLayout().isTablet ? 'w-1/6' : 'w-1/3'
   return (
     <SectionCard testID="progress-badges" title={t('badgesTitle')} note={String(badges.length)}>
       {badges.length === 0 && (
@@ -22,7 +25,7 @@ export function BadgesCard({ badges }: { badges: Schemas['BadgeReport'][] }): Re
       )}
       <View className="flex-row flex-wrap gap-y-2">
         {badges.map(({ badge }) => (
-          <View key={badge.key} accessible className="w-1/3 items-center px-1">
+          <View key={badge.key} accessible className={clsx('items-center px-1', widthClass)}>
             <BadgeMedal badge={badge} size={60} />
             <LocalizedText variant="caption" weight={700} align="center">
               {badge.names[language]}

@@ -9,6 +9,7 @@ import { NameAvatar } from '@/components/composites/NameAvatar'
 import { Button } from '@/components/foundation/Button'
 import { Card } from '@/components/foundation/Card'
 import { IconButton } from '@/components/foundation/IconButton'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
@@ -57,6 +58,7 @@ export function ChildCard({ child }: { child: Schemas['Child'] }): ReactElement 
         <NameAvatar id={child.id} name={child.displayName} size={56} />
         <View className="flex-1">
           <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             variant={child.displayName.length > 18 ? 'bodyLarge' : 'heading'}
             weight={800}
           >
