@@ -211,3 +211,48 @@ test('a form opened on cached data does not undo a change made on another device
     grade: 3,
   })
 })
+
+test('in a school with many classes, a search finds a class and the destination of its students', async ({
+  api,
+  device,
+}) => {
+  const administrator = await createAdministrator(api)
+  for (let index = 1; index <= 30; index++) {
+    await api.createClass(administrator, { name: `Classe ${index}`, grade: 1 })
+  }
+  const source = await api.createClass(administrator, { name: 'Étoiles', studentNames: ['Aya'] })
+  const destination = await api.createClass(administrator, { name: 'Lions' })
+  await device.signInAdult(administrator)
+
+  await device.fill({ 'class-search': 'etoile' })
+  await device.tap(`class-${source.id}`, 'open-class-settings', 'delete-class')
+  await device.fill({ 'class-search': 'lion' })
+  await device.tap(`move-to-${destination.id}`, 'confirm')
+  await device.getByTestId('school-dashboard').waitFor()
+  await device.fill({ 'class-search': 'lion' })
+
+  await expect(device.getByTestId(`class-${destination.id}`)).toContainText('1 élève')
+})
+
+test('a student selected after scrolling a long checklist is the only one with a new code', async ({
+  api,
+  device,
+  page,
+}) => {
+  const administrator = await createAdministrator(api)
+  const studentNames = Array.from({ length: 40 }, (_, index) => `Élève ${index + 10}`)
+  const { id, students } = await api.createClass(administrator, { studentNames })
+  const lastRow = device.getByTestId(`select-${students[39]!.id}`)
+  await openClass(device, administrator, id)
+  await device.tap('open-code-sheet')
+
+  await device.getByTestId('select-all').hover()
+  await expect(async () => {
+    await page.mouse.wheel(0, 1000)
+    await expect(lastRow).toBeInViewport({ timeout: 500 })
+  }).toPass()
+  await lastRow.click()
+  await device.tap('reissue-codes', 'confirm')
+
+  await expect(device.getByTestId('code-card')).toHaveText([/Élève 49/])
+})

@@ -5,7 +5,7 @@ export const schoolMessages = defineMessages('school', {
   studentCount: {
     ar: {
       zero: 'لا تلاميذ',
-      one: 'تلميذ(ة)',
+      one: 'تلميذ واحد',
       two: 'تلميذان',
       few: '{{count}} تلاميذ',
       many: '{{count}} تلميذًا',
@@ -41,6 +41,12 @@ export const schoolMessages = defineMessages('school', {
     ar: 'المحدَّد: {{selected}} من {{total}}',
     fr: 'Sélection : {{selected}} sur {{total}}',
     en: '{{selected}} of {{total}} selected',
+  },
+  searchClasses: { ar: 'البحث عن قسم', fr: 'Chercher une classe', en: 'Search classes' },
+  noMatch: {
+    ar: 'لا يوجد اسم يطابق «{{query}}».',
+    fr: 'Aucun nom ne contient « {{query}} ».',
+    en: 'No name contains “{{query}}”.',
   },
   showMore: {
     ar: 'عرض المزيد ({{count}})',

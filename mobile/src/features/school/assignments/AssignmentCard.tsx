@@ -17,8 +17,12 @@ import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
 import { SkillHeading } from '../components/SkillHeading'
 import { StatusPill } from '../components/StatusPill'
+import { TruncatedList } from '../components/TruncatedList'
 import { sortByName } from '../lists'
 import { assignmentMessages } from './messages'
+
+/** Covers a class of the usual size. */
+const INITIAL_ROW_COUNT = 40
 
 export interface AssignmentCardProps {
   assignment: Schemas['Assignment']
@@ -77,9 +81,11 @@ export function AssignmentCard({
       </TouchTarget>
       {isExpanded && (
         <>
-          {sortByName(students).map((student) => (
-            <TargetRow key={student.childId} target={student} />
-          ))}
+          <TruncatedList values={sortByName(students)} initialCount={INITIAL_ROW_COUNT}>
+            {(targets) =>
+              targets.map((target) => <TargetRow key={target.childId} target={target} />)
+            }
+          </TruncatedList>
           <View className="border-t border-border">
             <Button
               testID="withdraw-assignment"
@@ -101,10 +107,10 @@ function TargetRow({ target }: { target: Schemas['AssignmentTarget'] }): ReactEl
     <View
       testID={`assignment-target-${childId}`}
       accessible
-      className="min-h-12 flex-row items-center gap-2 border-t border-border px-3.5 py-1"
+      className="min-h-12 flex-row flex-wrap content-center items-center justify-end gap-x-2 border-t border-border px-3.5 py-1"
     >
       <NameAvatar id={childId} name={displayName} size={28} />
-      <LocalizedText variant="label" className="flex-1">
+      <LocalizedText variant="label" className="min-w-24 flex-1">
         {displayName}
       </LocalizedText>
       {mastery !== null && (

@@ -6,9 +6,9 @@ import { View } from 'react-native'
 
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
 import { LoadingScreen } from '@/components/composites/LoadingScreen'
+import { type Loadable, StaleDataNotice } from '@/components/composites/QueryView'
 import { Button } from '@/components/foundation/Button'
 import { Chip } from '@/components/foundation/Chip'
-import { Notice } from '@/components/foundation/Notice'
 import { Screen } from '@/components/foundation/Screen'
 import { SegmentedControl } from '@/components/foundation/SegmentedControl'
 import { useRequestId } from '@/hooks/useRequestId'
@@ -28,11 +28,16 @@ const DUE_DAY_COUNTS = [1, 2, 3, 4, 5, 6, 7, 14]
 export function NewAssignmentScreen(): ReactElement {
   const t = useMessages(assignmentMessages)
   const skills = useClassSkills(useClassId())
-  if (skills.data) return <AssignmentForm classSkills={skills.data} />
+  if (skills.data) return <AssignmentForm classSkills={skills.data} query={skills} />
   return <LoadingScreen title={t('newAssignment')} query={skills} />
 }
 
-function AssignmentForm({ classSkills }: { classSkills: Schemas['ClassSkills'] }): ReactElement {
+interface AssignmentFormProps {
+  classSkills: Schemas['ClassSkills']
+  query: Loadable<unknown>
+}
+
+function AssignmentForm({ classSkills, query }: AssignmentFormProps): ReactElement {
   const t = useMessages(assignmentMessages)
   const router = useRouter()
   const showToast = useShowToast()
@@ -72,6 +77,7 @@ function AssignmentForm({ classSkills }: { classSkills: Schemas['ClassSkills'] }
   return (
     <Screen
       testID="assignment-form"
+      isScrollable={false}
       title={t('newAssignment')}
       footer={
         <>
@@ -87,39 +93,41 @@ function AssignmentForm({ classSkills }: { classSkills: Schemas['ClassSkills'] }
         </>
       }
     >
-      <SkillPicker
-        subjects={classSkills.subjects}
-        skillId={skillId}
-        onChange={(nextSkillId) => {
-          setSkillId(nextSkillId)
-          renewId()
-        }}
-      />
-      {skillId && (
-        <>
-          <SectionHeading title={t('dueDate')} />
-          <DueDatePicker value={dueDate} onChange={setDueDate} />
-          <SectionHeading title={t('recipients')} />
-          <SegmentedControl
-            testID="audience"
-            accessibilityLabel={t('recipients')}
-            options={[
-              { value: 'class', label: t('wholeClass') },
-              { value: 'students', label: t('chosenStudents') },
-            ]}
-            value={audience}
-            onChange={setAudience}
-          />
-          {audience === 'students' && (
-            <StudentChecklist
-              students={classSkills.students}
-              selectedIds={childIds}
-              onChange={setChildIds}
+      <StudentChecklist
+        students={skillId && audience === 'students' ? classSkills.students : []}
+        selectedIds={childIds}
+        onChange={setChildIds}
+        header={
+          <>
+            <StaleDataNotice query={query} />
+            <SkillPicker
+              subjects={classSkills.subjects}
+              skillId={skillId}
+              onChange={(nextSkillId) => {
+                setSkillId(nextSkillId)
+                renewId()
+              }}
             />
-          )}
-          <Notice message={t('completionRule')} />
-        </>
-      )}
+            {skillId && (
+              <>
+                <SectionHeading title={t('dueDate')} description={t('completionRule')} />
+                <DueDatePicker value={dueDate} onChange={setDueDate} />
+                <SectionHeading title={t('recipients')} />
+                <SegmentedControl
+                  testID="audience"
+                  accessibilityLabel={t('recipients')}
+                  options={[
+                    { value: 'class', label: t('wholeClass') },
+                    { value: 'students', label: t('chosenStudents') },
+                  ]}
+                  value={audience}
+                  onChange={setAudience}
+                />
+              </>
+            )}
+          </>
+        }
+      />
     </Screen>
   )
 }

@@ -135,10 +135,10 @@ describe('adding students', () => {
     expect(screen.getAllByText('This name is already in the list or the class.')).toHaveLength(1)
   })
 
-  test('101 names are sent in two requests', async () => {
+  test('names are sent 40 to a request', async () => {
     const requests = await pasteNames('Hiba\n'.repeat(101))
     await pressInTurn('submit-students')
-    expect(requests.map(({ students }) => students.length)).toEqual([100, 1])
+    expect(requests.map(({ students }) => students.length)).toEqual([40, 40, 21])
   })
 
   test('a list that would overfill the class names the limit', async () => {

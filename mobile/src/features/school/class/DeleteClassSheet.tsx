@@ -3,10 +3,10 @@ import { useRouter } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 
 import { ListGroup } from '@/components/foundation/ListRow'
-import { formatGrade } from '@/i18n/format'
-import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
+import { useMessages } from '@/i18n/useMessages'
 
 import { ActionSheet } from '../components/ActionSheet'
+import { ClassPicker } from '../components/ClassPicker'
 import { RadioRow } from '../components/RadioRow'
 import { useOtherClasses, useSchoolMutation } from '../queries'
 import { classMessages } from './messages'
@@ -25,7 +25,6 @@ export function DeleteClassSheet({
   onClose,
 }: DeleteClassSheetProps): ReactElement {
   const t = useMessages(classMessages)
-  const language = useInterfaceLanguage()
   const router = useRouter()
   const otherClasses = useOtherClasses(summary.id)
   const [outcome, setOutcome] = useState<StudentOutcome>()
@@ -50,26 +49,24 @@ export function DeleteClassSheet({
       onDone={() => router.dismissTo('/school')}
     >
       {hasStudents && (
-        <ListGroup>
-          {otherClasses.map(({ id, name, grade }) => (
-            <RadioRow
-              key={id}
-              testID={`move-to-${id}`}
-              title={t('moveStudentsTo', { name })}
-              description={formatGrade(grade, language)}
-              isSelected={outcome?.moveToClassId === id}
-              onPress={() => setOutcome({ moveToClassId: id })}
-            />
-          ))}
-          <RadioRow
-            testID="delete-students"
-            tone="danger"
-            title={t('deleteStudents')}
-            description={t('deleteStudentsHelp')}
-            isSelected={!!outcome?.deleteStudents}
-            onPress={() => setOutcome({ deleteStudents: true })}
+        <>
+          <ClassPicker
+            classes={otherClasses}
+            selectedId={outcome?.moveToClassId}
+            onChange={(moveToClassId) => setOutcome({ moveToClassId })}
+            formatTitle={(name) => t('moveStudentsTo', { name })}
           />
-        </ListGroup>
+          <ListGroup>
+            <RadioRow
+              testID="delete-students"
+              tone="danger"
+              title={t('deleteStudents')}
+              description={t('deleteStudentsHelp')}
+              isSelected={!!outcome?.deleteStudents}
+              onPress={() => setOutcome({ deleteStudents: true })}
+            />
+          </ListGroup>
+        </>
       )}
     </ActionSheet>
   )

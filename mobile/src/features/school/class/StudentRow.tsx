@@ -8,6 +8,7 @@ import { View } from 'react-native'
 
 import { NameAvatar } from '@/components/composites/NameAvatar'
 import { MasteryBar, useFormatMastery } from '@/components/composites/MasteryBar'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
@@ -85,13 +86,19 @@ export const StudentRow = memo(function StudentRow({
         {width >= MIN_WIDTH_FOR_AVATAR && <NameAvatar id={id} name={displayName} size={32} />}
         <View className="flex-1">
           <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             variant={displayName.length > 13 ? 'label' : 'body'}
             weight={700}
             numberOfLines={3}
           >
             {displayName}
           </LocalizedText>
-          <LocalizedText variant="caption" color={colors.text.muted} numberOfLines={1}>
+          <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="caption"
+            color={colors.text.muted}
+            numberOfLines={1}
+          >
             {grade}
           </LocalizedText>
         </View>
@@ -104,7 +111,11 @@ export const StudentRow = memo(function StudentRow({
             color={needsSupport ? colors.warning.fill : undefined}
           />
         ) : (
-          <LocalizedText variant="caption" color={colors.text.muted}>
+          <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="caption"
+            color={colors.text.muted}
+          >
             {tCommon('noActivity')}
           </LocalizedText>
         )}
@@ -116,6 +127,7 @@ export const StudentRow = memo(function StudentRow({
               color={colors.warning.text}
             />
             <LocalizedText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               variant="caption"
               weight={700}
               color={colors.warning.text}
@@ -128,7 +140,9 @@ export const StudentRow = memo(function StudentRow({
       </View>
       {columns.mastered && (
         <View className={columns.mastered}>
-          <LocalizedText variant="label">{summary.masteredSkillCount}</LocalizedText>
+          <LocalizedText maxFontSizeMultiplier={COMPACT_FONT_SCALE} variant="label">
+            {summary.masteredSkillCount}
+          </LocalizedText>
         </View>
       )}
       {columns.support && (
@@ -146,7 +160,11 @@ export const StudentRow = memo(function StudentRow({
         {isActive ? (
           <StatusPill testID="active-now" tone="success" icon="circle" label={t('live')} />
         ) : (
-          <LocalizedText variant="caption" color={colors.text.muted}>
+          <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="caption"
+            color={colors.text.muted}
+          >
             {lastActive}
           </LocalizedText>
         )}

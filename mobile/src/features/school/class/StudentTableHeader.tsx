@@ -3,6 +3,7 @@ import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
@@ -48,7 +49,13 @@ export function StudentTableHeader({
             className={clsx('min-h-12 flex-row items-center gap-1', className)}
             onPress={() => onChange(toggleSortOrder(order, column))}
           >
-            <LocalizedText variant="caption" weight={700} color={color} className="shrink">
+            <LocalizedText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="caption"
+              weight={700}
+              color={color}
+              className="shrink"
+            >
               {t(column)}
             </LocalizedText>
             <Icon

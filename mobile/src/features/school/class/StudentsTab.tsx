@@ -1,6 +1,5 @@
 import type { Schemas } from '@fanous/api-client'
 import { colors } from '@fanous/design-tokens'
-import { FlashList } from '@shopify/flash-list'
 import { useRouter } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
@@ -9,12 +8,13 @@ import { useFormatMastery } from '@/components/composites/MasteryBar'
 import { Card } from '@/components/foundation/Card'
 import { ListRow } from '@/components/foundation/ListRow'
 import { StatTile } from '@/components/foundation/StatTile'
-import { TextField } from '@/components/foundation/TextField'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { useMessages } from '@/i18n/useMessages'
 
 import { useCodeCards } from '../codes/useCodeCards'
+import { SearchField } from '../components/SearchField'
+import { VirtualList } from '../components/VirtualList'
 import { schoolMessages } from '../messages'
 import { LiveFeed } from './LiveFeed'
 import { classMessages } from './messages'
@@ -45,7 +45,7 @@ export function StudentsTab({ report, live, onRefresh }: StudentsTabProps): Reac
   const activeCount = students.filter((student) => isActiveNow(student, currentTime)).length
 
   return (
-    <FlashList
+    <VirtualList
       data={shownStudents}
       keyExtractor={({ id }) => id}
       renderItem={({ item, index }) => (
@@ -55,12 +55,6 @@ export function StudentsTab({ report, live, onRefresh }: StudentsTabProps): Reac
           isLast={index === shownStudents.length - 1}
         />
       )}
-      maintainVisibleContentPosition={{ disabled: true }}
-      keyboardShouldPersistTaps="handled"
-      keyboardDismissMode="on-drag"
-      showsVerticalScrollIndicator={false}
-      contentContainerStyle={{ paddingBottom: keyboardHeight + 16 }}
-      refreshing={false}
       onRefresh={onRefresh}
       ListHeaderComponent={
         <View className="gap-2.5">
@@ -99,17 +93,11 @@ export function StudentsTab({ report, live, onRefresh }: StudentsTabProps): Reac
               <LiveFeed live={live} students={students} />
             </>
           )}
-          <TextField
+          <SearchField
             testID="student-search"
             label={t('search')}
-            placeholder={t('search')}
-            isLabelHidden
-            icon="magnifying-glass"
             value={query}
             onChangeText={setQuery}
-            autoCorrect={false}
-            returnKeyType="search"
-            clearButtonMode="while-editing"
           />
           <StudentTableHeader order={order} onChange={setOrder} />
         </View>
@@ -117,7 +105,7 @@ export function StudentsTab({ report, live, onRefresh }: StudentsTabProps): Reac
       ListEmptyComponent={
         <View className="rounded-b-medium border-2 border-t-0 border-border bg-surface p-6">
           <LocalizedText align="center" color={colors.text.muted}>
-            {t('noMatch', { query })}
+            {tSchool('noMatch', { query })}
           </LocalizedText>
         </View>
       }

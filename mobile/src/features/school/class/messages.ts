@@ -22,11 +22,6 @@ export const classMessages = defineMessages('schoolClass', {
     en: 'Codes to print: {{count}}',
   },
   search: { ar: 'البحث بالاسم', fr: 'Chercher un élève', en: 'Search students' },
-  noMatch: {
-    ar: 'لا يوجد اسم يطابق «{{query}}».',
-    fr: 'Aucun nom ne contient « {{query}} ».',
-    en: 'No name contains “{{query}}”.',
-  },
   name: { ar: 'الاسم', fr: 'Élève', en: 'Student' },
   grade: { ar: 'المستوى', fr: 'Niveau', en: 'Grade' },
   mastery: { ar: 'الإتقان', fr: 'Maîtrise', en: 'Mastery' },

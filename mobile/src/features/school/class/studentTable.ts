@@ -1,7 +1,7 @@
 import type { Schemas } from '@fanous/api-client'
-import { countDaysBetween, foldText, getLocalDate } from '@fanous/domain'
+import { countDaysBetween, getLocalDate } from '@fanous/domain'
 
-import { sortByName } from '../lists'
+import { filterByText, sortByName } from '../lists'
 
 type Student = Schemas['Child']
 
@@ -46,12 +46,8 @@ export function sortStudents(
   })
 }
 
-/** Matches each word of `query` anywhere in the name, ignoring case, accents and hamza. */
 export function searchStudents(students: readonly Student[], query: string): Student[] {
-  const words = foldText(query).split(' ')
-  return students.filter(({ displayName }) =>
-    words.every((word) => foldText(displayName).includes(word)),
-  )
+  return filterByText(students, query, ({ displayName }) => displayName)
 }
 
 export function isActiveNow({ summary }: Student, currentTime: number): boolean {

@@ -12,10 +12,11 @@ import { StatusPanel } from '@/components/foundation/StatusPanel'
 import { usePendingCodes } from '@/hooks/usePendingCodes'
 import { useMessages } from '@/i18n/useMessages'
 
+import { CardList } from '../components/CardList'
 import { StudentChecklist } from '../components/StudentChecklist'
 import { schoolMessages } from '../messages'
 import { useClassId, useClassReport } from '../queries'
-import { CodeCardGrid } from './CodeCardGrid'
+import { CodeCard } from './CodeCard'
 import { codeMessages } from './messages'
 import { ReissueCodesSheet } from './ReissueCodesSheet'
 import { useCodeCards } from './useCodeCards'
@@ -45,6 +46,7 @@ export function CodeSheetScreen(): ReactElement {
     <Screen
       testID="code-sheet"
       isWide={hasCards}
+      isScrollable={students.length === 0}
       title={t('title')}
       subtitle={
         report.data &&
@@ -81,23 +83,25 @@ export function CodeSheetScreen(): ReactElement {
       <QueryView query={report}>
         {() =>
           students.length === 0 ? (
-            <StatusPanel illustration={key} title={t('emptyTitle')} message={t('emptyBody')} />
+            <StatusPanel
+              testID="no-students"
+              illustration={key}
+              title={t('emptyTitle')}
+              message={t('emptyBody')}
+            />
+          ) : hasCards ? (
+            <CardList
+              values={cards}
+              renderCard={(card) => <CodeCard {...card} />}
+              header={<Notice tone="accent" message={t('shownOnce')} />}
+            />
           ) : (
-            <>
-              <Notice
-                tone={hasCards ? 'accent' : 'brand'}
-                message={t(hasCards ? 'shownOnce' : 'reissueHelp')}
-              />
-              {hasCards ? (
-                <CodeCardGrid cards={cards} />
-              ) : (
-                <StudentChecklist
-                  students={students}
-                  selectedIds={selectedIds}
-                  onChange={setSelectedIds}
-                />
-              )}
-            </>
+            <StudentChecklist
+              students={students}
+              selectedIds={selectedIds}
+              onChange={setSelectedIds}
+              header={<Notice message={t('reissueHelp')} />}
+            />
           )
         }
       </QueryView>

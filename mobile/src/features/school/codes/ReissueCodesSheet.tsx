@@ -1,15 +1,14 @@
 import { getBody, type Schemas } from '@fanous/api-client'
-import { LIMITS } from '@fanous/domain'
 import type { ReactElement } from 'react'
 
 import { usePendingCodes } from '@/hooks/usePendingCodes'
 import { useRequestId } from '@/hooks/useRequestId'
 import { useMessages } from '@/i18n/useMessages'
-import { splitIntoChunks } from '@/lib/splitIntoChunks'
 
 import { ActionSheet } from '../components/ActionSheet'
 import { schoolMessages } from '../messages'
 import { useSchoolMutation } from '../queries'
+import { splitIntoCodeBatches } from './codeBatches'
 import { codeMessages } from './messages'
 
 export interface ReissueCodesSheetProps {
@@ -30,10 +29,7 @@ export function ReissueCodesSheet({
   const [idempotencyKey, renewKey] = useRequestId()
   const reissue = useSchoolMutation(
     async (api) => {
-      for (const childIds of splitIntoChunks(
-        students.map(({ id }) => id),
-        LIMITS.namesPerBulkRequest,
-      )) {
+      for (const childIds of splitIntoCodeBatches(students.map(({ id }) => id))) {
         const { codes } = await getBody(
           api.POST('/access-codes', { body: { idempotencyKey, childIds } }),
         )

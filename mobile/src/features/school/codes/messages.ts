@@ -8,7 +8,7 @@ export const codeMessages = defineMessages('schoolCodes', {
     en: 'Print or write down these codes now: only this device has them.',
   },
   print: { ar: 'طباعة', fr: 'Imprimer', en: 'Print' },
-  sharePdf: { ar: 'إرسال PDF', fr: 'Partager le PDF', en: 'Share PDF' },
+  sharePdf: { ar: 'إرسال PDF', fr: 'Partager', en: 'Share PDF' },
   outputFailed: {
     ar: 'تعذّر إعداد الورقة. الرموز ما زالت هنا، ويمكن إعادة المحاولة.',
     fr: 'La feuille n’a pas pu être préparée. Les codes sont toujours là : réessayez.',
@@ -16,8 +16,8 @@ export const codeMessages = defineMessages('schoolCodes', {
   },
   done: {
     ar: 'تمّت طباعتها أو تدوينها',
-    fr: 'Je les ai imprimés ou notés',
-    en: 'I have printed or noted them',
+    fr: 'C’est imprimé ou noté',
+    en: 'Printed or noted',
   },
   forgetTitle: {
     ar: 'مسح الرموز من هذا الجهاز؟',

@@ -34,7 +34,7 @@ export function FormField<Values extends FieldValues>({
       value={value}
       onChangeText={onChange}
       onBlur={onBlur}
-      errorMessage={errorKey && t(errorKey, { limit })}
+      errorMessage={errorKey ? t(errorKey, { limit }) : fieldProps.errorMessage}
     />
   )
 }

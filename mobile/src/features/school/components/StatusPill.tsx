@@ -2,6 +2,7 @@ import { colors, type ToneName } from '@fanous/design-tokens'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 
@@ -23,7 +24,13 @@ export function StatusPill({ label, tone, icon, testID }: StatusPillProps): Reac
       style={{ backgroundColor: scale.tint }}
     >
       {icon && <Icon name={icon} size={icon === 'circle' ? 7 : 10} color={scale.text} />}
-      <LocalizedText variant="caption" weight={700} color={scale.text} className="shrink">
+      <LocalizedText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        variant="caption"
+        weight={700}
+        color={scale.text}
+        className="shrink"
+      >
         {label}
       </LocalizedText>
     </View>

@@ -9,6 +9,7 @@ import { Button } from '@/components/foundation/Button'
 import { Card } from '@/components/foundation/Card'
 import { IconButton } from '@/components/foundation/IconButton'
 import { ListGroup, ListRow } from '@/components/foundation/ListRow'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { DirectionView } from '@/components/primitives/DirectionView'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useGuardian } from '@/hooks/useGuardian'
@@ -103,6 +104,7 @@ function InvitationCard({
     <Card tone="brand" className="gap-2">
       <DirectionView direction="ltr">
         <LocalizedText
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           testID="issued-invitation"
           selectable
           variant="title"

@@ -44,7 +44,7 @@ export function ClassCard({ summary }: { summary: Schemas['ClassSummary'] }): Re
     <RaisedSurface
       testID={`class-${id}`}
       accessibilityLabel={[name, description, mastery, activity, support].join(', ')}
-      className="gap-2.5 p-3.5"
+      className="grow gap-2.5 p-3.5"
       onPress={() => router.push(`/school/classes/${id}`)}
     >
       <View className="flex-row items-center gap-3">
@@ -55,7 +55,7 @@ export function ClassCard({ summary }: { summary: Schemas['ClassSummary'] }): Re
           <Emoji icon={emoji} size={30} />
         </View>
         <View className="flex-1">
-          <LocalizedText variant="heading" numberOfLines={2}>
+          <LocalizedText variant={name.length > 18 ? 'bodyLarge' : 'heading'} weight={800}>
             {name}
           </LocalizedText>
           <LocalizedText variant="label" weight={600} color={colors.text.muted}>
@@ -70,7 +70,7 @@ export function ClassCard({ summary }: { summary: Schemas['ClassSummary'] }): Re
             {tSchool('averageMastery')}
           </LocalizedText>
           <View className="flex-1">
-            <MasteryBar mastery={averageMastery} height={10} />
+            <MasteryBar key={id} mastery={averageMastery} height={10} />
           </View>
         </View>
       )}

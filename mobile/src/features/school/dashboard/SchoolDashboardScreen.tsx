@@ -5,16 +5,18 @@ import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
 import { QueryView } from '@/components/composites/QueryView'
-import { TabletColumns } from '@/components/composites/TabletColumns'
 import { Button } from '@/components/foundation/Button'
 import { IconButton } from '@/components/foundation/IconButton'
 import { Screen } from '@/components/foundation/Screen'
 import { StatTile } from '@/components/foundation/StatTile'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
 import { formatInteger } from '@/i18n/format'
 import { useMessages } from '@/i18n/useMessages'
 
+import { CardList } from '../components/CardList'
 import { SectionHeading } from '../components/SectionHeading'
+import { useClassSearch } from '../components/useClassSearch'
 import { schoolMessages } from '../messages'
 import { useSchoolDashboard } from '../queries'
 import { ClassCard } from './ClassCard'
@@ -45,84 +47,105 @@ export function SchoolDashboardScreen(): ReactElement {
 
   const { data } = dashboard
   return (
-    <Screen
-      testID="school-dashboard"
-      isRoot
-      isWide
-      title={data?.school.name ?? t('title')}
-      subtitle={data?.school.city}
-      onRefresh={dashboard.refetch}
-      headerActions={
-        <>
-          {data && (
-            <IconButton
-              testID="open-school-settings"
-              icon="gear"
-              accessibilityLabel={t('settings')}
-              onPress={() => router.push('/school/settings')}
-            />
-          )}
-          {accountButton}
-        </>
-      }
-      footer={
-        data && (
-          <Button
-            testID="create-class"
-            icon="plus"
-            label={t('createClass')}
-            onPress={() => setIsCreatingClass(true)}
-          />
-        )
-      }
-    >
-      <QueryView query={dashboard}>
-        {({ classes }) =>
-          classes.length > 0 ? (
-            <ClassOverview classes={classes} />
-          ) : (
-            <StatusPanel
-              testID="no-classes"
-              illustration={school}
-              title={t('emptyTitle')}
-              message={t('emptyBody')}
+    <>
+      <Screen
+        testID="school-dashboard"
+        isRoot
+        isWide
+        isScrollable={!data?.classes.length}
+        title={data?.school.name ?? t('title')}
+        subtitle={data?.school.city}
+        onRefresh={dashboard.refetch}
+        headerActions={
+          <>
+            {data && (
+              <IconButton
+                testID="open-school-settings"
+                icon="gear"
+                accessibilityLabel={t('settings')}
+                onPress={() => router.push('/school/settings')}
+              />
+            )}
+            {accountButton}
+          </>
+        }
+        footer={
+          data && (
+            <Button
+              testID="create-class"
+              icon="plus"
+              label={t('createClass')}
+              onPress={() => setIsCreatingClass(true)}
             />
           )
         }
-      </QueryView>
+      >
+        <QueryView query={dashboard}>
+          {({ classes }) =>
+            classes.length > 0 ? (
+              <ClassOverview classes={classes} onRefresh={dashboard.refetch} />
+            ) : (
+              <StatusPanel
+                testID="no-classes"
+                illustration={school}
+                title={t('emptyTitle')}
+                message={t('emptyBody')}
+              />
+            )
+          }
+        </QueryView>
+      </Screen>
+      {/* Outside `Screen`, which remounts its children when the first class changes `isScrollable`. */}
       <CreateClassSheet isVisible={isCreatingClass} onClose={() => setIsCreatingClass(false)} />
-    </Screen>
+    </>
   )
 }
 
-function ClassOverview({ classes }: { classes: Schemas['ClassSummary'][] }): ReactElement {
+interface ClassOverviewProps {
+  classes: Schemas['ClassSummary'][]
+  onRefresh: () => void
+}
+
+function ClassOverview({ classes, onRefresh }: ClassOverviewProps): ReactElement {
   const t = useMessages(dashboardMessages)
   const tSchool = useMessages(schoolMessages)
+  const { matchingClasses, searchField } = useClassSearch(classes)
+  const isSearching = useKeyboardHeight() > 0 && searchField !== null
   const formatTotal = (
     key: 'studentCount' | 'activeStudentCount' | 'supportStudentCount',
   ): string => formatInteger(classes.reduce((total, summary) => total + summary[key], 0))
 
   return (
-    <>
-      <View className="flex-row gap-2">
-        <StatTile tone="brand" value={formatTotal('studentCount')} label={t('studentTotal')} />
-        <StatTile
-          tone="success"
-          value={formatTotal('activeStudentCount')}
-          label={t('activeThisWeek')}
-        />
-        <StatTile
-          tone="warning"
-          value={formatTotal('supportStudentCount')}
-          label={tSchool('needSupport')}
-        />
-      </View>
-      <SectionHeading title={t('classes')} />
-      <TabletColumns>
-        {classes.map((summary) => (
-          <ClassCard key={summary.id} summary={summary} />
-        ))}
-      </TabletColumns>
-    </>
+    <CardList
+      values={matchingClasses}
+      renderCard={(summary) => <ClassCard summary={summary} />}
+      onRefresh={onRefresh}
+      header={
+        <>
+          {/* While typing, the totals are hidden so that the results show above the keyboard. */}
+          {!isSearching && (
+            <View className="flex-row gap-2">
+              <StatTile
+                tone="brand"
+                value={formatTotal('studentCount')}
+                label={t('studentTotal')}
+              />
+              <StatTile
+                tone="success"
+                value={formatTotal('activeStudentCount')}
+                label={t('activeThisWeek')}
+              />
+              <StatTile
+                tone="warning"
+                value={formatTotal('supportStudentCount')}
+                label={tSchool('needSupport')}
+              />
+            </View>
+          )}
+          <SectionHeading title={t('classes')} />
+          {searchField}
+        </>
+      }
+    />
   )
 }

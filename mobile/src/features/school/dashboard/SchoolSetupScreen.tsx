@@ -1,4 +1,4 @@
-import { type ApiClient, getBody, type Schemas } from '@fanous/api-client'
+import { type ApiClient, getBody, hasErrorCode, type Schemas } from '@fanous/api-client'
 import { normalizeAccessCode } from '@fanous/domain'
 import { zodResolver } from '@hookform/resolvers/zod'
 import school from '@iconify-icons/fluent-emoji-flat/school'
@@ -13,6 +13,7 @@ import { Screen } from '@/components/foundation/Screen'
 import { SegmentedControl } from '@/components/foundation/SegmentedControl'
 import { Emoji } from '@/components/primitives/Emoji'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useErrorMessage } from '@/hooks/useErrorMessage'
 import { useRuntime } from '@/hooks/useRuntime'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -46,6 +47,9 @@ export function SchoolSetupScreen({ headerActions }: { headerActions: ReactNode 
     setup.mutate((api) => api.POST('/school/join', { body: { code: normalizeAccessCode(code) } })),
   )
   const isCreating = mode === 'create'
+  const invitationError = useErrorMessage(
+    hasErrorCode(setup.error, 'invalid_invitation') && setup.error,
+  )
 
   return (
     <Screen
@@ -55,7 +59,7 @@ export function SchoolSetupScreen({ headerActions }: { headerActions: ReactNode 
       headerActions={headerActions}
       footer={
         <>
-          <ErrorNotice error={setup.error} />
+          {!invitationError && <ErrorNotice error={setup.error} />}
           <Button
             testID="submit-school"
             label={t(isCreating ? 'createSchool' : 'joinSchool')}
@@ -94,6 +98,7 @@ export function SchoolSetupScreen({ headerActions }: { headerActions: ReactNode 
           limit={FIELD_LIMITS.invitationCode}
           label={t('invitationCode')}
           helpText={t('invitationHelp')}
+          errorMessage={invitationError}
           isLeftToRight
           autoCapitalize="characters"
           returnKeyType="done"

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { useFormatMastery } from '@/components/composites/MasteryBar'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
@@ -37,7 +38,12 @@ export function ColumnPager({ page, skillCount, onTurn }: ColumnPagerProps): Rea
   const last = first + page.columns.length - 1
   return (
     <View className="flex-row items-center">
-      <LocalizedText variant="label" weight={800} className="flex-1">
+      <LocalizedText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        variant="label"
+        weight={800}
+        className="flex-1"
+      >
         {t('skillRange', { first, last, total: skillCount })}
       </LocalizedText>
       <PagerButton
@@ -94,7 +100,13 @@ function PagerButton({
 function ColumnNumber({ number }: { number: number }): ReactElement {
   return (
     <View className="min-h-5 min-w-5 justify-center rounded-full bg-accent-tint px-1 pt-0.5">
-      <LocalizedText variant="caption" weight={800} align="center" color={colors.accent.text}>
+      <LocalizedText
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+        variant="caption"
+        weight={800}
+        align="center"
+        color={colors.accent.text}
+      >
         {number}
       </LocalizedText>
     </View>
@@ -128,7 +140,11 @@ export function ColumnHeaders({ page }: { page: HeatMapPage }): ReactElement {
   return (
     <View className="flex-row border-x-2 border-border bg-surface px-2.5">
       <View className="justify-end pb-1" style={{ width: layout.nameWidth }}>
-        <LocalizedText variant="caption" color={colors.text.muted}>
+        <LocalizedText
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          variant="caption"
+          color={colors.text.muted}
+        >
           {t('classAverage')}
         </LocalizedText>
       </View>
@@ -141,13 +157,24 @@ export function ColumnHeaders({ page }: { page: HeatMapPage }): ReactElement {
           onPress={() => openNewAssignment({ skillId: skill.id })}
         >
           {layout.showsTitles ? (
-            <LocalizedText variant="caption" weight={700} align="center" numberOfLines={4}>
+            <LocalizedText
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              variant="caption"
+              weight={700}
+              align="center"
+              numberOfLines={4}
+            >
               {formatTitle(skill)}
             </LocalizedText>
           ) : (
             <ColumnNumber number={firstNumber + index} />
           )}
-          <LocalizedText variant="caption" weight={700} color={colors.text.muted}>
+          <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            variant="caption"
+            weight={700}
+            color={colors.text.muted}
+          >
             {formatMastery(averageMastery)}
           </LocalizedText>
         </TouchTarget>

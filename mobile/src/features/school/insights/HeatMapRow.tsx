@@ -4,6 +4,7 @@ import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
@@ -47,9 +48,10 @@ export function HeatMapRow({
     >
       <View className="justify-center pe-1" style={{ width: page.layout.nameWidth }}>
         <LocalizedText
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           variant={student.displayName.length > 12 ? 'caption' : 'label'}
           weight={700}
-          numberOfLines={2}
+          numberOfLines={3}
         >
           {student.displayName}
         </LocalizedText>
@@ -61,6 +63,7 @@ export function HeatMapRow({
           style={{ backgroundColor: CELL_COLORS[status].fill }}
         >
           <LocalizedText
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             variant="label"
             weight={800}
             color={CELL_COLORS[status].text}

@@ -1,5 +1,4 @@
 import type { Schemas } from '@fanous/api-client'
-import { FlashList } from '@shopify/flash-list'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
@@ -11,6 +10,8 @@ import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 import { splitIntoChunks } from '@/lib/splitIntoChunks'
 
 import { SubjectChips } from '../components/SubjectChips'
+import { TabScrollView } from '../components/TabScrollView'
+import { VirtualList } from '../components/VirtualList'
 import { sortByName } from '../lists'
 import { useClassId, useClassSkills } from '../queries'
 import { computeHeatMapLayout, orderSkillColumns, selectInitialSubject } from './heatMap'
@@ -26,11 +27,13 @@ export interface SkillsTabProps {
 
 export function SkillsTab(props: SkillsTabProps): ReactElement {
   const skills = useClassSkills(useClassId())
-  return (
+  const content = (
     <QueryView query={skills}>
       {(data) => <HeatMap {...props} classSkills={data} onRefresh={skills.refetch} />}
     </QueryView>
   )
+  // The heat map scrolls by itself; a failure can be taller than the tab.
+  return skills.data ? content : <TabScrollView onRefresh={skills.refetch}>{content}</TabScrollView>
 }
 
 /** Students by skills. The skills are paged, not scrolled, so the names stay in view in either direction. */
@@ -69,7 +72,7 @@ function HeatMap({
         selectedId={subjectId}
         onChange={(id) => setSelection({ subjectId: id, pageIndex: 0 })}
       />
-      <FlashList
+      <VirtualList
         testID="heat-map"
         data={[null, ...sortByName(students)]}
         keyExtractor={(student) => student?.id ?? 'header'}
@@ -78,9 +81,6 @@ function HeatMap({
         renderItem={({ item }) =>
           item ? <HeatMapRow page={page} student={item} /> : <ColumnHeaders page={page} />
         }
-        maintainVisibleContentPosition={{ disabled: true }}
-        showsVerticalScrollIndicator={false}
-        refreshing={false}
         onRefresh={onRefresh}
         ListHeaderComponent={
           <View className="rounded-t-medium border-2 border-b-0 border-border bg-surface px-2.5">
@@ -93,7 +93,7 @@ function HeatMap({
           </View>
         }
         ListFooterComponent={
-          <View className="gap-3 pb-4">
+          <View className="gap-3">
             <HeatMapLegend />
             {largestGroup && (
               <Card tone="warning" isFlush>

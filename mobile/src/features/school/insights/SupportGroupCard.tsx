@@ -11,8 +11,11 @@ import { useMessages } from '@/i18n/useMessages'
 
 import { useOpenNewAssignment } from '../assignments/useOpenNewAssignment'
 import { SkillHeading } from '../components/SkillHeading'
+import { TruncatedList } from '../components/TruncatedList'
 import { sortByName } from '../lists'
 import { insightMessages } from './messages'
+
+const INITIAL_MEMBER_COUNT = 12
 
 export interface SupportGroupCardProps {
   group: Schemas['SupportGroup']
@@ -39,22 +42,26 @@ export function SupportGroupCard({
         description={t('supportCount', { count: members.length })}
         descriptionColor={colors.warning.text}
       />
-      <View className="flex-row flex-wrap gap-1.5">
-        {members.map(({ id, displayName }) => (
-          <View
-            key={id}
-            accessible
-            className="min-h-8 max-w-full flex-row items-center gap-1.5 rounded-full bg-surface px-3"
-          >
-            <LocalizedText variant="label" className="shrink">
-              {displayName}
-            </LocalizedText>
-            <LocalizedText variant="caption" weight={800} color={colors.warning.text}>
-              {formatMastery(cells.find(({ childId }) => childId === id)?.mastery ?? null)}
-            </LocalizedText>
+      <TruncatedList values={members} initialCount={INITIAL_MEMBER_COUNT}>
+        {(shownMembers) => (
+          <View className="flex-row flex-wrap gap-1.5">
+            {shownMembers.map(({ id, displayName }) => (
+              <View
+                key={id}
+                accessible
+                className="min-h-8 max-w-full flex-row items-center gap-1.5 rounded-full bg-surface px-3"
+              >
+                <LocalizedText variant="label" className="shrink">
+                  {displayName}
+                </LocalizedText>
+                <LocalizedText variant="caption" weight={800} color={colors.warning.text}>
+                  {formatMastery(cells.find(({ childId }) => childId === id)?.mastery ?? null)}
+                </LocalizedText>
+              </View>
+            ))}
           </View>
-        ))}
-      </View>
+        )}
+      </TruncatedList>
       <Button
         testID={`assign-group-${skill.id}`}
         variant="outline"

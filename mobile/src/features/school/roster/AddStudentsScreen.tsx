@@ -3,20 +3,19 @@ import { LIMITS, parseRoster } from '@fanous/domain'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import { type ReactElement, useMemo, useState } from 'react'
 
+import { QuranSwitch } from '@/components/composites/ChildProfileFields'
 import { childProfileMessages } from '@/components/composites/childProfileMessages'
 import { DiscardChangesSheet } from '@/components/composites/DiscardChangesSheet'
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
 import { LanguagePicker } from '@/components/composites/LanguagePicker'
 import { Button } from '@/components/foundation/Button'
-import { ListGroup } from '@/components/foundation/ListRow'
 import { Notice } from '@/components/foundation/Notice'
 import { Screen } from '@/components/foundation/Screen'
 import { TextField } from '@/components/foundation/TextField'
-import { SwitchRow } from '@/components/foundation/ToggleRow'
 import { usePendingCodes } from '@/hooks/usePendingCodes'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
-import { splitIntoChunks } from '@/lib/splitIntoChunks'
 
+import { splitIntoCodeBatches } from '../codes/codeBatches'
 import { SectionHeading } from '../components/SectionHeading'
 import { schoolMessages } from '../messages'
 import { useClassId, useClassReport, useSchoolMutation } from '../queries'
@@ -141,7 +140,7 @@ function ReviewStep({ report, draft, onBack }: ReviewStepProps): ReactElement {
   )
 
   const creation = useSchoolMutation(async (api) => {
-    for (const chunk of splitIntoChunks(students, LIMITS.namesPerBulkRequest)) {
+    for (const chunk of splitIntoCodeBatches(students)) {
       const body = { idempotencyKey, contentLanguage, quranEnabled, students: chunk }
       const { codes } = await getBody(
         api.POST('/classes/{id}/students/bulk', { params: { path: { id } }, body }),
@@ -203,16 +202,7 @@ function ReviewStep({ report, draft, onBack }: ReviewStepProps): ReactElement {
         value={contentLanguage}
         onChange={setContentLanguage}
       />
-      <ListGroup>
-        <SwitchRow
-          testID="quran-enabled"
-          leading="book-open"
-          title={tProfile('quran')}
-          description={tProfile('quranHelp')}
-          isChecked={quranEnabled}
-          onChange={setQuranEnabled}
-        />
-      </ListGroup>
+      <QuranSwitch isChecked={quranEnabled} onChange={setQuranEnabled} />
     </Screen>
   )
 }

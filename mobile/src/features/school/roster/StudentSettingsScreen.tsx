@@ -8,12 +8,11 @@ import { ListGroup, ListRow } from '@/components/foundation/ListRow'
 import { Screen } from '@/components/foundation/Screen'
 import { usePendingCodes } from '@/hooks/usePendingCodes'
 import { useShowToast } from '@/hooks/useRuntime'
-import { formatGrade } from '@/i18n/format'
-import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
+import { useMessages } from '@/i18n/useMessages'
 
 import { ReissueCodesSheet } from '../codes/ReissueCodesSheet'
 import { ActionSheet } from '../components/ActionSheet'
-import { RadioRow } from '../components/RadioRow'
+import { ClassPicker } from '../components/ClassPicker'
 import { SaveButton, useSaveForm } from '../components/SaveButton'
 import { useOtherClasses, useSchoolMutation, useStudent } from '../queries'
 import { rosterMessages } from './messages'
@@ -113,7 +112,6 @@ interface MoveStudentSheetProps {
 
 function MoveStudentSheet({ id, classes, ...sheetProps }: MoveStudentSheetProps): ReactElement {
   const t = useMessages(rosterMessages)
-  const language = useInterfaceLanguage()
   const showToast = useShowToast()
   const [selectedId, setSelectedId] = useState<string>()
   const [destinationName, setDestinationName] = useState('')
@@ -132,18 +130,7 @@ function MoveStudentSheet({ id, classes, ...sheetProps }: MoveStudentSheetProps)
       message={t('moveBody')}
       onDone={() => showToast({ message: t('moved', { name: destinationName }), tone: 'success' })}
     >
-      <ListGroup>
-        {classes.map((candidate) => (
-          <RadioRow
-            key={candidate.id}
-            testID={`move-to-${candidate.id}`}
-            title={candidate.name}
-            description={formatGrade(candidate.grade, language)}
-            isSelected={candidate === destination}
-            onPress={() => setSelectedId(candidate.id)}
-          />
-        ))}
-      </ListGroup>
+      <ClassPicker classes={classes} selectedId={destination?.id} onChange={setSelectedId} />
     </ActionSheet>
   )
 }
