@@ -1,3 +1,4 @@
+import { ADULT_DATA_PATHS, captureQueryStates } from '../support/queryStates'
 import { scenario } from '../support/screenshots'
 
 scenario('adult sign-in', async ({ api, device, capture }) => {
@@ -15,6 +16,11 @@ scenario('adult sign-in', async ({ api, device, capture }) => {
   await device.network.restore()
   await device.getByTestId('form-error').waitFor()
   await capture('sign-in-error')
+  await device.network.drop()
+  await device.tap('submit-sign-in')
+  await device.getByTestId('form-error').waitFor()
+  await capture('sign-in-offline')
+  await device.network.restore()
 
   await device.tap('open-forgot-password')
   await capture('forgot-password')
@@ -28,7 +34,7 @@ scenario('adult sign-in', async ({ api, device, capture }) => {
   await capture('forgot-password-sent')
 })
 
-scenario('adult sign-up and privacy notice', async ({ device, capture }) => {
+scenario('adult sign-up', async ({ device, capture }) => {
   await device.openWelcome()
   await device.tap('role-parent', 'open-sign-up')
   await capture('sign-up')
@@ -36,12 +42,18 @@ scenario('adult sign-up and privacy notice', async ({ device, capture }) => {
   await device.tap('submit-sign-up')
   await capture('sign-up-error')
 
-  await device.network.fail()
-  await device.tap('open-privacy')
-  await device.getByTestId('retry').waitFor()
-  await capture('privacy-error')
-  await device.network.restore()
-  await device.tap('retry')
+  await device.fill({ email: 'nadia@fanous.test', password: 'a long password' })
+  await device.network.drop()
+  await device.tap('consent', 'submit-sign-up')
+  await device.getByTestId('form-error').waitFor()
+  await capture('sign-up-offline')
+})
+
+scenario('privacy notice', async ({ device, capture }) => {
+  await device.openWelcome()
+  await device.network.hold(ADULT_DATA_PATHS)
+  await captureQueryStates(device, capture, { privacy: '/privacy' })
+  await device.open('/privacy')
   await device.getByTestId('privacy-section').first().waitFor()
   await capture('privacy')
 })

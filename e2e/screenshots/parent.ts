@@ -1,12 +1,10 @@
 import { findFirstSkill } from '../support/catalog'
 import { playHistory } from '../support/fixtures'
+import { ADULT_DATA_PATHS, captureQueryStates } from '../support/queryStates'
 import { LONG_NAMES, scenario } from '../support/screenshots'
 
 scenario('parent adds a first child', async ({ api, device, language, capture }) => {
-  await device.network.hold(/^\/children/)
   await device.signInAdult(await api.createAdult('parent', { locale: language }))
-  await capture('parent-dashboard-loading')
-  await device.network.restore()
   await device.getByTestId('add-child').waitFor()
   await capture('parent-dashboard-empty')
 
@@ -31,7 +29,8 @@ scenario('parent adds a first child', async ({ api, device, language, capture })
 scenario('parent dashboard and child settings', async ({ api, device, language, capture }) => {
   const parent = await api.createAdult('parent', { locale: language })
   const [firstName, lastName] = language === 'ar' ? ['سامي', 'ليلى'] : ['Sami', 'Leïla']
-  await playHistory(api, await api.createChild(parent, { displayName: firstName }), {
+  const firstChild = await api.createChild(parent, { displayName: firstName })
+  await playHistory(api, firstChild, {
     dayCount: 7,
     lessonsPerDay: 4,
     subjectIds: ['mathematics'],
@@ -41,17 +40,21 @@ scenario('parent dashboard and child settings', async ({ api, device, language, 
   await playHistory(api, child, { skillId, dayCount: 7, endDaysAgo: 3, accuracy: 0.35 })
   await api.createChild(parent, { displayName: lastName, grade: 0 })
 
-  await device.network.fail(/^\/children/)
+  await device.network.hold(ADULT_DATA_PATHS)
   await device.signInAdult(parent)
-  await device.getByTestId('retry').waitFor()
-  await capture('parent-dashboard-error')
-  await device.network.restore()
+  await captureQueryStates(device, capture, { 'parent-dashboard': '/parent' })
   await device.open()
   await device.getByTestId(`child-card-${child.id}`).waitFor()
   await capture('parent-dashboard')
-  await device.network.goOffline()
-  await capture('parent-dashboard-offline')
-  await device.network.restore()
+  await device.getByTestId(`hand-over-${child.id}`).scrollIntoViewIfNeeded()
+  await capture('parent-dashboard-support')
+
+  await device.tap(`open-child-${firstChild.id}`, 'practise-next')
+  await device.getByTestId('withdraw-assignment').waitFor()
+  await capture('progress-assigned')
+  await device.tap('mastered-skills')
+  await capture('progress-mastered-skills')
+  await device.tap('close-sheet', 'back')
 
   await device.tap(`hand-over-${child.id}`, 'pin-key-1')
   await capture('parent-hand-over')
@@ -65,4 +68,17 @@ scenario('parent dashboard and child settings', async ({ api, device, language, 
   await capture('child-settings-deletion-error')
   await device.tap('close-sheet', 'quran-enabled', 'back')
   await capture('child-settings-unsaved')
+})
+
+scenario('parent child states', async ({ api, device, language, capture }) => {
+  const parent = await api.createAdult('parent', { locale: language })
+  const { id } = await api.createChild(parent, { displayName: LONG_NAMES[language] })
+  await device.network.hold(ADULT_DATA_PATHS)
+  await device.signInAdult(parent)
+  await captureQueryStates(device, capture, { 'child-settings': `/parent/children/${id}/settings` })
+
+  await device.open(`/parent/children/${id}/code`)
+  await capture('child-code-empty')
+  await device.open(`/parent/children/${parent.guardian.id}/settings`)
+  await capture('child-settings-empty')
 })

@@ -1,6 +1,7 @@
 import { playHistory, type SeedApi, type TestAdult, type TestClass } from '@fanous/dev'
 import type { Language } from '@fanous/domain'
 
+import { ADULT_DATA_PATHS, captureQueryStates } from '../support/queryStates'
 import {
   createAdministrator,
   listMathematicsSkillIds,
@@ -29,6 +30,19 @@ const ARABIC_NAMES = [
   'Salma O.',
   'زينب أ.',
 ]
+const LATIN_SCHOOL_NAMES = {
+  school: { name: 'Groupe scolaire Allal El Fassi', city: 'Sidi Slimane Echcharraa' },
+  className: 'Grande section des Coquelicots',
+}
+/** The school and the class each have 30 characters. */
+const LONG_SCHOOL_NAMES = {
+  ar: {
+    school: { name: 'مجموعة مدارس عبد الكريم الخطيب', city: 'سيدي سليمان الشراعة' },
+    className: 'القسم التحضيري الثاني الفراشات',
+  },
+  fr: LATIN_SCHOOL_NAMES,
+  en: LATIN_SCHOOL_NAMES,
+}
 const ACCURACIES = [0.9, 0.97, 0.35, 0.85, 0.92, 0.4, 0.75]
 
 function listNames(language: Language): string[] {
@@ -73,13 +87,16 @@ async function createActiveClass(
 
 scenario('school set-up', async ({ api, device, language, capture }) => {
   await device.signInAdult(await api.createAdult('school_admin', { locale: language }))
-  await device.tap('submit-school')
+  await device.getByTestId('school-name').waitFor()
   await capture('school-setup')
+  await device.tap('submit-school')
+  await capture('school-setup-error')
   await device.fill({ 'school-name': 'École Al Amal', 'school-city': 'Fès' })
   await device.tap('submit-school')
   await device.getByTestId('no-classes').waitFor()
   await capture('school-dashboard-empty')
-  await device.tap('create-class')
+  await device.tap('create-class', 'submit-class')
+  await capture('school-create-class-error')
   await device.fill({ 'class-name': '4 A' })
   await device.tap('grade-4')
   await capture('school-create-class')
@@ -89,6 +106,8 @@ scenario('school set-up', async ({ api, device, language, capture }) => {
 
   await device.tap('paste-list')
   await capture('school-paste')
+  await device.tap('review-names')
+  await capture('school-paste-error')
   const names = listNames(language)
   await device.fill({
     'roster-text': [names[1], `${names[0]} Alaoui`, names[1], ...names.slice(2)].join('\n'),
@@ -96,10 +115,21 @@ scenario('school set-up', async ({ api, device, language, capture }) => {
   await device.tap('review-names')
   await capture('school-review-names')
   await device.fill({ 'student-name-2': names[0]! })
+  await device.network.drop(/\/bulk$/)
   await device.tap('remove-name-3', 'submit-students')
+  await device.getByTestId('form-error').waitFor()
+  await capture('school-review-names-offline')
+  await device.network.restore()
+  await device.tap('submit-students')
   await readAccessCodes(device)
   await capture('school-codes')
-  await device.tap('back', 'add-student')
+  await device.getByText(names[0]!).scrollIntoViewIfNeeded()
+  await capture('school-codes-end')
+  await device.tap('confirm-codes-noted')
+  await capture('school-codes-confirm')
+  await device.tap('close-sheet', 'back')
+  await capture('school-class-pending-codes')
+  await device.tap('add-student')
   await capture('school-add-student')
   await device.tap('back', 'back', 'open-school-settings', 'invite-administrator')
   await device.getByTestId('issued-invitation').scrollIntoViewIfNeeded()
@@ -118,6 +148,9 @@ scenario('school class', async ({ api, device, language, capture }) => {
   await device.tap(`class-${id}`)
   await device.getByTestId('live-status-live').waitFor()
   await capture('school-class-students')
+  await device.getByTestId(`student-${students[0]!.id}`).scrollIntoViewIfNeeded()
+  await capture('school-class-students-end')
+  await device.getByTestId('active-count').scrollIntoViewIfNeeded()
   await playHistory(api, students[2]!, {
     accuracy: 0.2,
     lessonsPerDay: 2,
@@ -145,9 +178,14 @@ scenario('school class', async ({ api, device, language, capture }) => {
     .click()
   await device.tap('due-3')
   await capture('school-assign')
+  await device.getByTestId(`select-${students[1]!.id}`).scrollIntoViewIfNeeded()
+  await capture('school-assign-students')
   await device.tap('submit-assignment')
   await device.getByTestId('done-count').waitFor()
   await capture('school-class-assignments')
+  await device.tap('withdraw-assignment')
+  await capture('school-assignment-withdraw')
+  await device.tap('close-sheet')
 
   await device.tap('open-code-sheet', `select-${students[1]!.id}`)
   await capture('school-codes-reissue')
@@ -179,6 +217,8 @@ scenario('student progress', async ({ api, device, language, capture }) => {
   await device.tap('back', `student-${students[0]!.id}`)
   await device.getByTestId('week-sentence').waitFor()
   await capture('progress')
+  await device.getByTestId('subject-mastery-science').scrollIntoViewIfNeeded()
+  await capture('progress-subjects')
   await device.getByTestId('activity-chart').scrollIntoViewIfNeeded()
   await capture('progress-chart')
   await device.getByTestId('progress-badges').scrollIntoViewIfNeeded()
@@ -193,26 +233,45 @@ scenario('school states', async ({ api, device, language, capture }) => {
   const { id, students } = await api.createClass(administrator, {
     studentNames: listNames(language),
   })
-  await playHistory(api, students[1]!, { dayCount: 3 })
-  const screens = [
-    { name: 'school-dashboard', path: /^\/school$/, open: () => device.signInAdult(administrator) },
-    { name: 'school-class', path: /^\/classes/, open: () => device.tap(`class-${id}`) },
-    { name: 'progress', path: /^\/children/, open: () => device.tap(`student-${students[1]!.id}`) },
-  ]
-  for (const { name, path, open } of screens) {
-    await device.network.fail(path)
-    await open()
-    await device.getByTestId('load-failure').waitFor()
-    await capture(`${name}-error`)
-    await device.network.restore()
-    await device.network.hold(path)
-    await device.tap('retry')
-    await capture(`${name}-loading`)
-    await device.network.restore()
-    await device.getByTestId('loading').waitFor({ state: 'hidden' })
-    await device.network.goOffline()
-    await device.getByTestId('as-of').waitFor()
-    await capture(`${name}-offline`)
-    await device.network.restore()
+  await playHistory(api, students[0]!, { dayCount: 3 })
+  await device.network.hold(ADULT_DATA_PATHS)
+  await device.signInAdult(administrator)
+  await captureQueryStates(device, capture, {
+    'school-dashboard': '/school',
+    'school-class': `/school/classes/${id}`,
+    'school-codes': `/school/classes/${id}/codes`,
+    'school-assign': `/school/classes/${id}/assign`,
+    progress: `/progress/${students[0]!.id}`,
+  })
+})
+
+scenario('school with many classes', async ({ api, device, language, capture }) => {
+  const administrator = await api.createAdult('school_admin', { locale: language })
+  await api.createSchool(administrator, LONG_SCHOOL_NAMES[language].school)
+  for (let grade = 1; grade <= 12; grade++) {
+    await api.createClass(administrator, { name: `${grade} B`, grade })
   }
+  const { id, students } = await api.createClass(administrator, {
+    name: LONG_SCHOOL_NAMES[language].className,
+    grade: 0,
+    studentNames: [...listNames(language), ...listNames(language).slice(1)],
+  })
+  await playHistory(api, students[0]!, { dayCount: 3, lessonsPerDay: 3 })
+  await device.signInAdult(administrator)
+  await device.getByTestId(`class-${id}`).waitFor()
+  await capture('school-dashboard-many')
+  await device.fill({ 'class-search': 'xyz' })
+  await capture('school-dashboard-no-match')
+  await device.fill({ 'class-search': '' })
+
+  await device.tap(`class-${id}`)
+  await device.fill({ 'student-search': LONG_NAMES[language].slice(0, 5) })
+  await capture('school-class-search')
+  await device.fill({ 'student-search': 'xyz' })
+  await capture('school-class-no-match')
+  await device.tap('class-tab-skills')
+  await device.getByTestId(`heat-map-row-${students[0]!.id}`).scrollIntoViewIfNeeded()
+  await capture('school-class-skills-scrolled')
+  await device.tap('open-class-settings', 'delete-class', 'confirm')
+  await capture('school-class-delete-many')
 })

@@ -1,5 +1,10 @@
+import { getBody } from '@fanous/api-client'
+
+import { ADULT_DATA_PATHS, captureQueryStates } from '../support/queryStates'
 import { createAdministrator, openClass } from '../support/school'
 import { LONG_NAMES, scenario } from '../support/screenshots'
+
+const TAB_DATA_PATHS = /\/(skills|missed-items|assignments)$/
 
 scenario('joining a school', async ({ api, device, language, capture }) => {
   await device.signInAdult(await api.createAdult('school_admin', { locale: language }))
@@ -34,17 +39,55 @@ scenario('school sheets and forms', async ({ api, device, language, capture }) =
   await device.fill({ 'class-name': '2 C' })
   await device.network.drop()
   await device.tap('save')
-  await capture('school-class-settings-offline')
+  await capture('school-class-settings-save-error')
 })
 
-scenario('school tabs that fail to load', async ({ api, device, language, capture }) => {
+scenario('school settings states', async ({ api, device, language, capture }) => {
   const administrator = await createAdministrator(api, language)
-  const { id } = await api.createClass(administrator, { studentNames: ['Aya'] })
-  await device.network.fail(/\/(skills|missed-items|assignments)$/)
-  await openClass(device, administrator, id)
-  for (const tab of ['skills', 'support', 'assignments']) {
-    await device.tap(`class-tab-${tab}`)
-    await device.getByTestId('load-failure').waitFor()
-    await capture(`school-class-${tab}-error`)
-  }
+  const { id, students } = await api.createClass(administrator, {
+    studentNames: [LONG_NAMES[language]],
+  })
+  await device.network.hold(ADULT_DATA_PATHS)
+  await device.signInAdult(administrator)
+  await captureQueryStates(device, capture, {
+    'school-settings': '/school/settings',
+    'school-class-settings': `/school/classes/${id}/settings`,
+    'school-student-settings': `/school/students/${students[0]!.id}`,
+  })
+})
+
+scenario('school administrators', async ({ api, device, language, capture }) => {
+  const administrator = await createAdministrator(api, language)
+  const { id } = await api.createClass(administrator)
+  const email = `mohammed-abderrahmane.colleague.${language}@fanous.test`
+  const colleague = await api.createAdult('school_admin', { email })
+  const { code } = await getBody(api.createClient(administrator).POST('/school/invitations'))
+  await api.createClient(colleague).POST('/school/join', { body: { code } })
+  await device.signInAdult(administrator)
+  await device.tap('open-school-settings')
+  await device.fill({ 'school-city': 'Rabat' })
+  await device.tap('save')
+  await device.getByTestId('toast').waitFor()
+  await capture('school-settings-saved')
+  await device.tap(`remove-administrator-${colleague.guardian.id}`)
+  await capture('school-remove-administrator')
+
+  await device.open('/account/deletion')
+  await device.getByTestId('deletion-summary').waitFor()
+  await capture('account-deletion-shared-school')
+  await device.open(`/school/classes/${id}/codes`)
+  await device.getByTestId('no-students').waitFor()
+  await capture('school-codes-empty')
+})
+
+scenario('school tab states', async ({ api, device, language, capture }) => {
+  const administrator = await createAdministrator(api, language)
+  const { id } = await api.createClass(administrator, { studentNames: [LONG_NAMES[language]] })
+  await device.network.hold(TAB_DATA_PATHS)
+  await device.signInAdult(administrator)
+  await captureQueryStates(device, capture, {
+    'school-class-skills': `/school/classes/${id}?tab=skills`,
+    'school-class-support': `/school/classes/${id}?tab=support`,
+    'school-class-assignments': `/school/classes/${id}?tab=assignments`,
+  })
 })
