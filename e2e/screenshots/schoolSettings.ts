@@ -85,9 +85,14 @@ scenario('school tab states', async ({ api, device, language, capture }) => {
   const { id } = await api.createClass(administrator, { studentNames: [LONG_NAMES[language]] })
   await device.network.hold(TAB_DATA_PATHS)
   await device.signInAdult(administrator)
-  await captureQueryStates(device, capture, {
-    'school-class-skills': `/school/classes/${id}?tab=skills`,
-    'school-class-support': `/school/classes/${id}?tab=support`,
-    'school-class-assignments': `/school/classes/${id}?tab=assignments`,
-  })
+  await captureQueryStates(
+    device,
+    capture,
+    {
+      'school-class-skills': `/school/classes/${id}?tab=skills`,
+      'school-class-support': `/school/classes/${id}?tab=support`,
+      'school-class-assignments': `/school/classes/${id}?tab=assignments`,
+    },
+    TAB_DATA_PATHS,
+  )
 })

@@ -8,12 +8,13 @@ const LIVE_REFETCH_DELAY_MS = 1500
 
 /**
  * Captures `<name>-loading`, `<name>-error` and `<name>-offline` for each entry of `routesByName`.
- * The first two need an empty query cache, so hold `ADULT_DATA_PATHS` before signing in.
+ * The first two need an empty query cache, so hold `dataPaths` before signing in.
  */
 export async function captureQueryStates(
   device: Device,
   capture: (name: string) => Promise<void>,
   routesByName: Record<string, string>,
+  dataPaths: RegExp = ADULT_DATA_PATHS,
 ): Promise<void> {
   const screens = Object.entries(routesByName)
   for (const [name, route] of screens) {
@@ -22,7 +23,7 @@ export async function captureQueryStates(
     await capture(`${name}-loading`)
   }
 
-  await device.network.fail(ADULT_DATA_PATHS)
+  await device.network.fail(dataPaths)
   for (const [name, route] of screens) {
     await device.open(route)
     await device.page.waitForTimeout(LIVE_REFETCH_DELAY_MS)

@@ -67,21 +67,27 @@ export function ToastHost(): ReactElement | null {
           name={ICONS[tone]}
           color={tone === 'success' ? colors.success.fill : colors.accent.fill}
         />
-        <LocalizedText variant="label" color={colors.text.inverse} className="flex-1 py-3">
-          {message}
-        </LocalizedText>
-        {toast.onRetry && (
-          <TouchTarget
-            testID="toast-retry"
-            accessibilityLabel={t('retry')}
-            className="min-h-12 justify-center"
-            onPress={retry}
+        <View className="flex-1 flex-row flex-wrap items-center justify-end gap-x-2.5">
+          <LocalizedText
+            variant="label"
+            color={colors.text.inverse}
+            className="min-w-28 flex-1 py-3"
           >
-            <LocalizedText variant="label" weight={800} color={colors.accent.fill}>
-              {t('retry')}
-            </LocalizedText>
-          </TouchTarget>
-        )}
+            {message}
+          </LocalizedText>
+          {toast.onRetry && (
+            <TouchTarget
+              testID="toast-retry"
+              accessibilityLabel={t('retry')}
+              className="min-h-12 justify-center"
+              onPress={retry}
+            >
+              <LocalizedText variant="label" weight={800} color={colors.accent.fill}>
+                {t('retry')}
+              </LocalizedText>
+            </TouchTarget>
+          )}
+        </View>
         <TouchTarget
           testID="close-toast"
           accessibilityLabel={t('close')}

@@ -8,6 +8,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useHardwareBack } from '@/hooks/useHardwareBack'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -40,9 +41,9 @@ export function useGoBack(): () => void {
   return () => (router.canGoBack() ? router.back() : router.replace('/'))
 }
 
-/** Fits a 30-character name in two lines of a small phone's header. */
-function selectTitleVariant(title: string, hasActions: boolean): TextVariant {
-  if (hasActions && title.length > 24) return 'body'
+/** Fits a 30-character name in the header. `isNarrow` means a phone's header with actions. */
+function selectTitleVariant(title: string, isNarrow: boolean): TextVariant {
+  if (isNarrow && title.length > 24) return 'body'
   return title.length > 18 ? 'heading' : 'title'
 }
 
@@ -81,6 +82,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const t = useMessages(commonMessages)
   const insets = useSafeAreaInsets()
+  const { isTablet } = useWindowLayout()
   const goBack = useGoBack()
   useHardwareBack(onBack)
   const bottomInset = footer ? 0 : insets.bottom
@@ -105,9 +107,9 @@ export function Screen({
             <LocalizedText
               maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               role="heading"
-              variant={selectTitleVariant(title, Boolean(headerActions))}
+              variant={selectTitleVariant(title, !isTablet && Boolean(headerActions))}
               weight={800}
-              numberOfLines={2}
+              numberOfLines={3}
             >
               {title}
             </LocalizedText>

@@ -66,12 +66,12 @@ export const accountMessages = defineMessages('account', {
     en: 'Their results, points and badges',
   },
   deletesSchool: {
-    ar: 'مدرسة «{{name}}» وكل أقسامها وتلاميذها، إذ لا يديرها غيركم',
+    ar: 'مؤسسة «{{name}}» وكل أقسامها وتلاميذها، إذ لا يديرها غيركم',
     fr: '« {{name}} », ses classes et tous ses élèves, car vous êtes la seule personne à l’administrer',
     en: '“{{name}}”, its classes and all its students, because you are its only administrator',
   },
   keepsSchool: {
-    ar: 'تبقى مدرسة «{{name}}» وتلاميذها لدى باقي المشرفين.',
+    ar: 'تبقى مؤسسة «{{name}}» وتلاميذها لدى باقي المشرفين.',
     fr: '« {{name}} » et ses élèves restent aux autres administrateurs.',
     en: '“{{name}}” and its students stay with the other administrators.',
   },

@@ -11,6 +11,7 @@ import { Card } from '@/components/foundation/Card'
 import { Notice } from '@/components/foundation/Notice'
 import { Screen } from '@/components/foundation/Screen'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { usePendingCodes } from '@/hooks/usePendingCodes'
 import { useMessages } from '@/i18n/useMessages'
@@ -58,7 +59,12 @@ export function ChildCodeScreen(): ReactElement {
       {STEPS.map((step, index) => (
         <View key={step} className="flex-row items-center gap-3 px-1">
           <View className="h-8 w-8 justify-center rounded-full bg-brand-fill">
-            <LocalizedText weight={800} align="center" color={colors.brand.onFill}>
+            <LocalizedText
+              weight={800}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              align="center"
+              color={colors.brand.onFill}
+            >
               {index + 1}
             </LocalizedText>
           </View>

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { MasteryBar } from '@/components/composites/MasteryBar'
 import { SubjectIcon } from '@/components/composites/SubjectIcon'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
@@ -30,7 +31,11 @@ export function SubjectMasteryCard({
           <SubjectIcon subjectId={subject.id} size={26} />
           <View className="flex-1">
             <LocalizedText variant="label">{subject.shortNames[language]}</LocalizedText>
-            <LocalizedText variant="caption" color={colors.text.muted}>
+            <LocalizedText
+              variant="caption"
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+              color={colors.text.muted}
+            >
               {t('skillsMastered', { mastered: masteredSkillCount, total: skillCount })}
             </LocalizedText>
           </View>

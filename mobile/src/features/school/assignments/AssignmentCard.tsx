@@ -113,12 +113,14 @@ function TargetRow({ target }: { target: Schemas['AssignmentTarget'] }): ReactEl
       <LocalizedText variant="label" className="min-w-24 flex-1">
         {displayName}
       </LocalizedText>
-      {mastery !== null && (
-        <LocalizedText variant="caption" weight={700} color={colors.text.muted}>
-          {formatMastery(mastery)}
-        </LocalizedText>
-      )}
-      <TargetStatus target={target} />
+      <View className="flex-row items-center gap-2">
+        {mastery !== null && (
+          <LocalizedText variant="caption" weight={700} color={colors.text.muted}>
+            {formatMastery(mastery)}
+          </LocalizedText>
+        )}
+        <TargetStatus target={target} />
+      </View>
     </View>
   )
 }

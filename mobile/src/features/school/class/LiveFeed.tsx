@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { RecentActivityRow } from '@/components/composites/RecentActivityRow'
 import { Card } from '@/components/foundation/Card'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
@@ -42,6 +43,7 @@ export function LiveFeed({
       />
       <LocalizedText
         variant="caption"
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         weight={700}
         className="flex-1"
         color={isLive ? colors.success.text : colors.text.muted}

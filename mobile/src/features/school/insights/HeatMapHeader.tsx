@@ -42,7 +42,7 @@ export function ColumnPager({ page, skillCount, onTurn }: ColumnPagerProps): Rea
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         variant="label"
         weight={800}
-        className="flex-1"
+        className="flex-1 py-1"
       >
         {t('skillRange', { first, last, total: skillCount })}
       </LocalizedText>

@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { SubjectIcon } from '@/components/composites/SubjectIcon'
 import { Card } from '@/components/foundation/Card'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { DirectionView } from '@/components/primitives/DirectionView'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
@@ -70,7 +71,12 @@ function AnswerBox({
     <View accessible className="flex-1 rounded-small px-2 py-1.5" style={{ backgroundColor: tint }}>
       <View className="flex-row items-center justify-center gap-1">
         <Icon name={icon} size={10} color={text} />
-        <LocalizedText variant="caption" color={text} className="shrink">
+        <LocalizedText
+          variant="caption"
+          color={text}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+          className="shrink"
+        >
           {label}
         </LocalizedText>
       </View>

@@ -4,6 +4,7 @@ import { memo } from 'react'
 import { View } from 'react-native'
 
 import { TextField } from '@/components/foundation/TextField'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
@@ -37,8 +38,12 @@ export const DraftNameRow = memo(function DraftNameRow({
   return (
     <View className="flex-row items-start gap-1">
       {!isOnly && (
-        <View className="min-h-12 w-7 justify-center pt-1">
-          <LocalizedText variant="label" color={colors.text.muted}>
+        <View className="min-h-12 w-8 justify-center pt-1">
+          <LocalizedText
+            variant="label"
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            color={colors.text.muted}
+          >
             {number}
           </LocalizedText>
         </View>
