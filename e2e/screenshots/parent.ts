@@ -2,6 +2,7 @@ import { findFirstSkill } from '../support/catalog'
 import { playHistory } from '../support/fixtures'
 import { ADULT_DATA_PATHS, captureQueryStates } from '../support/queryStates'
 import { LONG_NAMES, scenario } from '../support/screenshots'
+import { scrollToTop } from '../support/scrolling'
 
 scenario('parent adds a first child', async ({ api, device, language, capture }) => {
   await device.signInAdult(await api.createAdult('parent', { locale: language }))
@@ -46,7 +47,7 @@ scenario('parent dashboard and child settings', async ({ api, device, language, 
   await device.open()
   await device.getByTestId(`child-card-${child.id}`).waitFor()
   await capture('parent-dashboard')
-  await device.getByTestId(`hand-over-${child.id}`).scrollIntoViewIfNeeded()
+  await scrollToTop(device.getByTestId(`child-card-${child.id}`))
   await capture('parent-dashboard-support')
 
   await device.tap(`open-child-${firstChild.id}`, 'practise-next')

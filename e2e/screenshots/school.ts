@@ -9,6 +9,7 @@ import {
   readAccessCodes,
 } from '../support/school'
 import { LONG_NAMES, scenario } from '../support/screenshots'
+import { scrollToTop } from '../support/scrolling'
 
 const LATIN_NAMES = [
   'Adam B.',
@@ -123,7 +124,7 @@ scenario('school set-up', async ({ api, device, language, capture }) => {
   await device.tap('submit-students')
   await readAccessCodes(device)
   await capture('school-codes')
-  await device.getByText(names[0]!).scrollIntoViewIfNeeded()
+  await scrollToTop(device.getByText(names[0]!))
   await capture('school-codes-end')
   await device.tap('confirm-codes-noted')
   await capture('school-codes-confirm')
@@ -148,7 +149,7 @@ scenario('school class', async ({ api, device, language, capture }) => {
   await device.tap(`class-${id}`)
   await device.getByTestId('live-status-live').waitFor()
   await capture('school-class-students')
-  await device.getByTestId(`student-${students[0]!.id}`).scrollIntoViewIfNeeded()
+  await scrollToTop(device.getByTestId(`student-${students[0]!.id}`))
   await capture('school-class-students-end')
   await device.getByTestId('active-count').scrollIntoViewIfNeeded()
   await playHistory(api, students[2]!, {
@@ -178,7 +179,7 @@ scenario('school class', async ({ api, device, language, capture }) => {
     .click()
   await device.tap('due-3')
   await capture('school-assign')
-  await device.getByTestId(`select-${students[1]!.id}`).scrollIntoViewIfNeeded()
+  await scrollToTop(device.getByTestId(`select-${students[1]!.id}`))
   await capture('school-assign-students')
   await device.tap('submit-assignment')
   await device.getByTestId('done-count').waitFor()
@@ -217,11 +218,11 @@ scenario('student progress', async ({ api, device, language, capture }) => {
   await device.tap('back', `student-${students[0]!.id}`)
   await device.getByTestId('week-sentence').waitFor()
   await capture('progress')
-  await device.getByTestId('subject-mastery-science').scrollIntoViewIfNeeded()
+  await scrollToTop(device.getByTestId('subject-mastery-arabic'))
   await capture('progress-subjects')
   await device.getByTestId('activity-chart').scrollIntoViewIfNeeded()
   await capture('progress-chart')
-  await device.getByTestId('progress-badges').scrollIntoViewIfNeeded()
+  await scrollToTop(device.getByTestId('progress-badges'))
   await capture('progress-badges')
   await device.tap('open-child-settings')
   await device.getByTestId('child-name').waitFor()
