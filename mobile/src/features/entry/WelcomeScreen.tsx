@@ -31,6 +31,9 @@ export function WelcomeScreen(): ReactElement {
   const { contentWidth, isShort } = useWindowLayout()
   const { language, updateSettings } = useSettingsStore((settings) => settings)
   const hasAdultPin = useSessionStore((sessions) => sessions.hasAdultPin)
+  // A second row of remembered children takes its height from the guides on a short screen.
+  const shortGroupWidth =
+    useSessionStore(({ rememberedChildIds }) => rememberedChildIds.length) > 2 ? 220 : 320
   useLightStatusBar()
 
   return (
@@ -72,7 +75,9 @@ export function WelcomeScreen(): ReactElement {
         </ContentColumn>
         <View className="-mt-4 grow items-center justify-end pb-9">
           <SceneImage scene="medina" focus={0.53} />
-          <GuideGroup width={isShort ? Math.min(contentWidth, 320) : contentWidth + 24} />
+          <GuideGroup
+            width={isShort ? Math.min(contentWidth, shortGroupWidth) : contentWidth + 24}
+          />
         </View>
       </View>
       <View

@@ -1,7 +1,7 @@
 import { textStyles, type TextVariant } from '@fanous/design-tokens'
 import { countLetters } from '@fanous/domain'
 
-const DESCENDING_VARIANTS: TextVariant[] = ['title', 'bodyLarge', 'body', 'label']
+const DESCENDING_VARIANTS: TextVariant[] = ['numeral', 'title', 'bodyLarge', 'body', 'label']
 /** The width of a letter in a bold word, in em. */
 const LETTER_WIDTH_RATIO = 0.56
 const MAX_LINE_COUNT = 2

@@ -49,6 +49,7 @@ export function PairBoard({
   const [selection, setSelection] = useState<Selection>({})
   const [matched, setMatched] = useState<GameQuestion[]>([])
   const answerTexts = questions.map((question) => getCorrectOption(question).content.text)
+  const fullPictureHeight = isTall ? 112 : 80
   const isMismatch = selection.prompt !== undefined && selection.answer !== undefined
   useTimeout(isMismatch ? MISMATCH_FEEDBACK_MS : null, () => setSelection({}))
   useTimeout(matched.length === questions.length && !isPaused ? CLEARED_BOARD_MS : null, onRoundEnd)
@@ -96,11 +97,12 @@ export function PairBoard({
       : getCorrectOption(question).content
     const maxWidth = contentWidth * COLUMN_RATIOS[side] - 32
     const captionVariant = isTablet || questions.length <= 3 ? 'bodyLarge' : 'body'
+    const maxAnswerVariant = isShort ? 'title' : 'numeral'
     const answerVariant = selectFittingVariant(
       answerTexts,
       maxWidth,
       fontScale,
-      content.pictureId ? captionVariant : 'title',
+      content.pictureId ? captionVariant : maxAnswerVariant,
     )
     return (
       <ItemContent source={question} style={{ flex: COLUMN_RATIOS[side] }}>
@@ -115,7 +117,7 @@ export function PairBoard({
           state={state}
           textVariant={isPrompt ? captionVariant : answerVariant}
           maxWidth={maxWidth}
-          pictureHeight={isShort && questions.length > 3 ? 56 : isTall ? 112 : 80}
+          pictureHeight={isShort && questions.length > 3 ? 56 : fullPictureHeight}
           disabled={state === 'correct'}
           className="grow"
           style={[{ minHeight: 88 }, state === 'idle' && !isPrompt && IDLE_ANSWER_STYLE]}

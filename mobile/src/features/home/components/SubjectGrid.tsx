@@ -34,12 +34,12 @@ interface TileProps {
 
 function TileTag({ tag }: { tag: string }): ReactElement {
   return (
-    <View className="absolute -top-3 end-1 rounded-full bg-surfaceInverse px-2">
+    <View className="absolute -top-2 end-1 rounded-full bg-surfaceInverse px-2">
       <LocalizedText
         variant="caption"
         weight={700}
         color={colors.text.inverse}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={1}
       >
         {tag}
       </LocalizedText>

@@ -20,7 +20,7 @@ export interface PageTextProps {
 /** A short page is set larger, for a beginning reader. */
 export function PageText({ words, highlightedIndex, onPressWord }: PageTextProps): ReactElement {
   const { isShort, isTablet } = useWindowLayout()
-  const isShortPage = words.length <= 24
+  const isShortPage = words.length <= 30
   const sizeStep = Number(isShortPage) + Number(isTablet) + Number(!isShort && words.length <= 40)
   const variant = TEXT_VARIANTS[sizeStep] ?? 'bodyLarge'
   const isArabic = words.some(({ text }) => containsArabic(text))

@@ -6,6 +6,7 @@ import {
   splitStoryWords,
   type StoryFile,
 } from '@fanous/domain'
+import { clsx } from 'clsx'
 import { Stack } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { ScrollView, View } from 'react-native'
@@ -198,7 +199,10 @@ export function StoryReader({
                 </View>
                 <DirectionView
                   direction={direction}
-                  className="grow justify-center rounded-large border-2 border-border bg-surface px-3.5 py-2"
+                  className={clsx(
+                    'grow justify-center rounded-large border-2 border-border bg-surface py-2',
+                    isTall ? 'px-10' : 'px-3.5',
+                  )}
                 >
                   <PageText
                     words={words}
