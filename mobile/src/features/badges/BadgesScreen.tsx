@@ -1,10 +1,9 @@
 import { getBadgeProgress } from '@fanous/domain'
 import { Fragment, type ReactElement } from 'react'
-import { useWindowDimensions } from 'react-native'
 
 import { ColumnGrid } from '@/components/foundation/ColumnGrid'
 import { Screen } from '@/components/foundation/Screen'
-import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { LocalizedText, useTextScale } from '@/components/primitives/LocalizedText'
 import { useCatalog, useChildProgress } from '@/hooks/useActiveChild'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useMessages } from '@/i18n/useMessages'
@@ -18,7 +17,7 @@ export function BadgesScreen(): ReactElement {
   const t = useMessages(badgeMessages)
   const progress = useChildProgress()
   const { isTablet } = useWindowLayout()
-  const phoneColumnCount = useWindowDimensions().fontScale > 1.1 ? 2 : 3
+  const phoneColumnCount = useTextScale() > 1.1 ? 2 : 3
   const entries = useCatalog().badges.map((badge) => ({
     badge,
     ...getBadgeProgress(progress, badge),

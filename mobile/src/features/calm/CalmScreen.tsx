@@ -8,6 +8,7 @@ import { View } from 'react-native'
 
 import { StarPattern } from '@/components/composites/StarPattern'
 import { Button } from '@/components/foundation/Button'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import {
   NEUTRAL_SURFACE,
   RaisedSurface,
@@ -63,7 +64,7 @@ function ChoiceTile({
       <LocalizedText
         variant="label"
         align="center"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         color={isSelected ? colors.brand.text : colors.text.default}
       >
         {label}

@@ -13,6 +13,7 @@ import {
   type KeypadKey,
 } from '@/components/composites/Keypad'
 import { getButtonColors } from '@/components/foundation/Button'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Screen } from '@/components/foundation/Screen'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
@@ -117,7 +118,7 @@ export function CodeEntryScreen(): ReactElement {
             testID="code-message"
             variant={isShort ? 'body' : 'bodyLarge'}
             weight={700}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {message}
           </LocalizedText>

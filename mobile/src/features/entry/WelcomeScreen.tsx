@@ -31,9 +31,10 @@ export function WelcomeScreen(): ReactElement {
   const { contentWidth, isShort } = useWindowLayout()
   const { language, updateSettings } = useSettingsStore((settings) => settings)
   const hasAdultPin = useSessionStore((sessions) => sessions.hasAdultPin)
-  // A second row of remembered children takes its height from the guides on a short screen.
-  const shortGroupWidth =
-    useSessionStore(({ rememberedChildIds }) => rememberedChildIds.length) > 2 ? 220 : 320
+  const rememberedCount = useSessionStore(({ rememberedChildIds }) => rememberedChildIds.length)
+  // On a short screen, a second row of remembered children replaces the tagline.
+  const isCrowded = isShort && rememberedCount > 2
+  const shortGroupWidth = isCrowded ? 280 : 320
   useLightStatusBar()
 
   return (
@@ -69,9 +70,11 @@ export function WelcomeScreen(): ReactElement {
               فانوس
             </LocalizedText>
           </DirectionView>
-          <LocalizedText weight={700} align="center" color={colors.text.inverse}>
-            {t('tagline')}
-          </LocalizedText>
+          {!isCrowded && (
+            <LocalizedText weight={700} align="center" color={colors.text.inverse}>
+              {t('tagline')}
+            </LocalizedText>
+          )}
         </ContentColumn>
         <View className="-mt-4 grow items-center justify-end pb-9">
           <SceneImage scene="medina" focus={0.53} />

@@ -4,6 +4,7 @@ import { useIsFocused, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { RaisedSurface } from '@/components/foundation/RaisedSurface'
 import { Screen } from '@/components/foundation/Screen'
 import { Icon } from '@/components/primitives/Icon'
@@ -50,7 +51,7 @@ export function GameListScreen(): ReactElement {
                 variant="heading"
                 color={onFill}
                 className="grow"
-                maxFontSizeMultiplier={1.25}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {t(gameId)}
               </LocalizedText>

@@ -11,6 +11,7 @@ import { ListenButton } from '@/components/composites/ListenButton'
 import { SceneImage, type SceneName } from '@/components/composites/SceneImage'
 import { SkillNode } from '@/components/composites/SkillNode'
 import { Button } from '@/components/foundation/Button'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { ContentColumn } from '@/components/foundation/Screen'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useChildProfile } from '@/hooks/useActiveChild'
@@ -103,7 +104,7 @@ export function IntroductionScreen(): ReactElement | null {
                 role="heading"
                 variant="title"
                 className="flex-1"
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {isNarration ? t(`${name}Title`) : GUIDES[name].names[language]}
               </LocalizedText>

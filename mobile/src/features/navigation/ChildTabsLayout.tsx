@@ -4,6 +4,7 @@ import { clsx } from 'clsx'
 import type { ComponentProps, ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { ContentColumn } from '@/components/foundation/Screen'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
@@ -51,7 +52,7 @@ function TabBar({ state, navigation, insets }: TabBarProps): ReactElement {
                 variant="caption"
                 weight={700}
                 color={color}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {t(name)}
               </LocalizedText>

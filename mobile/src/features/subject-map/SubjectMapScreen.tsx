@@ -15,6 +15,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import type { SceneName } from '@/components/composites/SceneImage'
 import { SubjectIcon } from '@/components/composites/SubjectIcon'
 import { Button } from '@/components/foundation/Button'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { IconButton } from '@/components/foundation/IconButton'
 import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { RaisedSurface } from '@/components/foundation/RaisedSurface'
@@ -82,11 +83,15 @@ function MapHeader({
               variant="bodyLarge"
               weight={800}
               numberOfLines={1}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {subject.shortNames[language]}
             </LocalizedText>
-            <LocalizedText variant="caption" color={colors.text.muted} maxFontSizeMultiplier={1.2}>
+            <LocalizedText
+              variant="caption"
+              color={colors.text.muted}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+            >
               {details}
             </LocalizedText>
           </View>

@@ -13,6 +13,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
 import { StarPattern } from '@/components/composites/StarPattern'
 import { Button } from '@/components/foundation/Button'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { IconButton } from '@/components/foundation/IconButton'
 import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { ContentColumn } from '@/components/foundation/Screen'
@@ -123,7 +124,7 @@ export function BreathingSession({
             variant="numeral"
             align="center"
             color={colors.text.inverse}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {label}
           </LocalizedText>

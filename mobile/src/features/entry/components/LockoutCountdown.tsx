@@ -3,6 +3,7 @@ import hourglass from '@iconify-icons/fluent-emoji-flat/hourglass-not-done'
 import type { ReactElement } from 'react'
 
 import { Card } from '@/components/foundation/Card'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Emoji } from '@/components/primitives/Emoji'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { formatCountdown } from '@/i18n/format'
@@ -26,14 +27,14 @@ export function LockoutCountdown({ remainingSeconds }: { remainingSeconds: numbe
         weight={700}
         color={colors.accent.text}
         className="flex-1"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {t('retryIn')}
       </LocalizedText>
       <LocalizedText
         testID="lockout-countdown"
         variant="numeral"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         color={colors.accent.text}
         style={{ fontVariant: ['tabular-nums'] }}
       >

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { NameAvatar } from '@/components/composites/NameAvatar'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { RaisedSurface } from '@/components/foundation/RaisedSurface'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useChildDataStore, useRuntime, useSessionStore } from '@/hooks/useRuntime'
@@ -30,7 +31,7 @@ export function RememberedChildren(): ReactElement | null {
           <LocalizedText
             weight={700}
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             className="flex-1"
           >
             {displayName}

@@ -1,7 +1,7 @@
 import { colors } from '@fanous/design-tokens'
 import type { Item, ItemOption } from '@fanous/domain'
 import type { ReactElement } from 'react'
-import { useWindowDimensions, View } from 'react-native'
+import { View } from 'react-native'
 
 import {
   OPTION_APPEARANCES,
@@ -11,6 +11,7 @@ import {
 import { PictureView } from '@/components/composites/item/PictureView'
 import { RichTextView } from '@/components/composites/item/RichTextView'
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
+import { useTextScale } from '@/components/primitives/LocalizedText'
 import { SvgImage } from '@/components/primitives/SvgImage'
 
 import { selectFittingVariant } from '../fittingVariant'
@@ -45,7 +46,7 @@ export function FallingOption({
   const frameColor = FRAME_COLORS[lane] ?? colors.accent.edge
   const { surface, color } = OPTION_APPEARANCES[state]
   const hasText = !(item.hideOptionText && option.pictureId)
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useTextScale()
   const texts = item.options.map(({ text }) => text)
   const textVariant = selectFittingVariant(
     texts,

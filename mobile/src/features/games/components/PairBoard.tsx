@@ -2,13 +2,14 @@ import { colors } from '@fanous/design-tokens'
 import { type GameQuestion, getAgeBand, getCorrectOption, scrambleValues } from '@fanous/domain'
 import { clsx } from 'clsx'
 import { type ReactElement, useState } from 'react'
-import { ScrollView, useWindowDimensions, View } from 'react-native'
+import { ScrollView, View } from 'react-native'
 
 import { GuideGreeting } from '@/components/composites/guide/GuideGreeting'
 import { ItemContent } from '@/components/composites/item/ItemContent'
 import { toSpokenPart } from '@/components/composites/item/itemSpeech'
 import { type OptionState, OptionTile } from '@/components/composites/item/OptionTile'
 import { ContentColumn } from '@/components/foundation/Screen'
+import { useTextScale } from '@/components/primitives/LocalizedText'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useRuntime } from '@/hooks/useRuntime'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
@@ -44,7 +45,7 @@ export function PairBoard({
   const t = useMessages(gameMessages)
   const { narrator, playEffect } = useRuntime()
   const { contentWidth, isShort, isTablet, isTall } = useWindowLayout()
-  const { fontScale } = useWindowDimensions()
+  const fontScale = useTextScale()
   const [answerOrder] = useState(() => scrambleValues(questions, Math.random))
   const [selection, setSelection] = useState<Selection>({})
   const [matched, setMatched] = useState<GameQuestion[]>([])

@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { Guide, GuideAvatar } from '@/components/composites/guide/Guide'
 import { SpeechBubble } from '@/components/composites/guide/SpeechBubble'
 import { SceneImage } from '@/components/composites/SceneImage'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { ContentColumn } from '@/components/foundation/Screen'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
@@ -84,7 +85,7 @@ export function SceneHeader({ nextActivity }: HomeHeaderProps): ReactElement {
               <LocalizedText
                 variant={title.length > 18 ? 'body' : 'heading'}
                 weight={800}
-                maxFontSizeMultiplier={1.2}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {title}
               </LocalizedText>
@@ -92,7 +93,7 @@ export function SceneHeader({ nextActivity }: HomeHeaderProps): ReactElement {
                 variant="label"
                 weight={600}
                 color={colors.text.muted}
-                maxFontSizeMultiplier={1.25}
+                maxFontSizeMultiplier={COMPACT_FONT_SCALE}
               >
                 {line}
               </LocalizedText>
@@ -114,7 +115,7 @@ export function CompactHeader({ nextActivity }: HomeHeaderProps): ReactElement {
       role="heading"
       variant={isTitleInline && title.length > 14 ? 'body' : 'heading'}
       weight={800}
-      maxFontSizeMultiplier={1.2}
+      maxFontSizeMultiplier={COMPACT_FONT_SCALE}
     >
       {title}
     </LocalizedText>

@@ -7,6 +7,7 @@ import { View } from 'react-native'
 import { LogoMark, SkillNode } from '@/components/composites/SkillNode'
 import { StarPattern } from '@/components/composites/StarPattern'
 import { Button } from '@/components/foundation/Button'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { RaisedSurface } from '@/components/foundation/RaisedSurface'
 import { Icon } from '@/components/primitives/Icon'
@@ -66,7 +67,7 @@ export function NextActivityCard({ nextActivity }: { nextActivity: NextActivity 
           variant={isShort ? 'caption' : 'label'}
           weight={600}
           color={colors.text.muted}
-          maxFontSizeMultiplier={1.25}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {caption}
         </LocalizedText>
@@ -74,7 +75,7 @@ export function NextActivityCard({ nextActivity }: { nextActivity: NextActivity 
           variant={isShort ? 'body' : 'bodyLarge'}
           weight={800}
           className="pb-1"
-          maxFontSizeMultiplier={1.25}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {title}
         </LocalizedText>
@@ -108,7 +109,7 @@ export function NextActivityBanner({ nextActivity }: { nextActivity: NextActivit
           variant={title.length > 24 ? 'heading' : 'title'}
           color={colors.text.inverse}
           className="max-w-full pb-2"
-          maxFontSizeMultiplier={1.25}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {title}
         </LocalizedText>

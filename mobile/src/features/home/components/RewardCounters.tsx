@@ -6,6 +6,7 @@ import { useRouter } from 'expo-router'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { RaisedSurface, type RaisedSurfaceProps } from '@/components/foundation/RaisedSurface'
 import { Emoji, type EmojiData } from '@/components/primitives/Emoji'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
@@ -32,7 +33,7 @@ function Counter({
       <LocalizedText
         variant="bodyLarge"
         weight={800}
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         className="pt-0.5"
       >
         {formatInteger(value)}

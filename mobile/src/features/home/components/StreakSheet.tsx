@@ -7,6 +7,7 @@ import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
 import { Card } from '@/components/foundation/Card'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { IconButton } from '@/components/foundation/IconButton'
 import { ListGroup, ListRow } from '@/components/foundation/ListRow'
 import { Sheet } from '@/components/foundation/Sheet'
@@ -46,7 +47,7 @@ function CalendarDay({
     >
       <LocalizedText
         variant="label"
-        maxFontSizeMultiplier={1.2}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         color={date > today ? colors.text.muted : colors.text.default}
       >
         {Number(date.slice(8))}

@@ -7,6 +7,7 @@ import { View } from 'react-native'
 
 import { SubjectIcon } from '@/components/composites/SubjectIcon'
 import { ColumnGrid } from '@/components/foundation/ColumnGrid'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { getFilledSurface, RaisedSurface } from '@/components/foundation/RaisedSurface'
 import { Emoji } from '@/components/primitives/Emoji'
@@ -69,7 +70,7 @@ function ArchTile({ testID, name, scale, renderIcon, tag, onPress }: TileProps):
           variant={isTablet ? 'bodyLarge' : phoneVariant}
           weight={800}
           align="center"
-          maxFontSizeMultiplier={1.25}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {name}
         </LocalizedText>
@@ -103,7 +104,7 @@ function MasteryTile({
         <LocalizedText
           variant={isTablet ? 'bodyLarge' : 'label'}
           weight={700}
-          maxFontSizeMultiplier={1.25}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {name}
         </LocalizedText>

@@ -20,6 +20,7 @@ import Animated, {
 
 import { ListenButton } from '@/components/composites/ListenButton'
 import { Button } from '@/components/foundation/Button'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { IconButton } from '@/components/foundation/IconButton'
 import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { Screen, useGoBack } from '@/components/foundation/Screen'
@@ -171,7 +172,7 @@ export function StoryReader({
             role="heading"
             variant="label"
             numberOfLines={1}
-            maxFontSizeMultiplier={1.2}
+            maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           >
             {story.title}
           </LocalizedText>

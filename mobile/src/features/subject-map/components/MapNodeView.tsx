@@ -5,6 +5,7 @@ import { View } from 'react-native'
 
 import { Guide } from '@/components/composites/guide/Guide'
 import { SkillNode } from '@/components/composites/SkillNode'
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { DirectionView } from '@/components/primitives/DirectionView'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
@@ -74,7 +75,7 @@ export function MapNodeView({
         weight={isCurrent ? 800 : 700}
         align="center"
         color={textColor}
-        maxFontSizeMultiplier={1.25}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
       >
         {title}
       </LocalizedText>
@@ -84,7 +85,7 @@ export function MapNodeView({
           weight={700}
           align="center"
           color={isCurrent ? colors.text.inverse : colors.brand.text}
-          maxFontSizeMultiplier={1.25}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         >
           {details}
         </LocalizedText>
