@@ -78,9 +78,11 @@ export function createDrawingStorage(files: FileStorage, childId: string): Drawi
         const ids = (await files.list(directory)).flatMap(
           (name) => /^(.+)\.json$/.exec(name)?.[1] ?? [],
         )
-        return (await Promise.all(ids.map(readDrawing))).sort(
-          (a, b) => getUpdateTime(b) - getUpdateTime(a),
+        // One unreadable file must not hide the other drawings.
+        const drawings = await Promise.all(
+          ids.map((id) => readDrawing(id).catch(() => ({ id, drawing: null }))),
         )
+        return drawings.sort((a, b) => getUpdateTime(b) - getUpdateTime(a))
       }),
     readDrawing: (id) => enqueueTask(() => readDrawing(id)),
     saveDrawing: (id, drawing) =>
