@@ -1,10 +1,10 @@
+import { splitIntoChunks } from '@fanous/domain'
 import { FlashList } from '@shopify/flash-list'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { ColumnGrid } from '@/components/foundation/ColumnGrid'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
-import { splitIntoChunks } from '@/lib/splitIntoChunks'
 
 /** A scrolling grid that mounts only the visible rows, since every tile decodes an image. */
 export function TileList({

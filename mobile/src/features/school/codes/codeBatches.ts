@@ -1,6 +1,4 @@
-import { LIMITS } from '@fanous/domain'
-
-import { splitIntoChunks } from '@/lib/splitIntoChunks'
+import { LIMITS, splitIntoChunks } from '@fanous/domain'
 
 /** The server hashes each code with bcrypt, so under load the API's maximum exceeds the request timeout. */
 const CODES_PER_REQUEST = Math.min(40, LIMITS.namesPerBulkRequest)

@@ -1,8 +1,7 @@
 import { colors } from '@fanous/design-tokens'
-import { formatAccessCode, type Language } from '@fanous/domain'
+import { formatAccessCode, type Language, splitIntoChunks } from '@fanous/domain'
 
 import { createTranslate } from '@/i18n/defineMessages'
-import { splitIntoChunks } from '@/lib/splitIntoChunks'
 import { getDirection } from '@/lib/textDirection'
 
 import { codeMessages } from './messages'

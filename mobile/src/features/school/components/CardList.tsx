@@ -1,8 +1,8 @@
+import { splitIntoChunks } from '@fanous/domain'
 import type { ReactElement, ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { useWindowLayout } from '@/hooks/useWindowLayout'
-import { splitIntoChunks } from '@/lib/splitIntoChunks'
 
 import { VirtualList } from './VirtualList'
 

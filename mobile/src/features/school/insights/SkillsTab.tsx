@@ -1,4 +1,5 @@
 import type { Schemas } from '@fanous/api-client'
+import { splitIntoChunks } from '@fanous/domain'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
@@ -7,7 +8,6 @@ import { Card } from '@/components/foundation/Card'
 import { ListRow } from '@/components/foundation/ListRow'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
-import { splitIntoChunks } from '@/lib/splitIntoChunks'
 
 import { SubjectChips } from '../components/SubjectChips'
 import { TabScrollView } from '../components/TabScrollView'
