@@ -4,6 +4,7 @@ import { Image } from 'expo-image'
 import { type ReactElement, useState } from 'react'
 import { View } from 'react-native'
 
+import { StarPattern } from '@/components/composites/StarPattern'
 import { ListGroup, ListRow } from '@/components/foundation/ListRow'
 import { Notice } from '@/components/foundation/Notice'
 import { Screen } from '@/components/foundation/Screen'
@@ -19,18 +20,44 @@ import { legalMessages } from './messages'
 const CONTENT_CREDITS = [
   {
     subject: 'quranText',
-    credit:
-      'quran-json, Risan Bagja Pradana, from QuranEnc. Some marks are re-encoded for the font. CC BY-SA 4.0, creativecommons.org/licenses/by-sa/4.0',
+    source: 'quran-json · Risan Bagja Pradana · QuranEnc',
+    license: 'CC BY-SA 4.0 · creativecommons.org/licenses/by-sa/4.0',
+    modification: 'quranModification',
   },
-  { subject: 'illustrations', credit: 'Fluent Emoji, © Microsoft Corporation. MIT' },
-  { subject: 'icons', credit: 'Font Awesome Free, © Fonticons, Inc. CC BY 4.0 and OFL 1.1' },
-  { subject: 'flags', credit: 'flag-icons, © Panayiotis Lipiridis. MIT' },
-  { subject: 'formulas', credit: 'MathJax, © The MathJax Consortium. Apache 2.0' },
+  { subject: 'illustrations', source: 'Fluent Emoji © Microsoft Corporation', license: 'MIT' },
+  {
+    subject: 'icons',
+    source: 'Font Awesome Free © Fonticons, Inc.',
+    license: 'CC BY 4.0 · OFL 1.1',
+  },
+  { subject: 'flags', source: 'flag-icons © Panayiotis Lipiridis', license: 'MIT' },
+  { subject: 'formulas', source: 'MathJax © The MathJax Consortium', license: 'Apache 2.0' },
   {
     subject: 'symbols',
-    credit: 'DejaVu fonts, © Bitstream, Inc. and Tavmjong Bah. Bitstream Vera license',
+    source: 'DejaVu © Bitstream, Inc. · Tavmjong Bah',
+    license: 'Bitstream Vera',
   },
 ] as const
+
+function CreditRow({ credit }: { credit: (typeof CONTENT_CREDITS)[number] }): ReactElement {
+  const t = useMessages(legalMessages)
+  return (
+    <View className="px-3.5 py-2">
+      <LocalizedText weight={700}>{t(credit.subject)}</LocalizedText>
+      <LocalizedText variant="label" weight={600} color={colors.text.muted}>
+        {credit.source}
+      </LocalizedText>
+      {'modification' in credit && (
+        <LocalizedText variant="label" weight={600} color={colors.text.muted}>
+          {t(credit.modification)}
+        </LocalizedText>
+      )}
+      <LocalizedText variant="caption" weight={700} color={colors.text.muted}>
+        {credit.license}
+      </LocalizedText>
+    </View>
+  )
+}
 
 function LicenseRow({ license, terms, libraries }: (typeof LIBRARY_NOTICES)[number]): ReactElement {
   const t = useMessages(legalMessages)
@@ -65,7 +92,8 @@ export function AboutScreen(): ReactElement {
   const version = Constants.expoConfig?.version
   return (
     <Screen title={t('aboutTitle')} subtitle={version && t('version', { version })}>
-      <View className="items-center gap-1 rounded-large bg-surfaceInverse p-5">
+      <View className="items-center gap-1 overflow-hidden rounded-large bg-surfaceInverse p-5">
+        <StarPattern opacity={0.08} />
         <Image
           accessibilityLabel=""
           source={require('../../../assets/images/icon.png')}
@@ -83,15 +111,8 @@ export function AboutScreen(): ReactElement {
         {t('contentCredits')}
       </LocalizedText>
       <ListGroup>
-        {CONTENT_CREDITS.map(({ subject, credit }) => (
-          <View key={subject} className="px-3.5 py-2">
-            <LocalizedText weight={700}>{t(subject)}</LocalizedText>
-            <DirectionView direction="ltr">
-              <LocalizedText variant="label" weight={600} color={colors.text.muted}>
-                {credit}
-              </LocalizedText>
-            </DirectionView>
-          </View>
+        {CONTENT_CREDITS.map((credit) => (
+          <CreditRow key={credit.subject} credit={credit} />
         ))}
       </ListGroup>
       <LocalizedText role="heading" variant="heading" className="mt-1">

@@ -42,6 +42,11 @@ export const legalMessages = defineMessages('legal', {
     fr: 'Texte du Coran (Hafs)',
     en: 'Quran text (Hafs)',
   },
+  quranModification: {
+    ar: 'أُعيد ترميز بعض العلامات لتلائم الخط.',
+    fr: 'Certains signes sont réencodés pour la police.',
+    en: 'Some marks are re-encoded for the font.',
+  },
   illustrations: { ar: 'الصور التوضيحية', fr: 'Illustrations', en: 'Illustrations' },
   icons: { ar: 'الأيقونات', fr: 'Icônes', en: 'Icons' },
   flags: { ar: 'الأعلام', fr: 'Drapeaux', en: 'Flags' },
