@@ -39,11 +39,20 @@ export function SwitchRow({ isChecked, onChange, ...rowProps }: ToggleRowProps):
   )
 }
 
+export interface CheckboxRowProps extends Omit<ToggleRowProps, 'leading'> {
+  /** Marks a required box that is unchecked. */
+  isInvalid?: boolean
+}
+
 export function CheckboxRow({
   isChecked,
+  isInvalid = false,
   onChange,
   ...rowProps
-}: Omit<ToggleRowProps, 'leading'>): ReactElement {
+}: CheckboxRowProps): ReactElement {
+  const uncheckedClasses = isInvalid
+    ? 'border-danger-fill bg-danger-tint'
+    : 'border-borderStrong bg-surface'
   return (
     <ListRow
       {...rowProps}
@@ -55,7 +64,7 @@ export function CheckboxRow({
         <View
           className={clsx(
             'h-7 w-7 items-center justify-center rounded-small border-2',
-            isChecked ? 'border-brand-fill bg-brand-fill' : 'border-borderStrong bg-surface',
+            isChecked ? 'border-brand-fill bg-brand-fill' : uncheckedClasses,
           )}
         >
           {isChecked && <Icon name="check" size={14} color={colors.text.inverse} />}

@@ -43,7 +43,8 @@ export function AccountScreen(): ReactElement {
             {t(guardian.role)}
           </LocalizedText>
           <LocalizedText variant="label" weight={600} color={colors.text.inverse}>
-            {guardian.email}
+            {/* The zero-width space lets a long address wrap before its domain. */}
+            {guardian.email.replace('@', '\u200B@')}
           </LocalizedText>
         </View>
       </View>

@@ -1,5 +1,6 @@
 import { hasErrorCode } from '@fanous/api-client'
 import { zodResolver } from '@hookform/resolvers/zod'
+import lock from '@iconify-icons/fluent-emoji-flat/locked-with-key'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
 import * as z from 'zod'
@@ -7,7 +8,7 @@ import * as z from 'zod'
 import { CredentialField } from '@/components/composites/CredentialField'
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
 import { Button } from '@/components/foundation/Button'
-import { Notice } from '@/components/foundation/Notice'
+import { FormIntroduction } from '@/components/foundation/FormIntroduction'
 import { Screen, useGoBack } from '@/components/foundation/Screen'
 import { useShowToast } from '@/hooks/useRuntime'
 import { useMessages } from '@/i18n/useMessages'
@@ -58,6 +59,7 @@ export function ChangePasswordScreen(): ReactElement {
         </>
       }
     >
+      <FormIntroduction emoji={lock} message={t('changePasswordHelp')} />
       <CredentialField
         testID="current-password"
         control={form.control}
@@ -76,7 +78,6 @@ export function ChangePasswordScreen(): ReactElement {
         returnKeyType="done"
         onSubmitEditing={() => void submit()}
       />
-      <Notice message={t('changePasswordHelp')} />
     </Screen>
   )
 }

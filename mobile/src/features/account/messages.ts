@@ -25,7 +25,7 @@ export const accountMessages = defineMessages('account', {
   exportData: { ar: 'تصدير كل البيانات', fr: 'Exporter toutes les données', en: 'Export all data' },
   exportDataHelp: {
     ar: 'ملف واحد بكل ما نحفظه',
-    fr: 'Un fichier avec tout ce que nous conservons',
+    fr: 'Réunies dans un seul fichier',
     en: 'One file with everything we store',
   },
   exporting: { ar: 'جارٍ إعداد الملف…', fr: 'Préparation du fichier…', en: 'Preparing the file…' },
@@ -46,7 +46,7 @@ export const accountMessages = defineMessages('account', {
   deleteAccount: { ar: 'حذف الحساب', fr: 'Supprimer le compte', en: 'Delete account' },
   deleteAccountHelp: {
     ar: 'مع كل البيانات، نهائيًا',
-    fr: 'Avec toutes ses données, définitivement',
+    fr: 'Avec toutes ses données',
     en: 'With all its data, for good',
   },
   deletionTitle: { ar: 'ما الذي سيُحذف', fr: 'Ce qui sera supprimé', en: 'What will be deleted' },
@@ -77,7 +77,7 @@ export const accountMessages = defineMessages('account', {
   },
   deletionTiming: {
     ar: 'يتوقف الدخول فورًا، ويُمحى كل شيء خلال يوم واحد. لا يمكن التراجع.',
-    fr: 'L’accès est coupé aussitôt et tout est effacé sous un jour. C’est définitif.',
+    fr: 'L’accès est coupé aussitôt et tout est effacé sous 24 heures. C’est définitif.',
     en: 'Access ends at once and everything is erased within a day. This cannot be undone.',
   },
   passwordToConfirm: {
@@ -88,7 +88,7 @@ export const accountMessages = defineMessages('account', {
   deleteForGood: { ar: 'حذف نهائي', fr: 'Supprimer définitivement', en: 'Delete for good' },
   accountDeleted: {
     ar: 'تم حذف الحساب. ستُمحى البيانات خلال يوم واحد.',
-    fr: 'Compte supprimé. Les données seront effacées sous un jour.',
+    fr: 'Compte supprimé. Les données seront effacées sous 24 heures.',
     en: 'Account deleted. Its data will be erased within a day.',
   },
 })

@@ -1,21 +1,18 @@
 import type { Schemas } from '@fanous/api-client'
-import { colors } from '@fanous/design-tokens'
 import { zodResolver } from '@hookform/resolvers/zod'
 import envelope from '@iconify-icons/fluent-emoji-flat/envelope-with-arrow'
 import key from '@iconify-icons/fluent-emoji-flat/key'
 import { useMutation } from '@tanstack/react-query'
 import type { ReactElement } from 'react'
 import { useForm } from 'react-hook-form'
-import { View } from 'react-native'
 import * as z from 'zod'
 
 import { CredentialField } from '@/components/composites/CredentialField'
 import { ErrorNotice } from '@/components/composites/ErrorNotice'
 import { Button } from '@/components/foundation/Button'
+import { FormIntroduction } from '@/components/foundation/FormIntroduction'
 import { Screen, useGoBack } from '@/components/foundation/Screen'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
-import { Emoji } from '@/components/primitives/Emoji'
-import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useRuntime } from '@/hooks/useRuntime'
 import { useMessages } from '@/i18n/useMessages'
 import { emailSchema } from '@/lib/credentialSchemas'
@@ -60,14 +57,7 @@ export function ForgotPasswordScreen(): ReactElement {
   }
   return (
     <Screen title={t('resetTitle')}>
-      <View className="items-center gap-3 py-3">
-        <View className="h-24 w-24 items-center justify-center rounded-full bg-accent-tint">
-          <Emoji icon={key} size={56} />
-        </View>
-        <LocalizedText align="center" color={colors.text.muted}>
-          {t('resetHelp')}
-        </LocalizedText>
-      </View>
+      <FormIntroduction emoji={key} message={t('resetHelp')} />
       <CredentialField
         testID="email"
         control={form.control}

@@ -84,6 +84,7 @@ export function SignUpScreen(): ReactElement {
           testID="consent"
           title={t('consentTitle')}
           description={t(role === 'parent' ? 'parentConsent' : 'schoolConsent')}
+          isInvalid={consent.fieldState.invalid}
           isChecked={consent.field.value}
           onChange={consent.field.onChange}
         />

@@ -27,7 +27,7 @@ export const authMessages = defineMessages('auth', {
   parentConsent: {
     ar: 'أوافق على حفظ الاسم الشخصي لأطفالي ومستواهم ونتائجهم، وفق إشعار الخصوصية.',
     fr: 'J’accepte que le prénom, le niveau et les résultats de mes enfants soient conservés, selon l’avis de confidentialité.',
-    en: 'I agree to my children’s first name, level and results being stored, as the privacy notice describes.',
+    en: 'I agree to my children’s first names, levels and results being stored, as the privacy notice describes.',
   },
   schoolConsent: {
     ar: 'أشهد أن المدرسة أخبرت أولياء الأمور، وأوافق على إشعار الخصوصية.',
@@ -47,17 +47,17 @@ export const authMessages = defineMessages('auth', {
   resetTitle: { ar: 'استعادة كلمة المرور', fr: 'Mot de passe oublié', en: 'Reset your password' },
   resetHelp: {
     ar: 'سنرسل إلى بريدكم الإلكتروني رابطًا لاختيار كلمة مرور جديدة.',
-    fr: 'Nous vous envoyons un lien pour choisir un nouveau mot de passe.',
+    fr: 'Nous vous enverrons un lien pour choisir un nouveau mot de passe.',
     en: 'We will send you a link to choose a new password.',
   },
   sendLink: { ar: 'إرسال الرابط', fr: 'Envoyer le lien', en: 'Send the link' },
   linkSentTitle: {
     ar: 'الرابط في طريقه إليكم',
-    fr: 'Regardez vos e-mails',
+    fr: 'Consultez vos e-mails',
     en: 'Check your e-mail',
   },
   linkSentBody: {
-    ar: 'إذا كان للعنوان {{email}} حساب، فسيصله رابط صالح لمدة ساعة ولمرة واحدة. قد يصل إلى مجلد الرسائل غير المرغوب فيها.',
+    ar: 'إذا كان للعنوان \u2066{{email}}\u2069 حساب، فسيصله رابط صالح لمدة ساعة ولمرة واحدة. قد يصل إلى مجلد الرسائل غير المرغوب فيها.',
     fr: 'Si {{email}} a un compte, un lien y est envoyé. Il sert une fois et reste valable une heure. Pensez aux courriers indésirables.',
     en: 'If {{email}} has an account, a link is on its way. It works once, for one hour. Check your spam folder too.',
   },
