@@ -45,7 +45,7 @@ async function openProgress(
 test('sums the week up in one sentence', async () => {
   await openProgress()
   expect(
-    screen.getByText('This week, Sami finished 5 activities on 3 days, more than last week.'),
+    screen.getByText('This week, Sami finished 5 activities over 3 days, more than last week.'),
   ).toBeTruthy()
 })
 

@@ -100,7 +100,7 @@ function FullReport({ report }: { report: Schemas['ChildReport'] }): ReactElemen
           testID="progress-streak"
           emoji={fire}
           value={String(summary.streak)}
-          label={t('streak')}
+          label={t('streak', { count: summary.streak })}
         />
         <StatTile
           testID="progress-points"
@@ -112,7 +112,7 @@ function FullReport({ report }: { report: Schemas['ChildReport'] }): ReactElemen
           testID="progress-mastered"
           emoji={trophy}
           value={String(summary.masteredSkillCount)}
-          label={t('mastered')}
+          label={t('mastered', { count: summary.masteredSkillCount })}
         />
       </View>
       <WeekSentence name={displayName} week={report.week} />

@@ -3,12 +3,34 @@ import { defineMessages } from '@/i18n/defineMessages'
 export const progressMessages = defineMessages('childProgress', {
   title: { ar: 'التقدّم', fr: 'Progrès', en: 'Progress' },
   settings: { ar: 'الإعدادات', fr: 'Réglages', en: 'Settings' },
-  streak: { ar: 'أيام متتالية', fr: 'jours de suite', en: 'day streak' },
+  streak: {
+    ar: {
+      zero: 'أيام متتالية',
+      one: 'أيام متتالية',
+      two: 'أيام متتالية',
+      few: 'أيام متتالية',
+      many: 'أيام متتالية',
+      other: 'أيام متتالية',
+    },
+    fr: { one: 'jour de suite', other: 'jours de suite' },
+    en: { one: 'day streak', other: 'day streak' },
+  },
   points: { ar: 'النقاط', fr: 'points', en: 'points' },
-  mastered: { ar: 'مهارات متقَنة', fr: 'maîtrisées', en: 'mastered' },
+  mastered: {
+    ar: {
+      zero: 'مهارات متقنة',
+      one: 'مهارات متقنة',
+      two: 'مهارات متقنة',
+      few: 'مهارات متقنة',
+      many: 'مهارات متقنة',
+      other: 'مهارات متقنة',
+    },
+    fr: { one: 'maîtrisée', other: 'maîtrisées' },
+    en: { one: 'mastered', other: 'mastered' },
+  },
   emptyBody: {
     ar: 'تظهر النتائج هنا فور إنهاء أول نشاط بعد الدخول بالرمز.',
-    fr: 'Les résultats apparaîtront ici dès que {{name}} aura terminé une activité.',
+    fr: 'Les résultats apparaîtront ici quand {{name}} aura terminé une activité.',
     en: 'Results will appear here as soon as {{name}} finishes an activity.',
   },
   weekIdle: {
@@ -18,23 +40,23 @@ export const progressMessages = defineMessages('childProgress', {
   },
   weekMore: {
     ar: 'حصيلة هذا الأسبوع {{activities}} في {{days}}، وهذا أكثر من الأسبوع الماضي.',
-    fr: 'Cette semaine, {{name}} a terminé {{activities}} en {{days}}, plus que la semaine dernière.',
-    en: 'This week, {{name}} finished {{activities}} on {{days}}, more than last week.',
+    fr: 'Cette semaine, {{name}} a terminé {{activities}} sur {{days}}, plus que la semaine dernière.',
+    en: 'This week, {{name}} finished {{activities}} over {{days}}, more than last week.',
   },
   weekSame: {
     ar: 'حصيلة هذا الأسبوع {{activities}} في {{days}}، مثل الأسبوع الماضي.',
-    fr: 'Cette semaine, {{name}} a terminé {{activities}} en {{days}}, comme la semaine dernière.',
-    en: 'This week, {{name}} finished {{activities}} on {{days}}, the same as last week.',
+    fr: 'Cette semaine, {{name}} a terminé {{activities}} sur {{days}}, comme la semaine dernière.',
+    en: 'This week, {{name}} finished {{activities}} over {{days}}, the same as last week.',
   },
   weekLess: {
     ar: 'حصيلة هذا الأسبوع {{activities}} في {{days}}، وهذا أقل من الأسبوع الماضي.',
-    fr: 'Cette semaine, {{name}} a terminé {{activities}} en {{days}}, moins que la semaine dernière.',
-    en: 'This week, {{name}} finished {{activities}} on {{days}}, fewer than last week.',
+    fr: 'Cette semaine, {{name}} a terminé {{activities}} sur {{days}}, moins que la semaine dernière.',
+    en: 'This week, {{name}} finished {{activities}} over {{days}}, fewer than last week.',
   },
   weekFirst: {
     ar: 'حصيلة هذا الأسبوع {{activities}} في {{days}}.',
-    fr: 'Cette semaine, {{name}} a terminé {{activities}} en {{days}}.',
-    en: 'This week, {{name}} finished {{activities}} on {{days}}.',
+    fr: 'Cette semaine, {{name}} a terminé {{activities}} sur {{days}}.',
+    en: 'This week, {{name}} finished {{activities}} over {{days}}.',
   },
   activityCount: {
     ar: {
@@ -94,6 +116,11 @@ export const progressMessages = defineMessages('childProgress', {
     en: 'Assigned · {{count}} of 3 lessons',
   },
   withdraw: { ar: 'سحب {{skill}}', fr: 'Retirer {{skill}}', en: 'Withdraw {{skill}}' },
+  suggestion: {
+    ar: 'اقتراح · {{subject}}',
+    fr: 'Suggestion · {{subject}}',
+    en: 'Suggested · {{subject}}',
+  },
   subjectsTitle: { ar: 'الإتقان حسب المادة', fr: 'Maîtrise par matière', en: 'Mastery by subject' },
   skillsMastered: {
     ar: 'المتقَن: {{mastered}} من {{total}}',

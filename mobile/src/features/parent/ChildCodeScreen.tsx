@@ -16,6 +16,7 @@ import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { usePendingCodes } from '@/hooks/usePendingCodes'
 import { useMessages } from '@/i18n/useMessages'
 
+import { DashboardButton } from './components/DashboardButton'
 import { parentMessages } from './messages'
 import { useChildren } from './queries'
 
@@ -33,7 +34,9 @@ export function ChildCodeScreen(): ReactElement {
   if (!child || !code) {
     return (
       <Screen title={t('codeTitle')}>
-        <StatusPanel illustration={key} title={t('codeGoneTitle')} message={t('codeGoneBody')} />
+        <StatusPanel illustration={key} title={t('codeGoneTitle')} message={t('codeGoneBody')}>
+          <DashboardButton />
+        </StatusPanel>
       </Screen>
     )
   }

@@ -15,6 +15,7 @@ import { useShowToast } from '@/hooks/useRuntime'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
+import { DashboardButton } from './components/DashboardButton'
 import { DeleteChildSheet } from './components/DeleteChildSheet'
 import { NewCodeSheet } from './components/NewCodeSheet'
 import { parentMessages } from './messages'
@@ -96,7 +97,15 @@ export function ChildSettingsScreen(): ReactElement {
   return (
     <Screen title={t('settingsTitle')}>
       <QueryView query={query}>
-        {() => <StatusPanel illustration={magnifyingGlass} title={t('childGoneTitle')} />}
+        {() => (
+          <StatusPanel
+            illustration={magnifyingGlass}
+            title={t('childGoneTitle')}
+            message={t('childGoneBody')}
+          >
+            <DashboardButton />
+          </StatusPanel>
+        )}
       </QueryView>
     </Screen>
   )

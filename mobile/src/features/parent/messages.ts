@@ -10,7 +10,7 @@ export const parentMessages = defineMessages('parent', {
   },
   emptyBody: {
     ar: 'يكفي الاسم والمستوى. الدخول برمز سري، دون بريد إلكتروني ولا رقم هاتف.',
-    fr: 'Un prénom et un niveau suffisent. Votre enfant entre avec un code secret, sans téléphone ni e-mail.',
+    fr: 'Un prénom et un niveau suffisent. Votre enfant entre avec un code secret, sans e-mail ni numéro de téléphone.',
     en: 'A name and a level are enough. Your child signs in with a secret code, with no e-mail or phone number.',
   },
   addChild: { ar: 'إضافة طفل', fr: 'Ajouter un enfant', en: 'Add child' },
@@ -26,7 +26,7 @@ export const parentMessages = defineMessages('parent', {
     en: 'Nothing yet. One lesson is enough to light the lantern.',
   },
   someActiveToday: {
-    ar: 'من تعلّم اليوم من أطفالكم: {{active}} من {{total}}.',
+    ar: 'أُضيء فانوس اليوم لدى {{active}} من أصل {{total}} من أطفالكم.',
     fr: 'La lanterne est allumée pour {{active}} de vos {{total}} enfants.',
     en: '{{active}} of your {{total}} children learned today.',
   },
@@ -81,7 +81,7 @@ export const parentMessages = defineMessages('parent', {
       many: '{{count}} مهارة تحتاج إلى دعم',
       other: '{{count}} مهارة تحتاج إلى دعم',
     },
-    fr: { one: '{{count}} compétence à soutenir', other: '{{count}} compétences à soutenir' },
+    fr: { one: '{{count}} compétence à renforcer', other: '{{count}} compétences à renforcer' },
     en: { one: '{{count}} skill needs support', other: '{{count}} skills need support' },
   },
   struggling: {
@@ -89,7 +89,7 @@ export const parentMessages = defineMessages('parent', {
     fr: 'Les deux dernières leçons ont été difficiles',
     en: 'The last two lessons were hard',
   },
-  handOver: { ar: 'تسليم الهاتف', fr: 'Prêter l’appareil', en: 'Hand over' },
+  handOver: { ar: 'تسليم الجهاز', fr: 'Prêter l’appareil', en: 'Hand over' },
   choosePinTitle: { ar: 'اختيار رقم سري للكبار', fr: 'Choisissez un code PIN', en: 'Choose a PIN' },
   repeatPinTitle: {
     ar: 'إعادة إدخال الرقم السري',
@@ -110,13 +110,13 @@ export const parentMessages = defineMessages('parent', {
   newCode: { ar: 'رمز جديد', fr: 'Nouveau code', en: 'New code' },
   newCodeHelp: {
     ar: 'عند ضياع الرمز أو اطّلاع الغير عليه',
-    fr: 'Si le code est perdu ou connu d’un autre',
-    en: 'If the code is lost or someone else knows it',
+    fr: 'S’il est perdu ou divulgué',
+    en: 'If the code is lost or was shared',
   },
   newCodeTitle: { ar: 'إصدار رمز جديد؟', fr: 'Créer un nouveau code ?', en: 'Issue a new code?' },
   newCodeWarning: {
     ar: 'سيتوقف رمز {{name}} الحالي فورًا ويُسجَّل الخروج من كل الأجهزة، مع بقاء التقدّم محفوظًا.',
-    fr: 'Le code actuel de {{name}} cesse aussitôt de fonctionner et ses appareils sont déconnectés. Ses progrès sont conservés.',
+    fr: '{{name}} ne pourra plus utiliser son code actuel et ses appareils seront aussitôt déconnectés. Ses progrès sont conservés.',
     en: '{{name}}’s current code stops working at once and their devices are signed out. Their progress is kept.',
   },
   issueCode: { ar: 'إصدار الرمز', fr: 'Créer le code', en: 'Issue the code' },
@@ -128,7 +128,7 @@ export const parentMessages = defineMessages('parent', {
   codeTitle: { ar: 'رمز الدخول', fr: 'Code d’accès', en: 'Access code' },
   codeOwner: {
     ar: 'رمز دخول {{name}}',
-    fr: 'Le code secret de {{name}}',
+    fr: 'Code secret pour {{name}}',
     en: '{{name}}’s secret code',
   },
   codeShownOnce: {
@@ -163,6 +163,12 @@ export const parentMessages = defineMessages('parent', {
     fr: 'Ce profil n’existe plus',
     en: 'This profile no longer exists',
   },
+  childGoneBody: {
+    ar: 'ربما حُذف من جهاز آخر.',
+    fr: 'Il a peut-être été supprimé depuis un autre appareil.',
+    en: 'It may have been deleted from another device.',
+  },
+  backToChildren: { ar: 'العودة إلى أطفالي', fr: 'Voir mes enfants', en: 'Back to my children' },
   saved: { ar: 'تم حفظ التعديلات.', fr: 'Modifications enregistrées.', en: 'Changes saved.' },
   deleteChild: { ar: 'حذف الملف', fr: 'Supprimer ce profil', en: 'Delete this profile' },
   deleteChildHelp: {
@@ -172,17 +178,17 @@ export const parentMessages = defineMessages('parent', {
   },
   deleteChildTitle: {
     ar: 'حذف ملف {{name}}؟',
-    fr: 'Supprimer le profil de {{name}} ?',
+    fr: 'Supprimer le profil « {{name}} » ?',
     en: 'Delete {{name}}’s profile?',
   },
   deleteChildWarning: {
     ar: 'يتوقف الرمز فورًا، ويُمحى الملف والنتائج والنقاط والأوسمة نهائيًا خلال يوم واحد. تُمحى الرسومات من كل جهاز عند اتصاله. لا يمكن التراجع.',
-    fr: 'Le code cesse aussitôt de fonctionner. Le profil, les résultats, les points et les badges sont effacés sous un jour, et les dessins dès que l’appareil se connecte. C’est définitif.',
+    fr: 'Le code cesse aussitôt de fonctionner. Le profil, les résultats, les points et les badges sont effacés sous 24 heures, et les dessins dès que l’appareil se connecte. C’est définitif.',
     en: 'The code stops working at once. The profile, results, points and badges are erased within a day, and drawings when the device next connects. This cannot be undone.',
   },
   childDeleted: {
     ar: 'تم حذف ملف {{name}}.',
-    fr: 'Le profil de {{name}} a été supprimé.',
+    fr: 'Le profil « {{name}} » a été supprimé.',
     en: '{{name}}’s profile was deleted.',
   },
 })

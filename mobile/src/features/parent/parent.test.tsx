@@ -101,3 +101,13 @@ test('closing the PIN sheet halfway hands nothing over', async () => {
     active: { type: 'adult' },
   })
 })
+
+test.each(['code', 'settings'])(
+  'the %s screen of an unknown child leads to the dashboard',
+  async (route) => {
+    const { adult, renderSignedIn } = await setUpAdult()
+    await renderSignedIn(`/parent/children/${adult.guardian.id}/${route}`)
+    await pressInTurn('open-dashboard')
+    expect(screen.getByTestId('parent-dashboard')).toBeVisible()
+  },
+)

@@ -1,5 +1,6 @@
 import type { Schemas } from '@fanous/api-client'
 import type { ReactElement } from 'react'
+import { View } from 'react-native'
 
 import { Button } from '@/components/foundation/Button'
 import { IconButton } from '@/components/foundation/IconButton'
@@ -55,9 +56,14 @@ export function NextStepCard({ report }: { report: Schemas['ChildReport'] }): Re
       ))}
       {suggestedSkill && (
         <>
-          <SkillRow skill={suggestedSkill} description={getSubjectName(suggestedSkill)} />
+          {assignments.length > 0 && <View className="my-1 h-px bg-border" />}
+          <SkillRow
+            skill={suggestedSkill}
+            description={t('suggestion', { subject: getSubjectName(suggestedSkill) })}
+          />
           <Button
             testID="practise-next"
+            className="mt-1"
             size="small"
             variant={assignments.length > 0 ? 'outline' : 'brand'}
             icon="bullseye"
