@@ -14,6 +14,10 @@ const GAP = 10
 const TILE_INSET = 28
 /** A picture wider than this, such as a number line, takes a whole row. */
 const WIDE_PICTURE_WIDTH = 200
+const GRID_TILE_HEIGHTS = {
+  picture: { roomy: 164, compact: 108 },
+  text: { roomy: 112, compact: 68 },
+}
 
 export function ChoiceInput({
   item,
@@ -24,7 +28,7 @@ export function ChoiceInput({
 }: AnswerInputProps): ReactElement {
   const { pictures } = useContentSource()
   const direction = useDirection()
-  const { contentWidth, isShort } = useWindowLayout()
+  const { contentWidth, isShort, isTall } = useWindowLayout()
   const textScale = useTextScale()
 
   const pictureWidth = Math.max(
@@ -46,19 +50,11 @@ export function ChoiceInput({
   const isRow =
     columnCount === 1 && (hasPictures ? !item.hideOptionText : textWidth > contentWidth / 2)
   const tileWidth = (contentWidth - GAP * (columnCount - 1)) / columnCount
-  const isRoomy = !isShort && !item.pictureId && !item.passage
-  const tileHeight =
-    columnCount === 1
-      ? isShort
-        ? 50
-        : 56
-      : hasPictures
-        ? isRoomy
-          ? 164
-          : 108
-        : isRoomy
-          ? 112
-          : 68
+  const isRoomy = isTall || (!isShort && !item.pictureId && !item.passage)
+  const rowHeight = isShort ? 50 : isTall ? 72 : 56
+  const gridHeight =
+    GRID_TILE_HEIGHTS[hasPictures ? 'picture' : 'text'][isRoomy ? 'roomy' : 'compact']
+  const tileHeight = columnCount === 1 ? rowHeight : gridHeight
   // Stacked options are never set larger than the prompt.
   const sizingWidth = columnCount === 1 ? Math.max(textWidth, contentWidth * 0.8) : textWidth
   const textVariant = hasPictures ? 'body' : selectTextVariant(sizingWidth, tileWidth - TILE_INSET)

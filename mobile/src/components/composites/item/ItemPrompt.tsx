@@ -31,7 +31,11 @@ const SHORT_PROMPT_WIDTH = 420
 const LONG_PROMPT_WIDTH = 750
 /** The margins and padding between the guide and the text of the bubble. */
 const BUBBLE_INSET = 36
-const MAX_PICTURE_SCALE = 1.25
+const PICTURE_LIMITS = {
+  short: { maxHeight: 190, maxScale: 1.25 },
+  regular: { maxHeight: 240, maxScale: 1.25 },
+  tall: { maxHeight: 360, maxScale: 1.9 },
+}
 /** Below this, the labels of a diagram are too small to read. */
 const MIN_PICTURE_SCALE = 0.62
 
@@ -55,13 +59,13 @@ function PromptHeader({
   spokenParts,
 }: ItemPromptProps & { lead: RichText }): ReactElement {
   const { pictures } = useContentSource()
-  const { isShort, contentWidth } = useWindowLayout()
+  const { isShort, isTall, contentWidth } = useWindowLayout()
   const textScale = useTextScale()
   const textWidth = estimateTextWidth(lead, pictures, textScale)
   const isLong = textWidth > LONG_PROMPT_WIDTH
   const hasFigure = Boolean(item.pictureId ?? item.passage ?? item.code)
-  const isLarge = ageBand === 'early' && !isShort && !hasFigure
-  const guideSize = isLarge ? 136 : isShort ? 84 : 108
+  const isLarge = isTall || (ageBand === 'early' && !isShort && !hasFigure)
+  const guideSize = isTall ? 180 : isLarge ? 136 : isShort ? 84 : 108
   const runRatio =
     estimateLongestRunWidth(lead, textScale) / (contentWidth - guideSize - BUBBLE_INSET)
   const listenButton = (
@@ -70,7 +74,7 @@ function PromptHeader({
   const textProps = {
     testID: 'prompt',
     content: lead,
-    variant: isLong ? 'bodyLarge' : 'heading',
+    variant: isTall ? 'title' : isLong ? 'bodyLarge' : 'heading',
     weight: 700,
   } as const
 
@@ -84,7 +88,8 @@ function PromptHeader({
     )
   }
   const needsFullWidth = isLong || hasFormula(lead) || runRatio > 1 || ageBand === 'secondary'
-  if (needsFullWidth && isShort && hasFigure) {
+  const isCrowded = isShort && hasFigure && (needsFullWidth || item.kind === 'number')
+  if (isCrowded) {
     return (
       <View className="flex-row items-center gap-2">
         <RichTextView
@@ -119,7 +124,7 @@ function PromptHeader({
         <SpeechBubble className="pb-7">
           <RichTextView
             {...textProps}
-            variant={textWidth <= SHORT_PROMPT_WIDTH ? shortVariant : 'bodyLarge'}
+            variant={isTall || textWidth <= SHORT_PROMPT_WIDTH ? shortVariant : 'bodyLarge'}
           />
         </SpeechBubble>
         <View className="absolute -bottom-5 end-3">{listenButton}</View>
@@ -157,13 +162,11 @@ function PictureCard({
   overflowHeight: number
 }): ReactElement {
   const t = useMessages(compositeMessages)
-  const { contentWidth, isShort } = useWindowLayout()
+  const { contentWidth, isShort, isTall } = useWindowLayout()
+  const { maxHeight, maxScale } = PICTURE_LIMITS[isShort ? 'short' : isTall ? 'tall' : 'regular']
   const { width = 1, height = 1 } = useContentSource().pictures[pictureId] ?? {}
   const maxWidth = contentWidth - 24
-  const fullHeight = Math.min(
-    isShort ? 190 : 240,
-    height * Math.min(MAX_PICTURE_SCALE, maxWidth / width),
-  )
+  const fullHeight = Math.min(maxHeight, height * Math.min(maxScale, maxWidth / width))
   return (
     <Card radius="large" isFlush className="items-center p-2">
       <PictureView
@@ -173,7 +176,7 @@ function PictureCard({
           fullHeight - overflowHeight,
           Math.min(fullHeight, height * MIN_PICTURE_SCALE),
         )}
-        maxScale={MAX_PICTURE_SCALE}
+        maxScale={maxScale}
         accessibilityLabel={t('picture')}
       />
     </Card>

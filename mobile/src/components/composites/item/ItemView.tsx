@@ -1,10 +1,12 @@
 import { getAgeBand } from '@fanous/domain'
+import { clsx } from 'clsx'
 import { type ReactElement, useMemo, useRef } from 'react'
 import { ScrollView, View } from 'react-native'
 
 import { ContentColumn } from '@/components/foundation/Screen'
 import { useAutomaticNarration } from '@/hooks/useNarration'
 import { useRuntime } from '@/hooks/useRuntime'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import type { GuideId, GuidePose } from '@/lib/guides'
 
 import type { AnswerDraft, AnswerInputProps } from './answerDraft'
@@ -45,6 +47,7 @@ export function ItemView({
 }: ItemViewProps): ReactElement {
   const { item, optionOrder, draft, onChange, isChecked } = inputProps
   const { narrator, playEffect } = useRuntime()
+  const { isTall } = useWindowLayout()
   const scrollView = useRef<ScrollView>(null)
   const { overflowHeight, onLayout, onContentSizeChange } = useOverflowHeight()
   const ageBand = getAgeBand(grade)
@@ -75,7 +78,9 @@ export function ItemView({
         onLayout={isChecked ? revealAnswers : onLayout}
         onContentSizeChange={isChecked ? revealAnswers : onContentSizeChange}
       >
-        <ContentColumn className="grow gap-3 pb-3 pt-2">
+        <ContentColumn
+          className={clsx('grow pb-3 pt-2', isTall ? 'justify-center gap-10' : 'gap-3')}
+        >
           <ItemPrompt
             item={item}
             ageBand={ageBand}
@@ -85,14 +90,20 @@ export function ItemView({
             overflowHeight={overflowHeight}
           />
           {(item.kind !== 'number' || isChecked) && (
-            <View className="grow justify-center">
+            <View className={clsx(!isTall && 'grow justify-center')}>
               <AnswerInput {...inputProps} onChange={changeSelection} />
             </View>
           )}
         </ContentColumn>
       </ScrollView>
       {item.kind === 'number' && !isChecked && (
-        <ContentColumn className="gap-3 pb-3 pt-1">
+        <ContentColumn
+          // The line shows that an overflowing prompt scrolls behind the keypad.
+          className={clsx(
+            'gap-3 border-t-2 pb-3 pt-1',
+            overflowHeight > 0 ? 'border-border' : 'border-background',
+          )}
+        >
           <NumberField {...inputProps} />
           <NumberKeypad {...inputProps} hasMinusKey={hasMinusKey} />
         </ContentColumn>

@@ -96,7 +96,7 @@ export function NumberKeypad({
   const t = useMessages(compositeMessages)
   const tCommon = useMessages(commonMessages)
   const { language } = useContentSource()
-  const { isShort } = useWindowLayout()
+  const { isShort, isTall } = useWindowLayout()
   const text = draft[0] ?? ''
 
   const separatorKey = {
@@ -130,7 +130,7 @@ export function NumberKeypad({
     <Keypad
       testID="key"
       rows={rows}
-      keyHeight={isShort ? 48 : 54}
+      keyHeight={isShort ? 48 : isTall ? 72 : 54}
       onPress={(value) =>
         onChange([value === BACKSPACE ? text.slice(0, -1) : typeCharacter(text, value)])
       }
