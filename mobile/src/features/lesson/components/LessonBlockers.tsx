@@ -4,10 +4,12 @@ import worldMap from '@iconify-icons/fluent-emoji-flat/world-map'
 import type { ReactElement } from 'react'
 
 import { SoundSwitchRow, VoiceHelp } from '@/components/composites/ListenButton'
+import { Button } from '@/components/foundation/Button'
 import { ListGroup } from '@/components/foundation/ListRow'
-import { Screen } from '@/components/foundation/Screen'
+import { Screen, useGoBack } from '@/components/foundation/Screen'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
 import { useHasVoice } from '@/hooks/useNarration'
+import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
 import { lessonMessages } from '../messages'
@@ -43,13 +45,17 @@ export function SoundRequired({
 /** Shown for a link to a skill that the catalog no longer has. */
 export function LessonUnavailable(): ReactElement {
   const t = useMessages(lessonMessages)
+  const tCommon = useMessages(commonMessages)
+  const goBack = useGoBack()
   return (
     <Screen testID="lesson-unavailable" title="Fanous">
       <StatusPanel
         illustration={worldMap}
         title={t('unavailableTitle')}
         message={t('unavailableBody')}
-      />
+      >
+        <Button label={tCommon('back')} onPress={goBack} />
+      </StatusPanel>
     </Screen>
   )
 }

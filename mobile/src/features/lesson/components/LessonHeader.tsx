@@ -10,6 +10,7 @@ import { clsx } from 'clsx'
 import { memo, type ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { IconButton } from '@/components/foundation/IconButton'
 import { ProgressBar } from '@/components/foundation/ProgressBar'
 import { ContentColumn, useGoBack } from '@/components/foundation/Screen'
@@ -61,6 +62,7 @@ const LessonStatus = memo(function LessonStatus({ lesson }: { lesson: Lesson }) 
           variant="label"
           color={colors.brand.text}
           numberOfLines={1}
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           className="flex-1"
         >
           {stageLabel}
@@ -68,6 +70,7 @@ const LessonStatus = memo(function LessonStatus({ lesson }: { lesson: Lesson }) 
         <Emoji icon={star} size={20} />
         <LocalizedText
           testID="lesson-points"
+          maxFontSizeMultiplier={COMPACT_FONT_SCALE}
           weight={800}
           accessibilityLabel={tCommon('pointCount', { count: points })}
         >

@@ -52,7 +52,7 @@ function MasteryChange({
     <View testID="summary-mastery" accessible className="flex-row items-center gap-2 pe-1">
       <SkillNode status={status} mastery={mastery} size={60} />
       <View className="flex-1 gap-1">
-        <View className="flex-row items-end gap-2">
+        <View className="flex-row items-center gap-2">
           <LocalizedText weight={700} className="flex-1">
             {skill.titles[language]}
           </LocalizedText>
