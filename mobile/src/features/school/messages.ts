@@ -22,7 +22,18 @@ export const schoolMessages = defineMessages('school', {
   },
   students: { ar: 'التلاميذ', fr: 'Élèves', en: 'Students' },
   averageMastery: { ar: 'متوسط الإتقان', fr: 'maîtrise moyenne', en: 'average mastery' },
-  needSupport: { ar: 'بحاجة إلى دعم', fr: 'à soutenir', en: 'need support' },
+  needSupport: {
+    ar: {
+      zero: 'بحاجة إلى دعم',
+      one: 'بحاجة إلى دعم',
+      two: 'بحاجة إلى دعم',
+      few: 'بحاجة إلى دعم',
+      many: 'بحاجة إلى دعم',
+      other: 'بحاجة إلى دعم',
+    },
+    fr: { one: 'à soutenir', other: 'à soutenir' },
+    en: { one: 'needs support', other: 'need support' },
+  },
   className: { ar: 'اسم القسم', fr: 'Nom de la classe', en: 'Class name' },
   classNameExample: { ar: 'مثال: الرابع أ', fr: 'Par exemple : 4 A', en: 'For example: 4 A' },
   required: {

@@ -7,6 +7,7 @@ import { Card } from '@/components/foundation/Card'
 import { IconButton } from '@/components/foundation/IconButton'
 import { ListGroup } from '@/components/foundation/ListRow'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { formatGrade } from '@/i18n/format'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
@@ -29,6 +30,7 @@ export function SkillPicker({ subjects, skillId, onChange }: SkillPickerProps): 
   const t = useMessages(assignmentMessages)
   const language = useInterfaceLanguage()
   const formatMastery = useFormatMastery()
+  const { isTall } = useWindowLayout()
   const chosenSkill = subjects
     .flatMap(({ skills }) => skills)
     .find(({ skill }) => skill.id === skillId)?.skill
@@ -61,6 +63,7 @@ export function SkillPicker({ subjects, skillId, onChange }: SkillPickerProps): 
       <SubjectChips
         subjects={subjects.map(({ subject }) => subject)}
         selectedId={heatMap.subject.id}
+        isWrapping={isTall}
         onChange={setSubjectId}
       />
       <ListGroup>

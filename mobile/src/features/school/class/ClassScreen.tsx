@@ -120,7 +120,9 @@ export function ClassScreen(): ReactElement {
       {data && tab === 'skills' && (
         <SkillsTab grade={data.class.grade} onOpenSupport={() => setSelectedTab('support')} />
       )}
-      {data && tab === 'support' && <SupportTab students={data.students} />}
+      {data && tab === 'support' && (
+        <SupportTab grade={data.class.grade} students={data.students} />
+      )}
       {tab === 'assignments' && <AssignmentsTab />}
     </Screen>
   )

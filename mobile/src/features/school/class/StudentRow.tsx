@@ -10,7 +10,7 @@ import { NameAvatar } from '@/components/composites/NameAvatar'
 import { MasteryBar, useFormatMastery } from '@/components/composites/MasteryBar'
 import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
-import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { LocalizedText, useTextScale } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { formatDate, formatGrade, formatTime } from '@/i18n/format'
@@ -18,6 +18,7 @@ import { commonMessages } from '@/i18n/messages'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
 import { StatusPill } from '../components/StatusPill'
+import { isLongName } from '../isLongName'
 import { classMessages } from './messages'
 import { isActiveNow, isStrugglingToday } from './studentTable'
 import { useColumnClasses } from './StudentTableHeader'
@@ -54,6 +55,7 @@ export const StudentRow = memo(function StudentRow({
   const router = useRouter()
   const columns = useColumnClasses()
   const { width } = useWindowLayout()
+  const textScale = useTextScale()
   const { id, displayName, summary } = student
   const grade = formatGrade(student.grade, useInterfaceLanguage())
   const lastActive = useLastActiveText(summary.lastFinishedAt, currentTime)
@@ -83,11 +85,13 @@ export const StudentRow = memo(function StudentRow({
       onPress={() => router.push(`/progress/${id}`)}
     >
       <View className={clsx('gap-2', columns.name)}>
-        {width >= MIN_WIDTH_FOR_AVATAR && <NameAvatar id={id} name={displayName} size={32} />}
+        {width >= MIN_WIDTH_FOR_AVATAR * textScale && (
+          <NameAvatar id={id} name={displayName} size={32} />
+        )}
         <View className="flex-1">
           <LocalizedText
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-            variant={displayName.length > 13 ? 'label' : 'body'}
+            variant={isLongName(displayName) ? 'label' : 'body'}
             weight={700}
             numberOfLines={3}
           >
@@ -158,7 +162,12 @@ export const StudentRow = memo(function StudentRow({
       )}
       <View className={columns.activity}>
         {isActive ? (
-          <StatusPill testID="active-now" tone="success" icon="circle" label={t('live')} />
+          <StatusPill
+            testID="active-now"
+            tone="success"
+            icon={textScale > 1 ? undefined : 'circle'}
+            label={t('live')}
+          />
         ) : (
           <LocalizedText
             maxFontSizeMultiplier={COMPACT_FONT_SCALE}

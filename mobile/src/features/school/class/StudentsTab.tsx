@@ -87,7 +87,7 @@ export function StudentsTab({ report, live, onRefresh }: StudentsTabProps): Reac
                 <StatTile
                   tone="warning"
                   value={String(summary.supportStudentCount)}
-                  label={tSchool('needSupport')}
+                  label={tSchool('needSupport', { count: summary.supportStudentCount })}
                 />
               </View>
               <LiveFeed live={live} students={students} />

@@ -29,7 +29,7 @@ export const classMessages = defineMessages('schoolClass', {
   activity: { ar: 'النشاط', fr: 'Activité', en: 'Last active' },
   mastered: { ar: 'مهارات متقَنة', fr: 'Maîtrisées', en: 'Mastered' },
   attempted: { ar: 'مهارات مبدوءة', fr: 'Commencées', en: 'Started' },
-  support: { ar: 'للدعم', fr: 'À soutenir', en: 'To support' },
+  support: { ar: 'للدعم', fr: 'À soutenir', en: 'Needs support' },
   points: { ar: 'النقاط', fr: 'Points', en: 'Points' },
   streak: { ar: 'أيام متتالية', fr: 'Jours de suite', en: 'Streak' },
   sortBy: { ar: 'الترتيب حسب {{column}}', fr: 'Trier par : {{column}}', en: 'Sort by {{column}}' },
@@ -41,7 +41,7 @@ export const classMessages = defineMessages('schoolClass', {
   liveWaiting: {
     ar: 'متابعة مباشرة: تظهر النتائج فور إنجازها',
     fr: 'Suivi en direct : les résultats arrivent ici',
-    en: 'Live: results appear here as they finish',
+    en: 'Live: results appear here as they arrive',
   },
   liveConnecting: {
     ar: 'جارٍ الاتصال بالمتابعة المباشرة…',

@@ -11,6 +11,8 @@ import { DirectionView } from '@/components/primitives/DirectionView'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useMessages } from '@/i18n/useMessages'
 
+import { isLongName } from '../isLongName'
+
 export function CodeCard({ childId, displayName, code }: Schemas['IssuedCode']): ReactElement {
   const t = useMessages(childProfileMessages)
   return (
@@ -24,7 +26,7 @@ export function CodeCard({ childId, displayName, code }: Schemas['IssuedCode']):
     >
       <NameAvatar id={childId} name={displayName} size={36} />
       <View className="min-w-24 flex-1">
-        <LocalizedText variant={displayName.length > 13 ? 'label' : 'body'} weight={700}>
+        <LocalizedText variant={isLongName(displayName) ? 'label' : 'body'} weight={700}>
           {displayName}
         </LocalizedText>
       </View>

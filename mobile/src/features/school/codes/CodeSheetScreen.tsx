@@ -72,7 +72,7 @@ export function CodeSheetScreen(): ReactElement {
             <Button
               testID="reissue-codes"
               icon="key"
-              label={t('reissue')}
+              label={t('reissue', { count: selectedIds.length })}
               isDisabled={selectedIds.length === 0}
               onPress={() => setOpenSheet('reissue')}
             />

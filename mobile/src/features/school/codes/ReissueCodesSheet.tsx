@@ -38,16 +38,17 @@ export function ReissueCodesSheet({
     },
     { onSuccess: renewKey },
   )
-  const names =
-    students.length === 1
-      ? students[0]!.displayName
-      : tSchool('studentCount', { count: students.length })
+  const count = students.length
+  const message =
+    count === 1
+      ? t('singleReissueWarning', { name: students[0]!.displayName })
+      : t('reissueWarning', { students: tSchool('studentCount', { count }) })
   return (
     <ActionSheet
       {...sheetProps}
       mutation={reissue}
-      title={t('reissue')}
-      message={t('reissueWarning', { names })}
+      title={t('reissue', { count })}
+      message={message}
       onDone={onDone}
     />
   )

@@ -35,11 +35,27 @@ export const codeMessages = defineMessages('schoolCodes', {
     fr: 'Un code ne s’affiche qu’une fois. Pour réimprimer des cartes, choisissez les élèves qui recevront un nouveau code.',
     en: 'A code is shown only once. To print cards again, choose the students who get a new code.',
   },
-  reissue: { ar: 'إصدار رموز جديدة', fr: 'Créer de nouveaux codes', en: 'Issue new codes' },
+  reissue: {
+    ar: {
+      zero: 'إصدار رموز جديدة',
+      one: 'إصدار رمز جديد',
+      two: 'إصدار رمزين جديدين',
+      few: 'إصدار رموز جديدة',
+      many: 'إصدار رموز جديدة',
+      other: 'إصدار رموز جديدة',
+    },
+    fr: { one: 'Créer un nouveau code', other: 'Créer de nouveaux codes' },
+    en: { one: 'Issue a new code', other: 'Issue new codes' },
+  },
+  singleReissueWarning: {
+    ar: 'سيتوقف رمز {{name}} القديم فورًا ويُسجَّل الخروج من الأجهزة، مع بقاء التقدّم محفوظًا.',
+    fr: 'L’ancien code de {{name}} cesse aussitôt de fonctionner et ses appareils sont déconnectés. Ses progrès sont conservés.',
+    en: '{{name}}’s old code stops working at once and their devices are signed out. Progress is kept.',
+  },
   reissueWarning: {
-    ar: 'ستتوقف الرموز القديمة فورًا ويُسجَّل الخروج من الأجهزة، مع بقاء التقدّم محفوظًا. يشمل ذلك: {{names}}.',
-    fr: 'Les anciens codes cessent aussitôt de fonctionner et les appareils sont déconnectés. Les progrès sont conservés. Cela concerne : {{names}}.',
-    en: 'The old codes stop working at once and their devices are signed out. Progress is kept. This affects: {{names}}.',
+    ar: 'ستتوقف الرموز القديمة فورًا ويُسجَّل الخروج من الأجهزة، مع بقاء التقدّم محفوظًا. المعنيون: {{students}}.',
+    fr: 'Les anciens codes cessent aussitôt de fonctionner et les appareils sont déconnectés. Les progrès sont conservés. Cela concerne {{students}}.',
+    en: 'The old codes stop working at once and their devices are signed out. Progress is kept. This affects {{students}}.',
   },
   emptyTitle: { ar: 'لا رموز بعد', fr: 'Pas encore de codes', en: 'No codes yet' },
   emptyBody: {

@@ -9,6 +9,8 @@ import { useInterfaceLanguage } from '@/i18n/useMessages'
 
 export interface SkillHeadingProps {
   skill: Schemas['SkillReference']
+  /** Replaces the skill's own title. */
+  title?: string
   description: string
   descriptionColor?: string
   trailing?: ReactNode
@@ -16,6 +18,7 @@ export interface SkillHeadingProps {
 
 export function SkillHeading({
   skill,
+  title,
   description,
   descriptionColor = colors.text.muted,
   trailing,
@@ -25,7 +28,7 @@ export function SkillHeading({
     <View className="flex-row items-center gap-3">
       <SubjectIcon subjectId={skill.subjectId} size={36} />
       <View className="flex-1">
-        <LocalizedText weight={800}>{skill.titles[language]}</LocalizedText>
+        <LocalizedText weight={800}>{title ?? skill.titles[language]}</LocalizedText>
         <LocalizedText variant="label" weight={600} color={descriptionColor}>
           {description}
         </LocalizedText>

@@ -27,49 +27,52 @@ export function StudentChecklist({
 }: StudentChecklistProps): ReactElement {
   const t = useMessages(schoolMessages)
   return (
-    <VirtualList
-      data={sortByName(students)}
-      keyExtractor={({ id }) => id}
-      renderItem={({ item: { id, displayName }, index }) => (
-        <View
-          className={clsx(
-            'border-x-2 border-t border-border bg-surface',
-            index === students.length - 1 && 'rounded-b-medium border-b-2',
-          )}
-        >
-          <CheckboxRow
-            testID={`select-${id}`}
-            title={displayName}
-            isChecked={selectedIds.includes(id)}
-            onChange={(isChecked) =>
-              onChange(
-                isChecked
-                  ? [...selectedIds, id]
-                  : selectedIds.filter((selectedId) => selectedId !== id),
-              )
-            }
-          />
-        </View>
-      )}
-      ListHeaderComponent={
-        <View className="gap-3">
-          {header}
-          {students.length > 0 && (
-            <View className="rounded-t-medium border-2 border-b-0 border-border bg-surfaceMuted">
-              <CheckboxRow
-                testID="select-all"
-                title={t('selectAll')}
-                description={t('selectedCount', {
-                  selected: selectedIds.length,
-                  total: students.length,
-                })}
-                isChecked={selectedIds.length === students.length}
-                onChange={(isChecked) => onChange(isChecked ? students.map(({ id }) => id) : [])}
-              />
-            </View>
-          )}
-        </View>
-      }
-    />
+    // The list spans the screen's margins, or it would clip a `header` that scrolls sideways.
+    <View className="-mx-4 flex-1">
+      <VirtualList
+        data={sortByName(students)}
+        keyExtractor={({ id }) => id}
+        renderItem={({ item: { id, displayName }, index }) => (
+          <View
+            className={clsx(
+              'mx-4 border-x-2 border-t border-border bg-surface',
+              index === students.length - 1 && 'rounded-b-medium border-b-2',
+            )}
+          >
+            <CheckboxRow
+              testID={`select-${id}`}
+              title={displayName}
+              isChecked={selectedIds.includes(id)}
+              onChange={(isChecked) =>
+                onChange(
+                  isChecked
+                    ? [...selectedIds, id]
+                    : selectedIds.filter((selectedId) => selectedId !== id),
+                )
+              }
+            />
+          </View>
+        )}
+        ListHeaderComponent={
+          <View className="gap-3 px-4">
+            {header}
+            {students.length > 0 && (
+              <View className="rounded-t-medium border-2 border-b-0 border-border bg-surfaceMuted">
+                <CheckboxRow
+                  testID="select-all"
+                  title={t('selectAll')}
+                  description={t('selectedCount', {
+                    selected: selectedIds.length,
+                    total: students.length,
+                  })}
+                  isChecked={selectedIds.length === students.length}
+                  onChange={(isChecked) => onChange(isChecked ? students.map(({ id }) => id) : [])}
+                />
+              </View>
+            )}
+          </View>
+        }
+      />
+    </View>
   )
 }

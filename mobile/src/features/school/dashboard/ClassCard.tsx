@@ -38,7 +38,7 @@ export function ClassCard({ summary }: { summary: Schemas['ClassSummary'] }): Re
   const description = `${formatGrade(grade, language)} · ${tSchool('studentCount', { count: studentCount })}`
   const activity = t('classActivity', { active: activeStudentCount, total: studentCount })
   const support = t('classSupport', { count: supportStudentCount })
-  const mastery = `${tSchool('averageMastery')} ${formatMastery(averageMastery)}`
+  const mastery = `${t('classMastery')} ${formatMastery(averageMastery)}`
 
   return (
     <RaisedSurface
@@ -67,7 +67,7 @@ export function ClassCard({ summary }: { summary: Schemas['ClassSummary'] }): Re
       {studentCount > 0 && (
         <View className="flex-row items-center gap-2.5">
           <LocalizedText variant="caption" color={colors.text.muted}>
-            {tSchool('averageMastery')}
+            {t('classMastery')}
           </LocalizedText>
           <View className="flex-1">
             <MasteryBar key={id} mastery={averageMastery} height={10} />

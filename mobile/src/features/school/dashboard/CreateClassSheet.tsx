@@ -48,7 +48,7 @@ export function CreateClassSheet({
           <ErrorNotice error={creation.error} />
           <Button
             testID="submit-class"
-            label={t('createClass')}
+            label={t('submitClass')}
             isLoading={creation.isPending}
             onPress={submit}
           />

@@ -111,9 +111,11 @@ function ClassOverview({ classes, onRefresh }: ClassOverviewProps): ReactElement
   const tSchool = useMessages(schoolMessages)
   const { matchingClasses, searchField } = useClassSearch(classes)
   const isSearching = useKeyboardHeight() > 0 && searchField !== null
-  const formatTotal = (
-    key: 'studentCount' | 'activeStudentCount' | 'supportStudentCount',
-  ): string => formatInteger(classes.reduce((total, summary) => total + summary[key], 0))
+  const sumCounts = (key: 'studentCount' | 'activeStudentCount' | 'supportStudentCount'): number =>
+    classes.reduce((total, summary) => total + summary[key], 0)
+  const studentCount = sumCounts('studentCount')
+  const activeCount = sumCounts('activeStudentCount')
+  const supportCount = sumCounts('supportStudentCount')
 
   return (
     <CardList
@@ -127,18 +129,18 @@ function ClassOverview({ classes, onRefresh }: ClassOverviewProps): ReactElement
             <View className="flex-row gap-2">
               <StatTile
                 tone="brand"
-                value={formatTotal('studentCount')}
-                label={t('studentTotal')}
+                value={formatInteger(studentCount)}
+                label={t('studentTotal', { count: studentCount })}
               />
               <StatTile
                 tone="success"
-                value={formatTotal('activeStudentCount')}
-                label={t('activeThisWeek')}
+                value={formatInteger(activeCount)}
+                label={t('activeThisWeek', { count: activeCount })}
               />
               <StatTile
                 tone="warning"
-                value={formatTotal('supportStudentCount')}
-                label={tSchool('needSupport')}
+                value={formatInteger(supportCount)}
+                label={tSchool('needSupport', { count: supportCount })}
               />
             </View>
           )}

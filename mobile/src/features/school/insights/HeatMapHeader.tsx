@@ -1,4 +1,3 @@
-import type { Schemas } from '@fanous/api-client'
 import { colors } from '@fanous/design-tokens'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -8,23 +7,12 @@ import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
-import { formatGrade } from '@/i18n/format'
-import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
+import { useMessages } from '@/i18n/useMessages'
 
 import { useOpenNewAssignment } from '../assignments/useOpenNewAssignment'
 import type { HeatMapPage } from './heatMap'
 import { insightMessages } from './messages'
-
-/** A skill of another grade than the class's says so. */
-function useFormatSkillTitle({
-  classGrade,
-}: HeatMapPage): (skill: Schemas['SkillReference']) => string {
-  const language = useInterfaceLanguage()
-  return ({ titles, grade }) =>
-    grade === classGrade
-      ? titles[language]
-      : `${titles[language]} (${formatGrade(grade, language)})`
-}
+import { useFormatSkillTitle } from './useFormatSkillTitle'
 
 export interface ColumnPagerProps {
   page: HeatMapPage
@@ -37,29 +25,33 @@ export function ColumnPager({ page, skillCount, onTurn }: ColumnPagerProps): Rea
   const first = page.firstNumber
   const last = first + page.columns.length - 1
   return (
-    <View className="flex-row items-center">
+    <View className="min-h-12 flex-row items-center">
       <LocalizedText
         maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         variant="label"
         weight={800}
         className="flex-1 py-1"
       >
-        {t('skillRange', { first, last, total: skillCount })}
+        {t(first === last ? 'skillPosition' : 'skillRange', { first, last, total: skillCount })}
       </LocalizedText>
-      <PagerButton
-        testID="previous-skills"
-        icon="chevron-left"
-        label={t('previousSkills')}
-        isDisabled={first === 1}
-        onPress={() => onTurn(-1)}
-      />
-      <PagerButton
-        testID="next-skills"
-        icon="chevron-right"
-        label={t('nextSkills')}
-        isDisabled={last === skillCount}
-        onPress={() => onTurn(1)}
-      />
+      {page.columns.length < skillCount && (
+        <>
+          <PagerButton
+            testID="previous-skills"
+            icon="chevron-left"
+            label={t('previousSkills')}
+            isDisabled={first === 1}
+            onPress={() => onTurn(-1)}
+          />
+          <PagerButton
+            testID="next-skills"
+            icon="chevron-right"
+            label={t('nextSkills')}
+            isDisabled={last === skillCount}
+            onPress={() => onTurn(1)}
+          />
+        </>
+      )}
     </View>
   )
 }
@@ -115,7 +107,7 @@ function ColumnNumber({ number }: { number: number }): ReactElement {
 
 /** The titles of numbered columns. */
 export function ColumnKey({ page }: { page: HeatMapPage }): ReactElement {
-  const formatTitle = useFormatSkillTitle(page)
+  const formatTitle = useFormatSkillTitle(page.classGrade)
   return (
     <View className="gap-1 border-b border-border pb-2.5">
       {page.columns.map(({ skill }, index) => (
@@ -133,7 +125,7 @@ export function ColumnKey({ page }: { page: HeatMapPage }): ReactElement {
 /** Each header shows the class's average, and opens a new assignment of its skill. */
 export function ColumnHeaders({ page }: { page: HeatMapPage }): ReactElement {
   const t = useMessages(insightMessages)
-  const formatTitle = useFormatSkillTitle(page)
+  const formatTitle = useFormatSkillTitle(page.classGrade)
   const formatMastery = useFormatMastery()
   const openNewAssignment = useOpenNewAssignment()
   const { layout, columns, firstNumber } = page

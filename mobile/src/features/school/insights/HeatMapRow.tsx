@@ -1,5 +1,6 @@
 import type { Schemas } from '@fanous/api-client'
 import { toMasteryPercent } from '@fanous/domain'
+import { clsx } from 'clsx'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -8,8 +9,10 @@ import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { Icon } from '@/components/primitives/Icon'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
+import { isLongName } from '../isLongName'
 import { CELL_COLORS, type CellStatus, type HeatMapPage } from './heatMap'
 import { insightMessages } from './messages'
 
@@ -49,7 +52,7 @@ export function HeatMapRow({
       <View className="justify-center pe-1" style={{ width: page.layout.nameWidth }}>
         <LocalizedText
           maxFontSizeMultiplier={COMPACT_FONT_SCALE}
-          variant={student.displayName.length > 12 ? 'caption' : 'label'}
+          variant={isLongName(student.displayName) ? 'caption' : 'label'}
           weight={700}
           numberOfLines={3}
         >
@@ -80,17 +83,23 @@ export function HeatMapRow({
 
 export function HeatMapLegend(): ReactElement {
   const t = useMessages(insightMessages)
+  const { isTablet } = useWindowLayout()
   return (
-    <View className="flex-row flex-wrap justify-center gap-x-3 gap-y-1 rounded-b-medium border-2 border-t-0 border-border bg-surface p-2.5">
+    <View className="flex-row flex-wrap justify-center gap-y-1 rounded-b-medium border-2 border-t-0 border-border bg-surface p-2.5">
       {(Object.keys(CELL_COLORS) as CellStatus[]).map((status) => (
-        <View key={status} className="flex-row items-center gap-1">
+        <View
+          key={status}
+          className={clsx('flex-row items-center gap-1.5', isTablet ? 'px-2' : 'w-1/2')}
+        >
           <View
             className="h-3.5 w-3.5 items-center justify-center"
             style={{ backgroundColor: CELL_COLORS[status].fill, borderRadius: 4 }}
           >
             <SupportMark status={status} />
           </View>
-          <LocalizedText variant="caption">{t(status)}</LocalizedText>
+          <LocalizedText variant="caption" maxFontSizeMultiplier={COMPACT_FONT_SCALE}>
+            {t(status)}
+          </LocalizedText>
         </View>
       ))}
     </View>

@@ -6,8 +6,9 @@ import { View } from 'react-native'
 import { QueryView } from '@/components/composites/QueryView'
 import { Card } from '@/components/foundation/Card'
 import { ListRow } from '@/components/foundation/ListRow'
+import { useTextScale } from '@/components/primitives/LocalizedText'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
-import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
+import { useMessages } from '@/i18n/useMessages'
 
 import { SubjectChips } from '../components/SubjectChips'
 import { TabScrollView } from '../components/TabScrollView'
@@ -19,6 +20,7 @@ import { ColumnHeaders, ColumnKey, ColumnPager } from './HeatMapHeader'
 import { HeatMapLegend, HeatMapRow } from './HeatMapRow'
 import { insightMessages } from './messages'
 import { NoSkillsPanel } from './NoSkillsPanel'
+import { useFormatSkillTitle } from './useFormatSkillTitle'
 
 export interface SkillsTabProps {
   grade: number
@@ -44,8 +46,8 @@ function HeatMap({
   onRefresh,
 }: SkillsTabProps & { classSkills: Schemas['ClassSkills']; onRefresh: () => void }): ReactElement {
   const t = useMessages(insightMessages)
-  const language = useInterfaceLanguage()
-  const layout = computeHeatMapLayout(useWindowLayout().width)
+  const formatTitle = useFormatSkillTitle(grade)
+  const layout = computeHeatMapLayout(useWindowLayout().width, useTextScale())
   const { subjects, students, supportGroups } = classSkills
   const [selection, setSelection] = useState({
     subjectId: selectInitialSubject(subjects)?.subject.id,
@@ -98,9 +100,10 @@ function HeatMap({
             {largestGroup && (
               <Card tone="warning" isFlush>
                 <ListRow
+                  testID="review-in-class"
                   tone="warning"
                   leading="hand-holding-heart"
-                  title={t('reviewInClass', { skill: largestGroup.skill.titles[language] })}
+                  title={t('reviewInClass', { skill: formatTitle(largestGroup.skill) })}
                   description={t('supportCount', { count: largestGroup.childIds.length })}
                   onPress={onOpenSupport}
                 />

@@ -14,19 +14,23 @@ import { SkillHeading } from '../components/SkillHeading'
 import { TruncatedList } from '../components/TruncatedList'
 import { sortByName } from '../lists'
 import { insightMessages } from './messages'
+import { useFormatSkillTitle } from './useFormatSkillTitle'
 
 const INITIAL_MEMBER_COUNT = 12
 
 export interface SupportGroupCardProps {
   group: Schemas['SupportGroup']
+  classGrade: number
   classSkills: Pick<Schemas['ClassSkills'], 'students' | 'subjects'>
 }
 
 export function SupportGroupCard({
   group: { skill, childIds },
+  classGrade,
   classSkills,
 }: SupportGroupCardProps): ReactElement {
   const t = useMessages(insightMessages)
+  const formatTitle = useFormatSkillTitle(classGrade)
   const formatMastery = useFormatMastery()
   const openNewAssignment = useOpenNewAssignment()
   const members = sortByName(classSkills.students.filter(({ id }) => childIds.includes(id)))
@@ -39,6 +43,7 @@ export function SupportGroupCard({
     <Card testID={`support-group-${skill.id}`} tone="warning" className="gap-2.5">
       <SkillHeading
         skill={skill}
+        title={formatTitle(skill)}
         description={t('supportCount', { count: members.length })}
         descriptionColor={colors.warning.text}
       />

@@ -24,8 +24,13 @@ import { SupportGroupCard } from './SupportGroupCard'
 
 const INITIAL_ROW_COUNT = 4
 
+export interface SupportTabProps {
+  grade: number
+  students: Schemas['Child'][]
+}
+
 /** Who needs help with what: support groups, absent students and the most-missed items. */
-export function SupportTab({ students }: { students: Schemas['Child'][] }): ReactElement {
+export function SupportTab({ grade, students }: SupportTabProps): ReactElement {
   const t = useMessages(insightMessages)
   const classId = useClassId()
   const skills = useClassSkills(classId)
@@ -52,6 +57,7 @@ export function SupportTab({ students }: { students: Schemas['Child'][] }): Reac
                     <SupportGroupCard
                       key={group.skill.id}
                       group={group}
+                      classGrade={grade}
                       classSkills={classSkills}
                     />
                   ))

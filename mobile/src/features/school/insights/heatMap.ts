@@ -1,6 +1,8 @@
 import type { Schemas } from '@fanous/api-client'
 import { colors, sizes } from '@fanous/design-tokens'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
+
 export type CellStatus = Schemas['SkillCell']['status'] | 'not_started'
 
 export const CELL_COLORS: Record<CellStatus, { fill: string; text: string }> = {
@@ -20,11 +22,12 @@ export interface HeatMapLayout {
   showsTitles: boolean
 }
 
-export function computeHeatMapLayout(windowWidth: number): HeatMapLayout {
+/** The name column grows with `textScale`, so that a word that fits at scale 1 never breaks. */
+export function computeHeatMapLayout(windowWidth: number, textScale: number): HeatMapLayout {
   const showsTitles = windowWidth >= sizes.tabletBreakpoint
   const innerWidth =
     Math.min(windowWidth, sizes.wideColumnWidth) - 2 * sizes.screenMargin - CARD_INSET
-  const nameWidth = showsTitles ? 150 : 90
+  const nameWidth = Math.ceil((showsTitles ? 150 : 90) * Math.min(textScale, COMPACT_FONT_SCALE))
   const minColumnWidth = showsTitles ? 96 : sizes.touchTarget
   return {
     nameWidth,

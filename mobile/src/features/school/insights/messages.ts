@@ -10,6 +10,11 @@ export const insightMessages = defineMessages('schoolInsights', {
     fr: 'Compétences {{first}} à {{last}} sur {{total}}',
     en: 'Skills {{first}} to {{last}} of {{total}}',
   },
+  skillPosition: {
+    ar: 'المهارة {{first}} (من أصل {{total}})',
+    fr: 'Compétence {{first}} sur {{total}}',
+    en: 'Skill {{first}} of {{total}}',
+  },
   previousSkills: { ar: 'المهارات السابقة', fr: 'Compétences précédentes', en: 'Previous skills' },
   nextSkills: { ar: 'المهارات الموالية', fr: 'Compétences suivantes', en: 'Next skills' },
   classAverage: { ar: 'متوسط القسم', fr: 'Moyenne', en: 'Average' },
@@ -61,7 +66,7 @@ export const insightMessages = defineMessages('schoolInsights', {
   },
   assignToGroup: { ar: 'إسناد واجب للمجموعة', fr: 'Donner en devoir', en: 'Assign to this group' },
   missedTitle: {
-    ar: 'الأسئلة الأكثر تعثّرًا',
+    ar: 'أسئلة كثرت فيها الأخطاء',
     fr: 'Questions les plus manquées',
     en: 'Most-missed questions',
   },

@@ -161,7 +161,10 @@ function ReviewStep({ report, draft, onBack }: ReviewStepProps): ReactElement {
             <Notice
               testID="invalid-names"
               tone="danger"
-              message={t('fixNames', { numbers: invalidNumbers.join(', ') })}
+              message={t('fixNames', {
+                count: invalidNumbers.length,
+                numbers: invalidNumbers.join(', '),
+              })}
             />
           )}
           <ErrorNotice error={creation.error} />

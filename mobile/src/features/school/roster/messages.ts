@@ -48,9 +48,16 @@ export const rosterMessages = defineMessages('schoolRoster', {
     en: 'This name is already in the list or the class.',
   },
   fixNames: {
-    ar: 'أسماء تحتاج إلى تصحيح، رقم: {{numbers}}',
-    fr: 'Noms à corriger : n° {{numbers}}',
-    en: 'Names to correct: no. {{numbers}}',
+    ar: {
+      zero: 'يلزم تصحيح الأسماء: {{numbers}}',
+      one: 'يلزم تصحيح الاسم رقم {{numbers}}',
+      two: 'يلزم تصحيح الاسمين: {{numbers}}',
+      few: 'يلزم تصحيح الأسماء: {{numbers}}',
+      many: 'يلزم تصحيح الأسماء: {{numbers}}',
+      other: 'يلزم تصحيح الأسماء: {{numbers}}',
+    },
+    fr: { one: 'Corrigez le nom n° {{numbers}}.', other: 'Corrigez les noms {{numbers}}.' },
+    en: { one: 'Correct name {{numbers}}.', other: 'Correct names {{numbers}}.' },
   },
   submit: {
     ar: {
