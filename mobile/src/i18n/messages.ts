@@ -23,7 +23,7 @@ export const commonMessages = defineMessages('common', {
   errorTitle: { ar: 'تعذّر التحميل', fr: 'Le chargement a échoué', en: 'This did not load' },
   asOfTime: {
     ar: 'آخر تحديث على الساعة {{time}}',
-    fr: 'Données de {{time}}',
+    fr: 'Mis à jour à {{time}}',
     en: 'As of {{time}}',
   },
   asOfDate: {

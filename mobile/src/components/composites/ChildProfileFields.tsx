@@ -43,8 +43,11 @@ export function useChildProfileForm(
 /** Everything that a child's or a student's profile holds. */
 export function ChildProfileFields({
   control,
+  nameLabel,
 }: {
   control: Control<ChildProfileValues>
+  /** Replaces the label and the help that ask for a first name. */
+  nameLabel?: string
 }): ReactElement {
   const t = useMessages(childProfileMessages)
   const {
@@ -61,8 +64,8 @@ export function ChildProfileFields({
       <TextField
         ref={nameRef}
         testID="child-name"
-        label={t('name')}
-        helpText={t('nameHelp')}
+        label={nameLabel ?? t('name')}
+        helpText={nameLabel ? undefined : t('nameHelp')}
         errorMessage={nameError && t(nameError, { limit: LIMITS.displayNameLength })}
         value={name.value}
         onChangeText={name.onChange}

@@ -22,7 +22,7 @@ export function LogoBanner({ title, message, scene }: LogoBannerProps): ReactEle
   return (
     <View className="overflow-hidden rounded-large bg-surfaceInverse">
       {scene && !isShort && (
-        <View style={{ aspectRatio: 2.4 }}>
+        <View style={{ aspectRatio: 2 }}>
           <SceneImage scene={scene} />
         </View>
       )}

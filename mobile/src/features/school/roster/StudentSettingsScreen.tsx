@@ -52,7 +52,7 @@ function StudentSettings({ student }: { student: Schemas['Child'] }): ReactEleme
 
   return (
     <>
-      <ChildProfileFields control={form.control} />
+      <ChildProfileFields control={form.control} nameLabel={t('name')} />
       <SaveButton {...saving} />
       <ListGroup>
         <ListRow

@@ -92,7 +92,7 @@ export const rosterMessages = defineMessages('schoolRoster', {
   deleteStudent: { ar: 'حذف التلميذ(ة)', fr: 'Supprimer l’élève', en: 'Delete the student' },
   deleteBody: {
     ar: 'سيُمحى ملف {{name}} نهائيًا مع التقدّم والأوسمة، ويتوقف رمز الدخول فورًا.',
-    fr: 'Le profil de {{name}}, ses progrès et ses badges seront effacés définitivement. Son code cesse aussitôt de fonctionner.',
+    fr: 'Le profil « {{name}} », ses progrès et ses badges seront effacés définitivement. Son code cesse aussitôt de fonctionner.',
     en: '{{name}}’s profile, progress and badges will be erased for good. The code stops working at once.',
   },
 })
