@@ -3,7 +3,7 @@ import {
   finishGame,
   finishQuiz,
   importRecitation,
-  installVoices,
+  installPendingVoices,
   openActivity,
   strokeCanvas,
   tapCanvas,
@@ -12,7 +12,7 @@ import {
 import { scenario } from '../support/screenshots'
 
 scenario('stories', async ({ api, device, language, capture }) => {
-  await installVoices(device)
+  await installPendingVoices(device)
   await openActivity(api, device, 'open-stories', { grade: 1, contentLanguage: language })
   await device.getByTestId('story-zahra-in-the-snow').locator('img').waitFor()
   await capture('stories-list')
@@ -56,7 +56,7 @@ scenario('stories without a connection', async ({ api, device, language, capture
 
 for (const grade of [1, 5]) {
   scenario(`games in grade ${grade}`, async ({ api, device, language, capture }) => {
-    await installVoices(device)
+    await installPendingVoices(device)
     await openActivity(api, device, 'open-games', { grade, contentLanguage: language })
     for (const gameId of ['game-sprint', 'game-catch', 'game-pairs']) {
       await device.tap(gameId)

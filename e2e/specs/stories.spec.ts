@@ -3,7 +3,7 @@ import { OPERATOR } from '@fanous/dev'
 import {
   createTone,
   finishQuiz,
-  installVoices,
+  installPendingVoices,
   openActivity,
   turnToStoryEnd,
 } from '../support/activities'
@@ -60,7 +60,7 @@ test('the highlight follows the voice, and a tapped word is spoken alone', async
   api,
   device,
 }) => {
-  await installVoices(device)
+  await installPendingVoices(device)
   await openActivity(api, device, 'open-stories', CHILD)
   await device.tap('story-three-oranges')
   await expect(device.getByTestId('highlighted-word')).toHaveText('was')
@@ -97,7 +97,7 @@ test('an uploaded page recording is downloaded, and replaces the voice offline',
     body,
   })
   const { url } = await upload.json()
-  await installVoices(device)
+  await installPendingVoices(device)
   await device.page.addInitScript(`addEventListener('DOMContentLoaded', () => {
     const { play } = HTMLAudioElement.prototype
     HTMLAudioElement.prototype.play = function () {

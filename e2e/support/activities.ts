@@ -31,7 +31,7 @@ export async function openActivity(
 }
 
 /** Gives the device a voice that reports the start of the second word, and never finishes. */
-export async function installVoices(device: Device): Promise<void> {
+export async function installPendingVoices(device: Device): Promise<void> {
   await device.page.addInitScript(`
     window.spokenTexts = []
     window.FANOUS_SERVICE_OVERRIDES = { speech: {

@@ -45,7 +45,7 @@ function findSmallControls(page: Page): Promise<string[]> {
     .evaluateAll(
       (controls: HTMLElement[], minSize) =>
         controls
-          .filter((control) => !control.closest('[aria-hidden=true]'))
+          .filter((control) => control.isConnected && !control.closest('[aria-hidden=true]'))
           .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < minSize)
           .map(
             ({ dataset, ariaLabel, offsetWidth, offsetHeight }) =>
@@ -87,5 +87,3 @@ export const scenario = test.extend<{ capture: Capture }>({
     })
   },
 })
-
-export { expect }
