@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { useStore } from 'zustand'
 
 import { Icon } from '@/components/primitives/Icon'
-import { LocalizedText } from '@/components/primitives/LocalizedText'
+import { LocalizedText, useTextScale } from '@/components/primitives/LocalizedText'
 import { TouchTarget } from '@/components/primitives/TouchTarget'
 import { useAnnouncement } from '@/hooks/useAnnouncement'
 import { useKeyboardHeight } from '@/hooks/useKeyboardHeight'
@@ -19,6 +19,8 @@ const ICONS = { success: 'circle-check', info: 'circle-info', warning: 'triangle
 
 const HEADER_CLEARANCE = 68
 const FOOTER_CLEARANCE = 96
+/** At font scale 1. The retry button wraps below a message that would be narrower. */
+const MIN_MESSAGE_WIDTH = 120
 
 /**
  * Shows the current toast, clear of the back and main buttons. It is above the footer in the
@@ -27,6 +29,7 @@ const FOOTER_CLEARANCE = 96
 export function ToastHost(): ReactElement | null {
   const t = useMessages(commonMessages)
   const language = useInterfaceLanguage()
+  const fontScale = useTextScale()
   const insets = useSafeAreaInsets()
   const { toast, dismissToast } = useStore(useRuntime().toastStore)
   const isAdultActive = useSessionStore(({ active }) => active.type === 'adult')
@@ -71,7 +74,8 @@ export function ToastHost(): ReactElement | null {
           <LocalizedText
             variant="label"
             color={colors.text.inverse}
-            className="min-w-28 flex-1 py-3"
+            className="flex-1 py-3"
+            style={{ minWidth: MIN_MESSAGE_WIDTH * fontScale }}
           >
             {message}
           </LocalizedText>
