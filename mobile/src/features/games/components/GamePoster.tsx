@@ -53,7 +53,8 @@ export function GamePoster({
           guideId="atlas"
           pose={pose}
           size={figureSize}
-          isFacingStart
+          // Mirroring this pose would reverse its question mark.
+          isFacingStart={pose !== 'think'}
           isAnimated={isAnimated}
         />
       </View>

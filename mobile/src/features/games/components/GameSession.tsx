@@ -22,6 +22,7 @@ import { useHardwareBack } from '@/hooks/useHardwareBack'
 import { useOnBackground } from '@/hooks/useOnBackground'
 import { useRuntime } from '@/hooks/useRuntime'
 import { useStopwatch } from '@/hooks/useStopwatch'
+import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { commonMessages } from '@/i18n/messages'
 import { useMessages } from '@/i18n/useMessages'
 
@@ -30,8 +31,11 @@ import { CatchBoard } from './CatchBoard'
 import { GameHeader } from './GameHeader'
 import { PairBoard } from './PairBoard'
 import { SprintBoard } from './SprintBoard'
+import { SprintTrack } from './SprintTrack'
 
 const BOARDS = { 'game-sprint': SprintBoard, 'game-pairs': PairBoard, 'game-catch': CatchBoard }
+/** The number of correct answers that completes the track; a timed sprint has more rounds. */
+const SPRINT_TRACK_STEPS = 20
 
 export interface GameSessionProps {
   settings: GameSettings
@@ -50,6 +54,7 @@ export function GameSession({
   const t = useMessages(gameMessages)
   const tCommon = useMessages(commonMessages)
   const insets = useSafeAreaInsets()
+  const { isShort } = useWindowLayout()
   const { narrator, playEffect } = useRuntime()
   const [roundIndex, setRoundIndex] = useState(0)
   const [responses, setResponses] = useState<LessonResponse[]>([])
@@ -133,6 +138,11 @@ export function GameSession({
             isPaused={isPaused || isOver}
             onAnswer={recordAnswer}
             onRoundEnd={endRound}
+          />
+        )}
+        {settings.gameId === 'game-sprint' && !isShort && (
+          <SprintTrack
+            progress={Math.min(correctCount / Math.min(rounds.length, SPRINT_TRACK_STEPS), 1)}
           />
         )}
       </View>

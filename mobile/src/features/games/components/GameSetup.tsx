@@ -35,7 +35,8 @@ export function GameSetup({ records, files, onStart }: GameSetupProps): ReactEle
   const language = useInterfaceLanguage()
   const { subjects, skills } = useCatalog()
   const progress = useChildProgress()
-  const { height, isShort } = useWindowLayout()
+  const { height, isShort, isTall } = useWindowLayout()
+  const posterHeightRatio = isTall ? 0.45 : isShort ? 0.2 : 0.27
   const [subjectId, setSubjectId] = useState<string>()
   const { gameId, mode, grade } = records.settings
   const rules = t(`${gameId}-${mode}`)
@@ -81,7 +82,7 @@ export function GameSetup({ records, files, onStart }: GameSetupProps): ReactEle
         />
       }
     >
-      <GamePoster gameId={gameId} height={Math.round(height * (isShort ? 0.2 : 0.27))} isAnimated />
+      <GamePoster gameId={gameId} height={Math.round(height * posterHeightRatio)} isAnimated />
       <LocalizedText variant="bodyLarge" weight={700} align="center">
         {rules}
       </LocalizedText>

@@ -50,6 +50,7 @@ export function PairBoard({
   const [selection, setSelection] = useState<Selection>({})
   const [matched, setMatched] = useState<GameQuestion[]>([])
   const answerTexts = questions.map((question) => getCorrectOption(question).content.text)
+  const isCrowded = isShort && questions.length > 3
   const fullPictureHeight = isTall ? 112 : 80
   const isMismatch = selection.prompt !== undefined && selection.answer !== undefined
   useTimeout(isMismatch ? MISMATCH_FEEDBACK_MS : null, () => setSelection({}))
@@ -98,7 +99,7 @@ export function PairBoard({
       : getCorrectOption(question).content
     const maxWidth = contentWidth * COLUMN_RATIOS[side] - 32
     const captionVariant = isTablet || questions.length <= 3 ? 'bodyLarge' : 'body'
-    const maxAnswerVariant = isShort ? 'title' : 'numeral'
+    const maxAnswerVariant = isCrowded ? 'title' : 'numeral'
     const answerVariant = selectFittingVariant(
       answerTexts,
       maxWidth,
@@ -118,7 +119,7 @@ export function PairBoard({
           state={state}
           textVariant={isPrompt ? captionVariant : answerVariant}
           maxWidth={maxWidth}
-          pictureHeight={isShort && questions.length > 3 ? 56 : fullPictureHeight}
+          pictureHeight={isCrowded ? 56 : fullPictureHeight}
           disabled={state === 'correct'}
           className="grow"
           style={[{ minHeight: 88 }, state === 'idle' && !isPrompt && IDLE_ANSWER_STYLE]}
