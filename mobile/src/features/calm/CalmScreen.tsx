@@ -105,7 +105,7 @@ export function CalmScreen(): ReactElement {
         />
       }
     >
-      <View className="grow items-center justify-center overflow-hidden rounded-large bg-surfaceInverse px-4 py-2">
+      <View className="grow items-center justify-center gap-2 overflow-hidden rounded-large bg-surfaceInverse px-4 py-2">
         <StarPattern opacity={0.06} />
         <BreathingFlower
           phase={null}

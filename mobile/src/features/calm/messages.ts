@@ -13,7 +13,7 @@ export const calmMessages = defineMessages('calm', {
   },
   'calm-long-exhale-description': {
     ar: 'أشمّ الوردة، ثم أنفخ طويلًا. مناسب قبل النوم.',
-    fr: 'Sens la fleur, puis souffle longtemps. Bien avant de dormir.',
+    fr: 'Sens la fleur, puis souffle longtemps. Idéal avant de dormir.',
     en: 'Smell the flower, then blow out slowly. Good before sleep.',
   },
   'calm-square-description': {

@@ -22,6 +22,7 @@ import { useWindowLayout } from '@/hooks/useWindowLayout'
 import { commonMessages } from '@/i18n/messages'
 import { getErrorMessage } from '@/i18n/systemMessages'
 import { useMessages } from '@/i18n/useMessages'
+import { isolateForeignText } from '@/lib/textDirection'
 
 import { CodeCells } from './components/CodeCells'
 import { LockoutCountdown } from './components/LockoutCountdown'
@@ -95,7 +96,7 @@ export function CodeEntryScreen(): ReactElement {
     {
       value: SUBMIT,
       testID: 'submit-code',
-      text: status === 'checking' ? tCommon('loading') : t('enter'),
+      text: status === 'checking' ? isolateForeignText(tCommon('loading'), 'ltr') : t('enter'),
       span: 3,
       isDisabled: isIncomplete,
       ...getButtonColors('brand', isIncomplete),

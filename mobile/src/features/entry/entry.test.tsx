@@ -70,7 +70,7 @@ test('a profile with unsent work cannot be removed until that work is sent', asy
   await answerItems(8)
 
   await pressInTurn('close-summary', 'tab-profile', 'remove-profile', 'confirm')
-  expect(screen.getByText(/not sent yet/)).toBeOnTheScreen()
+  expect(screen.getByText(/not been sent yet/)).toBeOnTheScreen()
 
   services.setConnected(true)
   await pressInTurn('confirm')

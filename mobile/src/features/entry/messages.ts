@@ -30,7 +30,7 @@ export const entryMessages = defineMessages('entry', {
   codeLocked: {
     ar: 'استراحة قصيرة! أطلب رمزي من شخص كبير.',
     fr: 'Petite pause ! Demande ton code à un adulte.',
-    en: 'Little break! Ask an adult for your code.',
+    en: 'Time for a break! Ask an adult for your code.',
   },
   codeField: { ar: 'الرمز المكتوب', fr: 'Code saisi', en: 'Code typed' },
   enter: { ar: 'دخول', fr: 'Entrer', en: 'Enter' },

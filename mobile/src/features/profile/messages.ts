@@ -33,8 +33,8 @@ export const profileMessages = defineMessages('profile', {
   },
   interrupted: {
     ar: 'الجاهز: {{done}} من {{total}}. الباقي عند عودة الإنترنت.',
-    fr: '{{done}} sur {{total}} sont prêtes. La suite attend Internet.',
-    en: '{{done}} of {{total}} are ready. The rest waits for the Internet.',
+    fr: 'Prêtes : {{done}} sur {{total}}. La suite arrivera avec Internet.',
+    en: '{{done}} of {{total}} ready. The rest need the Internet.',
   },
   storage_full: {
     ar: 'ذاكرة الهاتف ممتلئة. يلزم توفير بعض المساحة.',
@@ -45,7 +45,7 @@ export const profileMessages = defineMessages('profile', {
   synced: {
     ar: 'تم إرسال كل الأنشطة',
     fr: 'Toutes tes activités sont envoyées',
-    en: 'All your activities are sent',
+    en: 'All your activities have been sent',
   },
   pending: {
     ar: {
@@ -78,7 +78,7 @@ export const profileMessages = defineMessages('profile', {
   },
   removeBlocked: {
     ar: 'هناك أنشطة لم تُرسل بعد. يلزم الاتصال بالإنترنت أولًا حتى لا تضيع.',
-    fr: 'Des activités ne sont pas encore envoyées. Il faut d’abord Internet, pour ne pas les perdre.',
-    en: 'Some activities are not sent yet. Connect to the Internet first, so that they are not lost.',
+    fr: 'Des activités n’ont pas encore été envoyées. Connecte-toi d’abord à Internet pour ne pas les perdre.',
+    en: 'Some activities have not been sent yet. Connect to the Internet first, so that they are not lost.',
   },
 })

@@ -61,7 +61,9 @@ function MapHeader({
   const language = useInterfaceLanguage()
   const router = useRouter()
   const masteredCount = nodes.filter(({ status }) => status === 'mastered').length
-  const details = `${formatGrade(grade, language)} · ${t('masteredCount', { count: masteredCount, total: nodes.length })}`
+  const countText =
+    nodes.length > 0 && t('masteredCount', { count: masteredCount, total: nodes.length })
+  const details = [formatGrade(grade, language), countText].filter(Boolean).join(' · ')
   return (
     <ContentColumn className="flex-row items-center gap-2">
       <IconButton

@@ -35,7 +35,11 @@ function useCardContent({ skill, reason }: NextActivity): CardContent {
   const dueDate = useActiveChild(
     ({ assignments }) => assignments.find(({ skillId }) => skillId === skill.id)?.dueDate,
   )
-  const dueText = dueDate && t('dueDate', { date: formatDate(dueDate, language) })
+  const dueText =
+    dueDate &&
+    t('dueDate', {
+      date: formatDate(dueDate, language, { day: 'numeric', month: 'short' }),
+    }).replaceAll(' ', '\u00A0')
   return {
     caption: [t(reason), subject?.shortNames[language], dueText].filter(Boolean).join(' · '),
     title: skill.titles[language],

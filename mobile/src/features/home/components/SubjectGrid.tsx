@@ -1,6 +1,7 @@
 import { colors, type ColorScale, cornerRadius, getSubjectColors } from '@fanous/design-tokens'
 import { listSkills, listSubjectsForGrade, summarizeMastery } from '@fanous/domain'
 import greenBook from '@iconify-icons/fluent-emoji-flat/green-book'
+import { clsx } from 'clsx'
 import { useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
@@ -33,9 +34,9 @@ interface TileProps {
   onPress: () => void
 }
 
-function TileTag({ tag }: { tag: string }): ReactElement {
+function TileTag({ tag, className }: { tag: string; className: string }): ReactElement {
   return (
-    <View className="absolute -top-2 end-1 rounded-full bg-surfaceInverse px-2">
+    <View className={clsx('absolute rounded-full bg-surfaceInverse px-2', className)}>
       <LocalizedText
         variant="caption"
         weight={700}
@@ -75,7 +76,7 @@ function ArchTile({ testID, name, scale, renderIcon, tag, onPress }: TileProps):
           {name}
         </LocalizedText>
       </View>
-      {tag && <TileTag tag={tag} />}
+      {tag && <TileTag tag={tag} className="-top-0.5 end-0" />}
     </RaisedSurface>
   )
 }
@@ -110,7 +111,7 @@ function MasteryTile({
         </LocalizedText>
         {mastery !== undefined && <ProgressBar value={mastery} color={scale.fill} height={6} />}
       </View>
-      {tag && <TileTag tag={tag} />}
+      {tag && <TileTag tag={tag} className="-top-2 end-1" />}
     </RaisedSurface>
   )
 }

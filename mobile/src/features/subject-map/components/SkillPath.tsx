@@ -84,6 +84,13 @@ export function SkillPath({
       {!scene && <StarPattern color={colors.border} opacity={0.6} />}
       <View style={{ height: sceneHeight }}>
         {scene && <SceneImage scene={scene} focus={scene === 'medina' ? 0.5 : 0.8} />}
+        {/* This scene's road is cut off by its bottom edge. */}
+        {scene === 'mountains' && (
+          <LinearGradient
+            colors={[`${palette.ground}00`, palette.ground]}
+            style={{ marginTop: 'auto', height: FADE_HEIGHT }}
+          />
+        )}
       </View>
       <ScrollView
         ref={scrollView}
