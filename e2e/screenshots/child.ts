@@ -71,6 +71,7 @@ scenario('child tabs', async ({ api, device, language, capture }) => {
   })
   await playHistory(api, child, { dayCount: 6, lessonsPerDay: 2, subjectIds: ['mathematics'] })
   await device.signInChild(child)
+  await device.getByTestId('sync-indicator').waitFor({ state: 'hidden' })
   await capture('home')
   await capture('home-end', device.getByTestId('open-quran'))
   await device.tap('streak')
