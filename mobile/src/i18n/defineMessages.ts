@@ -3,6 +3,8 @@ import { createInstance } from 'i18next'
 
 import { getDirection, isolateForeignText } from '@/lib/textDirection'
 
+import { formatInteger } from './format'
+
 type LatinPlural = Record<'one' | 'other', string>
 type ArabicPlural = Record<'zero' | 'one' | 'two' | 'few' | 'many' | 'other', string>
 
@@ -68,7 +70,7 @@ export function createTranslate<Key extends string>(
     const replace = Object.fromEntries(
       Object.entries(values).map(([name, value]) => [
         name,
-        isolateForeignText(String(value), direction),
+        name === 'count' ? formatInteger(value) : isolateForeignText(String(value), direction),
       ]),
     )
     const text = i18n.t(key, {

@@ -103,3 +103,9 @@ test.each([
 ])('French elision turns "%s" into "%s"', (text, expected) => {
   expect(addFrenchElision(text)).toBe(expected)
 })
+
+test('a count is grouped by thousands', () => {
+  const t = createTranslate(commonMessages, 'en')
+
+  expect(t('pointCount', { count: 25_000 })).toBe('25\u00A0000 points')
+})

@@ -28,7 +28,7 @@ export const commonMessages = defineMessages('common', {
   },
   asOfDate: {
     ar: 'آخر تحديث يوم {{date}} على الساعة {{time}}',
-    fr: 'Données du {{date}} à {{time}}',
+    fr: 'Mis à jour le {{date}} à {{time}}',
     en: 'As of {{date}}, {{time}}',
   },
   notUpToDate: { ar: 'تعذّر التحديث', fr: 'Mise à jour impossible', en: 'Could not refresh' },

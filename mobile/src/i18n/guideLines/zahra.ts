@@ -39,7 +39,7 @@ export const zahraLines: GuideLines = {
     ['بالمحاولة نتعلم.', 'C’est en essayant qu’on apprend.', 'Trying is how we learn.'],
     ['على مهل، سنصل.', 'Doucement, on va y arriver.', 'Gently does it. We’ll get there.'],
     ['الخطأ جزء من الطريق.', 'Se tromper fait partie du chemin.', 'Mistakes are part of the path.'],
-    ['نتنفس، ثم نفهم.', 'On respire, et on comprend.', 'We breathe, then we understand.'],
+    ['نتنفس، ثم نفهم.', 'On respire, et on comprend.', 'Take a breath, and let’s look again.'],
     ['محاولة شجاعة. هذا هو الشرح.', 'Bel essai. Je t’explique.', 'A brave try. Let me explain.'],
     [
       'البذرة تحتاج وقتًا لتنمو.',

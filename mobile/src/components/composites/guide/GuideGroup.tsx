@@ -21,6 +21,8 @@ const POSITIONS: {
 ]
 
 export function GuideGroup({ width, pose }: { width: number; pose?: GuidePose }): ReactElement {
+  // Mirroring would reverse the question mark of this pose.
+  const canMirror = pose !== 'think'
   return (
     <DirectionView direction="ltr" style={{ width, height: width * 0.56 }}>
       {POSITIONS.map(({ guideId, left, bottom, size, isFacingStart }) => (
@@ -28,7 +30,12 @@ export function GuideGroup({ width, pose }: { width: number; pose?: GuidePose })
           key={guideId}
           style={{ position: 'absolute', left: left * width, bottom: bottom * width }}
         >
-          <Guide guideId={guideId} pose={pose} size={size * width} isFacingStart={isFacingStart} />
+          <Guide
+            guideId={guideId}
+            pose={pose}
+            size={size * width}
+            isFacingStart={isFacingStart && canMirror}
+          />
         </View>
       ))}
     </DirectionView>
