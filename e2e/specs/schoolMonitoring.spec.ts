@@ -91,6 +91,6 @@ test('a parent makes the suggested skill the next activity, and sees the result 
   await playHistory(api, child, {})
   await expect(device.getByTestId('progress-points')).toContainText('100')
   await expect(device.getByTestId('week-sentence')).toContainText(
-    'Sami a terminé 1 activité en 1 jour.',
+    'Sami a terminé 1 activité sur 1 jour.',
   )
 })
