@@ -1,21 +1,18 @@
 import type { Schemas } from '@fanous/api-client'
-import fire from '@iconify-icons/fluent-emoji-flat/fire'
 import seedling from '@iconify-icons/fluent-emoji-flat/seedling'
-import star from '@iconify-icons/fluent-emoji-flat/star'
-import trophy from '@iconify-icons/fluent-emoji-flat/trophy'
 import { useLocalSearchParams, useRouter } from 'expo-router'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { ChildTotals } from '@/components/composites/ChildTotals'
 import { QueryView } from '@/components/composites/QueryView'
 import { RecentActivityRow } from '@/components/composites/RecentActivityRow'
 import { TabletColumns } from '@/components/composites/TabletColumns'
 import { IconButton } from '@/components/foundation/IconButton'
 import { Screen } from '@/components/foundation/Screen'
-import { StatTile } from '@/components/foundation/StatTile'
 import { StatusPanel } from '@/components/foundation/StatusPanel'
 import { useGuardian } from '@/hooks/useGuardian'
-import { formatGrade, formatInteger } from '@/i18n/format'
+import { formatGrade } from '@/i18n/format'
 import { commonMessages } from '@/i18n/messages'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
@@ -95,26 +92,7 @@ function FullReport({ report }: { report: Schemas['ChildReport'] }): ReactElemen
   const { summary, displayName } = report.child
   return (
     <>
-      <View className="flex-row gap-2">
-        <StatTile
-          testID="progress-streak"
-          emoji={fire}
-          value={String(summary.streak)}
-          label={t('streak', { count: summary.streak })}
-        />
-        <StatTile
-          testID="progress-points"
-          emoji={star}
-          value={formatInteger(summary.points)}
-          label={t('points')}
-        />
-        <StatTile
-          testID="progress-mastered"
-          emoji={trophy}
-          value={String(summary.masteredSkillCount)}
-          label={t('mastered', { count: summary.masteredSkillCount })}
-        />
-      </View>
+      <ChildTotals testID="progress" summary={summary} />
       <WeekSentence name={displayName} week={report.week} />
       <TabletColumns>
         <View className="gap-3">

@@ -47,31 +47,6 @@ export const parentMessages = defineMessages('parent', {
     en: 'Last active {{date}}',
   },
   averageMastery: { ar: 'نسبة الإتقان', fr: 'Maîtrise', en: 'Mastery' },
-  streak: {
-    ar: {
-      zero: 'أيام متتالية',
-      one: 'أيام متتالية',
-      two: 'أيام متتالية',
-      few: 'أيام متتالية',
-      many: 'أيام متتالية',
-      other: 'أيام متتالية',
-    },
-    fr: { one: 'jour de suite', other: 'jours de suite' },
-    en: { one: 'day streak', other: 'day streak' },
-  },
-  points: { ar: 'النقاط', fr: 'points', en: 'points' },
-  mastered: {
-    ar: {
-      zero: 'مهارات متقنة',
-      one: 'مهارات متقنة',
-      two: 'مهارات متقنة',
-      few: 'مهارات متقنة',
-      many: 'مهارات متقنة',
-      other: 'مهارات متقنة',
-    },
-    fr: { one: 'maîtrisée', other: 'maîtrisées' },
-    en: { one: 'mastered', other: 'mastered' },
-  },
   supportSkills: {
     ar: {
       zero: 'لا مهارة تحتاج إلى دعم',
