@@ -4,6 +4,7 @@ import { clsx } from 'clsx'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { DirectionView } from '@/components/primitives/DirectionView'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useMessages } from '@/i18n/useMessages'
@@ -38,7 +39,7 @@ export function AccessCodeDisplay({ code }: { code: string }): ReactElement {
               variant="title"
               align="center"
               color={scale.text}
-              maxFontSizeMultiplier={1.2}
+              maxFontSizeMultiplier={COMPACT_FONT_SCALE}
             >
               {character}
             </LocalizedText>

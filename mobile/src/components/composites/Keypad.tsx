@@ -2,6 +2,7 @@ import { colors } from '@fanous/design-tokens'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
+import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import {
   MUTED_SURFACE,
   RaisedSurface,
@@ -83,7 +84,7 @@ export function Keypad({
                         variant={text.length > 1 ? 'heading' : 'title'}
                         color={color}
                         align="center"
-                        maxFontSizeMultiplier={1.2}
+                        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
                       >
                         {text}
                       </LocalizedText>
