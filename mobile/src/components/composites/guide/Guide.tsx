@@ -21,7 +21,7 @@ export interface GuideProps {
   guideId: GuideId
   pose?: GuidePose
   size: number
-  /** A guide faces the end of the line unless this is set. */
+  /** A guide faces the end of the line unless this is set. `think` ignores it, to keep its question mark. */
   isFacingStart?: boolean
   isAnimated?: boolean
 }
@@ -34,7 +34,7 @@ export const Guide = memo(function Guide({
   isFacingStart = false,
   isAnimated = true,
 }: GuideProps) {
-  const isMirrored = (useDirection() === 'rtl') !== isFacingStart
+  const isMirrored = (useDirection() === 'rtl') !== (isFacingStart && pose !== 'think')
   const canAnimate = useCanAnimate()
   // A drawing has over a hundred shapes, so the text and buttons around it are painted first.
   const drawnPose = useAfterPaint<GuidePose | null>(pose, null)

@@ -21,8 +21,6 @@ const POSITIONS: {
 ]
 
 export function GuideGroup({ width, pose }: { width: number; pose?: GuidePose }): ReactElement {
-  // Mirroring would reverse the question mark of this pose.
-  const canMirror = pose !== 'think'
   return (
     <DirectionView direction="ltr" style={{ width, height: width * 0.56 }}>
       {POSITIONS.map(({ guideId, left, bottom, size, isFacingStart }) => (
@@ -30,12 +28,7 @@ export function GuideGroup({ width, pose }: { width: number; pose?: GuidePose })
           key={guideId}
           style={{ position: 'absolute', left: left * width, bottom: bottom * width }}
         >
-          <Guide
-            guideId={guideId}
-            pose={pose}
-            size={size * width}
-            isFacingStart={isFacingStart && canMirror}
-          />
+          <Guide guideId={guideId} pose={pose} size={size * width} isFacingStart={isFacingStart} />
         </View>
       ))}
     </DirectionView>

@@ -53,8 +53,7 @@ export function GamePoster({
           guideId="atlas"
           pose={pose}
           size={figureSize}
-          // Mirroring this pose would reverse its question mark.
-          isFacingStart={pose !== 'think'}
+          isFacingStart
           isAnimated={isAnimated}
         />
       </View>
