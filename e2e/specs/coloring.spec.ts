@@ -49,6 +49,19 @@ test('a fill colors only its region in the saved image, and earns 5 points', asy
     .toEqual([{ activity_id: 'coloring-nour' }])
 })
 
+test('a template opens when its picture loads during the press', async ({ api, device }) => {
+  await device.network.hold(/\/catalog\/activities\/coloring-/)
+  await openActivity(api, device, 'open-coloring', {})
+  const tile = device.getByTestId('coloring-blank')
+  await tile.hover()
+  await device.page.mouse.down()
+  await device.network.restore()
+  await tile.locator('img').waitFor()
+  await device.page.mouse.up()
+
+  await expect(device.getByTestId('drawing-editor')).toBeVisible()
+})
+
 test('an autosaved drawing reopens after a restart, and can be erased', async ({ api, device }) => {
   await openActivity(api, device, 'open-coloring', {})
   await device.tap('coloring-blank')

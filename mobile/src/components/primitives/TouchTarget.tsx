@@ -21,6 +21,8 @@ export function TouchTarget({
   return (
     <Pressable
       role="button"
+      // A press that starts on a child is lost if that child unmounts, as a loading placeholder does.
+      pointerEvents="box-only"
       {...pressableProps}
       onPressIn={() => setIsPressed(true)}
       onPressOut={() => setIsPressed(false)}

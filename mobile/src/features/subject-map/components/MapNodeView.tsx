@@ -107,6 +107,8 @@ export function MapNodeView({
         [isLabelOnRight ? 'left' : 'right']: edgeDistance,
       }}
       pressedStyle={{ transform: [{ translateY: 3 }] }}
+      // The label can lie outside the node's bounds, and must still receive the press.
+      pointerEvents="auto"
       onPress={onPress}
     >
       <View testID={`status-${status}`}>
