@@ -67,7 +67,7 @@ function PromptHeader({
   const isLarge = isTall || (ageBand === 'early' && !isShort && !hasFigure)
   const guideSize = isTall ? 180 : isLarge ? 136 : isShort ? 84 : 108
   const runRatio =
-    estimateLongestRunWidth(lead, textScale) / (contentWidth - guideSize - BUBBLE_INSET)
+    estimateLongestRunWidth(lead.text, textScale) / (contentWidth - guideSize - BUBBLE_INSET)
   const listenButton = (
     <ListenButton parts={spokenParts} variant={ageBand === 'secondary' ? 'outline' : 'brand'} />
   )

@@ -1,12 +1,14 @@
-import type { TextVariant } from '@fanous/design-tokens'
-import type { Picture, RichText } from '@fanous/domain'
+import { textStyles, type TextVariant } from '@fanous/design-tokens'
+import { countLetters, FORMULA_FONT_SIZE, type Picture, type RichText } from '@fanous/domain'
 
-const INVISIBLE_CHARACTERS = /[\u064B-\u0652\u2066-\u2069]/g
-/** The average advance of a character, in dp, at the size that formulas are typeset for. */
-const CHARACTER_WIDTH = 11
+/** The average advance of a character in bold text, in em. */
+const CHARACTER_WIDTH_RATIO = 0.56
+const DESCENDING_VARIANTS: TextVariant[] = ['numeral', 'title', 'bodyLarge', 'body', 'label']
+const MAX_FITTED_LINE_COUNT = 2
 
+/** Estimates the width in dp at `FORMULA_FONT_SIZE`, so that it adds up with the widths of formulas. */
 function estimatePlainWidth(text: string, textScale: number): number {
-  return text.replace(INVISIBLE_CHARACTERS, '').length * CHARACTER_WIDTH * textScale
+  return countLetters(text) * CHARACTER_WIDTH_RATIO * FORMULA_FONT_SIZE * textScale
 }
 
 /** Estimates the width of a text on one line, in dp, to choose a layout before anything is drawn. */
@@ -27,7 +29,7 @@ export function estimateTextWidth(
 }
 
 /** Estimates the width of the longest run that cannot wrap, such as a sum held by no-break spaces. */
-export function estimateLongestRunWidth({ text }: RichText, textScale: number): number {
+export function estimateLongestRunWidth(text: string, textScale: number): number {
   return Math.max(...text.split(/[ \n]/).map((run) => estimatePlainWidth(run, textScale)))
 }
 
@@ -53,4 +55,24 @@ export function selectTextVariant(width: number, availableWidth: number): TextVa
   if (ratio <= 0.8) return 'title'
   if (ratio <= 1) return 'heading'
   return ratio <= 1.2 ? 'bodyLarge' : 'body'
+}
+
+/** Returns the largest variant up to `maxVariant` in which `texts` fit a tile that cannot grow, in whole words. */
+export function selectFittingVariant(
+  texts: string[],
+  availableWidth: number,
+  textScale: number,
+  maxVariant: TextVariant = 'title',
+): TextVariant {
+  const lineWidth = Math.max(
+    ...texts.flatMap((text) => [
+      estimatePlainWidth(text, textScale) / MAX_FITTED_LINE_COUNT,
+      estimateLongestRunWidth(text, textScale),
+    ]),
+  )
+  const maxFontSize = Math.min(
+    textStyles[maxVariant].fontSize,
+    (FORMULA_FONT_SIZE * availableWidth) / lineWidth,
+  )
+  return DESCENDING_VARIANTS.find((name) => textStyles[name].fontSize <= maxFontSize) ?? 'caption'
 }

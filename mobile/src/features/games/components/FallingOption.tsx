@@ -10,11 +10,10 @@ import {
 } from '@/components/composites/item/OptionTile'
 import { PictureView } from '@/components/composites/item/PictureView'
 import { RichTextView } from '@/components/composites/item/RichTextView'
+import { selectFittingVariant } from '@/components/composites/item/textLayout'
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
 import { useTextScale } from '@/components/primitives/LocalizedText'
 import { SvgImage } from '@/components/primitives/SvgImage'
-
-import { selectFittingVariant } from '../fittingVariant'
 
 export const OPTION_HEIGHT = 140
 const FRAME_COLORS = [colors.warning.fill, colors.subject.arabic.fill, colors.accent.edge]

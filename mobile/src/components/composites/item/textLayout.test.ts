@@ -1,4 +1,4 @@
-import { selectFittingVariant } from './fittingVariant'
+import { selectFittingVariant } from './textLayout'
 
 test('the longest word sets the variant of all texts', () => {
   expect(selectFittingVariant(['a', 'cat'], 100, 1)).toBe('title')
