@@ -14,6 +14,8 @@ import { getDirectionMark, getScript, needsIsolation } from '@/lib/textDirection
 import { useDirection } from './DirectionView'
 
 const MAX_FONT_SCALE = 1.5
+/** In em. A hamza under a shadda and a damma rises above the line. */
+const VOCALIZED_PADDING = 0.2
 export const MONOSPACE_FONT = Platform.select({ ios: 'Menlo', default: 'monospace' })
 
 export interface LocalizedTextProps extends TextProps {
@@ -29,6 +31,14 @@ const ALIGNMENT_CLASSES = { start: 'text-left', center: 'text-center', end: 'tex
 /** Returns the factor by which the system's font size setting enlarges a `LocalizedText`. */
 export function useTextScale(): number {
   return Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE)
+}
+
+/** Returns the height, in dp, of a `LocalizedText` that shows `text` on one line. */
+export function getSingleLineHeight(text: string, variant: TextVariant, textScale: number): number {
+  const { fontSize, lineHeight } = textStyles[variant]
+  const script = getScript(text)
+  const padding = script === 'vocalized' ? fontSize * VOCALIZED_PADDING : 0
+  return lineHeight[script] * textScale + 2 * padding
 }
 
 function collectText(children: ReactNode): string {
@@ -67,8 +77,7 @@ export function LocalizedText({
           lineHeight: token.lineHeight[script],
           writingDirection: direction,
         },
-        // A hamza under a shadda and a damma rises above the line.
-        script === 'vocalized' && { paddingVertical: token.fontSize * 0.2 },
+        script === 'vocalized' && { paddingVertical: token.fontSize * VOCALIZED_PADDING },
         style,
       ]}
     >

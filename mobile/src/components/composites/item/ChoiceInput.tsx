@@ -2,7 +2,7 @@ import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
 import { DirectionView, useDirection } from '@/components/primitives/DirectionView'
-import { useTextScale } from '@/components/primitives/LocalizedText'
+import { getSingleLineHeight, useTextScale } from '@/components/primitives/LocalizedText'
 import { useWindowLayout } from '@/hooks/useWindowLayout'
 
 import type { AnswerInputProps } from './answerDraft'
@@ -12,6 +12,8 @@ import { getOptionState, OptionTile } from './OptionTile'
 
 const GAP = 10
 const TILE_INSET = 28
+/** The vertical padding and borders of an `OptionTile`, in a row and in a grid. */
+const TILE_VERTICAL_INSETS = { row: 19, grid: 15 }
 /** A picture wider than this, such as a number line, takes a whole row. */
 const WIDE_PICTURE_WIDTH = 200
 const GRID_TILE_HEIGHTS = {
@@ -58,6 +60,14 @@ export function ChoiceInput({
   // Stacked options are never set larger than the prompt.
   const sizingWidth = columnCount === 1 ? Math.max(textWidth, contentWidth * 0.8) : textWidth
   const textVariant = hasPictures ? 'body' : selectTextVariant(sizingWidth, tileWidth - TILE_INSET)
+  // An option with vowel marks has a taller line. The others match it, unless height is scarce.
+  const maxLineHeight = Math.max(
+    ...item.options.map(({ text }) => getSingleLineHeight(text, textVariant, textScale)),
+  )
+  const minHeight =
+    hasPictures || isShort
+      ? tileHeight
+      : Math.max(tileHeight, maxLineHeight + TILE_VERTICAL_INSETS[isRow ? 'row' : 'grid'])
   const rows = Array.from({ length: Math.ceil(optionOrder.length / columnCount) }, (_, row) =>
     optionOrder.slice(row * columnCount, (row + 1) * columnCount),
   )
@@ -91,7 +101,7 @@ export function ChoiceInput({
                 }
                 isRow={isRow}
                 disabled={isChecked}
-                style={{ flex: 1, minHeight: tileHeight }}
+                style={{ flex: 1, minHeight }}
                 onPress={() => onChange([value])}
               />
             )
