@@ -19,7 +19,7 @@ import { TabScrollView } from '../components/TabScrollView'
 import { SkillsTab } from '../insights/SkillsTab'
 import { SupportTab } from '../insights/SupportTab'
 import { schoolMessages } from '../messages'
-import { useClassId, useClassReport, usePrefetchClassTabs } from '../queries'
+import { useClassAssignments, useClassId, useClassReport, usePrefetchClassTabs } from '../queries'
 import { classMessages } from './messages'
 import { StudentsTab } from './StudentsTab'
 import { useLiveClass } from './useLiveClass'
@@ -161,12 +161,15 @@ function RosterButtons({ isClassEmpty }: { isClassEmpty: boolean }): ReactElemen
   )
 }
 
+/** When the list has failed to load, retrying is the main action. */
 function NewAssignmentButton(): ReactElement {
   const t = useMessages(assignmentMessages)
   const openNewAssignment = useOpenNewAssignment()
+  const { isLoadingError } = useClassAssignments(useClassId())
   return (
     <Button
       testID="new-assignment"
+      variant={isLoadingError ? 'outline' : 'brand'}
       size="small"
       icon="plus"
       label={t('newAssignment')}
