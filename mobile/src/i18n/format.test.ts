@@ -1,4 +1,4 @@
-import { formatPercent } from './format'
+import { formatEmailAddress, formatPercent } from './format'
 
 test.each([
   [0.7999, '79%'],
@@ -6,4 +6,9 @@ test.each([
   [0.57, '57%'],
 ])('the ratio %f is formatted as %s, like a heat map cell', (ratio, expected) => {
   expect(formatPercent(ratio, 'en')).toBe(expected)
+})
+
+test('an e-mail address can wrap before each separator', () => {
+  const expected = ['first', '.last', '@school', '.ma']
+  expect(formatEmailAddress('first.last@school.ma').split('\u200B')).toEqual(expected)
 })

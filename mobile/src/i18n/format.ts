@@ -106,3 +106,8 @@ export function formatTime(instant: Date, language: Language): string {
     instant,
   )
 }
+
+/** Adds zero-width spaces, so that a long address wraps at its separators instead of inside a word. */
+export function formatEmailAddress(address: string): string {
+  return address.replace(/[@._+]/g, '\u200B$&')
+}

@@ -16,6 +16,7 @@ import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useGuardian } from '@/hooks/useGuardian'
 import { usePendingCodes } from '@/hooks/usePendingCodes'
 import { useRuntime } from '@/hooks/useRuntime'
+import { formatEmailAddress } from '@/i18n/format'
 import { useMessages } from '@/i18n/useMessages'
 
 import { ExportDataRow } from './components/ExportDataRow'
@@ -43,8 +44,7 @@ export function AccountScreen(): ReactElement {
             {t(guardian.role)}
           </LocalizedText>
           <LocalizedText variant="label" weight={600} color={colors.text.inverse}>
-            {/* The zero-width space lets a long address wrap before its domain. */}
-            {guardian.email.replace('@', '\u200B@')}
+            {formatEmailAddress(guardian.email)}
           </LocalizedText>
         </View>
       </View>

@@ -13,7 +13,7 @@ import { COMPACT_FONT_SCALE } from '@/components/foundation/fontScale'
 import { DirectionView } from '@/components/primitives/DirectionView'
 import { LocalizedText } from '@/components/primitives/LocalizedText'
 import { useGuardian } from '@/hooks/useGuardian'
-import { formatDate } from '@/i18n/format'
+import { formatEmailAddress, formatDate } from '@/i18n/format'
 import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 
 import { ActionSheet } from '../components/ActionSheet'
@@ -47,7 +47,7 @@ export function AdministratorList({
           <ListRow
             key={id}
             leading="user"
-            title={email}
+            title={formatEmailAddress(email)}
             trailing={
               id === ownId ? (
                 <StatusPill label={t('you')} />
@@ -82,7 +82,7 @@ export function AdministratorList({
         isVisible={target.isConfirming}
         onClose={() => setTarget({ ...target, isConfirming: false })}
         title={t('removeTitle')}
-        message={t('removeBody', { email: target.email })}
+        message={t('removeBody', { email: formatEmailAddress(target.email) })}
         confirmLabel={t('remove')}
       />
     </>
