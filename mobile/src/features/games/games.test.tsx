@@ -35,6 +35,16 @@ test('the sprint ends after 60 seconds, with its points and a personal best', as
   expect(screen.getByTestId('points-earned')).toHaveTextContent(/\+40/)
 })
 
+test('only a correct answer advances the sprint track', async () => {
+  await startGame('game-sprint')
+  const getDistance = () => screen.getByTestId('sprint-distance', { includeHiddenElements: true })
+
+  await chooseOption('two')
+  expect(getDistance()).toHaveStyle({ width: '0%' })
+  await chooseOption('one')
+  expect(getDistance()).toHaveStyle({ width: '5%' })
+})
+
 test('an untouched sprint earns nothing', async () => {
   await startGame('game-sprint')
 

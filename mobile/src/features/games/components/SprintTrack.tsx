@@ -28,6 +28,7 @@ export function SprintTrack({ progress }: { progress: number }): ReactElement {
         <SceneImage scene="desert" />
         <View className="flex-1 flex-row">
           <Animated.View
+            testID="sprint-distance"
             style={{ width: `${progress * 100}%`, transitionProperty: 'width', transitionDuration }}
           />
           <View
