@@ -122,6 +122,19 @@ scenario('coloring', async ({ api, device, language, capture }) => {
   await capture('coloring-drawing-missing')
 })
 
+scenario('crash', async ({ api, device, language, capture }) => {
+  await openActivity(api, device, 'open-coloring', { contentLanguage: language })
+  // The editor creates its drawing's id while it renders.
+  await device.page.evaluate(() => {
+    crypto.randomUUID = () => {
+      throw new Error('Injected failure')
+    }
+  })
+  await device.tap('coloring-nour')
+  await device.getByTestId('crash').waitFor()
+  await capture('crash')
+})
+
 scenario('calm corner', async ({ api, device, language, capture }) => {
   await device.page.clock.install()
   await openActivity(api, device, 'open-calm', { contentLanguage: language })

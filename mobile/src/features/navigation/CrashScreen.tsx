@@ -25,6 +25,7 @@ export function CrashScreen({ retry }: ErrorBoundaryProps): ReactElement {
         message={t('crashBody')}
       >
         <Button
+          testID="retry"
           label={createTranslate(commonMessages, language)('retry')}
           onPress={() => void retry()}
         />
