@@ -7,15 +7,24 @@ import { installVoices, listSpokenTexts } from '../support/speech'
 
 type QueryDatabase = (statement: string, parameters?: unknown[]) => Promise<unknown>
 
-/** Creates a child whose row for the first skill has `assignments`, an SQL `SET` list. */
-async function createChildWithSkillRow(
+/** The index of each field in a skill's array in `child_progress_details.skills`. */
+const STORED_SKILL_INDEXES = { mastery: 0, peakMastery: 1, attempts: 2, currentDifficulty: 3 }
+type StoredSkillField = keyof typeof STORED_SKILL_INDEXES
+
+/** Creates a child who has attempted the first skill, and overwrites `fields` of its stored state. */
+async function createChildWithSkillState(
   api: SeedApi,
   queryDatabase: QueryDatabase,
-  assignments: string,
+  fields: Partial<Record<StoredSkillField, number>>,
 ): Promise<TestChild> {
   const child = await api.createChild(await api.createAdult('parent'))
   await playHistory(api, child, { skillId: FIRST_SKILL_ID })
-  await queryDatabase(`UPDATE skill_masteries SET ${assignments} WHERE child_id = $1`, [child.id])
+  for (const [field, value] of Object.entries(fields)) {
+    await queryDatabase(
+      'UPDATE child_progress_details SET skills = jsonb_set(skills::jsonb, $1, $2) WHERE child_id = $3',
+      [[FIRST_SKILL_ID, STORED_SKILL_INDEXES[field as StoredSkillField]], value, child.id],
+    )
+  }
   return child
 }
 
@@ -25,7 +34,7 @@ test('acceptance check 4: three correct answers raise the difficulty from 2 to 3
   queryDatabase,
 }) => {
   await device.signInChild(
-    await createChildWithSkillRow(api, queryDatabase, 'current_difficulty = 2'),
+    await createChildWithSkillState(api, queryDatabase, { currentDifficulty: 2 }),
   )
   await device.startLesson('mathematics', FIRST_SKILL_ID)
 
@@ -45,7 +54,7 @@ test('acceptance check 5: two wrong answers bring an explanation and an easier i
   queryDatabase,
 }) => {
   await device.signInChild(
-    await createChildWithSkillRow(api, queryDatabase, 'current_difficulty = 3'),
+    await createChildWithSkillState(api, queryDatabase, { currentDifficulty: 3 }),
   )
   await device.startLesson('mathematics', FIRST_SKILL_ID)
   await device.answerItem('incorrect')
@@ -82,11 +91,11 @@ test('acceptance check 8: a perfect lesson at 0.75 masters the skill and opens t
   device,
   queryDatabase,
 }) => {
-  const child = await createChildWithSkillRow(
-    api,
-    queryDatabase,
-    'mastery = 7500, peak_mastery = 7500, attempts = 2',
-  )
+  const child = await createChildWithSkillState(api, queryDatabase, {
+    mastery: 7500,
+    peakMastery: 7500,
+    attempts: 2,
+  })
   await device.signInChild(child)
   await device.startLesson('mathematics', FIRST_SKILL_ID)
 

@@ -33,6 +33,19 @@ func TestThirdLessonCompletesAnAssignment(t *testing.T) {
 	assert.Equal(t, []api.AssignmentStatus{"completed", "open"}, listAssignmentStatuses(administrator, assigned))
 }
 
+func TestAssignmentShowsTheMasteryOfItsOwnSkill(t *testing.T) {
+	s := startServer(t)
+	administrator := s.createSchool()
+	assigned := s.createClass(administrator, 2)
+	administrator.assignToClass(assigned, 1)
+	assigned.students[0].finishLessons(1, "11")
+	assigned.students[1].finishLessons(0, "11")
+
+	students := decode[api.AssignmentList](administrator.get(assigned.path + "/assignments")).Assignments[0].Students
+	actual := api.MapSlice(students, func(student api.AssignmentTarget) *float64 { return student.Mastery })
+	assert.Equal(t, []*float64{new(0.3), nil}, actual)
+}
+
 func TestLessonThatEndsMasteredCompletesAnAssignment(t *testing.T) {
 	s := startServer(t)
 	parent, learner := s.createFamily()

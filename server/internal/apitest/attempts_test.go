@@ -44,8 +44,7 @@ func TestLessonIsScoredByTheServer(t *testing.T) {
 func TestPerfectLessonMastersASeededSkill(t *testing.T) {
 	s := startServer(t)
 	parent, learner := s.createFamily()
-	s.execute(`INSERT INTO skill_masteries (child_id, skill_id, mastery, peak_mastery, attempts, current_difficulty, last_practiced_date)
-		VALUES (?, ?, 7500, 7500, 2, 5, current_date)`, learner.id, testsupport.GetSkillID(0))
+	s.execute("UPDATE child_progress_details SET skills = json_build_object(CAST(? AS text), ARRAY[7500, 7500, 2, 5, 0, 0])", testsupport.GetSkillID(0))
 
 	assert.InDelta(t, 0.825, learner.finishLessons(0, "11111111").Skills[0].Mastery, 1e-9)
 	report := decode[api.ChildReport](parent.get(learner.path + "/report"))
@@ -182,8 +181,9 @@ func TestAnyUploadOrderGivesTheProgressOfAReplay(t *testing.T) {
 	devices := []child{firstDevice, s.signInChild(firstDevice.code)}
 
 	rapid.Check(t, func(t *rapid.T) {
-		s.execute(`WITH a AS (DELETE FROM attempts), m AS (DELETE FROM skill_masteries), b AS (DELETE FROM earned_badges) DELETE FROM child_progress`)
+		s.execute(`WITH a AS (DELETE FROM attempts), d AS (DELETE FROM child_progress_details) DELETE FROM child_progress`)
 		s.execute("INSERT INTO child_progress (child_id) SELECT id FROM children")
+		s.execute("INSERT INTO child_progress_details (child_id) SELECT id FROM children")
 		attempts := rapid.SliceOfN(rapid.Custom(drawAttempt), 1, 16).Draw(t, "attempts")
 		expected := reference.submit(attempts...).Progress
 
@@ -234,7 +234,7 @@ func TestRecomputationRepairsProgress(t *testing.T) {
 	_, learner := s.createFamily()
 	expected := learner.finishLessons(0, "11", "10")
 	s.execute("UPDATE child_progress SET points = 0")
-	s.execute("UPDATE skill_masteries SET mastery = 0")
+	s.execute("UPDATE child_progress_details SET skills = DEFAULT")
 
 	childCount, err := s.EnqueueRecomputations(t.Context())
 	require.NoError(t, err)

@@ -17,6 +17,7 @@ import (
 	"fanous/server/internal/database"
 	"fanous/server/internal/learning"
 	"fanous/server/internal/live"
+	"fanous/server/internal/progress"
 )
 
 const listedAssignmentCount = 50
@@ -155,11 +156,26 @@ func (s *Service) describeAssignments(ctx context.Context, caller auth.Principal
 }
 
 // FindTargets returns the assignment states of the caller's children that match the conditions of db.
-func FindTargets(db *gorm.DB, caller auth.Principal) (targets []api.AssignmentTarget, err error) {
-	err = db.Table("assignment_states s").Scopes(caller.ScopeChildren).
-		Select("assignment_id, s.child_id, display_name, status, lesson_count, completed_at, mastery / 10000.0::float8 AS mastery").
+func FindTargets(db *gorm.DB, caller auth.Principal) ([]api.AssignmentTarget, error) {
+	type targetRow struct {
+		api.AssignmentTarget
+		SkillID string
+	}
+	var rows []targetRow
+	err := db.Table("assignment_states s").Scopes(caller.ScopeChildren).
+		Select("assignment_id, s.child_id, display_name, status, lesson_count, completed_at, skill_id").
 		Joins("JOIN children ON children.id = s.child_id").
-		Joins("LEFT JOIN skill_masteries m ON m.child_id = s.child_id AND m.skill_id = s.skill_id").
-		Order("display_name, s.child_id").Find(&targets).Error
-	return targets, err
+		Order("display_name, s.child_id").Find(&rows).Error
+	if err != nil {
+		return nil, err
+	}
+	// A child's rows are adjacent in this order.
+	childIDs := slices.Compact(api.MapSlice(rows, func(row targetRow) uuid.UUID { return row.ChildID }))
+	skillsByChild, err := progress.LoadSkills(db.Session(&gorm.Session{NewDB: true}), childIDs)
+	return api.MapSlice(rows, func(row targetRow) api.AssignmentTarget {
+		if skill, isAttempted := skillsByChild[row.ChildID][row.SkillID]; isAttempted {
+			row.Mastery = new(skill.Mastery.Fraction())
+		}
+		return row.AssignmentTarget
+	}), err
 }

@@ -94,8 +94,9 @@ func (s *Service) createChildren(ctx context.Context, caller auth.Principal, ide
 			if err := tx.Create(newRows).Error; err != nil {
 				return err
 			}
-			return tx.Exec("INSERT INTO child_progress (child_id) SELECT unnest(CAST(? AS uuid[])) ON CONFLICT DO NOTHING",
-				database.UUIDArray(ids)).Error
+			return tx.Exec(`WITH created AS (
+					INSERT INTO child_progress (child_id) SELECT unnest(CAST(? AS uuid[])) ON CONFLICT DO NOTHING RETURNING child_id
+				) INSERT INTO child_progress_details (child_id) SELECT child_id FROM created`, database.UUIDArray(ids)).Error
 		})
 	})
 }

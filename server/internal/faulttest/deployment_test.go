@@ -79,8 +79,7 @@ func (d *deployment) queryInteger(query string) (value int) {
 func (d *deployment) readProgressTables() (rows []string) {
 	require.NoError(d.t, d.db.Raw(`
 		SELECT (to_jsonb(p) - 'version')::text FROM child_progress p
-		UNION ALL SELECT m::text FROM skill_masteries m
-		UNION ALL SELECT b::text FROM earned_badges b ORDER BY 1`).Scan(&rows).Error)
+		UNION ALL SELECT to_jsonb(d)::text FROM child_progress_details d ORDER BY 1`).Scan(&rows).Error)
 	return rows
 }
 

@@ -3,11 +3,7 @@ package progress
 import (
 	"database/sql"
 	"errors"
-	"fmt"
 	"slices"
-	"strconv"
-	"strings"
-	"time"
 
 	"github.com/go-json-experiment/json"
 	"github.com/google/uuid"
@@ -20,33 +16,27 @@ import (
 	"fanous/server/internal/learning"
 )
 
-// loadStateQuery reads the whole state in one round trip and one MVCC snapshot. Skills and badges
-// come as lines of space-separated fields, with the id last, which is several times cheaper to
-// build and to parse than JSON.
+// loadStateQuery reads the whole state in one round trip and one MVCC snapshot. Its first parameter
+// tells whether there are attempt ids to look for: an empty array alone would still scan the index.
 const loadStateQuery = `
 	SELECT coalesce(c.class_id, c.guardian_id), c.token_version, p.version, p.points, p.current_streak,
-		p.longest_streak, p.last_active_date, p.last_finished_at, p.last_attempt_id, p.history, p.recent_attempt_ids,
-		(SELECT string_agg(concat_ws(' ', mastery, peak_mastery, attempts, current_difficulty,
-				last_practiced_date - DATE '1970-01-01', review_count, skill_id), E'\n')
-			FROM skill_masteries WHERE child_id = c.id),
-		(SELECT string_agg(concat_ws(' ', (extract(epoch FROM earned_at) * 1000000)::bigint, badge_key), E'\n')
-			FROM earned_badges WHERE child_id = c.id),
+		p.longest_streak, p.last_active_date, p.last_finished_at, p.last_attempt_id,
+		d.skills, d.badges, d.history, d.recent_attempt_ids,
 		(SELECT json_agg(json_build_object('id', assignment_id, 'skillId', skill_id, 'dueDate', due_date,
 				'createdAt', created_at, 'lessonCount', lesson_count) ORDER BY due_date, created_at)
 			FROM assignment_states WHERE child_id = c.id AND stored_status = 'open' AND status = 'open'),
-		(SELECT string_agg(uuid_send(id), '') FROM attempts WHERE child_id = c.id AND id = ANY(?))
-	FROM children c JOIN child_progress p ON p.child_id = c.id
+		(SELECT string_agg(uuid_send(id), '') FROM attempts WHERE ? AND child_id = c.id AND id = ANY(?))
+	FROM children c JOIN child_progress p ON p.child_id = c.id JOIN child_progress_details d ON d.child_id = c.id
 	WHERE c.id = ? AND c.deleted_at IS NULL`
 
 // loadState returns the child's state and those of attemptIDs that are already stored.
 func loadState(db *gorm.DB, childID uuid.UUID, attemptIDs []uuid.UUID) (state *State, storedIDs []uuid.UUID, err error) {
 	state = &State{Progress: learning.NewProgress(), Assignments: []api.OpenAssignment{}, childID: childID}
-	var history, recentIDBytes, assignments, storedIDBytes []byte
-	var skills, badges sql.NullString
-	err = db.Raw(loadStateQuery, database.UUIDArray(attemptIDs), database.UUID(childID)).Row().Scan(
+	var skills, badges, history, recentIDBytes, assignments, storedIDBytes []byte
+	err = db.Raw(loadStateQuery, len(attemptIDs) > 0, database.UUIDArray(attemptIDs), database.UUID(childID)).Row().Scan(
 		&state.feedID, &state.tokenVersion, &state.version, &state.Points, &state.CurrentStreak, &state.LongestStreak,
-		&state.LastActiveDate, &state.LastFinishedAt, &state.LastAttemptID, &history, &recentIDBytes,
-		&skills, &badges, &assignments, &storedIDBytes)
+		&state.LastActiveDate, &state.LastFinishedAt, &state.LastAttemptID,
+		&skills, &badges, &history, &recentIDBytes, &assignments, &storedIDBytes)
 	if errors.Is(err, sql.ErrNoRows) {
 		return nil, nil, api.NewNotFoundError("child")
 	}
@@ -58,7 +48,8 @@ func loadState(db *gorm.DB, childID uuid.UUID, attemptIDs []uuid.UUID) (state *S
 		state.LastFinishedAt = new(state.LastFinishedAt.UTC())
 	}
 	state.RecentAttemptIDs = splitIDs(recentIDBytes)
-	err = errors.Join(json.Unmarshal(history, &state.History), state.parseSkills(skills.String), state.parseBadges(badges.String))
+	state.Skills, err = decodeSkills(skills)
+	err = errors.Join(err, json.Unmarshal(badges, &state.Badges), json.Unmarshal(history, &state.History))
 	if assignments != nil {
 		err = errors.Join(err, json.Unmarshal(assignments, &state.Assignments))
 	}
@@ -73,45 +64,6 @@ func loadOwnState(db *gorm.DB, caller auth.Principal, attemptIDs []uuid.UUID) (*
 		return nil, nil, auth.ErrSessionExpired
 	}
 	return state, storedIDs, err
-}
-
-func (s *State) parseSkills(text string) error {
-	for line := range strings.Lines(text) {
-		var fields [6]int
-		skillID, err := parseLine(line, fields[:])
-		if err != nil {
-			return err
-		}
-		s.Skills[skillID] = learning.SkillState{
-			Mastery: learning.Mastery(fields[0]), PeakMastery: learning.Mastery(fields[1]), Attempts: fields[2],
-			CurrentDifficulty: fields[3], LastPracticedDate: learning.Date(fields[4]), ReviewCount: fields[5],
-		}
-	}
-	return nil
-}
-
-func (s *State) parseBadges(text string) error {
-	for line := range strings.Lines(text) {
-		var fields [1]int
-		badgeKey, err := parseLine(line, fields[:])
-		if err != nil {
-			return err
-		}
-		s.Badges[badgeKey] = time.UnixMicro(int64(fields[0])).UTC()
-	}
-	return nil
-}
-
-// parseLine fills integers from the start of line and returns the id that follows them.
-func parseLine(line string, integers []int) (id string, err error) {
-	for index := range integers {
-		var field string
-		field, line, _ = strings.Cut(line, " ")
-		if integers[index], err = strconv.Atoi(field); err != nil {
-			return "", fmt.Errorf("parse stored progress: %w", err)
-		}
-	}
-	return strings.TrimSuffix(line, "\n"), nil
 }
 
 func splitIDs(content []byte) []uuid.UUID {

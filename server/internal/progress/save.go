@@ -10,14 +10,13 @@ import (
 
 	"fanous/server/internal/api"
 	"fanous/server/internal/database"
-	"fanous/server/internal/learning"
 )
 
 var errVersionConflict = errors.New("child_progress changed since it was read")
 
 // These parts form one atomic statement. Every other write joins the updated row, so nothing is
-// written when the version has changed. PostgreSQL sets up each part for every execution, so the two
-// that most lessons do not need are optional.
+// written when the version has changed. PostgreSQL sets up each part for every execution, so the one
+// that most lessons do not need is optional.
 const (
 	saveStateQuery = `
 	WITH updated AS (
@@ -26,7 +25,7 @@ const (
 			last_attempt_id = @LastAttemptID, weighted_mastery_sum = @WeightedMasterySum,
 			mastery_weight = @MasteryWeight, attempted_skill_count = @AttemptedSkillCount,
 			mastered_skill_count = @MasteredSkillCount, support_skill_count = @SupportSkillCount,
-			is_struggling = @IsStruggling, history = @History, recent_attempt_ids = @RecentAttemptIDs
+			is_struggling = @IsStruggling
 		WHERE child_id = @ChildID AND version = @Version
 		RETURNING child_id
 	), new_attempts AS (
@@ -36,19 +35,10 @@ const (
 			CAST(@AttemptIDs AS uuid[]), CAST(@ActivityIDs AS text[]), CAST(@StartTimes AS timestamptz[]),
 			CAST(@FinishTimes AS timestamptz[]), CAST(@LocalDates AS date[]), CAST(@Difficulties AS smallint[]),
 			CAST(@Outcomes AS text[]), CAST(@Responses AS json[])) AS input
-	), changed_skills AS (
-		INSERT INTO skill_masteries (child_id, skill_id, mastery, peak_mastery, attempts,
-			current_difficulty, last_practiced_date, review_count)
-		SELECT child_id, input.* FROM updated, json_to_recordset(@Skills) AS input("SkillID" text, "Mastery" int,
-			"PeakMastery" int, "Attempts" int, "CurrentDifficulty" int, "LastPracticedDate" date, "ReviewCount" int)
-		ON CONFLICT (child_id, skill_id) DO UPDATE SET mastery = excluded.mastery,
-			peak_mastery = excluded.peak_mastery, attempts = excluded.attempts,
-			current_difficulty = excluded.current_difficulty, last_practiced_date = excluded.last_practiced_date,
-			review_count = excluded.review_count
-	)`
-	saveBadgesQuery = `, new_badges AS (
-		INSERT INTO earned_badges (child_id, badge_key, earned_at)
-		SELECT child_id, input.* FROM updated, json_to_recordset(@Badges) AS input(key text, "earnedAt" timestamptz)
+	), updated_details AS (
+		UPDATE child_progress_details d SET skills = @Skills, badges = @Badges, history = @History,
+			recent_attempt_ids = @RecentAttemptIDs
+		FROM updated WHERE d.child_id = updated.child_id
 	)`
 	saveAssignmentsQuery = `, changed_assignments AS (
 		UPDATE assignment_targets t SET lesson_count = input.lesson_count, completed_at = input.completed_at,
@@ -59,17 +49,10 @@ const (
 	countUpdatedQuery = ` SELECT count(*) FROM updated`
 )
 
-// stateChanges is what saveState writes besides the child_progress row.
+// stateChanges is what saveState writes besides the state itself.
 type stateChanges struct {
 	attempts    []scoredAttempt
-	skills      []skillUpdate
-	badges      []api.EarnedBadge
 	assignments []assignmentUpdate
-}
-
-type skillUpdate struct {
-	SkillID string
-	learning.SkillState
 }
 
 // saveState writes state and changes, or returns errVersionConflict.
@@ -89,6 +72,8 @@ func saveState(db *gorm.DB, state *State, changes stateChanges) error {
 		"WeightedMasterySum": summary.WeightedMasterySum, "MasteryWeight": summary.MasteryWeight,
 		"AttemptedSkillCount": summary.AttemptedSkillCount, "MasteredSkillCount": summary.MasteredSkillCount,
 		"SupportSkillCount": summary.SupportSkillCount, "IsStruggling": summary.IsStruggling,
+
+		"Skills": encodeJSON(encodeSkills(state.Skills)), "Badges": encodeJSON(state.Badges),
 		"History": encodeJSON(state.History), "RecentAttemptIDs": joinIDs(state.RecentAttemptIDs),
 
 		"AttemptIDs":   database.UUIDArray(listAttemptIDs(attempts)),
@@ -99,13 +84,8 @@ func saveState(db *gorm.DB, state *State, changes stateChanges) error {
 		"Difficulties": mapToArray(attempts, func(a scoredAttempt) int { return a.DifficultyServed }),
 		"Outcomes":     mapToArray(attempts, func(a scoredAttempt) string { return string(a.Outcomes) }),
 		"Responses":    mapToArray(attempts, func(a scoredAttempt) string { return encodeJSON(a.Responses) }),
-
-		"Skills": encodeJSON(api.EmptyIfNil(changes.skills)),
 	}
 	query := saveStateQuery
-	if len(changes.badges) > 0 {
-		query, parameters["Badges"] = query+saveBadgesQuery, encodeJSON(changes.badges)
-	}
 	if len(changes.assignments) > 0 {
 		query, parameters["Assignments"] = query+saveAssignmentsQuery, encodeJSON(changes.assignments)
 	}

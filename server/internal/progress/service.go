@@ -4,7 +4,6 @@ package progress
 import (
 	"context"
 	"errors"
-	"maps"
 	"slices"
 	"time"
 
@@ -148,11 +147,10 @@ func (s *Service) retryWithLock(ctx context.Context, childID uuid.UUID, update f
 	})
 }
 
-// applyAndSave applies changes.attempts to state, fills the rest of changes, and writes both.
+// applyAndSave applies changes.attempts to state, fills changes.assignments, and writes both.
 func applyAndSave(db *gorm.DB, state *State, changes *stateChanges, snapshot *catalog.Snapshot, forceReplay bool) error {
 	newAttempts := api.MapSlice(changes.attempts, func(attempt scoredAttempt) learning.Attempt { return attempt.Attempt })
 	slices.SortFunc(newAttempts, learning.CompareAttempts)
-	previousSkills, previousBadges := maps.Clone(state.Skills), maps.Clone(state.Badges)
 
 	attemptsToApply := newAttempts
 	if forceReplay || !state.CanAppend(newAttempts) {
@@ -161,25 +159,16 @@ func applyAndSave(db *gorm.DB, state *State, changes *stateChanges, snapshot *ca
 			return err
 		}
 		attemptsToApply = slices.Concat(storedAttempts, newAttempts)
-		state.Progress = learning.NewProgress()
 		// Badges are never taken back, even where a replay would not award them.
-		maps.Copy(state.Badges, previousBadges)
+		earnedBadges := state.Badges
+		state.Progress = learning.NewProgress()
+		state.Badges = earnedBadges
 	}
 	endedMastered := state.ApplyAttempts(attemptsToApply, snapshot.BadgeRules)
 
 	recentIDs := slices.Concat(state.RecentAttemptIDs, listAttemptIDs(changes.attempts))
 	state.RecentAttemptIDs = recentIDs[max(0, len(recentIDs)-recentAttemptIDCount):]
 	changes.assignments = state.advanceAssignments(newAttempts, endedMastered)
-	for skillID, skill := range state.Skills {
-		if skill != previousSkills[skillID] {
-			changes.skills = append(changes.skills, skillUpdate{SkillID: skillID, SkillState: skill})
-		}
-	}
-	for key, earnedAt := range state.Badges {
-		if _, wasEarned := previousBadges[key]; !wasEarned {
-			changes.badges = append(changes.badges, api.EarnedBadge{Key: key, EarnedAt: earnedAt})
-		}
-	}
 	return saveState(db, state, *changes)
 }
 

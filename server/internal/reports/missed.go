@@ -14,6 +14,7 @@ import (
 	"fanous/server/internal/api"
 	"fanous/server/internal/auth"
 	"fanous/server/internal/catalog"
+	"fanous/server/internal/database"
 	"fanous/server/internal/learning"
 )
 
@@ -47,7 +48,8 @@ func (s *Service) GetMissedItems(ctx context.Context, caller auth.Principal, cla
 		return api.MissedItemList{}, err
 	}
 	var attempts []answeredAttempt
-	err = whereStudents(s.DB.WithContext(ctx), students).Table("child_progress p").Select("activity_id, outcomes, responses").
+	err = s.DB.WithContext(ctx).Table("child_progress p").Select("activity_id, outcomes, responses").
+		Where("child_id = ANY(?)", database.UUIDArray(listStudentIDs(students))).
 		Joins(`CROSS JOIN LATERAL (
 			SELECT activity_id, outcomes, responses FROM attempts a WHERE a.child_id = p.child_id AND finished_at > ?
 			ORDER BY finished_at DESC LIMIT ?) recent`, time.Now().Add(-missedItemPeriod), maxAttemptsPerStudent).

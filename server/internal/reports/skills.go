@@ -12,8 +12,8 @@ import (
 	"fanous/server/internal/auth"
 	"fanous/server/internal/catalog"
 	"fanous/server/internal/children"
-	"fanous/server/internal/database"
 	"fanous/server/internal/learning"
+	"fanous/server/internal/progress"
 )
 
 // subjectSkills is a subject with the skills that a report shows for it.
@@ -61,9 +61,8 @@ func (s *Service) loadClassContext(ctx context.Context, caller auth.Principal, c
 	return class, api.EmptyIfNil(students), snapshot, err
 }
 
-func whereStudents(db *gorm.DB, students []api.StudentName) *gorm.DB {
-	ids := api.MapSlice(students, func(student api.StudentName) uuid.UUID { return student.ID })
-	return db.Where("child_id = ANY(?)", database.UUIDArray(ids))
+func listStudentIDs(students []api.StudentName) []uuid.UUID {
+	return api.MapSlice(students, func(student api.StudentName) uuid.UUID { return student.ID })
 }
 
 // GetClassSkills returns the heat maps and the support groups of one of the caller's classes.
@@ -102,21 +101,14 @@ func (s *Service) GetClassSkills(ctx context.Context, caller auth.Principal, cla
 }
 
 func loadStudentSkills(db *gorm.DB, students []api.StudentName) (map[string][]studentSkill, error) {
-	rows, err := whereStudents(db, students).Table("skill_masteries").Select("child_id, skill_id, mastery, attempts").Rows()
-	if err != nil {
-		return nil, err
-	}
-	defer rows.Close()
+	skillsByChild, err := progress.LoadSkills(db, listStudentIDs(students))
 	statesBySkill := map[string][]studentSkill{}
-	for rows.Next() {
-		var skillID string
-		var row studentSkill
-		if err := rows.Scan(&row.childID, &skillID, (*int)(&row.state.Mastery), &row.state.Attempts); err != nil {
-			return nil, err
+	for _, student := range students {
+		for skillID, state := range skillsByChild[student.ID] {
+			statesBySkill[skillID] = append(statesBySkill[skillID], studentSkill{student.ID, state})
 		}
-		statesBySkill[skillID] = append(statesBySkill[skillID], row)
 	}
-	return statesBySkill, rows.Err()
+	return statesBySkill, err
 }
 
 func describeColumn(skill api.SkillReference, states []studentSkill) api.SkillColumn {
