@@ -17,7 +17,6 @@ import { useInterfaceLanguage, useMessages } from '@/i18n/useMessages'
 const DURATIONS_MS = { success: 3_000, info: 7_000, warning: 10_000 }
 const ICONS = { success: 'circle-check', info: 'circle-info', warning: 'triangle-exclamation' }
 
-const COLUMN_PADDING = 16
 const HEADER_CLEARANCE = 68
 const FOOTER_CLEARANCE = 96
 /** At font scale 1. The retry button wraps below a message that would be narrower. */
@@ -65,7 +64,7 @@ export function ToastHost(): ReactElement | null {
         testID="toast"
         role="alert"
         className="w-full flex-row items-center gap-2.5 rounded-medium bg-text-default ps-4"
-        style={{ maxWidth: sizes.columnWidth - 2 * COLUMN_PADDING }}
+        style={{ maxWidth: sizes.columnWidth - 2 * sizes.screenMargin }}
       >
         <Icon
           name={ICONS[tone]}

@@ -1,3 +1,4 @@
+import { splitIntoChunks } from '@fanous/domain'
 import type { ReactElement } from 'react'
 import { View } from 'react-native'
 
@@ -68,9 +69,7 @@ export function ChoiceInput({
     hasPictures || isShort
       ? tileHeight
       : Math.max(tileHeight, maxLineHeight + TILE_VERTICAL_INSETS[isRow ? 'row' : 'grid'])
-  const rows = Array.from({ length: Math.ceil(optionOrder.length / columnCount) }, (_, row) =>
-    optionOrder.slice(row * columnCount, (row + 1) * columnCount),
-  )
+  const rows = splitIntoChunks(optionOrder, columnCount)
 
   return (
     <DirectionView
