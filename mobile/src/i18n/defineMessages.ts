@@ -25,6 +25,11 @@ export type Translate<Key extends string> = (
 const i18n = createInstance()
 void i18n.init({ initAsync: false, resources: {}, fallbackLng: false, keySeparator: false })
 
+/** For a message whose Arabic text is the same for every count, while another language's varies. */
+export function createInvariantPlural(text: string): ArabicPlural {
+  return { zero: text, one: text, two: text, few: text, many: text, other: text }
+}
+
 function toResourceEntries(key: string, text: Message[Language]): [string, string][] {
   if (typeof text === 'string') return [[key, text]]
   // French has a `many` form, for whole millions, that reads like `other`.

@@ -1,4 +1,4 @@
-import { defineMessages } from '@/i18n/defineMessages'
+import { createInvariantPlural, defineMessages } from '@/i18n/defineMessages'
 
 /** Messages that several school screens show. */
 export const schoolMessages = defineMessages('school', {
@@ -23,14 +23,7 @@ export const schoolMessages = defineMessages('school', {
   students: { ar: 'التلاميذ', fr: 'Élèves', en: 'Students' },
   averageMastery: { ar: 'متوسط الإتقان', fr: 'maîtrise moyenne', en: 'average mastery' },
   needSupport: {
-    ar: {
-      zero: 'بحاجة إلى دعم',
-      one: 'بحاجة إلى دعم',
-      two: 'بحاجة إلى دعم',
-      few: 'بحاجة إلى دعم',
-      many: 'بحاجة إلى دعم',
-      other: 'بحاجة إلى دعم',
-    },
+    ar: createInvariantPlural('بحاجة إلى دعم'),
     fr: { one: 'à soutenir', other: 'à soutenir' },
     en: { one: 'needs support', other: 'need support' },
   },

@@ -1,4 +1,4 @@
-import { defineMessages } from '@/i18n/defineMessages'
+import { createInvariantPlural, defineMessages } from '@/i18n/defineMessages'
 
 export const dashboardMessages = defineMessages('schoolDashboard', {
   title: { ar: 'مؤسستي', fr: 'Mon école', en: 'My school' },
@@ -23,14 +23,7 @@ export const dashboardMessages = defineMessages('schoolDashboard', {
   },
   joinSchool: { ar: 'الانضمام إلى المؤسسة', fr: 'Rejoindre l’école', en: 'Join school' },
   studentTotal: {
-    ar: {
-      zero: 'التلاميذ',
-      one: 'التلاميذ',
-      two: 'التلاميذ',
-      few: 'التلاميذ',
-      many: 'التلاميذ',
-      other: 'التلاميذ',
-    },
+    ar: createInvariantPlural('التلاميذ'),
     fr: { one: 'élève', other: 'élèves' },
     en: { one: 'student', other: 'students' },
   },
@@ -54,14 +47,7 @@ export const dashboardMessages = defineMessages('schoolDashboard', {
     en: '{{active}} of {{total}} active this week',
   },
   classSupport: {
-    ar: {
-      zero: 'للدعم: {{count}}',
-      one: 'للدعم: {{count}}',
-      two: 'للدعم: {{count}}',
-      few: 'للدعم: {{count}}',
-      many: 'للدعم: {{count}}',
-      other: 'للدعم: {{count}}',
-    },
+    ar: createInvariantPlural('للدعم: {{count}}'),
     fr: { one: '{{count}} à soutenir', other: '{{count}} à soutenir' },
     en: { one: '{{count}} needs support', other: '{{count}} need support' },
   },
