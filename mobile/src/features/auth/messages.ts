@@ -57,7 +57,7 @@ export const authMessages = defineMessages('auth', {
     en: 'Check your e-mail',
   },
   linkSentBody: {
-    ar: 'إذا كان للعنوان \u2066{{email}}\u2069 حساب، فسيصله رابط صالح لمدة ساعة ولمرة واحدة. قد يصل إلى مجلد الرسائل غير المرغوب فيها.',
+    ar: 'إذا كان للعنوان {{email}} حساب، فسيصله رابط صالح لمدة ساعة ولمرة واحدة. قد يصل إلى مجلد الرسائل غير المرغوب فيها.',
     fr: 'Si {{email}} a un compte, un lien y est envoyé. Il sert une fois et reste valable une heure. Pensez aux courriers indésirables.',
     en: 'If {{email}} has an account, a link is on its way. It works once, for one hour. Check your spam folder too.',
   },
