@@ -234,7 +234,7 @@ func TestRecomputationRepairsProgress(t *testing.T) {
 	_, learner := s.createFamily()
 	expected := learner.finishLessons(0, "11", "10")
 	s.execute("UPDATE child_progress SET points = 0")
-	s.execute("UPDATE child_progress_details SET skills = DEFAULT")
+	s.execute("UPDATE child_progress_details SET skills = jsonb_set(skills::jsonb, ARRAY[CAST(? AS text), '0'], '0')", testsupport.GetSkillID(0))
 
 	childCount, err := s.EnqueueRecomputations(t.Context())
 	require.NoError(t, err)
