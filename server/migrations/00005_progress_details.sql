@@ -1,6 +1,6 @@
 -- +goose Up
--- The part of a child's progress that is always read and written whole. One row costs one page read
--- however long the child has played, and keeps child_progress narrow for the dashboards.
+-- The part of a child's progress that is always read and written whole. One row takes fewer page reads
+-- than a row per skill, and keeps child_progress narrow for the dashboards.
 -- child_progress.version guards both rows.
 CREATE TABLE child_progress_details (
     child_id uuid PRIMARY KEY REFERENCES children ON DELETE CASCADE,

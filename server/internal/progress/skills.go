@@ -9,8 +9,8 @@ import (
 	"fanous/server/internal/learning"
 )
 
-// storedSkill is a learning.SkillState in child_progress_details.skills. An array takes a third of
-// the space of an object. The order of its elements is part of the stored format.
+// storedSkill is a learning.SkillState in child_progress_details.skills. An array avoids repeating
+// field names for each skill. The order of its elements is part of the stored format.
 type storedSkill [6]int
 
 func encodeSkills(skills map[string]learning.SkillState) map[string]storedSkill {
